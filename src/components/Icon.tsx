@@ -1,0 +1,21 @@
+import type { LucideIcon } from 'lucide-react-native';
+
+import { sizes, useTheme, type ColorName } from '../theme';
+
+interface IconProps {
+  icon: LucideIcon;
+  color?: ColorName;
+  size?: number;
+  strokeWidth?: number;
+}
+
+/** A decorative icon. The control around it carries the accessible label. */
+export function Icon({
+  icon: Glyph,
+  color = 'text',
+  size = sizes.icon,
+  strokeWidth = 2,
+}: IconProps) {
+  const { colors } = useTheme();
+  return <Glyph aria-hidden color={colors[color]} size={size} strokeWidth={strokeWidth} />;
+}

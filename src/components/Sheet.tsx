@@ -1,0 +1,113 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactNode,
+} from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import RawBottomSheet from 'react-native-raw-bottom-sheet';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles, durationsMs, radii, spacing } from '../theme';
+import { ListRow, type ListRowProps } from './ListRow';
+import { Text } from './Text';
+
+const HANDLE_HEIGHT = 25;
+const MAX_HEIGHT_RATIO = 0.85;
+
+const CloseSheetContext = createContext<(onClosed: () => void) => void>(onClosed => onClosed());
+
+interface SheetProps {
+  visible: boolean;
+  /** Called after the sheet has closed by a drag, the backdrop, Android Back or a `SheetAction`. */
+  onClose: () => void;
+  title?: string;
+  children: ReactNode;
+}
+
+/** A bottom sheet that is as tall as its content and scrolls when the content does not fit. */
+export function Sheet({ visible, ...sheetProps }: SheetProps) {
+  return visible ? <OpenSheet {...sheetProps} /> : null;
+}
+
+function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'visible'>) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
+  const isMotionReduced = useReducedMotion();
+  const sheetRef = useRef<ComponentRef<typeof RawBottomSheet>>(null);
+  const pendingActionRef = useRef<() => void>(undefined);
+  const [contentHeight, setContentHeight] = useState(0);
+  const height = Math.min(contentHeight + HANDLE_HEIGHT, windowHeight * MAX_HEIGHT_RATIO);
+
+  // The library animates to a fixed `height`, so `open` runs again once the content is measured.
+  useEffect(() => sheetRef.current?.open(), [height]);
+
+  function closeSheet(onClosed: () => void) {
+    pendingActionRef.current = onClosed;
+    sheetRef.current?.close();
+  }
+
+  function handleClosed() {
+    const pendingAction = pendingActionRef.current;
+    pendingActionRef.current = undefined;
+    onClose();
+    pendingAction?.();
+  }
+
+  return (
+    <RawBottomSheet
+      ref={sheetRef}
+      height={height}
+      draggable
+      closeOnPressBack
+      openDuration={isMotionReduced ? 0 : durationsMs.normal}
+      closeDuration={isMotionReduced ? 0 : durationsMs.fast}
+      onClose={handleClosed}
+      customModalProps={{ statusBarTranslucent: true, navigationBarTranslucent: true }}
+      customStyles={{
+        wrapper: styles.backdrop,
+        container: styles.sheet,
+        draggableIcon: styles.handle,
+      }}
+    >
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
+        onContentSizeChange={(_width, measuredHeight) => setContentHeight(measuredHeight)}
+      >
+        {title ? (
+          <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+        ) : null}
+        <CloseSheetContext value={closeSheet}>{children}</CloseSheetContext>
+      </ScrollView>
+    </RawBottomSheet>
+  );
+}
+
+interface SheetActionProps extends ListRowProps {
+  onPress: () => void;
+}
+
+/** A row that closes its sheet and then calls `onPress`, since iOS presents one modal at a time. */
+export function SheetAction({ onPress, ...rowProps }: SheetActionProps) {
+  const closeSheet = useContext(CloseSheetContext);
+  return <ListRow {...rowProps} onPress={() => closeSheet(onPress)} />;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  backdrop: { backgroundColor: colors.backdrop },
+  sheet: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: { backgroundColor: colors.border },
+  title: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+}));

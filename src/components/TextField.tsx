@@ -1,0 +1,109 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { createThemedStyles, radii, sizes, spacing, typography, useTheme } from '../theme';
+import { FieldError } from './FieldError';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** Shown below the input while there is no `error`. */
+  hint?: string;
+  error?: string;
+  /** A control placed before the input, below the label. */
+  leading?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  leading,
+  secureTextEntry,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const styles = useStyles();
+  const { colors, scheme } = useTheme();
+  const { t } = useTranslation();
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+
+  return (
+    <View style={styles.field}>
+      <Text aria-hidden variant="secondary" weight="semiBold">
+        {label}
+      </Text>
+      <View style={styles.row}>
+        {leading}
+        <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+          <TextInput
+            aria-label={label}
+            keyboardAppearance={scheme}
+            placeholderTextColor={colors.textMuted}
+            cursorColor={colors.accent}
+            secureTextEntry={secureTextEntry && !isRevealed}
+            onFocus={event => {
+              setIsFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={event => {
+              setIsFocused(false);
+              onBlur?.(event);
+            }}
+            style={[styles.input, style]}
+            {...inputProps}
+          />
+          {secureTextEntry && (
+            <IconButton
+              icon={isRevealed ? EyeOff : Eye}
+              color="textMuted"
+              label={t(isRevealed ? 'common.hidePassword' : 'common.showPassword')}
+              onPress={() => setIsRevealed(!isRevealed)}
+            />
+          )}
+        </View>
+      </View>
+      <FieldError message={error} />
+      {!error && hint ? (
+        <Text variant="secondary" color="textMuted">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  field: { gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  box: {
+    flex: 1,
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.control,
+    backgroundColor: colors.surface,
+  },
+  focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
+  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+    color: colors.text,
+  },
+}));

@@ -1,0 +1,21 @@
+export const dates = {
+  today: 'Today',
+  yesterday: 'Yesterday',
+  months: {
+    0: 'Jan',
+    1: 'Feb',
+    2: 'Mar',
+    3: 'Apr',
+    4: 'May',
+    5: 'Jun',
+    6: 'Jul',
+    7: 'Aug',
+    8: 'Sep',
+    9: 'Oct',
+    10: 'Nov',
+    11: 'Dec',
+  },
+  weekdays: { 0: 'Sun', 1: 'Mon', 2: 'Tue', 3: 'Wed', 4: 'Thu', 5: 'Fri', 6: 'Sat' },
+  date: '{{day}} {{month}} {{gregorianYear}}',
+  dayAndMonth: '{{day}} {{month}}',
+};

@@ -1,0 +1,52 @@
+export type ColorScheme = 'light' | 'dark';
+
+const darkColors = {
+  background: '#101418',
+  surface: '#151C22',
+  surfaceRaised: '#1E2831',
+  surfaceSelected: '#33414C',
+  border: '#26313A',
+  text: '#F7FAFC',
+  textMuted: '#93A1AC',
+  accent: '#7DD3FC',
+  onAccent: '#0A1117',
+  accentSoft: '#16384B',
+  danger: '#F87171',
+  dangerSoft: '#331F22',
+  warning: '#F59E0B',
+  warningSoft: '#302716',
+  success: '#34D399',
+  successSoft: '#15302A',
+  onAvatar: '#FFFFFF',
+  pressed: '#F7FAFC14',
+  backdrop: '#000000A6',
+};
+
+export type ColorName = keyof typeof darkColors;
+export type Colors = Record<ColorName, string>;
+
+const lightColors: Colors = {
+  background: '#F3F6F8',
+  surface: '#FFFFFF',
+  surfaceRaised: '#E6ECF0',
+  surfaceSelected: '#FFFFFF',
+  border: '#D9E1E7',
+  text: '#101418',
+  textMuted: '#55636E',
+  accent: '#0369A1',
+  onAccent: '#FFFFFF',
+  accentSoft: '#D9EEFB',
+  danger: '#B91C1C',
+  dangerSoft: '#F9E3E3',
+  warning: '#A14A06',
+  warningSoft: '#F8EBDC',
+  success: '#047857',
+  successSoft: '#DFF3EA',
+  onAvatar: '#FFFFFF',
+  pressed: '#10141812',
+  backdrop: '#10141880',
+};
+
+export const colorsByScheme: Record<ColorScheme, Colors> = { dark: darkColors, light: lightColors };
+
+export const avatarColors = ['#0369A1', '#047857', '#B45309', '#6D28D9', '#BE185D', '#0F766E'];
