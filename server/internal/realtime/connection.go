@@ -1,0 +1,85 @@
+package realtime
+
+import (
+	"context"
+	"strings"
+	"sync"
+
+	"github.com/zishang520/socket.io/servers/socket/v3"
+)
+
+// connection is one Socket.IO client, from its CONNECT packet until its WebSocket closes.
+type connection struct {
+	client *socket.Socket
+	// ctx ends when the WebSocket closes.
+	ctx context.Context
+	// identity is guarded by the registry's mutex.
+	identity Identity
+
+	mutex      sync.Mutex
+	isAccepted bool
+	// pendingPackets holds the packets emitted between registration and the CONNECT response.
+	pendingPackets []string
+}
+
+// newConnection wraps client. onClose runs after ctx ends, possibly more than once.
+func newConnection(client *socket.Socket, onClose func(*connection)) *connection {
+	ctx, cancel := context.WithCancel(context.Background())
+	c := &connection{client: client, ctx: ctx}
+	handleClose := func(...any) {
+		cancel()
+		onClose(c)
+	}
+	_ = client.Conn().On("close", handleClose)
+	if client.Conn().ReadyState() == "closed" {
+		handleClose()
+	}
+	// A client that leaves the namespace would otherwise keep its WebSocket open indefinitely.
+	_ = client.On("disconnect", func(...any) { c.close() })
+	return c
+}
+
+// accept calls sendResponse, waits until the library has queued the CONNECT response, and sends
+// the pending packets behind it. It returns false if the connection closed first.
+//
+// The library queues the response before it can route the client's packets. Blocking the reader
+// goroutine here keeps an immediate reply from being rejected as out of order.
+func (c *connection) accept(sendResponse func()) bool {
+	responded := make(chan struct{})
+	sendResponse()
+	c.client.Enqueue(func() { close(responded) })
+	select {
+	case <-responded:
+	case <-c.ctx.Done():
+		return false
+	}
+
+	c.mutex.Lock()
+	defer c.mutex.Unlock()
+	for _, packet := range c.pendingPackets {
+		c.write(packet)
+	}
+	c.pendingPackets = nil
+	c.isAccepted = true
+	return c.client.Connected()
+}
+
+// send queues an encoded Socket.IO packet without waiting for the network.
+func (c *connection) send(packet string) {
+	c.mutex.Lock()
+	defer c.mutex.Unlock()
+	if c.isAccepted {
+		c.write(packet)
+	} else {
+		c.pendingPackets = append(c.pendingPackets, packet)
+	}
+}
+
+func (c *connection) write(packet string) {
+	c.client.Conn().Write(strings.NewReader(packet), nil, nil)
+}
+
+// close discards unsent packets. Socket.Disconnect would wait for a stalled client to read them.
+func (c *connection) close() {
+	c.client.Conn().Close(true)
+}
