@@ -1,3 +1,6 @@
+// Date tests expect the time zone of the app's users.
+process.env.TZ = 'Asia/Bangkok';
+
 // These packages ship ES modules or JSX, which Jest must transform.
 const transformedPackages = [
   '@react-native',

@@ -1,0 +1,7 @@
+export { expect } from '@playwright/test';
+
+export { accounts, type Account } from './accounts';
+export { getResponseData, type Api, type ApiSession, type Credentials } from './api';
+export type { AppPage } from './app';
+export type { DevServer } from './devServer';
+export { test } from './fixtures';

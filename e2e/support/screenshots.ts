@@ -1,0 +1,27 @@
+import type { Page } from '@playwright/test';
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { PROJECT_ROOT } from './paths';
+
+const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'build/screenshots');
+const MAX_ATTEMPT_COUNT = 6;
+const ATTEMPT_INTERVAL_MS = 150;
+
+/**
+ * Saves `page` once two consecutive frames are equal, which is when its transitions have ended.
+ * A page with a shimmer or a spinner never settles, so its last frame is saved.
+ */
+export async function captureScreenshot(page: Page, fileName: string): Promise<void> {
+  let frame = await page.screenshot();
+  for (let attemptCount = 1; attemptCount < MAX_ATTEMPT_COUNT; attemptCount++) {
+    await page.waitForTimeout(ATTEMPT_INTERVAL_MS);
+    const previousFrame = frame;
+    frame = await page.screenshot();
+    if (frame.equals(previousFrame)) {
+      break;
+    }
+  }
+  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+  await writeFile(path.join(OUTPUT_DIRECTORY, fileName), frame);
+}
