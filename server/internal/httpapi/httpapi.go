@@ -1,0 +1,83 @@
+// Package httpapi serves the operations of openapi.yaml on Fiber. A handler only passes the
+// validated request and its caller to a service.
+package httpapi
+
+import (
+	"context"
+	"log/slog"
+	"time"
+
+	"github.com/gofiber/fiber/v2"
+	"github.com/gofiber/fiber/v2/middleware/recover"
+
+	"nangan.app/server/api"
+	"nangan.app/server/internal/account"
+	"nangan.app/server/internal/contact"
+	"nangan.app/server/internal/database"
+	"nangan.app/server/internal/message"
+	"nangan.app/server/internal/room"
+	"nangan.app/server/internal/timeline"
+)
+
+//go:generate go tool oapi-codegen -config oapi-codegen.yaml ../../api/openapi.yaml
+
+// Options configures the Fiber app.
+type Options struct {
+	Logger *slog.Logger
+	// TrustedProxies lists the addresses and CIDR ranges whose X-Forwarded-For header is believed.
+	TrustedProxies []string
+}
+
+// Services holds what the handlers call.
+type Services struct {
+	DB       *database.DB
+	Accounts *account.Service
+	Contacts *contact.Service
+	Rooms    *room.Service
+	Messages *message.Service
+	Timeline *timeline.Service
+}
+
+// handlers implements StrictServerInterface, with one file for each resource.
+type handlers struct {
+	Services
+}
+
+// NewFiberApp returns a Fiber app with logging, error responses and panic recovery, and no route.
+func NewFiberApp(options Options) *fiber.App {
+	fiberApp := fiber.New(fiber.Config{
+		DisableStartupMessage: true,
+		// Services keep request strings after the handler returns.
+		Immutable: true,
+		// limitBody enforces the size limit, because BodyLimit does not apply to streamed bodies.
+		StreamRequestBody:            true,
+		DisablePreParseMultipartForm: true,
+		ReadTimeout:                  time.Minute,
+		WriteTimeout:                 2 * time.Minute,
+		IdleTimeout:                  2 * time.Minute,
+		EnableTrustedProxyCheck:      true,
+		TrustedProxies:               options.TrustedProxies,
+		ErrorHandler:                 newErrorHandler(options.Logger),
+	})
+	fiberApp.Use(newRequestLogger(options.Logger))
+	fiberApp.Use(recover.New(recover.Config{EnableStackTrace: true}))
+	return fiberApp
+}
+
+// Mount registers every operation behind its guard. The body limit also covers later routes.
+func Mount(fiberApp *fiber.App, services Services) error {
+	contract, err := api.LoadContract()
+	if err != nil {
+		return err
+	}
+	fiberApp.Use(limitBody)
+	registerGuards(fiberApp, contract, services.Accounts)
+	RegisterHandlers(fiberApp, NewStrictHandler(&handlers{services}, nil))
+	return nil
+}
+
+func (handlers *handlers) GetHealth(ctx context.Context, _ GetHealthRequestObject) (GetHealthResponseObject, error) {
+	var userCount int
+	err := handlers.DB.Reader(ctx).Raw("SELECT COUNT(*) FROM (SELECT 1 FROM users LIMIT 1)").Scan(&userCount).Error
+	return GetHealth200Response{}, err
+}

@@ -1,0 +1,157 @@
+// Package timeline is the one read path for rooms, messages and changes. History, catch-up and
+// live events all use its loaders, so they cannot disagree.
+package timeline
+
+import (
+	"context"
+	"math"
+	"slices"
+
+	"gorm.io/gorm"
+
+	"nangan.app/server/api"
+	"nangan.app/server/internal/changelog"
+	"nangan.app/server/internal/database"
+	"nangan.app/server/internal/membership"
+	"nangan.app/server/internal/model"
+)
+
+const (
+	defaultMessagePageSize = 50
+	changePageSize         = 200
+)
+
+// Service answers each request from one database snapshot. Room methods require a member.
+type Service struct {
+	db *database.DB
+}
+
+// NewService returns a timeline service.
+func NewService(db *database.DB) *Service {
+	return &Service{db: db}
+}
+
+// ListRooms returns the caller's rooms, most recent activity first.
+func (service *Service) ListRooms(ctx context.Context, callerID string) (api.RoomList, error) {
+	return database.Read(ctx, service.db, func(tx *gorm.DB) (list api.RoomList, err error) {
+		if list.Rooms, err = loadRooms(tx, callerID, nil); err != nil {
+			return list, err
+		}
+		list.UserSeq, err = changelog.GetUserSeq(tx, callerID)
+		return list, err
+	})
+}
+
+// GetRoom returns one room as the caller sees it.
+func (service *Service) GetRoom(ctx context.Context, callerID, roomID string) (api.Room, error) {
+	return readRoom(ctx, service.db, callerID, roomID, func(tx *gorm.DB) (api.Room, error) {
+		rooms, err := loadRooms(tx, callerID, []string{roomID})
+		if err != nil {
+			return api.Room{}, err
+		}
+		return rooms[0], nil
+	})
+}
+
+// ListMembers returns the room's members, longest-standing first.
+func (service *Service) ListMembers(ctx context.Context, callerID, roomID string) (api.MemberList, error) {
+	return readRoom(ctx, service.db, callerID, roomID, func(tx *gorm.DB) (list api.MemberList, err error) {
+		memberships, err := membership.ListMemberships(tx, roomID)
+		if err != nil {
+			return list, err
+		}
+		var userIDs []string
+		for _, member := range memberships {
+			list.Members = append(list.Members, member.ToMember())
+			userIDs = append(userIDs, member.UserID)
+		}
+		if list.Users, err = loadProfileList(tx, userIDs); err != nil {
+			return list, err
+		}
+		list.Seq, err = changelog.GetRoomSeq(tx, roomID)
+		return list, err
+	})
+}
+
+// GetMessage returns a message that the caller has just been allowed to write.
+func (service *Service) GetMessage(ctx context.Context, messageID string) (api.Message, error) {
+	return database.Read(ctx, service.db, func(tx *gorm.DB) (api.Message, error) {
+		messages, err := loadMessagesByID(tx, []string{messageID})
+		if err != nil {
+			return api.Message{}, err
+		}
+		return *messages[messageID], nil
+	})
+}
+
+// ListMessages returns the newest messages before params.Before, oldest first.
+func (service *Service) ListMessages(
+	ctx context.Context, callerID, roomID string, params api.ListMessagesParams,
+) (api.MessagePage, error) {
+	beforeSeq, pageSize := int64(math.MaxInt64), defaultMessagePageSize
+	if params.Before != nil {
+		beforeSeq = *params.Before
+	}
+	if params.Limit != nil {
+		pageSize = *params.Limit
+	}
+	return readRoom(ctx, service.db, callerID, roomID, func(tx *gorm.DB) (page api.MessagePage, err error) {
+		query := tx.Where("room_id = ? AND seq < ?", roomID, beforeSeq).Order("seq DESC")
+		rows, hasMore, err := findPage[model.Message](query, pageSize)
+		if err != nil {
+			return page, err
+		}
+		slices.Reverse(rows)
+		page.HasMore, page.Messages = hasMore, presentMessages(rows)
+		var userIDs []string
+		for index := range page.Messages {
+			userIDs = append(userIDs, listReferencedUserIDs(&page.Messages[index])...)
+		}
+		if page.Users, err = loadProfileList(tx, userIDs); err != nil {
+			return page, err
+		}
+		page.Seq, err = changelog.GetRoomSeq(tx, roomID)
+		return page, err
+	})
+}
+
+// ListRoomChanges returns one page of the room's changes after afterSeq.
+func (service *Service) ListRoomChanges(ctx context.Context, callerID, roomID string, afterSeq int64) (api.RoomChangePage, error) {
+	return readRoom(ctx, service.db, callerID, roomID, func(tx *gorm.DB) (api.RoomChangePage, error) {
+		query := tx.Where("room_id = ? AND seq > ?", roomID, afterSeq).Order("seq")
+		entries, hasMore, err := findPage[model.RoomChange](query, changePageSize)
+		if err != nil {
+			return api.RoomChangePage{}, err
+		}
+		changes, err := LoadRoomChanges(tx, entries)
+		return api.RoomChangePage{Changes: changes, HasMore: hasMore}, err
+	})
+}
+
+// ListUserChanges returns one page of the caller's own changes after afterSeq.
+func (service *Service) ListUserChanges(ctx context.Context, callerID string, afterSeq int64) (api.UserChangePage, error) {
+	return database.Read(ctx, service.db, func(tx *gorm.DB) (api.UserChangePage, error) {
+		query := tx.Where("user_id = ? AND seq > ?", callerID, afterSeq).Order("seq")
+		entries, hasMore, err := findPage[model.UserChange](query, changePageSize)
+		if err != nil {
+			return api.UserChangePage{}, err
+		}
+		changes, err := LoadUserChanges(tx, callerID, entries)
+		return api.UserChangePage{Changes: changes, HasMore: hasMore}, err
+	})
+}
+
+// readRoom runs load on a snapshot in which the caller is a member of the room.
+func readRoom[T any](ctx context.Context, db *database.DB, callerID, roomID string, load func(tx *gorm.DB) (T, error)) (T, error) {
+	return database.Read(ctx, db, func(tx *gorm.DB) (result T, err error) {
+		if _, err := membership.RequireMember(tx, roomID, callerID); err != nil {
+			return result, err
+		}
+		return load(tx)
+	})
+}
+
+func findPage[Row any](query *gorm.DB, pageSize int) (rows []Row, hasMore bool, err error) {
+	err = query.Limit(pageSize + 1).Find(&rows).Error
+	return rows[:min(len(rows), pageSize)], len(rows) > pageSize, err
+}
