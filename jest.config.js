@@ -17,8 +17,8 @@ const transformedPackages = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
-  roots: ['<rootDir>/src', '<rootDir>/dev'],
-  testMatch: ['**/*.test.ts?(x)'],
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/scripts'],
+  testMatch: ['**/*.test.{js,ts,tsx}'],
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/jest.setup.js'],
   transform: { '\\.mjs$': 'babel-jest' },

@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">หน้างาน</string>
+</resources>
