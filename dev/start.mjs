@@ -1,0 +1,57 @@
+// Starts the dev server, Metro and the browser preview. When one of them exits, the others stop.
+import concurrently from 'concurrently';
+import { readFileSync } from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const SERVER_ADDRESS = '127.0.0.1:8080';
+const SERVER_URL = `http://${SERVER_ADDRESS}`;
+const PREVIEW_URL = 'http://127.0.0.1:5173';
+const METRO_URL = 'http://localhost:8081';
+const POLL_INTERVAL_MS = 500;
+
+async function waitUntilReady(url) {
+  const isReady = () =>
+    fetch(url).then(
+      response => response.ok,
+      () => false
+    );
+  while (!(await isReady())) {
+    await sleep(POLL_INTERVAL_MS);
+  }
+}
+
+async function printSummaryWhenReady() {
+  await Promise.all([`${SERVER_URL}/healthz`, PREVIEW_URL].map(waitUntilReady));
+  const accounts = JSON.parse(readFileSync('server/dev/accounts.json', 'utf8'));
+  const loginLines = accounts.map(
+    ({ email, password, phone, displayName }) =>
+      `  ${email.padEnd(26)} ${password}  ${phone}  ${displayName}`
+  );
+  console.log(`
+Nangan is running. Press Ctrl-C to stop.
+
+  Preview        ${PREVIEW_URL}  (each tab is a separate phone)
+  Mail and SMS   ${SERVER_URL}/dev/inbox
+  Server         ${SERVER_URL}
+  Metro          ${METRO_URL}
+
+Test logins:
+${loginLines.join('\n')}
+`);
+}
+
+const { result } = concurrently(
+  [
+    { name: 'server', command: `go -C server run ./dev -addr ${SERVER_ADDRESS} -data-dir data` },
+    { name: 'metro', command: 'react-native start --no-interactive' },
+    { name: 'preview', command: 'npm run --silent preview' },
+  ],
+  { killOthersOn: ['success', 'failure'], prefixColors: 'auto', padPrefix: true }
+);
+
+void printSummaryWhenReady();
+
+await result.then(
+  () => process.exit(0),
+  () => process.exit(1)
+);
