@@ -9,7 +9,7 @@ interface Option<Value> extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'
   value: Value;
 }
 
-interface OptionSheetProps<Value extends string> {
+export interface OptionSheetProps<Value extends string> {
   visible: boolean;
   title: string;
   options: readonly Option<Value>[];

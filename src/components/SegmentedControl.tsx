@@ -5,7 +5,7 @@ import { Text } from './Text';
 
 interface SegmentedControlProps<Value extends string> {
   label: string;
-  options: readonly { value: Value; label: string }[];
+  options: readonly { value: Value; title: string }[];
   value: Value;
   onChange: (value: Value) => void;
   style?: StyleProp<ViewStyle>;
@@ -27,7 +27,7 @@ export function SegmentedControl<Value extends string>({
           <Pressable
             key={option.value}
             role="radio"
-            aria-label={option.label}
+            aria-label={option.title}
             aria-checked={isSelected}
             hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
             onPress={() => onChange(option.value)}
@@ -38,7 +38,7 @@ export function SegmentedControl<Value extends string>({
             ]}
           >
             <Text variant="secondary" weight="semiBold" color={isSelected ? 'text' : 'textMuted'}>
-              {option.label}
+              {option.title}
             </Text>
           </Pressable>
         );

@@ -4,9 +4,10 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { createThemedStyles, radii, sizes, spacing, typography, useTheme } from '../theme';
+import { createThemedStyles, spacing, typography, useTheme } from '../theme';
 import { FieldError } from './FieldError';
 import { IconButton } from './IconButton';
+import { InputFrame } from './InputFrame';
 import { Text } from './Text';
 
 export interface TextFieldProps extends TextInputProps {
@@ -43,7 +44,7 @@ export function TextField({
       </Text>
       <View style={styles.row}>
         {leading}
-        <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+        <InputFrame isFocused={isFocused} isInvalid={Boolean(error)}>
           <TextInput
             aria-label={label}
             keyboardAppearance={scheme}
@@ -69,7 +70,7 @@ export function TextField({
               onPress={() => setIsRevealed(!isRevealed)}
             />
           )}
-        </View>
+        </InputFrame>
       </View>
       <FieldError message={error} />
       {!error && hint ? (
@@ -84,18 +85,6 @@ export function TextField({
 const useStyles = createThemedStyles(({ colors }) => ({
   field: { gap: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.sm },
-  box: {
-    flex: 1,
-    minHeight: sizes.control,
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radii.control,
-    backgroundColor: colors.surface,
-  },
-  focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
-  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
   input: {
     flex: 1,
     minWidth: 0,

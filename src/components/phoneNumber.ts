@@ -38,3 +38,12 @@ export function formatPhoneNumber(e164: string): string {
     ? phoneNumber.formatNational()
     : phoneNumber.formatInternational();
 }
+
+/** For `useFormSubmit`: the error codes that belong beside a field named `phone`. */
+export const phoneErrorFields = {
+  phone_invalid: 'phone',
+  phone_too_short: 'phone',
+  phone_too_long: 'phone',
+  phone_not_mobile: 'phone',
+  phone_taken: 'phone',
+} as const;

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ApiError, getErrorCode, type ApiErrorCode } from '../api/errors';
 import { getErrorMessage } from '../i18n/errors';
 
-interface FormSubmit {
+export interface FormSubmit {
   submit: () => void;
   isSubmitting: boolean;
   /** The translated cause of a failure that concerns no field, such as a lost connection. */

@@ -19,7 +19,7 @@ function getDayNumber(date: Date): number {
 function getDateParts(date: Date, t: TFunction) {
   return {
     day: date.getDate(),
-    month: t(`dates.months.${date.getMonth() as MonthIndex}`),
+    month: t(`dates.months.${String(date.getMonth()) as MonthIndex}`),
     gregorianYear: date.getFullYear(),
     buddhistYear: date.getFullYear() + BUDDHIST_ERA_OFFSET_YEARS,
   };
@@ -57,7 +57,7 @@ export function formatListTime(date: Date, now: Date, t: TFunction): string {
   const ageDays = getDayNumber(now) - getDayNumber(date);
   if (ageDays <= 0) return formatTime(date);
   if (ageDays === 1) return t('dates.yesterday');
-  if (ageDays < DAYS_PER_WEEK) return t(`dates.weekdays.${date.getDay() as WeekdayIndex}`);
+  if (ageDays < DAYS_PER_WEEK) return t(`dates.weekdays.${String(date.getDay()) as WeekdayIndex}`);
   if (date.getFullYear() === now.getFullYear())
     return t('dates.dayAndMonth', getDateParts(date, t));
   return formatDate(date, t);

@@ -15,11 +15,12 @@ export type TabParams = {
 type AccountRouteParams = {
   Welcome: undefined;
   SignUp: undefined;
-  SignIn: undefined;
-  Recover: { email?: string } | undefined;
+  SignIn: { email: string } | undefined;
+  Recover: { email: string } | undefined;
+  RecoverySent: { email: string };
   VerifyEmail: undefined;
   LinkPhone: undefined;
-  SmsCode: { phone: string };
+  SmsCode: { phone: string; sentAtMs: number };
   ProfileSetup: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   EditName: undefined;

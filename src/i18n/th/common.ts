@@ -17,5 +17,7 @@ export const common: Translation<typeof english> = {
   offline: 'ออฟไลน์ กำลังรอสัญญาณ',
   offlineWithUnsent_other: 'ออฟไลน์ มี {{count}} ข้อความรอส่ง',
   storageFailure: 'พื้นที่ในเครื่องเต็ม ข้อความที่ยังไม่ได้ส่งอาจหายหากปิดแอป',
+  discardTitle: 'ทิ้งการแก้ไขใช่ไหม',
+  discard: 'ทิ้งการแก้ไข',
   tabs: { chats: 'แชท', contacts: 'รายชื่อ', settings: 'ตั้งค่า' },
 };

@@ -1,0 +1,27 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog } from './ConfirmDialog';
+
+interface DiscardChangesGuardProps {
+  hasChanges: boolean;
+}
+
+/** Asks before the screen is left by the back button, a swipe or Android Back. */
+export function DiscardChangesGuard({ hasChanges }: DiscardChangesGuardProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+  return (
+    <ConfirmDialog
+      visible={blockedAction !== undefined}
+      title={t('common.discardTitle')}
+      confirmLabel={t('common.discard')}
+      destructive
+      onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+      onCancel={() => setBlockedAction(undefined)}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import { NavigationContainer } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StatusBar } from 'react-native';
+
+import { EditNameScreen } from '../screens/EditNameScreen';
+import { LinkPhoneScreen } from '../screens/LinkPhoneScreen';
+import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
+import { RecoverScreen } from '../screens/RecoverScreen';
+import { RecoverySentScreen } from '../screens/RecoverySentScreen';
+import { SignInScreen } from '../screens/SignInScreen';
+import { SignUpScreen } from '../screens/SignUpScreen';
+import { SmsCodeScreen } from '../screens/SmsCodeScreen';
+import { VerifyEmailScreen } from '../screens/VerifyEmailScreen';
+import { WelcomeScreen } from '../screens/WelcomeScreen';
+import { useTheme } from '../theme';
+import { renderChatRoutes } from './chatRoutes';
+import { createNavigationTheme } from './navigationTheme';
+import { Stack } from './routes';
+import { TabNavigator } from './TabNavigator';
+import { useAccountStage, type AccountStage } from './useAccountStage';
+
+/** `navigationKey` closes these screens when a session starts or ends. */
+function renderRecoveryRoutes(navigationKey: string): ReactNode {
+  return (
+    <Stack.Group navigationKey={navigationKey}>
+      <Stack.Screen name="Recover" component={RecoverScreen} />
+      <Stack.Screen name="RecoverySent" component={RecoverySentScreen} />
+    </Stack.Group>
+  );
+}
+
+/** The first screen of a stage is the one it opens on, which makes onboarding resumable. */
+function renderRoutes(stage: AccountStage): ReactNode {
+  switch (stage) {
+    case 'signedOut':
+      return (
+        <>
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          <Stack.Screen name="SignUp" component={SignUpScreen} />
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          {renderRecoveryRoutes('signedOut')}
+        </>
+      );
+    case 'needsEmail':
+    case 'needsPhone':
+      return (
+        <>
+          {stage === 'needsEmail' && (
+            <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
+          )}
+          <Stack.Screen name="LinkPhone" component={LinkPhoneScreen} />
+          <Stack.Screen name="SmsCode" component={SmsCodeScreen} />
+          {renderRecoveryRoutes('onboarding')}
+        </>
+      );
+    case 'needsName':
+      return <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />;
+    case 'signedIn':
+      return (
+        <>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="EditName" component={EditNameScreen} />
+          {renderChatRoutes(Stack)}
+        </>
+      );
+  }
+}
+
+export function RootNavigator() {
+  const theme = useTheme();
+  const stage = useAccountStage();
+  return (
+    <NavigationContainer theme={createNavigationTheme(theme)}>
+      <StatusBar barStyle={theme.scheme === 'dark' ? 'light-content' : 'dark-content'} />
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {renderRoutes(stage)}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
