@@ -1,0 +1,106 @@
+import type {
+  Member,
+  Message,
+  Profile,
+  Room,
+  RoomChange,
+  User,
+  UserChange,
+} from '../../src/api/types';
+import { applyRoomChange } from '../../src/cache/overview';
+import { createApiError, createMessage, CURRENT_USER } from './fixtures';
+
+export interface StubSeed {
+  /** Null starts the app signed out. */
+  user?: User | null;
+  rooms?: Room[];
+  contacts?: Profile[];
+  profiles?: Profile[];
+  /** By room id, oldest first. */
+  messages?: Record<string, Message[]>;
+  members?: Record<string, Member[]>;
+}
+
+export type StubData = ReturnType<typeof createStubData>;
+
+/** The state behind the stub backend, with a log for each room and one for the user. */
+export function createStubData(seed: StubSeed) {
+  const { contacts = [], profiles = [], members = {} } = seed;
+  const account = { user: seed.user ?? CURRENT_USER };
+  const users = [...contacts, ...profiles];
+  const rooms = new Map<string, Room>();
+  const messages = Object.values(seed.messages ?? {}).flat();
+  const roomChanges: RoomChange[] = [];
+  const userChanges: UserChange[] = [];
+
+  function getMessages(roomId: string) {
+    return messages.filter(message => message.roomId === roomId);
+  }
+
+  function getRoom(roomId = ''): Room {
+    const room = rooms.get(roomId);
+    if (!room) {
+      throw createApiError('room_not_found');
+    }
+    return room;
+  }
+
+  function addRoomChange(
+    roomId: string,
+    fields: Pick<RoomChange, 'type' | 'entityId'> & Partial<RoomChange>
+  ): RoomChange {
+    const room = getRoom(roomId);
+    const change: RoomChange = { log: 'room', roomId, seq: room.seq + 1, users: [], ...fields };
+    roomChanges.push(change);
+    rooms.set(roomId, { ...applyRoomChange(room, change, account.user.id), seq: change.seq });
+    return change;
+  }
+
+  function addUserChange(fields: Omit<UserChange, 'log' | 'seq'>): UserChange {
+    const change: UserChange = { log: 'user', seq: userChanges.length + 1, ...fields };
+    userChanges.push(change);
+    return change;
+  }
+
+  for (const room of seed.rooms ?? []) {
+    const lastMessage = room.lastMessage ?? getMessages(room.id).at(-1);
+    const seq = Math.max(room.seq, lastMessage?.seq ?? 0);
+    rooms.set(room.id, { ...room, lastMessage, seq, users: [...room.users, ...users] });
+  }
+
+  return {
+    account,
+    contacts,
+    users,
+    members,
+    rooms,
+    roomChanges,
+    userChanges,
+    getRoom,
+    getMessages,
+    addRoomChange,
+    addUserChange,
+
+    addMessage(roomId: string, overrides: Partial<Message> = {}): RoomChange {
+      const seq = getRoom(roomId).seq + 1;
+      const message = createMessage({
+        createdAt: new Date().toISOString(),
+        ...overrides,
+        roomId,
+        seq,
+      });
+      messages.push(message);
+      return addRoomChange(roomId, { type: 'message:new', entityId: message.id, message });
+    },
+
+    /** Replaces the user's view of a room. Without `room`, the user is no longer a member. */
+    setMembership(roomId: string, room?: Room): UserChange {
+      if (room) {
+        rooms.set(roomId, room);
+      } else {
+        rooms.delete(roomId);
+      }
+      return addUserChange({ type: 'membership:update', entityId: roomId, room });
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import { useState } from 'react';
+
+import type { User } from '../api/types';
+import { useAppSelector } from '../state/hooks';
+import { selectSessionStatus, type SessionStatus } from '../state/sessionSlice';
+
+export type { SessionStatus };
+
+export function useSessionStatus(): SessionStatus {
+  return useAppSelector(selectSessionStatus);
+}
+
+/** Returns the account, or null while signed out. */
+export function useOptionalUser(): User | null {
+  return useAppSelector(({ session }) => (session.isActive ? session.user : null));
+}
+
+/** Returns the account. A screen that is still mounted after sign-out keeps the last one. */
+export function useCurrentUser(): User {
+  const user = useOptionalUser();
+  const [lastUser, setLastUser] = useState(user);
+  if (user && user !== lastUser) {
+    setLastUser(user);
+  }
+  const currentUser = user ?? lastUser;
+  if (!currentUser) {
+    throw new Error('useCurrentUser was called while signed out');
+  }
+  return currentUser;
+}
+
+/** Reports whether the server ended the last session. */
+export function useWasSessionRevoked(): boolean {
+  return useAppSelector(state => state.session.wasRevoked);
+}

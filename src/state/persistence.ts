@@ -1,0 +1,120 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+
+import type { Cache } from '../cache/cache';
+import { exportCache, importCache } from '../cache/storedCache';
+import type { KeyValueStorage } from '../native/storage';
+import { outboxRestored } from '../outbox/outboxSlice';
+import { storageAccessed } from './deviceSlice';
+import { draftsRestored } from './draftsSlice';
+import { preferencesChanged } from './preferencesSlice';
+import { userRestored } from './sessionSlice';
+import type { AppStore, RootState } from './store';
+import { createStoredValue, type StoredValueDefinition } from './storedValue';
+
+interface StateDefinition<Value> extends Pick<
+  StoredValueDefinition<Value>,
+  'key' | 'formatVersion' | 'writeDelayMs'
+> {
+  select(state: RootState): Value | undefined;
+  createRestoreAction(value: Value): UnknownAction;
+}
+
+export type Persistence = ReturnType<typeof createPersistence>;
+
+/** Mirrors the store and the cache to `storage`, each part under its own key. */
+export function createPersistence(storage: KeyValueStorage, store: AppStore, cache: Cache) {
+  const unsubscribers: (() => void)[] = [];
+
+  function defineValue<Value>(definition: StoredValueDefinition<Value>) {
+    return createStoredValue(storage, definition, result =>
+      store.dispatch(storageAccessed(result))
+    );
+  }
+
+  function defineState<Value>({
+    select,
+    createRestoreAction,
+    ...definition
+  }: StateDefinition<Value>) {
+    const getValue = () => select(store.getState());
+    const restoreValue = (value: Value) => void store.dispatch(createRestoreAction(value));
+    const storedValue = defineValue({ ...definition, getValue, restoreValue });
+
+    function subscribe() {
+      let previousValue = getValue();
+      return store.subscribe(() => {
+        if (getValue() !== previousValue) {
+          previousValue = getValue();
+          storedValue.scheduleWrite();
+        }
+      });
+    }
+
+    return { ...storedValue, subscribe };
+  }
+
+  const preferences = defineState({
+    key: 'preferences',
+    formatVersion: 1,
+    writeDelayMs: 0,
+    select: state => state.preferences,
+    createRestoreAction: preferencesChanged,
+  });
+  const user = defineState({
+    key: 'user',
+    formatVersion: 1,
+    writeDelayMs: 0,
+    select: state => state.session.user ?? undefined,
+    createRestoreAction: userRestored,
+  });
+  const drafts = defineState({
+    key: 'drafts',
+    formatVersion: 1,
+    writeDelayMs: 300,
+    select: state => state.drafts,
+    createRestoreAction: draftsRestored,
+  });
+  // Unsent messages exist nowhere else: a new `formatVersion` needs a migration from the old one.
+  const outbox = defineState({
+    key: 'outbox',
+    formatVersion: 1,
+    writeDelayMs: 0,
+    select: state => state.outbox,
+    createRestoreAction: outboxRestored,
+  });
+  const storedCache = defineValue({
+    key: 'cache',
+    formatVersion: 1,
+    writeDelayMs: 1000,
+    getValue: () => exportCache(cache),
+    restoreValue: value => importCache(cache, value),
+  });
+  const storedStates = [preferences, user, drafts, outbox];
+  const storedValues = [...storedStates, storedCache];
+
+  async function flush() {
+    await Promise.all(storedValues.map(value => value.flush()));
+  }
+
+  return {
+    /** Restores every part, and from then on stores each change. */
+    async start() {
+      await Promise.all(storedValues.map(value => value.restore()));
+      unsubscribers.push(
+        ...storedStates.map(state => state.subscribe()),
+        cache.subscribe(storedCache.scheduleWrite)
+      );
+    },
+    flush,
+    flushOutbox: outbox.flush,
+    /** Writes every part of the account's data, changed or not. */
+    rewriteAccountData() {
+      [user, drafts, outbox, storedCache].forEach(value => value.scheduleWrite());
+      return flush();
+    },
+    stop() {
+      unsubscribers.splice(0).forEach(unsubscribe => unsubscribe());
+      storedValues.forEach(value => value.stop());
+    },
+  };
+}
