@@ -9,8 +9,17 @@ export function createNetworkMonitor(): NetworkMonitor {
 
   return {
     subscribe(listener) {
-      // An unknown state (null) counts as online, so that requests are attempted.
-      return NetInfo.addEventListener(state => listener(state.isConnected !== false));
+      let previousConnection: string | undefined;
+      // NetInfo also reports changes of detail, such as the signal strength.
+      return NetInfo.addEventListener(({ type, isConnected }) => {
+        // An unknown state (null) counts as online, so that requests are attempted.
+        const isOnline = isConnected !== false;
+        const connection = isOnline ? type : 'none';
+        if (connection !== previousConnection) {
+          previousConnection = connection;
+          listener(isOnline);
+        }
+      });
     },
   };
 }
