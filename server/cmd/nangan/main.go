@@ -1,0 +1,72 @@
+// Command nangan runs the production server. docs/configuration.md lists its variables.
+package main
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"net"
+	"os"
+	"os/signal"
+	"syscall"
+
+	"github.com/caarlos0/env/v11"
+	"github.com/jonboulle/clockwork"
+
+	"nangan.app/server/internal/app"
+	"nangan.app/server/internal/config"
+	"nangan.app/server/internal/mail"
+	"nangan.app/server/internal/sms"
+)
+
+const passwordCost = 12
+
+func main() {
+	settings, err := config.Load(env.ToMap(os.Environ()))
+	if err != nil {
+		fmt.Fprintf(os.Stderr, "invalid configuration:\n%v\n", err)
+		os.Exit(1)
+	}
+	logger := slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel}))
+	if err := runServer(settings, logger); err != nil {
+		logger.Error("server failed", "error", err)
+		os.Exit(1)
+	}
+	logger.Info("server stopped")
+}
+
+func runServer(settings config.Config, logger *slog.Logger) (err error) {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	defer stop()
+
+	server, err := app.New(ctx, app.Options{
+		DataDirectory:  settings.DataDirectory,
+		PublicURL:      settings.PublicURL,
+		TrustedProxies: settings.TrustedProxies,
+		Limits:         settings.Limits,
+		PasswordCost:   passwordCost,
+		Clock:          clockwork.NewRealClock(),
+		Logger:         logger,
+		Mail: mail.NewSMTPSender(mail.SMTPOptions{
+			Host:       settings.SMTPHost,
+			Port:       int(settings.SMTPPort),
+			Username:   settings.SMTPUsername,
+			Password:   settings.SMTPPassword,
+			From:       settings.MailFrom,
+			Encryption: settings.SMTPEncryption,
+		}),
+		SMS: sms.NewGatewaySender(settings.SMSGatewayURL, settings.SMSGatewayToken),
+	})
+	if err != nil {
+		return err
+	}
+	defer func() { err = errors.Join(err, server.Close()) }()
+
+	listener, err := net.Listen("tcp", settings.Address)
+	if err != nil {
+		return fmt.Errorf("NANGAN_ADDRESS: %w", err)
+	}
+	logger.Info("server listening", "address", listener.Addr().String())
+	return server.Serve(ctx, listener)
+}

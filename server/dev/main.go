@@ -1,0 +1,86 @@
+// Command dev runs the server for development and end-to-end tests: with a demo crew, an inbox
+// that receives all mail and SMS, and a clock that can be advanced.
+package main
+
+import (
+	"context"
+	_ "embed"
+	"errors"
+	"flag"
+	"log/slog"
+	"net"
+	"os"
+	"os/signal"
+	"syscall"
+
+	"github.com/caarlos0/env/v11"
+	"github.com/gofiber/fiber/v2"
+	"github.com/gofiber/fiber/v2/middleware/cors"
+	"golang.org/x/crypto/bcrypt"
+
+	"nangan.app/server/dev/inbox"
+	"nangan.app/server/dev/seed"
+	"nangan.app/server/internal/app"
+	"nangan.app/server/internal/config"
+)
+
+//go:embed accounts.json
+var accountsJSON []byte
+
+func main() {
+	address := flag.String("addr", "127.0.0.1:8080", "host and port to listen on; port 0 picks a free one")
+	dataDirectory := flag.String("data-dir", "data", "data directory; seeded when it has no database")
+	flag.Parse()
+
+	logger := slog.New(slog.NewTextHandler(os.Stderr, nil))
+	if err := runServer(*address, *dataDirectory, logger); err != nil {
+		logger.Error("dev server failed", "error", err)
+		os.Exit(1)
+	}
+}
+
+func runServer(address, dataDirectory string, logger *slog.Logger) (err error) {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	defer stop()
+
+	limits, err := config.LoadLimits(env.ToMap(os.Environ()))
+	if err != nil {
+		return err
+	}
+	if err := seed.CreateIfMissing(ctx, dataDirectory, accountsJSON); err != nil {
+		return err
+	}
+	listener, err := net.Listen("tcp", address)
+	if err != nil {
+		return err
+	}
+	devInbox, err := inbox.Start(logger)
+	if err != nil {
+		return err
+	}
+	defer func() { err = errors.Join(err, devInbox.Close()) }()
+
+	serverURL := "http://" + listener.Addr().String()
+	clock := startClock(ctx)
+	server, err := app.New(ctx, app.Options{
+		DataDirectory: dataDirectory,
+		PublicURL:     serverURL,
+		Limits:        limits,
+		PasswordCost:  bcrypt.MinCost,
+		Clock:         clock,
+		Logger:        logger,
+		Mail:          devInbox.MailSender,
+		SMS:           devInbox.SMSSender,
+		// The browser preview has another origin.
+		Middleware: []fiber.Handler{cors.New(cors.Config{MaxAge: 3600})},
+	})
+	if err != nil {
+		return err
+	}
+	defer func() { err = errors.Join(err, server.Close()) }()
+	devInbox.Mount(server.Fiber)
+	server.Fiber.Post("/dev/clock/advance", clock.handleAdvance)
+
+	logger.Info("dev server listening", "url", serverURL, "inbox", serverURL+"/dev/inbox")
+	return server.Serve(ctx, listener)
+}

@@ -1,0 +1,157 @@
+// Package app wires the server from explicit dependencies, which each entry point supplies.
+package app
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"net"
+	"os"
+	"path/filepath"
+	"time"
+
+	"github.com/gofiber/fiber/v2"
+	"github.com/jonboulle/clockwork"
+
+	"nangan.app/server/api"
+	"nangan.app/server/internal/account"
+	"nangan.app/server/internal/apperror"
+	"nangan.app/server/internal/config"
+	"nangan.app/server/internal/contact"
+	"nangan.app/server/internal/database"
+	"nangan.app/server/internal/httpapi"
+	"nangan.app/server/internal/mail"
+	"nangan.app/server/internal/message"
+	"nangan.app/server/internal/pages"
+	"nangan.app/server/internal/realtime"
+	"nangan.app/server/internal/room"
+	"nangan.app/server/internal/sms"
+	"nangan.app/server/internal/timeline"
+)
+
+// DatabaseFileName is the SQLite file inside the data directory.
+const DatabaseFileName = "nangan.db"
+
+// shutdownTimeout is how long requests in progress may take to finish.
+const shutdownTimeout = 15 * time.Second
+
+// Options holds the server's dependencies and settings.
+type Options struct {
+	// DataDirectory is created when it does not exist.
+	DataDirectory string
+	// PublicURL is the base of mailed links, without a trailing slash.
+	PublicURL      string
+	TrustedProxies []string
+	Limits         config.Limits
+	// PasswordCost is the bcrypt cost of new password hashes.
+	PasswordCost int
+	Clock        clockwork.Clock
+	Logger       *slog.Logger
+	Mail         mail.Sender
+	SMS          sms.Sender
+	// Middleware runs before every route.
+	Middleware []fiber.Handler
+}
+
+// App is a wired server.
+type App struct {
+	httpapi.Services
+	Fiber     *fiber.App
+	hub       *realtime.Hub
+	publisher *realtime.Publisher
+}
+
+// New opens the database and registers all routes. The caller must Close the app.
+func New(ctx context.Context, options Options) (*App, error) {
+	if err := os.MkdirAll(options.DataDirectory, 0o700); err != nil {
+		return nil, fmt.Errorf("create data directory: %w", err)
+	}
+	db, err := database.Open(ctx, filepath.Join(options.DataDirectory, DatabaseFileName))
+	if err != nil {
+		return nil, err
+	}
+	app := &App{}
+	if err := app.createServices(db, options); err != nil {
+		return nil, errors.Join(err, db.Close())
+	}
+	app.hub = realtime.NewHub(realtime.Options{Authenticate: app.authenticateSocket, Logger: options.Logger})
+	app.publisher = realtime.NewPublisher(db, app.hub, options.Logger)
+	db.SetCommitListener(app.publisher.Enqueue)
+	if err := app.mountRoutes(options); err != nil {
+		return nil, errors.Join(err, app.Close())
+	}
+	return app, nil
+}
+
+// Serve answers requests on listener until ctx ends, then waits for the requests in progress.
+func (app *App) Serve(ctx context.Context, listener net.Listener) error {
+	serveErrors := make(chan error, 1)
+	go func() { serveErrors <- app.Fiber.Listener(listener) }()
+	select {
+	case err := <-serveErrors:
+		return fmt.Errorf("serve HTTP: %w", err)
+	case <-ctx.Done():
+	}
+	shutdownError := app.Fiber.ShutdownWithTimeout(shutdownTimeout)
+	// Shutdown closes only a listener that Fiber has already started to accept on.
+	_ = listener.Close()
+	return errors.Join(shutdownError, <-serveErrors)
+}
+
+// Close disconnects all sockets, finishes background work and closes the database. Call it after
+// Serve has returned.
+func (app *App) Close() error {
+	app.hub.Close()
+	app.Accounts.WaitForRecoveryMails()
+	app.publisher.Close()
+	return app.DB.Close()
+}
+
+func (app *App) createServices(db *database.DB, options Options) error {
+	accounts, err := account.NewService(account.Options{
+		DB:               db,
+		Clock:            options.Clock,
+		Logger:           options.Logger,
+		Mail:             options.Mail,
+		SMS:              options.SMS,
+		PublicURL:        options.PublicURL,
+		Limits:           options.Limits,
+		PasswordCost:     options.PasswordCost,
+		DisconnectDevice: func(deviceID string) { app.hub.DisconnectDevice(deviceID) },
+	})
+	app.Services = httpapi.Services{
+		DB:       db,
+		Accounts: accounts,
+		Contacts: contact.NewService(db, options.Clock, options.Limits.PhoneLookups),
+		Rooms:    room.NewService(db, options.Clock),
+		Messages: message.NewService(db, options.Clock, options.Limits.Messages),
+		Timeline: timeline.NewService(db),
+	}
+	return err
+}
+
+func (app *App) mountRoutes(options Options) error {
+	app.Fiber = httpapi.NewFiberApp(httpapi.Options{Logger: options.Logger, TrustedProxies: options.TrustedProxies})
+	for _, middleware := range options.Middleware {
+		app.Fiber.Use(middleware)
+	}
+	app.hub.Mount(app.Fiber)
+	if err := httpapi.Mount(app.Fiber, app.Services); err != nil {
+		return err
+	}
+	// The pages come last, so that the API's body limit covers their forms.
+	return pages.Mount(app.Fiber, app.Accounts, options.Logger)
+}
+
+// authenticateSocket accepts only the session of an onboarded account.
+func (app *App) authenticateSocket(ctx context.Context, token string) (realtime.Identity, error) {
+	caller, err := app.Accounts.Authenticate(ctx, token)
+	if err != nil && apperror.GetCode(err) != api.ErrorCodeUnauthorized {
+		return realtime.Identity{}, err
+	}
+	if !caller.IsOnboarded {
+		return realtime.Identity{}, realtime.ErrUnauthorized
+	}
+	return realtime.Identity{UserID: caller.UserID, DeviceID: caller.DeviceID}, nil
+}

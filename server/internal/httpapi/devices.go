@@ -1,0 +1,12 @@
+package httpapi
+
+import "context"
+
+func (handlers *handlers) ListDevices(ctx context.Context, _ ListDevicesRequestObject) (ListDevicesResponseObject, error) {
+	devices, err := handlers.Accounts.ListDevices(ctx, getCaller(ctx))
+	return ListDevices200JSONResponse{Devices: devices}, err
+}
+
+func (handlers *handlers) RevokeDevice(ctx context.Context, request RevokeDeviceRequestObject) (RevokeDeviceResponseObject, error) {
+	return RevokeDevice204Response{}, handlers.Accounts.RevokeDevice(ctx, getCaller(ctx).UserID, request.DeviceID)
+}
