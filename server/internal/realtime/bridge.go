@@ -17,25 +17,24 @@ import (
 // library requires. It is the net.Listener of a private http.Server. Fiber's adaptor is not used
 // because it leaks a goroutine for each upgraded connection.
 type upgradeBridge struct {
-	server    *http.Server
+	handler   http.Handler
 	conns     chan net.Conn
 	closed    chan struct{}
 	closeOnce sync.Once
+	// upgrading is read-locked by each running handler.
+	upgrading sync.RWMutex
 }
 
 func newUpgradeBridge(handler http.Handler, logger *slog.Logger) *upgradeBridge {
-	bridge := &upgradeBridge{
-		server: &http.Server{
-			Handler:     releaseAfterUpgrade(handler),
-			ReadTimeout: 10 * time.Second,
-			ErrorLog:    slog.NewLogLogger(logger.Handler(), slog.LevelError),
-		},
-		conns:  make(chan net.Conn),
-		closed: make(chan struct{}),
+	bridge := &upgradeBridge{handler: handler, conns: make(chan net.Conn), closed: make(chan struct{})}
+	server := &http.Server{
+		Handler:     bridge,
+		ReadTimeout: 10 * time.Second,
+		ErrorLog:    slog.NewLogLogger(logger.Handler(), slog.LevelError),
 	}
-	bridge.server.SetKeepAlivesEnabled(false)
+	server.SetKeepAlivesEnabled(false)
 	// Serve returns only when the bridge is closed.
-	go func() { _ = bridge.server.Serve(bridge) }()
+	go func() { _ = server.Serve(bridge) }()
 	return bridge
 }
 
@@ -57,9 +56,26 @@ func (b *upgradeBridge) handleUpgrade(c *fiber.Ctx) error {
 	return nil
 }
 
-func (b *upgradeBridge) close() {
+// ServeHTTP runs the handler unless the bridge is closed.
+func (b *upgradeBridge) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
+	b.upgrading.RLock()
+	defer b.upgrading.RUnlock()
+	select {
+	case <-b.closed:
+		writer.WriteHeader(http.StatusServiceUnavailable)
+	default:
+		releasable := &upgradeWriter{ResponseWriter: writer}
+		b.handler.ServeHTTP(releasable, request)
+		releasable.ResponseWriter = nil
+	}
+}
+
+// shutDown waits for the upgrades in progress and refuses later ones. The library writes to a
+// WebSocket from two goroutines if the WebSocket is closed during its upgrade.
+func (b *upgradeBridge) shutDown() {
+	b.upgrading.Lock()
+	defer b.upgrading.Unlock()
 	_ = b.Close()
-	_ = b.server.Close()
 }
 
 // Accept implements net.Listener.
@@ -99,16 +115,8 @@ func (c *replayConn) Read(buffer []byte) (int, error) {
 	return byteCount, nil
 }
 
-// releaseAfterUpgrade frees net/http's buffers, about 9 KiB, when handler returns. The library
-// keeps its ResponseWriter, unused, for the life of the connection.
-func releaseAfterUpgrade(handler http.Handler) http.Handler {
-	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
-		releasable := &upgradeWriter{ResponseWriter: writer}
-		handler.ServeHTTP(releasable, request)
-		releasable.ResponseWriter = nil
-	})
-}
-
+// upgradeWriter lets the bridge free net/http's buffers, 8 KiB, after an upgrade. The library keeps
+// its ResponseWriter, unused, for the life of the connection.
 type upgradeWriter struct {
 	http.ResponseWriter
 }

@@ -6,7 +6,6 @@ import (
 	"context"
 	"errors"
 	"log/slog"
-	"sync/atomic"
 	"time"
 
 	"github.com/gofiber/fiber/v2"
@@ -53,7 +52,6 @@ type Hub struct {
 	server   *socket.Server
 	bridge   *upgradeBridge
 	registry *registry
-	isClosed atomic.Bool
 }
 
 // NewHub starts a hub. The caller must Close it.
@@ -72,7 +70,7 @@ func NewHub(options Options) *Hub {
 	server.Use(hub.handleHandshake)
 	// On fails only for a nil listener.
 	_ = server.Engine().On("connection", func(args ...any) {
-		hub.handleTransport(args[0].(engine.Socket))
+		limitBacklog(args[0].(engine.Socket), options.Logger)
 	})
 	return hub
 }
@@ -111,16 +109,6 @@ func (h *Hub) DisconnectDevice(deviceID string) {
 
 // Close closes every connection and refuses new ones.
 func (h *Hub) Close() {
-	h.isClosed.Store(true)
-	h.bridge.close()
+	h.bridge.shutDown()
 	h.server.Close(nil)
-}
-
-// handleTransport runs for each new WebSocket, before any of its packets is read.
-func (h *Hub) handleTransport(transport engine.Socket) {
-	if h.isClosed.Load() {
-		transport.Close(true)
-		return
-	}
-	limitBacklog(transport, h.options.Logger)
 }

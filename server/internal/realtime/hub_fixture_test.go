@@ -2,13 +2,16 @@ package realtime_test
 
 import (
 	"context"
+	"errors"
 	"log/slog"
 	"net"
+	"net/http"
 	"strings"
 	"sync"
 	"testing"
 
 	"github.com/gofiber/fiber/v2"
+	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -61,4 +64,13 @@ func (s *hubServer) requireDelivery(t *testing.T, client *sockettest.Client, use
 	t.Helper()
 	s.EmitToUsers([]string{userID}, "marker", nil)
 	require.Equal(t, "marker", client.ReadEvent().Name)
+}
+
+// requestUpgrade opens a WebSocket with header and closes it immediately.
+func (s *hubServer) requestUpgrade(header http.Header) error {
+	conn, response, err := websocket.DefaultDialer.Dial(sockettest.BuildURL(s.url), header)
+	if err != nil {
+		return err
+	}
+	return errors.Join(response.Body.Close(), conn.Close())
 }

@@ -44,6 +44,11 @@ type Event struct {
 	AckID string
 }
 
+// BuildURL returns the WebSocket address of the server at baseURL.
+func BuildURL(baseURL string) string {
+	return "ws" + strings.TrimPrefix(baseURL, "http") + "/socket.io/?EIO=4&transport=websocket"
+}
+
 // Dial connects to the server at baseURL (http://host:port) and authenticates with token.
 func Dial(t testing.TB, baseURL, token string) *Client {
 	t.Helper()
@@ -67,8 +72,7 @@ func DialRefused(t testing.TB, baseURL, token string) string {
 // Open completes the Engine.IO handshake without authenticating. The test's cleanup closes it.
 func Open(t testing.TB, baseURL string) *Client {
 	t.Helper()
-	url := "ws" + strings.TrimPrefix(baseURL, "http") + "/socket.io/?EIO=4&transport=websocket"
-	conn, response, err := websocket.DefaultDialer.Dial(url, nil)
+	conn, response, err := websocket.DefaultDialer.Dial(BuildURL(baseURL), nil)
 	require.NoError(t, err)
 	require.NoError(t, response.Body.Close())
 	client := &Client{t: t, conn: conn}
