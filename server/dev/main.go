@@ -33,25 +33,28 @@ func main() {
 	flag.Parse()
 
 	logger := slog.New(slog.NewTextHandler(os.Stderr, nil))
-	if err := runServer(*address, *dataDirectory, logger); err != nil {
+	if err := listenAndServe(*address, *dataDirectory, logger); err != nil {
 		logger.Error("dev server failed", "error", err)
 		os.Exit(1)
 	}
 }
 
-func runServer(address, dataDirectory string, logger *slog.Logger) (err error) {
+func listenAndServe(address, dataDirectory string, logger *slog.Logger) error {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
+	listener, err := net.Listen("tcp", address)
+	if err != nil {
+		return err
+	}
+	return runServer(ctx, listener, dataDirectory, logger)
+}
 
+func runServer(ctx context.Context, listener net.Listener, dataDirectory string, logger *slog.Logger) (err error) {
 	limits, err := config.LoadLimits(env.ToMap(os.Environ()))
 	if err != nil {
 		return err
 	}
 	if err := seed.CreateIfMissing(ctx, dataDirectory, accountsJSON); err != nil {
-		return err
-	}
-	listener, err := net.Listen("tcp", address)
-	if err != nil {
 		return err
 	}
 	devInbox, err := inbox.Start(logger)
