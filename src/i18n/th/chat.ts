@@ -1,4 +1,58 @@
 import type { chat as english } from '../en/chat';
 import type { Translation } from '../translation';
 
-export const chat: Translation<typeof english> = {};
+export const chat: Translation<typeof english> = {
+  you: 'คุณ',
+  unknownUser: 'ผู้ใช้',
+  list: {
+    search: 'ค้นหาแชท',
+    emptyTitle: 'ยังไม่มีแชท',
+    emptyMessage: 'เพิ่มเพื่อนร่วมงานด้วยเบอร์โทร แล้วทักไปได้เลย',
+    start: 'เริ่มแชท',
+    noResultsTitle: 'ไม่พบแชท',
+    noResultsMessage: 'ลองตรวจตัวสะกด หรือพิมพ์แค่บางส่วนของชื่อ',
+    muted: 'ปิดแจ้งเตือนอยู่',
+    senderPrefix: '{{name}}:',
+    draftPrefix: 'ร่าง:',
+    refusedPrefix: 'ส่งไม่สำเร็จ:',
+  },
+  newChat: 'แชทใหม่',
+  unreadCount: 'ยังไม่อ่าน {{count}} ข้อความ',
+  room: {
+    title: 'แชท',
+    info: 'ข้อมูลแชท',
+    emptyTitle: 'ยังไม่มีข้อความ',
+    emptyMessage: 'ทักไปได้เลย ถ้าไม่มีสัญญาณ ข้อความจะรอและส่งให้เอง',
+    removedTitle: 'คุณไม่ได้อยู่ในแชทนี้แล้ว',
+    removedMessage: 'ขอให้แอดมินกลุ่มเพิ่มคุณอีกครั้ง',
+    backToChats: 'กลับไปหน้าแชท',
+    jumpToLatest: 'ไปที่ข้อความล่าสุด',
+    loadingOlder: 'กำลังโหลดข้อความก่อนหน้า',
+    olderFailed: 'โหลดข้อความก่อนหน้าไม่สำเร็จ',
+    openProfile: 'โปรไฟล์ของ {{name}}',
+  },
+  composer: {
+    label: 'พิมพ์ข้อความ',
+    send: 'ส่ง',
+    tooLong: 'ยาวเกินมา {{excess, number}} ตัวอักษร ส่งได้ครั้งละ {{limit, number}} ตัวอักษร',
+  },
+  message: {
+    queued: 'รอส่ง',
+    refused: 'ส่งไม่สำเร็จ {{reason}}',
+    deleteTitle: 'ลบข้อความนี้ไหม',
+    deleteMessage: 'ข้อความนี้ยังไม่ได้ส่ง จึงยังไม่มีใครเห็น',
+  },
+  system: {
+    group_created: '{{actor}} สร้างกลุ่ม “{{name}}”',
+    group_renamed: '{{actor}} เปลี่ยนชื่อกลุ่มเป็น “{{name}}”',
+    members_added: '{{actor}} เพิ่ม {{targets}} เข้ากลุ่ม',
+    member_removed: '{{actor}} นำ {{targets}} ออกจากกลุ่ม',
+    member_left: '{{actor}} ออกจากกลุ่ม',
+    admin_granted: '{{actor}} ตั้ง {{targets}} เป็นแอดมิน',
+    admin_revoked: '{{actor}} ถอด {{targets}} จากการเป็นแอดมิน',
+    admin_inherited: '{{targets}} เป็นแอดมินคนใหม่',
+    unknown: 'กลุ่มมีการเปลี่ยนแปลง',
+    youAsTarget: 'คุณ',
+    moreTargets_other: '{{names}} และอีก {{count}} คน',
+  },
+};

@@ -1,0 +1,55 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { ApiErrorCode } from '../api/errors';
+import { Button } from '../components/Button';
+import { Text } from '../components/Text';
+import { translateErrorCode } from '../i18n/errors';
+import { useOutbox } from '../outbox/useOutbox';
+import { useConfirmation } from './useConfirmation';
+
+interface RefusalNoticeProps {
+  entryId: string;
+  errorCode: ApiErrorCode;
+}
+
+/** Why the server refused an outbox entry, with Retry and Delete. */
+export function RefusalNotice({ entryId, errorCode }: RefusalNoticeProps) {
+  const { t } = useTranslation();
+  const { retryEntry, discardEntry } = useOutbox();
+  const { requestConfirmation, confirmationDialog } = useConfirmation();
+
+  function confirmDiscard() {
+    requestConfirmation({
+      title: t('chat.message.deleteTitle'),
+      message: t('chat.message.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+      onConfirm: () => discardEntry(entryId),
+    });
+  }
+
+  return (
+    <>
+      <Text role="alert" variant="secondary" color="danger" align="right">
+        {t('chat.message.refused', { reason: translateErrorCode(errorCode, t) })}
+      </Text>
+      <View style={styles.actions}>
+        <Button variant="text" icon={Trash} label={t('common.delete')} onPress={confirmDiscard} />
+        <Button
+          variant="text"
+          icon={RotateCw}
+          label={t('common.retry')}
+          onPress={() => retryEntry(entryId)}
+        />
+      </View>
+      {confirmationDialog}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+});

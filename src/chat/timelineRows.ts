@@ -1,0 +1,96 @@
+import type { Message } from '../api/types';
+import { isSameDay } from '../i18n/dateFormats';
+import type { QueuedMessage } from '../outbox/entries';
+
+const GROUPING_INTERVAL_MS = 5 * 60 * 1000;
+
+export type TimelineMessage = Message | QueuedMessage;
+
+export type TimelineRow =
+  | { type: 'day'; key: string; createdAt: string }
+  | { type: 'unread'; key: string; unreadCount: number }
+  | { type: 'system'; key: string; message: Message }
+  | {
+      type: 'message';
+      key: string;
+      message: TimelineMessage;
+      senderId: string;
+      /** Depends only on the previous row, so appending a message changes no existing row. */
+      isFirstInGroup: boolean;
+    };
+
+/** A room's read state at the time it was opened. */
+export interface UnreadMarker {
+  lastReadSeq: number;
+  unreadCount: number;
+}
+
+interface Timeline {
+  messages: Message[];
+  queuedMessages: QueuedMessage[];
+  currentUserId: string;
+  /** Omitted when no unread separator is shown. */
+  unreadMarker?: UnreadMarker;
+}
+
+export function isQueued(message: TimelineMessage): message is QueuedMessage {
+  return !('seq' in message);
+}
+
+/** Returns the messages after `seq` that count as unread: other users' non-system messages. */
+export function getIncomingMessages(messages: Message[], seq: number, currentUserId: string) {
+  return messages.filter(
+    message => message.seq > seq && message.senderId !== currentUserId && message.kind !== 'system'
+  );
+}
+
+function continuesGroup(previousRow: TimelineRow | undefined, senderId: string, createdAt: string) {
+  return (
+    previousRow?.type === 'message' &&
+    previousRow.senderId === senderId &&
+    Date.parse(createdAt) - Date.parse(previousRow.message.createdAt) < GROUPING_INTERVAL_MS
+  );
+}
+
+function createMessageRow(
+  message: TimelineMessage,
+  previousRow: TimelineRow | undefined,
+  currentUserId: string
+): TimelineRow {
+  if (!isQueued(message) && message.kind === 'system') {
+    return { type: 'system', key: message.id, message };
+  }
+  const senderId = isQueued(message) ? currentUserId : message.senderId;
+  // An own message keeps the key that it had in the outbox, so its row stays mounted.
+  const outboxId = !isQueued(message) && senderId === currentUserId && message.clientMessageId;
+  return {
+    type: 'message',
+    key: outboxId || message.id,
+    message,
+    senderId,
+    isFirstInGroup: !continuesGroup(previousRow, senderId, message.createdAt),
+  };
+}
+
+/** Returns the rows of a room, oldest first, with day and unread separators. */
+export function buildTimelineRows(timeline: Timeline): TimelineRow[] {
+  const { messages, queuedMessages, currentUserId, unreadMarker } = timeline;
+  const firstUnreadMessage =
+    unreadMarker && getIncomingMessages(messages, unreadMarker.lastReadSeq, currentUserId)[0];
+  const rows: TimelineRow[] = [];
+  let currentDay: Date | undefined;
+
+  for (const message of [...messages, ...queuedMessages]) {
+    const date = new Date(message.createdAt);
+    // A queued message can predate the sent messages above it; days never move back.
+    if (!currentDay || (date > currentDay && !isSameDay(date, currentDay))) {
+      rows.push({ type: 'day', key: `day:${message.id}`, createdAt: message.createdAt });
+      currentDay = date;
+    }
+    if (unreadMarker && message === firstUnreadMessage) {
+      rows.push({ type: 'unread', key: 'unread', unreadCount: unreadMarker.unreadCount });
+    }
+    rows.push(createMessageRow(message, rows[rows.length - 1], currentUserId));
+  }
+  return rows;
+}

@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+
+export function useRoomNavigation() {
+  const navigation = useNavigation();
+  return useMemo(() => {
+    function openChatList() {
+      navigation.navigate('Tabs', { screen: 'Chats' }, { pop: true });
+    }
+
+    /** Opens a room directly above the chat list, so that Back skips the screens that led to it. */
+    function openRoom(roomId: string) {
+      openChatList();
+      navigation.navigate('Room', { roomId });
+    }
+    return { openChatList, openRoom };
+  }, [navigation]);
+}

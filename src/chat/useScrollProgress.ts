@@ -1,0 +1,33 @@
+import type { ViewToken } from '@shopify/flash-list';
+import { useCallback, useState } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+
+import { isQueued, type TimelineRow } from './timelineRows';
+
+/** The distance from the end, in viewport heights, within which the list follows new messages. */
+export const AUTOSCROLL_THRESHOLD = 0.2;
+
+function getRowSeq(row: TimelineRow): number {
+  return row.type === 'message' && !isQueued(row.message) ? row.message.seq : 0;
+}
+
+/** Tracks whether a message list is at its end, and the highest `seq` that it has displayed. */
+export function useScrollProgress(initialSeenSeq: number) {
+  const [isAtEnd, setIsAtEnd] = useState(true);
+  const [seenSeq, setSeenSeq] = useState(initialSeenSeq);
+
+  const onScroll = useCallback(({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+    const viewportHeight = nativeEvent.layoutMeasurement.height;
+    const distance = nativeEvent.contentSize.height - nativeEvent.contentOffset.y - viewportHeight;
+    setIsAtEnd(distance <= viewportHeight * AUTOSCROLL_THRESHOLD);
+  }, []);
+
+  const onViewableItemsChanged = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<TimelineRow>[] }) => {
+      const viewableSeqs = viewableItems.map(({ item }) => getRowSeq(item));
+      setSeenSeq(previousSeq => Math.max(previousSeq, ...viewableSeqs));
+    },
+    []
+  );
+  return { isAtEnd, seenSeq, onScroll, onViewableItemsChanged };
+}

@@ -1,0 +1,45 @@
+import { useEffect, useMemo, useState } from 'react';
+
+import type { Room } from '../api/types';
+import { useMessages } from '../rooms/useMessages';
+import { useCurrentUser } from '../session/useSession';
+import { buildTimelineRows, type UnreadMarker } from './timelineRows';
+
+/** Opening a room fetches earlier pages for its first unread message up to this many messages. */
+const MAX_PRELOADED_MESSAGE_COUNT = 500;
+
+export type Timeline = ReturnType<typeof useTimeline>;
+
+/** Returns a room's messages and rows. The unread separator stays where it was on opening. */
+export function useTimeline(room: Room) {
+  const currentUserId = useCurrentUser().id;
+  const history = useMessages(room.id);
+  const { data: messages, queuedMessages, hasOlder, isLoadingOlder, olderError } = history;
+  const { loadOlder } = history;
+  const [unreadMarker] = useState<UnreadMarker>({
+    lastReadSeq: room.lastReadSeq,
+    unreadCount: room.unreadCount,
+  });
+
+  const hasUnread = unreadMarker.unreadCount > 0;
+  const oldestSeq = messages?.[0]?.seq ?? 0;
+  const reachesMarker = !hasOlder || oldestSeq <= unreadMarker.lastReadSeq + 1;
+  const needsOlderPage =
+    hasUnread && !reachesMarker && (messages?.length ?? 0) < MAX_PRELOADED_MESSAGE_COUNT;
+
+  useEffect(() => {
+    if (needsOlderPage && !isLoadingOlder && !olderError) loadOlder();
+  }, [needsOlderPage, isLoadingOlder, olderError, loadOlder, oldestSeq]);
+
+  const rows = useMemo(
+    () =>
+      buildTimelineRows({
+        messages: messages ?? [],
+        queuedMessages,
+        currentUserId,
+        unreadMarker: hasUnread && reachesMarker ? unreadMarker : undefined,
+      }),
+    [messages, queuedMessages, currentUserId, unreadMarker, hasUnread, reachesMarker]
+  );
+  return { ...history, rows, unreadMarker };
+}

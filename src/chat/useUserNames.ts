@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+
+import { useCurrentUser } from '../session/useSession';
+import { useProfiles } from '../users/useProfiles';
+
+export interface UserNames {
+  currentUserId: string;
+  /** Returns the user's present display name, or "You" for the current user. */
+  getName: (userId: string) => string;
+}
+
+export function useUserNames(): UserNames {
+  const { t } = useTranslation();
+  const currentUserId = useCurrentUser().id;
+  const profiles = useProfiles();
+
+  function getName(userId: string) {
+    if (userId === currentUserId) return t('chat.you');
+    return profiles[userId]?.displayName ?? t('chat.unknownUser');
+  }
+  return { currentUserId, getName };
+}

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { Profile } from '../api/types';
+import { EmptyState } from '../components/EmptyState';
+import { ErrorState } from '../components/ErrorState';
+import { ListSkeleton } from '../components/ListSkeleton';
+import { SearchField } from '../components/SearchField';
+import { spacing } from '../theme';
+import { useContacts } from '../users/useContacts';
+import { filterByName } from './nameSearch';
+import { PERSON_AVATAR_SIZE } from './PersonRow';
+
+interface ContactListProps {
+  /** Shown above the contacts while the search field is empty. */
+  header?: ReactElement;
+  renderContact: (contact: Profile) => ReactElement;
+}
+
+/** The user's contacts in alphabetical order, with a search field and every loading state. */
+export function ContactList({ header, renderContact }: ContactListProps) {
+  const { t, i18n } = useTranslation();
+  const navigation = useNavigation();
+  const [query, setQuery] = useState('');
+  const { data: contacts, error, refetch } = useContacts();
+
+  const sortedContacts = useMemo(() => {
+    const collator = new Intl.Collator(i18n.language);
+    return [...(contacts ?? [])].sort((a, b) => collator.compare(a.displayName, b.displayName));
+  }, [contacts, i18n.language]);
+  const matchingContacts = filterByName(sortedContacts, query, contact => contact.displayName);
+  const addAction = { label: t('contacts.add'), onPress: () => navigation.navigate('AddContact') };
+
+  if (error) return <ErrorState error={error} onRetry={refetch} />;
+  if (!contacts) return <ListSkeleton avatarSize={PERSON_AVATAR_SIZE} />;
+  if (contacts.length === 0) {
+    return (
+      <EmptyState
+        icon={UsersRound}
+        title={t('contacts.emptyTitle')}
+        message={t('contacts.emptyMessage')}
+        action={addAction}
+      />
+    );
+  }
+  return (
+    <>
+      <SearchField
+        label={t('contacts.search')}
+        value={query}
+        onChangeText={setQuery}
+        style={styles.search}
+      />
+      {matchingContacts.length === 0 ? (
+        <EmptyState
+          icon={SearchX}
+          tone="neutral"
+          title={t('contacts.noResultsTitle')}
+          message={t('contacts.noResultsMessage')}
+          action={addAction}
+        />
+      ) : (
+        <FlashList
+          data={matchingContacts}
+          keyExtractor={contact => contact.id}
+          renderItem={({ item }) => renderContact(item)}
+          ListHeaderComponent={query === '' ? header : undefined}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
+});

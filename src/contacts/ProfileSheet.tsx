@@ -1,0 +1,59 @@
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDirectChat } from '../chat/useDirectChat';
+import { Sheet, SheetAction } from '../components/Sheet';
+import { useProfile } from '../users/useProfiles';
+import { ProfileSummary } from './ProfileSummary';
+import { useContactActions } from './useContactActions';
+import { useIsContact } from './useIsContact';
+
+interface ProfileSheetProps {
+  /** Another user, or `undefined` while the sheet is closed. */
+  userId: string | undefined;
+  onClose: () => void;
+  /** Further `SheetAction`s. */
+  children?: ReactNode;
+}
+
+/** Stays mounted while closed, because its actions run after the sheet has closed. */
+export function ProfileSheet({ userId, onClose, children }: ProfileSheetProps) {
+  const { t } = useTranslation();
+  const profile = useProfile(userId);
+  const isContact = useIsContact(userId);
+  const { openDirectChat } = useDirectChat();
+  const { addContact, confirmRemoval, confirmationDialog } = useContactActions();
+
+  return (
+    <>
+      {profile && (
+        <Sheet visible onClose={onClose}>
+          <ProfileSummary profile={profile} />
+          <SheetAction
+            icon={MessageSquare}
+            title={t('contacts.profile.message')}
+            onPress={() => openDirectChat(profile.id)}
+          />
+          {isContact ? (
+            <SheetAction
+              icon={UserRoundMinus}
+              title={t('contacts.profile.remove')}
+              onPress={() => confirmRemoval(profile)}
+            />
+          ) : (
+            <SheetAction
+              icon={UserRoundPlus}
+              title={t('contacts.profile.add')}
+              onPress={() => addContact(profile)}
+            />
+          )}
+          {children}
+        </Sheet>
+      )}
+      {confirmationDialog}
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
+import { FieldError } from '../components/FieldError';
+import { FormLayout } from '../components/FormLayout';
+import { FormPhoneField } from '../components/FormPhoneField';
+import { convertToE164, emptyPhoneInput, phoneErrorFields } from '../components/phoneNumber';
+import { Screen } from '../components/Screen';
+import { ScreenHeader } from '../components/ScreenHeader';
+import { Text } from '../components/Text';
+import { useFormSubmit } from '../components/useFormSubmit';
+import { LookUpResultAction } from '../contacts/LookUpResultAction';
+import { ProfileSummary } from '../contacts/ProfileSummary';
+import type { RootScreenProps } from '../navigation/routes';
+import { useLookUpContact } from '../users/useContacts';
+
+export function AddContactScreen({ navigation }: RootScreenProps<'AddContact'>) {
+  const { t } = useTranslation();
+  const lookUp = useLookUpContact();
+  const form = useForm({ defaultValues: { phone: emptyPhoneInput } });
+  const phone = convertToE164(useWatch({ control: form.control, name: 'phone' }));
+  const { submit, isSubmitting, formError } = useFormSubmit(
+    form,
+    () => lookUp.mutateAsync({ phone }, { onSuccess: () => Keyboard.dismiss() }),
+    { ...phoneErrorFields, user_not_found: 'phone', user_is_self: 'phone' }
+  );
+  // Editing the number hides the previous result.
+  const profile = lookUp.variables?.phone === phone ? lookUp.data : undefined;
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('contacts.add')} onBack={navigation.goBack} />
+      <FormLayout
+        footer={
+          profile ? (
+            <LookUpResultAction profile={profile} />
+          ) : (
+            <>
+              <FieldError message={formError} />
+              <Button label={t('contacts.lookUp.submit')} loading={isSubmitting} onPress={submit} />
+            </>
+          )
+        }
+      >
+        <Text color="textMuted">{t('contacts.lookUp.message')}</Text>
+        <FormPhoneField autoFocus control={form.control} name="phone" onSubmitEditing={submit} />
+        {profile && (
+          <Card>
+            <ProfileSummary profile={profile} />
+          </Card>
+        )}
+      </FormLayout>
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { useRoomNavigation } from '../chat/useRoomNavigation';
+import { Card } from '../components/Card';
+import { Screen } from '../components/Screen';
+import { ScreenHeader } from '../components/ScreenHeader';
+import { SectionLabel } from '../components/SectionLabel';
+import { PersonRow } from '../contacts/PersonRow';
+import { GroupNameForm } from '../groups/GroupNameForm';
+import type { RootScreenProps } from '../navigation/routes';
+import { useCreateRoom } from '../rooms/useRoomMutations';
+import { useCurrentUser } from '../session/useSession';
+
+export function NameGroupScreen({ navigation, route }: RootScreenProps<'NameGroup'>) {
+  const { memberIds } = route.params;
+  const { t } = useTranslation();
+  const currentUser = useCurrentUser();
+  const createRoom = useCreateRoom();
+  const { openRoom } = useRoomNavigation();
+
+  async function createGroup(name: string) {
+    const room = await createRoom.mutateAsync({ type: 'group', name, memberIds });
+    openRoom(room.id);
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('groups.newGroup')} onBack={navigation.goBack} />
+      <GroupNameForm submitLabel={t('groups.name.create')} onSubmit={createGroup}>
+        <SectionLabel>{t('groups.memberCount', { count: memberIds.length + 1 })}</SectionLabel>
+        <Card divided>
+          <PersonRow userId={currentUser.id} subtitle={t('chat.you')} value={t('groups.admin')} />
+          {memberIds.map(userId => (
+            <PersonRow key={userId} userId={userId} />
+          ))}
+        </Card>
+      </GroupNameForm>
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { useDirectChat } from '../chat/useDirectChat';
+import { IconCircle } from '../components/IconCircle';
+import { ListRow } from '../components/ListRow';
+import { Screen } from '../components/Screen';
+import { ScreenHeader } from '../components/ScreenHeader';
+import { SectionLabel } from '../components/SectionLabel';
+import { ConnectionBanners } from '../connection/ConnectionBanners';
+import { ContactList } from '../contacts/ContactList';
+import { PERSON_AVATAR_SIZE, PersonRow } from '../contacts/PersonRow';
+import type { RootScreenProps } from '../navigation/routes';
+import { spacing, useTheme } from '../theme';
+
+export function NewChatScreen({ navigation }: RootScreenProps<'NewChat'>) {
+  const { colors } = useTheme();
+  const { t } = useTranslation();
+  const { openDirectChat, pendingUserId } = useDirectChat();
+  return (
+    <Screen>
+      <ScreenHeader title={t('chat.newChat')} onBack={navigation.goBack} />
+      <ConnectionBanners />
+      <ContactList
+        header={
+          <>
+            <ListRow
+              title={t('groups.newGroup')}
+              leading={<IconCircle icon={UsersRound} size={PERSON_AVATAR_SIZE} />}
+              onPress={() => navigation.navigate('NewGroup')}
+            />
+            <ListRow
+              title={t('contacts.add')}
+              leading={<IconCircle icon={UserRoundPlus} size={PERSON_AVATAR_SIZE} />}
+              onPress={() => navigation.navigate('AddContact')}
+            />
+            <SectionLabel style={styles.label}>{t('common.tabs.contacts')}</SectionLabel>
+          </>
+        }
+        renderContact={({ id }) => (
+          <PersonRow
+            userId={id}
+            trailing={id === pendingUserId && <ActivityIndicator color={colors.accent} />}
+            onPress={() => openDirectChat(id)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { marginTop: spacing.lg, marginBottom: spacing.xs, marginHorizontal: spacing.lg },
+});

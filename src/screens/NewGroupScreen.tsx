@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../components/Screen';
+import { MemberPicker } from '../groups/MemberPicker';
+import type { RootScreenProps } from '../navigation/routes';
+import { useCurrentUser } from '../session/useSession';
+
+export function NewGroupScreen({ navigation }: RootScreenProps<'NewGroup'>) {
+  const { t } = useTranslation();
+  const currentUser = useCurrentUser();
+  return (
+    <Screen>
+      <MemberPicker
+        title={t('groups.newGroup')}
+        memberIds={[currentUser.id]}
+        submitLabel={t('groups.picker.next')}
+        onSubmit={memberIds => navigation.navigate('NameGroup', { memberIds })}
+      />
+    </Screen>
+  );
+}

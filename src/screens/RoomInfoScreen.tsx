@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { RoomErrorState } from '../chat/RoomErrorState';
+import { ListSkeleton } from '../components/ListSkeleton';
+import { Screen } from '../components/Screen';
+import { ScreenHeader } from '../components/ScreenHeader';
+import { ConnectionBanners } from '../connection/ConnectionBanners';
+import { RoomDetails } from '../groups/RoomDetails';
+import type { RootScreenProps } from '../navigation/routes';
+import { useRoom } from '../rooms/useRooms';
+
+export function RoomInfoScreen({ navigation, route }: RootScreenProps<'RoomInfo'>) {
+  const { t } = useTranslation();
+  const { data: room, error, refetch } = useRoom(route.params.roomId);
+  return (
+    <Screen>
+      <ScreenHeader title={t('chat.room.info')} onBack={navigation.goBack} />
+      <ConnectionBanners />
+      {room && <RoomDetails room={room} />}
+      {error && <RoomErrorState error={error} onRetry={refetch} />}
+      {!room && !error && <ListSkeleton />}
+    </Screen>
+  );
+}
