@@ -11,7 +11,7 @@ import {
   pressButton,
   requestSmsCode,
   signUp,
-  submitServerPage,
+  submitNewPassword,
   verifyEmail,
 } from './flows/signUp';
 import { accounts, expect, test } from './support';
@@ -98,8 +98,7 @@ test('a forgotten password is reset through the mailed page', async ({ openApp, 
   await pressButton(page, 'Send reset link');
 
   const resetPage = await openMailLink(page, (await server.waitForMail(email)).link);
-  await resetPage.getByRole('textbox').fill(newAccount.password);
-  await submitServerPage(resetPage);
+  await submitNewPassword(resetPage, newAccount.password);
   await resetPage.close();
 
   await pressButton(page, 'Go to sign in');

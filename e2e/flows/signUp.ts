@@ -46,6 +46,17 @@ export async function followVerificationLink(page: Page, link: string): Promise<
   await linkPage.close();
 }
 
+/** Fills the password and its confirmation on the server's reset page, and submits it. */
+export async function submitNewPassword(
+  resetPage: Page,
+  password: string,
+  confirmation = password
+) {
+  await resetPage.getByRole('textbox').first().fill(password);
+  await resetPage.getByRole('textbox').last().fill(confirmation);
+  await submitServerPage(resetPage);
+}
+
 /** Goes from Welcome to Verify Email. */
 export async function createAccount(page: Page, t: TFunction, credentials: Credentials) {
   await pressButton(page, t('auth.createAccount'));

@@ -9,6 +9,7 @@ import {
   openMailLink,
   pressButton,
   requestSmsCode,
+  submitNewPassword,
   submitServerPage,
   verifyEmail,
 } from '../flows/signUp';
@@ -138,8 +139,9 @@ test('sign in and recovery', async ({ openApp, server, api, t, language, capture
     (await server.waitForMail(existingAccount.email)).link
   );
   await captureBothSizes(capture, resetPage, 'page-reset-password');
-  await resetPage.getByRole('textbox').fill(newAccount.password);
-  await submitServerPage(resetPage);
+  await submitNewPassword(resetPage, newAccount.password, THAI_MARKS_SAMPLE);
+  await capture(resetPage, 'page-reset-password-mismatch');
+  await submitNewPassword(resetPage, newAccount.password);
   await capture(resetPage, 'page-reset-password-done');
 });
 
@@ -188,7 +190,7 @@ test('sign out with an unsent message', async ({ openApp, api, t, capture }) => 
   await page.getByRole('button', { name: THAI_MARKS_SAMPLE }).click();
   await page.setAirplaneMode(true);
   await page.getByRole('textbox').fill(THAI_MARKS_SAMPLE);
-  await pressButton(page, t('chat.send'));
+  await pressButton(page, t('chat.composer.send'));
   await pressButton(page, t('common.back'));
   await page.getByRole('tab', { name: t('common.tabs.settings') }).click();
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '../components/Button';
-import { ConnectionBanners } from '../components/ConnectionBanners';
 import { FieldError } from '../components/FieldError';
 import { FormLayout } from '../components/FormLayout';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
 import type { FormSubmit } from '../components/useFormSubmit';
+import { ConnectionBanners } from '../connection/ConnectionBanners';
 
 interface AccountFormProps {
   title: string;

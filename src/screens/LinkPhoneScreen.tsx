@@ -1,5 +1,5 @@
 import MailWarning from 'lucide-react-native/icons/mail-warning';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -29,6 +29,12 @@ export function LinkPhoneScreen({ navigation }: RootScreenProps<'LinkPhone'>) {
   const refreshAccount = useRefreshAccount();
   const [lastSent, setLastSent] = useState<RootStackParams['SmsCode']>();
   const form = useForm({ defaultValues: { phone: emptyPhoneInput } });
+  const { clearErrors } = form;
+
+  // The refusal for an unverified email is stale once the user returns from the mailed link.
+  useEffect(() => {
+    if (emailVerified) clearErrors('root.server');
+  }, [emailVerified, clearErrors]);
 
   async function sendCode(values: { phone: PhoneInput }) {
     const phone = convertToE164(values.phone);
@@ -51,7 +57,10 @@ export function LinkPhoneScreen({ navigation }: RootScreenProps<'LinkPhone'>) {
       submission={submission}
     >
       <OnboardingProgress step="phone" />
-      <FormIntro title={t('auth.linkPhone.title')} message={t('auth.linkPhone.message')} />
+      <FormIntro
+        title={t('auth.linkPhone.title')}
+        message={emailVerified ? t('auth.linkPhone.message') : undefined}
+      />
       <FormPhoneField
         control={form.control}
         name="phone"

@@ -4,6 +4,10 @@ import { createRoom } from '../../dev/testing/fixtures';
 import { renderWithApp } from '../../dev/testing/renderWithApp';
 import { RootNavigator } from '../navigation/RootNavigator';
 
+// Sheets and dialogs animate on timers, which must not fire between the steps of a test.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name }));
 }

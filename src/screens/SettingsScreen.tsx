@@ -6,10 +6,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { SignOutDialog } from '../auth/SignOutDialog';
 import { Card } from '../components/Card';
-import { ConnectionBanners } from '../components/ConnectionBanners';
 import { ListRow } from '../components/ListRow';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
+import { ConnectionBanners } from '../connection/ConnectionBanners';
 import { PreferencesCard } from '../settings/PreferencesCard';
 import { ProfileCard } from '../settings/ProfileCard';
 import { spacing } from '../theme';

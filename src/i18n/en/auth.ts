@@ -46,11 +46,11 @@ export const auth = {
     title: 'What’s your number?',
     message: 'We’ll text you a 6-digit code. Your crew can find you by this number.',
     sendCode: 'Send code',
-    emailPending: 'Your email isn’t verified yet. We sent a link to {{email}}',
+    emailPending: 'Waiting for you to verify {{email}}',
   },
   smsCode: {
     title: 'Enter the code',
-    message: 'We texted a 6-digit code to {{phone}}',
+    message: 'We texted a 6-digit code to\n{{phone}}',
     label: '6-digit code',
     incomplete: 'Enter all 6 digits.',
     confirm: 'Confirm',
@@ -60,7 +60,7 @@ export const auth = {
   },
   profileSetup: {
     header: 'Set up your profile',
-    title: 'What does your crew call you?',
+    title: 'What’s your name?',
     finish: 'Start chatting',
   },
   signInForm: {

@@ -49,11 +49,11 @@ export const auth: Translation<typeof english> = {
     title: 'คุณใช้เบอร์อะไร',
     message: 'เราจะส่งรหัส 6 หลักให้ทาง SMS ทีมงานค้นหาคุณได้จากเบอร์นี้',
     sendCode: 'ส่งรหัส',
-    emailPending: 'อีเมลยังไม่ได้ยืนยัน เราส่งลิงก์ไปที่ {{email}} แล้ว',
+    emailPending: 'รอคุณยืนยันอีเมล {{email}}',
   },
   smsCode: {
     title: 'กรอกรหัสยืนยัน',
-    message: 'เราส่งรหัส 6 หลักทาง SMS ไปที่ {{phone}}',
+    message: 'เราส่งรหัส 6 หลักทาง SMS ไปที่\n{{phone}}',
     label: 'รหัส 6 หลัก',
     incomplete: 'กรุณากรอกรหัสให้ครบ 6 หลัก',
     confirm: 'ยืนยัน',

@@ -2,10 +2,10 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '../components/Banner';
 import { useUnsentCount } from '../outbox/useOutbox';
 import { useIsOffline } from '../realtime/useIsOffline';
 import { useHasStorageFailure } from '../state/useStorageFailure';
-import { Banner } from './Banner';
 
 /** The offline and storage-failure strips, placed below a screen's header. */
 export function ConnectionBanners() {
