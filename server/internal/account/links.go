@@ -42,9 +42,22 @@ func (service *Service) GetTokenEmail(ctx context.Context, purpose model.TokenPu
 	return user.Email, err
 }
 
-// sendLink mails user a link and returns its unsaved token.
-func (service *Service) sendLink(ctx context.Context, user model.User, link linkType) (model.EmailToken, error) {
+// issueLink mails a link to a stored user. The link works by the time that the mail arrives.
+func (service *Service) issueLink(ctx context.Context, user model.User, link linkType) error {
 	token := generateToken()
+	err := service.db.Write(ctx, func(tx *database.Tx) error { return service.storeToken(tx, user.ID, link, token) })
+	if err != nil {
+		return err
+	}
+	if err := service.sendLink(ctx, user, link, token); err != nil {
+		return errors.Join(err, service.db.Write(ctx, func(tx *database.Tx) error {
+			return tx.Delete(&model.EmailToken{TokenHash: HashToken(token)}).Error
+		}))
+	}
+	return nil
+}
+
+func (service *Service) sendLink(ctx context.Context, user model.User, link linkType, token string) error {
 	query := url.Values{"token": {token}, "lang": {string(user.Language)}}
 	template := link.templates[user.Language]
 	err := service.mail.Send(ctx, mail.Message{
@@ -54,33 +67,24 @@ func (service *Service) sendLink(ctx context.Context, user model.User, link link
 	})
 	if err != nil {
 		service.logger.ErrorContext(ctx, "sending mail failed", "purpose", link.purpose, "error", err)
-		return model.EmailToken{}, apperror.New(apperror.Unavailable, api.ErrorCodeMailUnavailable,
+		return apperror.New(apperror.Unavailable, api.ErrorCodeMailUnavailable,
 			"the mail server did not accept the message")
 	}
-	return model.EmailToken{
+	return nil
+}
+
+// storeToken leaves the user's unexpired tokens valid, because mails can arrive out of order.
+func (service *Service) storeToken(tx *database.Tx, userID string, link linkType, token string) error {
+	err := tx.Delete(&model.EmailToken{}, "user_id = ? AND expires_at <= ?", userID, service.getTimestamp()).Error
+	if err != nil {
+		return err
+	}
+	return tx.Create(&model.EmailToken{
 		TokenHash: HashToken(token),
-		UserID:    user.ID,
+		UserID:    userID,
 		Purpose:   link.purpose,
 		ExpiresAt: model.NewTimestamp(service.clock.Now().Add(link.lifetime)),
-	}, nil
-}
-
-// issueLink mails a link to a stored user and stores its token.
-func (service *Service) issueLink(ctx context.Context, user model.User, link linkType) error {
-	token, err := service.sendLink(ctx, user, link)
-	if err != nil {
-		return err
-	}
-	return service.db.Write(ctx, func(tx *database.Tx) error { return service.storeEmailToken(tx, token) })
-}
-
-// storeEmailToken leaves the user's unexpired tokens valid, because mails can arrive out of order.
-func (service *Service) storeEmailToken(tx *database.Tx, token model.EmailToken) error {
-	err := tx.Delete(&model.EmailToken{}, "user_id = ? AND expires_at <= ?", token.UserID, service.getTimestamp()).Error
-	if err != nil {
-		return err
-	}
-	return tx.Create(&token).Error
+	}).Error
 }
 
 // consumeToken deletes token with its owner's other tokens of that purpose, and returns the owner.

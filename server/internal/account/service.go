@@ -1,6 +1,6 @@
 // Package account handles sign-up, sessions, email and phone verification, and recovery.
 //
-// Mail and SMS are sent before their token or code is stored, so a failed delivery changes nothing.
+// A mail or SMS that cannot be sent changes nothing: earlier links and codes stay valid.
 package account
 
 import (

@@ -15,15 +15,11 @@ import (
 // SignIn creates a session for a new device. Anyone may call it. An unknown email and a wrong
 // password give the same error after the same work.
 func (service *Service) SignIn(ctx context.Context, clientAddress string, request api.SignInRequest) (api.Session, error) {
-	email, err := parseEmail(request.Email)
-	if err != nil {
-		return api.Session{}, err
-	}
 	device, err := newDevice(request.DeviceName, request.Platform)
 	if err != nil {
 		return api.Session{}, err
 	}
-	user, err := service.verifyCredentials(ctx, clientAddress, email, request.Password)
+	user, err := service.verifyCredentials(ctx, clientAddress, request.Email, request.Password)
 	if err != nil {
 		return api.Session{}, err
 	}
@@ -44,7 +40,11 @@ func (service *Service) SignIn(ctx context.Context, clientAddress string, reques
 	return session, err
 }
 
-func (service *Service) verifyCredentials(ctx context.Context, clientAddress, email, password string) (model.User, error) {
+func (service *Service) verifyCredentials(ctx context.Context, clientAddress, emailText, password string) (model.User, error) {
+	email, err := parseEmail(emailText)
+	if err != nil {
+		return model.User{}, err
+	}
 	user, err := findUserByEmail(service.db.Reader(ctx), email)
 	isKnownEmail := err == nil
 	if errors.Is(err, gorm.ErrRecordNotFound) {

@@ -35,8 +35,8 @@ func (service *Service) SignUp(ctx context.Context, clientAddress string, reques
 
 	var session api.Session
 	err = runWithQuotas(service.getVerificationQuotas(user), func() error {
-		token, err := service.sendLink(ctx, user, verificationLink)
-		if err != nil {
+		token := generateToken()
+		if err := service.sendLink(ctx, user, verificationLink, token); err != nil {
 			return err
 		}
 		return service.db.Write(ctx, func(tx *database.Tx) (err error) {
@@ -47,7 +47,7 @@ func (service *Service) SignUp(ctx context.Context, clientAddress string, reques
 			if err := tx.Create(&user).Error; err != nil {
 				return err
 			}
-			if err := service.storeEmailToken(tx, token); err != nil {
+			if err := service.storeToken(tx, user.ID, verificationLink, token); err != nil {
 				return err
 			}
 			session, err = service.createSession(tx, user, device)

@@ -76,7 +76,7 @@ func TestLoadReadsARateLimit(t *testing.T) {
 	settings, err := loadWithVariable("NANGAN_LIMIT_SMS_CODES", "3/30m")
 
 	require.NoError(t, err)
-	require.Equal(t, ratelimit.Limit{Count: 3, Window: 30 * time.Minute}, settings.Limits.SMSCodes)
+	require.Equal(t, ratelimit.Limit{Count: 3, Window: 30 * time.Minute}, settings.SMSCodes)
 }
 
 func TestExampleFileAndDocumentationListEveryVariable(t *testing.T) {

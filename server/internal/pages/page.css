@@ -1,3 +1,17 @@
+@font-face {
+  font-family: Anuphan;
+  font-weight: 400;
+  font-display: swap;
+  src: url('fonts/Anuphan-Regular.ttf');
+}
+
+@font-face {
+  font-family: Anuphan;
+  font-weight: 600;
+  font-display: swap;
+  src: url('fonts/Anuphan-SemiBold.ttf');
+}
+
 /* The colours are the app's design tokens, from src/theme/colors.ts. */
 :root {
   color-scheme: light dark;
@@ -51,7 +65,7 @@ header {
   gap: 12px;
   margin-bottom: 24px;
   font-size: 1.25rem;
-  font-weight: 700;
+  font-weight: 600;
 }
 
 main {
@@ -71,6 +85,7 @@ svg {
 h1 {
   margin-bottom: 8px;
   font-size: 1.5rem;
+  font-weight: 600;
 }
 
 p,
@@ -115,6 +130,10 @@ small[role='alert'] {
 :focus-visible {
   outline: 2px solid var(--accent);
   outline-offset: 2px;
+}
+
+input:focus-visible {
+  outline-offset: -1px;
 }
 
 .mark {

@@ -4,15 +4,19 @@ package pages
 
 import (
 	"log/slog"
+	"net/http"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/gofiber/fiber/v2"
+	"github.com/gofiber/fiber/v2/middleware/filesystem"
 
 	"nangan.app/server/api"
 	"nangan.app/server/internal/account"
 	"nangan.app/server/internal/apperror"
 	"nangan.app/server/internal/model"
 )
+
+const fontMaxAgeSeconds = 30 * 24 * 60 * 60
 
 type handlers struct {
 	accounts       *account.Service
@@ -31,6 +35,11 @@ func Mount(router fiber.Router, accounts *account.Service, logger *slog.Logger) 
 	router.Post(account.VerifyEmailPath, handlers.verifyEmail)
 	router.Get(account.ResetPasswordPath, handlers.showResetForm)
 	router.Post(account.ResetPasswordPath, handlers.resetPassword)
+	router.Use("/fonts", filesystem.New(filesystem.Config{
+		Root:       http.FS(fontFiles),
+		PathPrefix: "fonts",
+		MaxAge:     fontMaxAgeSeconds,
+	}))
 	return nil
 }
 

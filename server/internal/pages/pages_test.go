@@ -128,6 +128,17 @@ func TestADatabaseFailureShowsTheErrorPage(t *testing.T) {
 	requirePage(t, openLastLink(server), http.StatusInternalServerError, "Something went wrong")
 }
 
+func TestTheFontsThatAPageNamesAreServed(t *testing.T) {
+	server := startWithResetLink(t, api.LanguageTh)
+
+	paths := regexp.MustCompile(`fonts/[\w-]+\.ttf`).FindAllString(string(openLastLink(server).Body), -1)
+
+	require.NotEmpty(t, paths)
+	for _, path := range paths {
+		server.NewClient("").Request(http.MethodGet, "/"+path, nil).RequireOK()
+	}
+}
+
 func TestPagesKeepTheTokenOutOfReferrersAndCaches(t *testing.T) {
 	response := openLastLink(startWithResetLink(t, api.LanguageEn))
 
@@ -135,13 +146,14 @@ func TestPagesKeepTheTokenOutOfReferrersAndCaches(t *testing.T) {
 	require.Equal(t, "no-store", response.Header.Get("Cache-Control"))
 }
 
-func TestTheContentSecurityPolicyAllowsOnlyThePagesStylesheetAndForm(t *testing.T) {
+func TestTheContentSecurityPolicyAllowsOnlyThePagesOwnResources(t *testing.T) {
 	response := openLastLink(startWithResetLink(t, api.LanguageEn))
 
 	digest := sha256.Sum256(regexp.MustCompile(`(?s)<style>(.*)</style>`).FindSubmatch(response.Body)[1])
 	require.Equal(t, []string{
 		"default-src 'none'",
 		"style-src 'sha256-" + base64.StdEncoding.EncodeToString(digest[:]) + "'",
+		"font-src 'self'",
 		"form-action 'self'",
 		"base-uri 'none'",
 		"frame-ancestors 'none'",

@@ -2,7 +2,7 @@ package pages
 
 import (
 	"crypto/sha256"
-	_ "embed"
+	"embed"
 	"encoding/base64"
 	"html/template"
 
@@ -16,6 +16,8 @@ var (
 	pageSource string
 	//go:embed page.css
 	stylesheet string
+	//go:embed fonts
+	fontFiles embed.FS
 
 	pageTemplate          = template.Must(template.New("page").Parse(pageSource))
 	contentSecurityPolicy = buildContentSecurityPolicy()
@@ -82,9 +84,9 @@ func resolveLanguage(c *fiber.Ctx) api.Language {
 	return api.LanguageTh
 }
 
-// buildContentSecurityPolicy allows the embedded stylesheet and the page's own form, nothing else.
+// buildContentSecurityPolicy allows only the embedded stylesheet and fonts, and the page's form.
 func buildContentSecurityPolicy() string {
 	digest := sha256.Sum256([]byte(stylesheet))
 	return "default-src 'none'; style-src 'sha256-" + base64.StdEncoding.EncodeToString(digest[:]) +
-		"'; form-action 'self'; base-uri 'none'; frame-ancestors 'none'"
+		"'; font-src 'self'; form-action 'self'; base-uri 'none'; frame-ancestors 'none'"
 }

@@ -31,7 +31,7 @@ var translations = map[api.Language]translation{
 			stateResetDone: {"Password changed", "Open the app and sign in with your new password.", "Open Nangan"},
 			stateResetExpired: {
 				"This link no longer works",
-				"It has expired or was already used. Ask for a new one from the app’s sign-in screen.",
+				"It has expired or was already used. If you just saved a new password, sign in with it. If not, ask for a new link in the app.",
 				"Open Nangan",
 			},
 			stateFailed: {"Something went wrong", "The server could not finish this. Nothing was changed.", "Try again"},
@@ -54,7 +54,7 @@ var translations = map[api.Language]translation{
 			stateResetDone: {"เปลี่ยนรหัสผ่านแล้ว", "เปิดแอปแล้วเข้าสู่ระบบด้วยรหัสผ่านใหม่ได้เลย", "เปิด Nangan"},
 			stateResetExpired: {
 				"ลิงก์นี้ใช้ไม่ได้แล้ว",
-				"ลิงก์หมดอายุหรือถูกใช้ไปแล้ว ขอลิงก์ใหม่ได้ที่หน้าเข้าสู่ระบบในแอป",
+				"ลิงก์หมดอายุหรือถูกใช้ไปแล้ว หากเพิ่งตั้งรหัสผ่านใหม่ ใช้เข้าสู่ระบบได้เลย หากยังไม่ได้ตั้ง ให้ขอลิงก์ใหม่ในแอป",
 				"เปิด Nangan",
 			},
 			stateFailed: {"เกิดข้อผิดพลาด", "เซิร์ฟเวอร์ทำรายการไม่สำเร็จ ข้อมูลของคุณยังเหมือนเดิม", "ลองอีกครั้ง"},
