@@ -4,6 +4,7 @@ import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-a
 
 import type { Message } from '../../src/api/types';
 import { AppProviders } from '../../src/AppProviders';
+import { advanceTime } from './async';
 import { startTestApp, type TestAppOptions } from './startTestApp';
 
 const FRAME = { x: 0, y: 0, width: 390, height: 844 };
@@ -50,4 +51,9 @@ export async function renderHookWithApp<Result>(
 ) {
   const { app, wrapper } = await prepareApp(options);
   return { ...app, result: renderHook(useHook, { wrapper }).result };
+}
+
+/** With Jest's fake timers, runs pending requests and the renders that follow them. */
+export async function flushUpdates() {
+  await act(() => advanceTime(10));
 }

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 
 import { startDevServer, type DevServer } from '../../dev/testing/devServer';
 import { expectCacheToMatchServer } from '../../dev/testing/invariant/compareCache';
-import { OPERATIONS } from '../../dev/testing/invariant/operations';
+import { DEVICE_OPERATIONS, USER_OPERATIONS } from '../../dev/testing/invariant/operations';
 import { startSimulatedDevice, type SimulatedDevice } from '../../dev/testing/simulatedDevice';
 import { waitUntil } from '../../dev/testing/waitUntil';
 import { ApiError } from '../api/errors';
@@ -18,20 +18,25 @@ const ACCOUNT_INDEXES = [0, 0, 1, 2];
 /** More than one page, so that devices hold partial histories. */
 const INITIAL_MESSAGE_COUNT = 55;
 
-const stepArbitrary = fc.record({
-  operation: fc.oneof(
-    ...Object.entries(OPERATIONS).map(([name, { weight }]) => ({
-      weight,
-      arbitrary: fc.constant(name),
-    }))
-  ),
-  deviceIndex: fc.nat(ACCOUNT_INDEXES.length - 1),
-  otherDeviceIndex: fc.nat(ACCOUNT_INDEXES.length - 1),
-  roomIndex: fc.nat(5),
-  flag: fc.boolean(),
-  pauseMs: fc.nat(15),
-});
-type GeneratedStep = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+const OPERATIONS = { ...USER_OPERATIONS, ...DEVICE_OPERATIONS };
+
+function createStepArbitrary(operations: typeof OPERATIONS) {
+  const choices = Object.entries(operations).map(([name, { weight }]) => ({
+    weight,
+    arbitrary: fc.constant(name),
+  }));
+  return fc.record({
+    operation: fc.oneof(...choices),
+    deviceIndex: fc.nat(ACCOUNT_INDEXES.length - 1),
+    otherDeviceIndex: fc.nat(ACCOUNT_INDEXES.length - 1),
+    roomIndex: fc.nat(5),
+    flag: fc.boolean(),
+    pauseMs: fc.nat(15),
+  });
+}
+
+type GeneratedStep =
+  ReturnType<typeof createStepArbitrary> extends fc.Arbitrary<infer Value> ? Value : never;
 
 let server: DevServer;
 let sessions: Schemas['Session'][];
@@ -105,11 +110,15 @@ function expectNothingToSend({ services }: SimulatedDevice) {
   expect(services.store.getState().outbox.filter(entry => !entry.errorCode)).toEqual([]);
 }
 
-test(
-  'on every device, the cache plus the received changes equals a fresh fetch',
-  async () => {
+// A reconnect replaces the room list, which would hide a wrong live update. So one case has none.
+test.each([
+  { name: 'live events alone', operations: USER_OPERATIONS, numRuns: 3 },
+  { name: 'faults and restarts', operations: OPERATIONS, numRuns: 5 },
+])(
+  'with $name, the cache of every device equals a fresh fetch',
+  async ({ operations, numRuns }) => {
     const property = fc.asyncProperty(
-      fc.array(stepArbitrary, { minLength: 80, maxLength: 120 }),
+      fc.array(createStepArbitrary(operations), { minLength: 80, maxLength: 120 }),
       async steps => {
         await startDevices();
         await runSteps(steps, [await createGroup(INITIAL_MESSAGE_COUNT)]);
@@ -123,7 +132,7 @@ test(
     // The steps race in real time, so shrinking would not reproduce a failure.
     await fc.assert(property, {
       seed: 2570,
-      numRuns: 6,
+      numRuns,
       unbiased: true,
       endOnFailure: true,
       includeErrorInReport: true,

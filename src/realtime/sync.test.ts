@@ -209,3 +209,18 @@ test('messages keep their identity through a new message and an older page', asy
   expect(getMessages()).toHaveLength(61);
   expect(previousMessages.filter(message => getMessages().includes(message))).toHaveLength(50);
 });
+
+test('profiles are fetched again when the user was removed and added back', async () => {
+  const { backend, cache, sync } = await startApp({
+    members: { r1: [createMember({ userId: 'me' })] },
+  });
+  await sync.loadCollection('r1', 'members');
+  backend.data.users.push(createProfile({ displayName: 'Renamed', version: 2 }));
+  const member = createMember({ userId: 'me', joinedAt: '2030-01-01T00:00:00Z' });
+  backend.data.members.r1 = [member];
+
+  backend.emit(backend.data.addRoomChange('r1', { type: 'member:update', entityId: 'me', member }));
+  await advanceTime();
+
+  expect(cache.getProfiles().u2?.displayName).toBe('Renamed');
+});

@@ -1,8 +1,8 @@
 import { act } from '@testing-library/react-native';
 
-import { advanceTime, createDeferred } from '../../dev/testing/async';
+import { createDeferred } from '../../dev/testing/async';
 import { createApiError, createMessages, createRoom } from '../../dev/testing/fixtures';
-import { renderHookWithApp } from '../../dev/testing/renderWithApp';
+import { flushUpdates, renderHookWithApp } from '../../dev/testing/renderWithApp';
 import type { TestAppOptions } from '../../dev/testing/startTestApp';
 import { useOutbox } from '../outbox/useOutbox';
 import { useMessages } from './useMessages';
@@ -10,8 +10,6 @@ import { useMessages } from './useMessages';
 const SEND_ROUTE = 'POST /rooms/{roomId}/messages';
 
 jest.useFakeTimers();
-
-const flushUpdates = () => act(() => advanceTime(10));
 
 async function renderRoom(options: TestAppOptions = {}) {
   /** The number of bubbles with the text `sent` in each render. */

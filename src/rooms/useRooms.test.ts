@@ -1,14 +1,11 @@
 import { act } from '@testing-library/react-native';
 
-import { advanceTime } from '../../dev/testing/async';
 import { createMessages, createRoom } from '../../dev/testing/fixtures';
-import { renderHookWithApp } from '../../dev/testing/renderWithApp';
+import { flushUpdates, renderHookWithApp } from '../../dev/testing/renderWithApp';
 import { useCreateRoom, useLeaveRoom, useRenameRoom } from './useRoomMutations';
 import { useMarkRead, useRoom, useRooms } from './useRooms';
 
 jest.useFakeTimers();
-
-const flushUpdates = () => act(() => advanceTime(10));
 
 async function renderRooms() {
   const app = await renderHookWithApp(

@@ -48,7 +48,7 @@ function defineFault(weight: number, faults: Partial<SimulatedDevice['faults']>)
 }
 
 /** Add an operation here for each new kind of write. */
-export const OPERATIONS: Record<string, Operation> = {
+export const USER_OPERATIONS: Record<string, Operation> = {
   sendMessage: {
     weight: 12,
     run: ({ device, roomId, text }) => device.services.store.dispatch(queueMessage(roomId, text)),
@@ -93,7 +93,9 @@ export const OPERATIONS: Record<string, Operation> = {
     weight: 2,
     run: step => getEngine(step).sync.getRoomSync(step.roomId).loadOlderMessages(),
   },
+};
 
+export const DEVICE_OPERATIONS: Record<string, Operation> = {
   dropEvents: defineFault(2, { eventDropCount: 2 }),
   dropResponse: defineFault(1, { responseDropCount: 1 }),
   delayResponses: {
