@@ -6,9 +6,12 @@ import { languages } from './src/i18n/language';
 
 const themes = ['light', 'dark'] as const;
 
+// A run empties its output directory, so concurrent runs each need their own. Workers inherit this.
+const runId = (process.env.NANGAN_E2E_RUN_ID ??= String(process.pid));
+
 export default defineConfig<AppearanceOptions>({
   globalSetup: './e2e/support/globalSetup.ts',
-  outputDir: 'build/test-results',
+  outputDir: `build/test-results/${runId}`,
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
   timeout: 120_000,

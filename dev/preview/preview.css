@@ -37,6 +37,11 @@ textarea {
   outline: none;
 }
 
+/* On a phone, a multiline text field grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 * {
   scrollbar-width: none;
 }

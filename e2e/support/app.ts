@@ -1,11 +1,11 @@
 import type { Browser, BrowserContext, Page } from '@playwright/test';
 import path from 'node:path';
 
-import { TOKEN_KEY } from '../../dev/preview/storageKeys';
 import type { Language } from '../../src/i18n/language';
 import { collectErrors } from './consoleErrors';
 import { getBuildPaths } from './paths';
 import { startTcpProxy } from './proxy';
+import { createSessionEntries, type Session } from './storedSession';
 
 const PREVIEW_ORIGIN = 'http://preview.localhost';
 const LOCALES: Record<Language, string> = { en: 'en-US', th: 'th-TH' };
@@ -17,7 +17,7 @@ export interface AppearanceOptions {
 
 interface LaunchOptions extends AppearanceOptions {
   serverPort: number;
-  token?: string;
+  session?: Session;
   allowedErrors: RegExp[];
 }
 
@@ -41,15 +41,16 @@ async function servePreview(context: BrowserContext): Promise<void> {
   });
 }
 
-/** Stores `token` once, from a blank page, so that a reload after signing out stays signed out. */
-async function storeToken(page: Page, token: string): Promise<void> {
+/** Stores `session` once, from a blank page, so that a reload after Sign out stays signed out. */
+async function storeSession(page: Page, session: Session): Promise<void> {
   const blankUrl = `${PREVIEW_ORIGIN}/blank`;
   await page.route(blankUrl, route => route.fulfill({ contentType: 'text/html', body: '' }));
   await page.goto(blankUrl);
-  await page.evaluate(({ key, value }) => sessionStorage.setItem(key, value), {
-    key: TOKEN_KEY,
-    value: token,
-  });
+  const entries = [...(await createSessionEntries(session))];
+  await page.evaluate(
+    items => items.forEach(([key, value]) => sessionStorage.setItem(key, value)),
+    entries
+  );
 }
 
 /** Opens the preview as one device, with its own storage and its own link to the server. */
@@ -64,8 +65,8 @@ export async function launchApp(browser: Browser, options: LaunchOptions): Promi
 
   const page = await context.newPage();
   const errors = collectErrors(page, options.allowedErrors);
-  if (options.token) {
-    await storeToken(page, options.token);
+  if (options.session) {
+    await storeSession(page, options.session);
   }
   await page.goto(`${PREVIEW_ORIGIN}/?server=${proxy.url}`);
 

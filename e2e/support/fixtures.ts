@@ -5,11 +5,13 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { createI18n } from '../../src/i18n/createI18n';
+import type { Language } from '../../src/i18n/language';
 import { Api, getResponseData, type Credentials } from './api';
 import { launchApp, type AppearanceOptions, type AppPage, type RunningApp } from './app';
 import { DevServer } from './devServer';
 import { findFreePort } from './ports';
 import { captureScreenshot } from './screenshots';
+import type { Session } from './storedSession';
 
 export interface OpenAppOptions extends Partial<AppearanceOptions> {
   /** Signs in as this account. Without it, the app starts as a new install. */
@@ -28,6 +30,11 @@ interface Fixtures extends AppearanceOptions {
   t: TFunction;
   /** Writes build/screenshots/<name>.<language>.<theme>.png. */
   capture: (page: Page, name: string) => Promise<void>;
+}
+
+async function createSession(api: Api, account: Credentials, language: Language): Promise<Session> {
+  const { client, token } = await api.signIn(account);
+  return { token, user: await getResponseData(client.PATCH('/me', { body: { language } })) };
 }
 
 export const test = base.extend<Fixtures>({
@@ -56,15 +63,11 @@ export const test = base.extend<Fixtures>({
 
     await use(async ({ account, allowedErrors = [], ...overrides } = {}) => {
       const appearance = { language, theme, ...overrides };
-      const session = account && (await api.signIn(account));
-      if (session) {
-        const body = { language: appearance.language };
-        await getResponseData(session.client.PATCH('/me', { body }));
-      }
+      const session = account && (await createSession(api, account, appearance.language));
       const app = await launchApp(browser, {
         ...appearance,
         serverPort: server.port,
-        token: session?.token,
+        session,
         allowedErrors,
       });
       apps.push(app);
