@@ -83,6 +83,18 @@ test('email verification', async ({ openApp, server, t, capture }) => {
   await capture(linkPage, 'page-link-used');
 });
 
+test('resending the email', async ({ openApp, server, t, capture }) => {
+  const page = await openApp();
+  await page.clock.install();
+  await createAccount(page, t, newAccount);
+  await Promise.all([server.advanceClock(60), page.clock.fastForward(60_000)]);
+  await capture(page, 'account-verify-email-resend');
+
+  await pressButton(page, t('auth.verifyEmail.resend'));
+  await waitForText(page, t('auth.verifyEmail.resent', { email: newAccount.email }));
+  await capture(page, 'account-verify-email-resent');
+});
+
 test('phone and profile', async ({ openApp, server, t, capture }) => {
   const page = await openApp();
   await createAccount(page, t, newAccount);

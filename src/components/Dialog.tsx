@@ -50,8 +50,9 @@ export function Dialog({ visible, title, message, onClose, children }: DialogPro
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  modal: { alignItems: 'center', margin: spacing.xl },
+  modal: { margin: spacing.xl },
   dialog: {
+    alignSelf: 'center',
     width: '100%',
     maxWidth: 400,
     maxHeight: '90%',

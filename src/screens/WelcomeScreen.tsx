@@ -38,7 +38,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
           <Text role="heading" variant="display">
             {t('common.appName')}
           </Text>
-          <Text color="textMuted" style={styles.tagline}>
+          <Text variant="lead" color="textMuted" style={styles.tagline}>
             {t('auth.welcome.tagline')}
           </Text>
           <WelcomeHighlights />
@@ -71,7 +71,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomLeftRadius: spacing.xs,
     backgroundColor: colors.accent,
   },
-  tagline: { marginBottom: spacing.xl, fontSize: 18, lineHeight: 27 },
+  tagline: { marginBottom: spacing.xl },
   actions: {
     gap: spacing.md,
     paddingHorizontal: spacing.xl,

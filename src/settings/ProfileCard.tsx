@@ -19,9 +19,9 @@ export function ProfileCard({ onEditName }: ProfileCardProps) {
   const { id, displayName, phone, email } = useCurrentUser();
   return (
     <Card style={styles.card}>
-      <Avatar id={id} name={displayName} size={60} />
+      <Avatar id={id} name={displayName} size={56} />
       <View style={styles.details}>
-        <Text variant="heading" numberOfLines={2}>
+        <Text variant="lead" weight="semiBold" numberOfLines={2}>
           {displayName}
         </Text>
         <Text variant="secondary" color="textMuted">

@@ -21,6 +21,7 @@ export const typography = {
   display: { fontSize: 36, lineHeight: 54, fontFamily: fontFamilies.bold },
   title: { fontSize: 28, lineHeight: 42, fontFamily: fontFamilies.bold },
   heading: { fontSize: 20, lineHeight: 30, fontFamily: fontFamilies.semiBold },
+  lead: { fontSize: 18, lineHeight: 27, fontFamily: fontFamilies.regular },
   body: { fontSize: 16, lineHeight: 24, fontFamily: fontFamilies.regular },
   secondary: { fontSize: 14, lineHeight: 21, fontFamily: fontFamilies.regular },
   caption: { fontSize: 12, lineHeight: 18, fontFamily: fontFamilies.regular },

@@ -15,14 +15,14 @@ export const auth: Translation<typeof english> = {
   step: 'ขั้นตอนที่ {{step}} จาก {{stepCount}}',
   countdown: '{{label}} ({{seconds}} วินาที)',
   welcome: {
-    tagline: 'คุยงานกันรู้เรื่องทั้งทีม แม้สัญญาณเหลือขีดเดียว',
+    tagline: 'คุยงานกันรู้เรื่องทั้งทีม\nแม้สัญญาณเหลือขีดเดียว',
     importantTitle: 'ข้อความสำคัญ',
     importantDetail: 'เตือนซ้ำจนกว่าทุกคนจะรับทราบ',
     recordsTitle: 'ส่งมอบงานและขออนุมัติ',
     recordsDetail: 'รู้ว่าใครตกลง และเมื่อไร',
     offlineTitle: 'ไม่มีเน็ตก็ใช้ได้',
     offlineDetail: 'ส่งให้เองเมื่อสัญญาณกลับมา',
-    sessionRevoked: 'เครื่องนี้ออกจากระบบแล้ว กรุณาเข้าสู่ระบบอีกครั้ง',
+    sessionRevoked: 'เครื่องนี้ออกจากระบบแล้ว กรุณาเข้าใหม่',
   },
   signUp: {
     title: 'เริ่มจากอีเมลของคุณ',

@@ -2,7 +2,7 @@ import type { common as english } from '../en/common';
 import type { Translation } from '../translation';
 
 export const common: Translation<typeof english> = {
-  appName: 'หน้างาน',
+  appName: 'Nangan',
   back: 'ย้อนกลับ',
   cancel: 'ยกเลิก',
   close: 'ปิด',

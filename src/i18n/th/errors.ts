@@ -34,7 +34,7 @@ export const errors: Translation<typeof english> = {
     sms_code_invalid: 'รหัสไม่ถูกต้อง ตรวจดูใน SMS แล้วลองอีกครั้ง',
     sms_code_expired: 'รหัสหมดอายุแล้ว กรุณาขอรหัสใหม่',
     sms_attempts_exhausted: 'กรอกรหัสผิดหลายครั้งเกินไป กรุณาขอรหัสใหม่',
-    user_not_found: 'ไม่พบผู้ใช้นี้ในแอปหน้างาน',
+    user_not_found: 'ไม่พบผู้ใช้นี้ใน Nangan',
     user_is_self: 'นี่คือบัญชีของคุณเอง',
     room_not_found: 'คุณไม่ได้อยู่ในแชทนี้แล้ว',
     admin_required: 'เฉพาะแอดมินกลุ่มเท่านั้นที่ทำได้',
