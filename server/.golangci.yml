@@ -24,6 +24,9 @@ linters:
           deny:
             - pkg: nangan.app/server/dev
               desc: The production binary must contain no fake, dev route or seeded account.
+    nilnil:
+      # A nil map is a valid empty result.
+      checked-types: [chan, func, iface, ptr]
   exclusions:
     presets:
       - std-error-handling
