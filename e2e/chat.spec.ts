@@ -6,6 +6,7 @@ import {
   getVisibleText,
   goBack,
   openRoom,
+  restartOnceStored,
   scrollList,
   sendMessage,
   sendNumberedMessages,
@@ -96,7 +97,7 @@ test('scrolling back pages through the whole history', async ({ openApp, api }) 
   await expect(async () => {
     await scrollList(page, -2000);
     await expect(getVisibleText(page, 'Load 1')).toBeInViewport({ timeout: 500 });
-  }).toPass();
+  }).toPass({ timeout: 30_000 });
 });
 
 test('an older page keeps the visible message in position', async ({ openApp, api, t }) => {
@@ -112,7 +113,7 @@ test('an older page keeps the visible message in position', async ({ openApp, ap
   await expect(async () => {
     await scrollList(page, -5000);
     await expect(spinner).toBeInViewport({ timeout: 500 });
-  }).toPass();
+  }).toPass({ timeout: 30_000 });
   const anchor = getVisibleText(page, 'Load 25');
   const expectedTop = (await anchor.boundingBox())?.y ?? NaN;
 
@@ -121,7 +122,7 @@ test('an older page keeps the visible message in position', async ({ openApp, ap
   await expect(spinner).toBeHidden();
   await expect
     .poll(async () => Math.abs(((await anchor.boundingBox())?.y ?? NaN) - expectedTop))
-    .toBeLessThan(72);
+    .toBeLessThan(16);
 });
 
 test('jump to latest counts the messages that arrive while scrolled back', async ({
@@ -138,7 +139,7 @@ test('jump to latest counts the messages that arrive while scrolled back', async
   await expect(async () => {
     await scrollList(page, -800);
     await expect(jumpButton).toBeVisible({ timeout: 500 });
-  }).toPass();
+  }).toPass({ timeout: 30_000 });
 
   await sender.sendMessage(roomId, 'Truck at the gate');
   await sender.sendMessage(roomId, 'Who can sign?');
@@ -157,8 +158,21 @@ test('a draft shows in the chat list and survives a restart', async ({ openApp, 
   await goBack(page, t);
   await expect(getChatRow(page, GROUP_NAME)).toContainText('Draft: พรุ่งนี้เทปูน');
 
-  await page.reload();
+  await restartOnceStored(page, 'พรุ่งนี้เทปูน');
   await openRoom(page, GROUP_NAME);
 
   await expect(getComposer(page, t)).toHaveValue('พรุ่งนี้เทปูน');
+});
+
+test('sending while scrolled back shows the sent message', async ({ openApp, t }) => {
+  const page = await openApp({ account: lek });
+  await openRoom(page, 'Concrete suppliers');
+  await expect(async () => {
+    await scrollList(page, -1500);
+    await expect(page.getByLabel(t('chat.room.jumpToLatest'))).toBeVisible({ timeout: 500 });
+  }).toPass({ timeout: 30_000 });
+
+  await sendMessage(page, t, 'Next pour is on Monday');
+
+  await expect(getVisibleText(page, 'Next pour is on Monday')).toBeInViewport();
 });

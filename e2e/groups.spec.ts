@@ -89,3 +89,15 @@ test('a muted room is marked in the chat list', async ({ apps: { admin }, t }) =
 
   await expect(getChatRow(admin, GROUP_NAME)).toHaveAccessibleName(/Muted/);
 });
+
+test('a member’s sheet opens the direct chat, above the chat list', async ({
+  apps: { admin },
+  t,
+}) => {
+  await pressButton(admin, pim.displayName);
+  await pressButton(admin, t('contacts.profile.message'));
+
+  await expect(getVisibleText(admin, 'Approved, go ahead')).toBeVisible();
+  await goBack(admin, t);
+  await expect(getChatRow(admin, GROUP_NAME)).toBeVisible();
+});

@@ -3,6 +3,7 @@ import {
   getQueuedIcons,
   getVisibleText,
   openRoom,
+  restartOnceStored,
   sendMessage,
   sendNumberedMessages,
 } from './flows/chat';
@@ -54,7 +55,7 @@ test('queued messages are sent in order after a restart, with no input', async (
   await page.setAirplaneMode(true);
   for (const text of ['หนึ่ง', 'two', '3']) await sendMessage(page, t, text);
   await expect(getQueuedIcons(page, t)).toHaveCount(3);
-  await page.reload();
+  await restartOnceStored(page, GREETING);
   await expect(getChatRow(page, GROUP_NAME)).toHaveAccessibleName(/Waiting to send/);
 
   await page.setAirplaneMode(false);
@@ -67,7 +68,7 @@ test('recent chats are readable after a start with no network', async ({ chat, t
   await page.setAirplaneMode(true);
   await expect(getVisibleText(page, t('common.offline'))).toBeVisible();
 
-  await page.reload();
+  await restartOnceStored(page, GREETING);
   await openRoom(page, GROUP_NAME);
 
   await expect(getVisibleText(page, GREETING)).toBeVisible();

@@ -109,3 +109,12 @@ export async function scrollList(page: Page, distance: number) {
   await page.mouse.move(160, 360);
   await page.mouse.wheel(0, distance);
 }
+
+/** Restarts the app once `text` is in the device's storage, which is written after a delay. */
+export async function restartOnceStored(page: Page, text: string) {
+  await page.waitForFunction(
+    expected => Object.values<string>(sessionStorage).some(value => value.includes(expected)),
+    text
+  );
+  await page.reload();
+}

@@ -45,8 +45,8 @@ export function Conversation({ room }: ConversationProps) {
     }
     return (
       <MessageList
-        // FlashList reads its initial index only on mount.
-        key={initialIndex}
+        // FlashList scrolls to its initial index only on mount.
+        key={initialIndex === undefined ? 'latest' : 'unread'}
         listRef={listRef}
         timeline={timeline}
         initialIndex={initialIndex}

@@ -35,7 +35,7 @@ export function MessageList({
 }: MessageListProps) {
   const { data: messages = [], rows, hasOlder, olderError, loadOlder, unreadMarker } = timeline;
   const currentUserId = useCurrentUser().id;
-  const { isAtEnd, seenSeq, ...scrollHandlers } = useScrollProgress(unreadMarker.lastReadSeq);
+  const { isAtEnd, seenSeq, ...scrollHandlers } = useScrollProgress(rows, unreadMarker.lastReadSeq);
 
   const renderRow = useCallback(
     ({ item: row }: ListRenderItemInfo<TimelineRow>) => {
@@ -75,9 +75,11 @@ export function MessageList({
         onStartReachedThreshold={1}
         onScrollBeginDrag={onDrag}
         ListHeaderComponent={
-          hasOlder ? (
-            <OlderMessagesStatus hasFailed={olderError !== null} onRetry={loadOlder} />
-          ) : null
+          <OlderMessagesStatus
+            hasOlder={hasOlder}
+            hasFailed={olderError !== null}
+            onRetry={loadOlder}
+          />
         }
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

@@ -6,24 +6,26 @@ import { Text } from '../components/Text';
 import { sizes, spacing, useTheme } from '../theme';
 
 interface OlderMessagesStatusProps {
+  hasOlder: boolean;
   hasFailed: boolean;
   onRetry: () => void;
 }
 
-/** Shown above the oldest loaded message while the room has earlier ones. */
-export function OlderMessagesStatus({ hasFailed, onRetry }: OlderMessagesStatusProps) {
+/** The space above the oldest loaded message. Its height is constant, so that rows do not shift. */
+export function OlderMessagesStatus({ hasOlder, hasFailed, onRetry }: OlderMessagesStatusProps) {
   const { colors } = useTheme();
   const { t } = useTranslation();
   return (
     <View style={styles.status}>
-      {hasFailed ? (
+      {hasOlder && hasFailed && (
         <>
           <Text role="alert" variant="secondary" color="textMuted" style={styles.message}>
             {t('chat.room.olderFailed')}
           </Text>
           <Button variant="text" label={t('common.retry')} onPress={onRetry} />
         </>
-      ) : (
+      )}
+      {hasOlder && !hasFailed && (
         <ActivityIndicator aria-label={t('chat.room.loadingOlder')} color={colors.textMuted} />
       )}
     </View>

@@ -13,7 +13,11 @@ const queuedMessage: QueuedMessage = {
 
 function buildRows(
   overrides: Partial<Message>[],
-  options: { unreadMarker?: UnreadMarker; queuedMessages?: QueuedMessage[] } = {}
+  options: {
+    hasOlder?: boolean;
+    unreadMarker?: UnreadMarker;
+    queuedMessages?: QueuedMessage[];
+  } = {}
 ) {
   const messages = overrides.map((fields, index) => createMessage({ seq: index + 1, ...fields }));
   return buildTimelineRows({ messages, queuedMessages: [], currentUserId: 'me', ...options });
@@ -44,6 +48,11 @@ test('separates days at local midnight', () => {
     { createdAt: '2027-01-09T17:00:00Z' },
   ]);
   expect(listRowTypes(rows)).toEqual(['day', 'message', 'day', 'message']);
+});
+
+test('starts with a message while older pages may continue its day', () => {
+  const rows = buildRows([{}], { hasOlder: true });
+  expect(listRowTypes(rows)).toEqual(['message']);
 });
 
 test('puts the unread separator before the first unread message of another user', () => {

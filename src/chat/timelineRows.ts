@@ -29,6 +29,8 @@ interface Timeline {
   messages: Message[];
   queuedMessages: QueuedMessage[];
   currentUserId: string;
+  /** Whether the room has messages before `messages`. */
+  hasOlder?: boolean;
   /** Omitted when no unread separator is shown. */
   unreadMarker?: UnreadMarker;
 }
@@ -74,17 +76,19 @@ function createMessageRow(
 
 /** Returns the rows of a room, oldest first, with day and unread separators. */
 export function buildTimelineRows(timeline: Timeline): TimelineRow[] {
-  const { messages, queuedMessages, currentUserId, unreadMarker } = timeline;
+  const { messages, queuedMessages, currentUserId, hasOlder, unreadMarker } = timeline;
   const firstUnreadMessage =
     unreadMarker && getIncomingMessages(messages, unreadMarker.lastReadSeq, currentUserId)[0];
   const rows: TimelineRow[] = [];
-  let currentDay: Date | undefined;
+  // The list anchors its scroll position to the top row, which must outlast an older page. A day
+  // separator there would move when that page continues the day.
+  let currentDay = hasOlder && messages[0] ? new Date(messages[0].createdAt) : undefined;
 
   for (const message of [...messages, ...queuedMessages]) {
     const date = new Date(message.createdAt);
     // A queued message can predate the sent messages above it; days never move back.
     if (!currentDay || (date > currentDay && !isSameDay(date, currentDay))) {
-      rows.push({ type: 'day', key: `day:${message.id}`, createdAt: message.createdAt });
+      rows.push({ type: 'day', key: `day:${date.toDateString()}`, createdAt: message.createdAt });
       currentDay = date;
     }
     if (unreadMarker && message === firstUnreadMessage) {

@@ -7,12 +7,14 @@ import type { TimelineRow } from './timelineRows';
  * can arrive after cached rows are displayed; it is ignored once `keepPosition` has been called.
  */
 export function useInitialRowIndex(rows: TimelineRow[]) {
-  const [initialIndex, setInitialIndex] = useState<number>();
-  const [isPositionKept, setIsPositionKept] = useState(false);
+  const [position, setPosition] = useState<'undecided' | 'unread' | 'kept'>('undecided');
+  const separatorIndex = rows.findIndex(row => row.type === 'unread');
+  if (position === 'undecided' && separatorIndex >= 0) setPosition('unread');
 
-  if (initialIndex === undefined && !isPositionKept) {
-    const separatorIndex = rows.findIndex(row => row.type === 'unread');
-    if (separatorIndex >= 0) setInitialIndex(separatorIndex);
+  function keepPosition() {
+    if (position === 'undecided') setPosition('kept');
   }
-  return { initialIndex, keepPosition: () => setIsPositionKept(true) };
+
+  const opensAtUnread = position === 'unread' && separatorIndex >= 0;
+  return { initialIndex: opensAtUnread ? separatorIndex : undefined, keepPosition };
 }

@@ -37,9 +37,10 @@ export function useTimeline(room: Room) {
         messages: messages ?? [],
         queuedMessages,
         currentUserId,
+        hasOlder,
         unreadMarker: hasUnread && reachesMarker ? unreadMarker : undefined,
       }),
-    [messages, queuedMessages, currentUserId, unreadMarker, hasUnread, reachesMarker]
+    [messages, queuedMessages, currentUserId, hasOlder, unreadMarker, hasUnread, reachesMarker]
   );
   return { ...history, rows, unreadMarker };
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { countCodePoints, LIMITS } from '../api/limits';
 import { Button } from '../components/Button';
+import { DiscardChangesGuard } from '../components/DiscardChangesGuard';
 import { FieldError } from '../components/FieldError';
 import { FormLayout } from '../components/FormLayout';
 import { FormTextField } from '../components/FormTextField';
@@ -56,6 +57,7 @@ export function GroupNameForm({
         onSubmitEditing={submit}
       />
       {children}
+      <DiscardChangesGuard hasChanges={form.formState.isDirty && !isSubmitting} />
     </FormLayout>
   );
 }
