@@ -84,14 +84,15 @@ test('email verification', async ({ openApp, server, t, capture }) => {
 });
 
 test('resending the email', async ({ openApp, server, t, capture }) => {
+  const email = 'ekkachai.thongdee.foreman@subcontractor.example.com';
   const page = await openApp();
   await page.clock.install();
-  await createAccount(page, t, newAccount);
+  await createAccount(page, t, { ...newAccount, email });
   await Promise.all([server.advanceClock(60), page.clock.fastForward(60_000)]);
   await capture(page, 'account-verify-email-resend');
 
   await pressButton(page, t('auth.verifyEmail.resend'));
-  await waitForText(page, t('auth.verifyEmail.resent', { email: newAccount.email }));
+  await waitForText(page, t('auth.verifyEmail.resent', { email }));
   await capture(page, 'account-verify-email-resent');
 });
 
@@ -104,6 +105,7 @@ test('phone and profile', async ({ openApp, server, t, capture }) => {
   await pressButton(page, t('phone.countryButton', { country: 'TH +66' }));
   await captureBothSizes(capture, page, 'account-country-picker');
   await page.getByRole('radio', { name: t('phone.countries.TH') }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
 
   await requestSmsCode(page, t, existingAccount.phone.replace('+66', '0'));
   await waitForText(page, t('errors.codes.phone_taken'));

@@ -24,5 +24,5 @@ export function EmailCard({ email }: EmailCardProps) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  email: { flex: 1 },
+  email: { flex: 1, minWidth: 0 },
 });

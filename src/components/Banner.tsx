@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radii.control,
   },
-  message: { flexShrink: 1 },
+  message: { flexShrink: 1, minWidth: 0 },
 });

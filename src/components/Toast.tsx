@@ -6,8 +6,6 @@ import { createThemedStyles, radii, spacing } from '../theme';
 import { Text } from './Text';
 
 const TOAST_DURATION_MS = 4000;
-/** Clears the screen header. The top of the screen is never covered by the keyboard. */
-const HEADER_CLEARANCE = 68;
 
 type ShowToast = (message: string) => void;
 
@@ -17,6 +15,7 @@ interface ToastProviderProps {
   children: ReactNode;
 }
 
+/** Shows toasts at the top of the screen, which the keyboard never covers. */
 export function ToastProvider({ children }: ToastProviderProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -37,7 +36,7 @@ export function ToastProvider({ children }: ToastProviderProps) {
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <View style={[styles.overlay, { top: insets.top + HEADER_CLEARANCE }]}>
+        <View style={[styles.overlay, { top: insets.top + spacing.sm }]}>
           <View accessible role="status" style={styles.toast}>
             <Text variant="secondary" weight="medium" color="background" align="center">
               {toast.message}
@@ -60,7 +59,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,
-    alignItems: 'center',
     pointerEvents: 'none',
   },
   toast: {
