@@ -22,6 +22,8 @@ const test = base.extend<{ chat: { page: AppPage; peer: ApiSession; roomId: stri
     const page = await openApp({ account: lek });
     await openRoom(page, GROUP_NAME);
     await expect(getVisibleText(page, GREETING)).toBeVisible();
+    // The app prefetches recent rooms on start; let that end before a test cuts the network.
+    await page.waitForLoadState('networkidle');
     await use({ page, peer, roomId: room.id });
   },
 });

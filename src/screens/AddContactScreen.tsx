@@ -2,6 +2,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { ApiError } from '../api/errors';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { FieldError } from '../components/FieldError';
@@ -15,20 +16,31 @@ import { useFormSubmit } from '../components/useFormSubmit';
 import { LookUpResultAction } from '../contacts/LookUpResultAction';
 import { ProfileSummary } from '../contacts/ProfileSummary';
 import type { RootScreenProps } from '../navigation/routes';
+import { useCurrentUser } from '../session/useSession';
 import { useLookUpContact } from '../users/useContacts';
 
 export function AddContactScreen({ navigation }: RootScreenProps<'AddContact'>) {
   const { t } = useTranslation();
+  const currentUser = useCurrentUser();
   const lookUp = useLookUpContact();
   const form = useForm({ defaultValues: { phone: emptyPhoneInput } });
   const phone = convertToE164(useWatch({ control: form.control, name: 'phone' }));
-  const { submit, isSubmitting, formError } = useFormSubmit(
-    form,
-    () => lookUp.mutateAsync({ phone }, { onSuccess: () => Keyboard.dismiss() }),
-    { ...phoneErrorFields, user_not_found: 'phone', user_is_self: 'phone' }
-  );
+  const { submit, isSubmitting, formError } = useFormSubmit(form, findProfile, {
+    ...phoneErrorFields,
+    user_not_found: 'phone',
+    user_is_self: 'phone',
+  });
   // Editing the number hides the previous result.
-  const profile = lookUp.variables?.phone === phone ? lookUp.data : undefined;
+  const isCurrentResult = lookUp.variables?.phone === phone && lookUp.data?.id !== currentUser.id;
+  const profile = isCurrentResult ? lookUp.data : undefined;
+
+  async function findProfile() {
+    const { id } = await lookUp.mutateAsync({ phone });
+    if (id === currentUser.id) {
+      throw new ApiError({ code: 'user_is_self', message: 'phone belongs to the current user' });
+    }
+    Keyboard.dismiss();
+  }
 
   return (
     <Screen>

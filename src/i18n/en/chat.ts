@@ -42,6 +42,7 @@ export const chat = {
   system: {
     group_created: '{{actor}} created the group “{{name}}”',
     group_renamed: '{{actor}} renamed the group to “{{name}}”',
+    group_photo_changed: '{{actor}} changed the group photo',
     members_added: '{{actor}} added {{targets}}',
     member_removed: '{{actor}} removed {{targets}}',
     member_left: '{{actor}} left the group',

@@ -45,6 +45,7 @@ export const chat: Translation<typeof english> = {
   system: {
     group_created: '{{actor}} สร้างกลุ่ม “{{name}}”',
     group_renamed: '{{actor}} เปลี่ยนชื่อกลุ่มเป็น “{{name}}”',
+    group_photo_changed: '{{actor}} เปลี่ยนรูปกลุ่ม',
     members_added: '{{actor}} เพิ่ม {{targets}} เข้ากลุ่ม',
     member_removed: '{{actor}} นำ {{targets}} ออกจากกลุ่ม',
     member_left: '{{actor}} ออกจากกลุ่ม',
