@@ -12,3 +12,4 @@ output-options:
   name-normalizer: ToCamelCaseWithInitialisms
   additional-initialisms: [IDs, SMS]
   prefer-skip-optional-pointer-on-container-types: true
+  exclude-tags: [streaming]
