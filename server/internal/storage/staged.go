@@ -133,7 +133,7 @@ type uploadReader struct{ source io.Reader }
 
 func (r uploadReader) Read(buffer []byte) (int, error) {
 	count, err := r.source.Read(buffer)
-	if err != nil && err != io.EOF {
+	if err != nil && err != io.EOF { //nolint:errorlint // io.Reader ends a stream with the bare io.EOF only.
 		err = fmt.Errorf("%w: %w", ErrIncomplete, err)
 	}
 	return count, err
