@@ -47,8 +47,9 @@ func (clock *advanceableClock) addElapsedTime() {
 	clock.lastRealTime = now
 }
 
-// handleAdvance moves the clock forward by the body's seconds and responds with the new time.
-func (clock *advanceableClock) handleAdvance(c *fiber.Ctx) error {
+// handleAdvance moves the clock forward by the body's seconds, runs the jobs that fall due and
+// responds with the new time.
+func (clock *advanceableClock) handleAdvance(c *fiber.Ctx, runDueJobs func(context.Context) error) error {
 	var request struct {
 		Seconds float64 `json:"seconds"`
 	}
@@ -56,5 +57,8 @@ func (clock *advanceableClock) handleAdvance(c *fiber.Ctx) error {
 		return fiber.NewError(fiber.StatusBadRequest, "seconds must be a positive number of at most ten years")
 	}
 	clock.Advance(time.Duration(request.Seconds * float64(time.Second)))
+	if err := runDueJobs(c.UserContext()); err != nil {
+		return err
+	}
 	return c.JSON(fiber.Map{"now": clock.Now().UTC()})
 }

@@ -1,5 +1,5 @@
 // Command dev runs the server for development and end-to-end tests: with a demo crew, an inbox
-// that receives all mail and SMS, and a clock that can be advanced.
+// that receives all mail, SMS and pushes, and a clock that can be advanced.
 package main
 
 import (
@@ -66,14 +66,15 @@ func runServer(ctx context.Context, listener net.Listener, dataDirectory string,
 	serverURL := "http://" + listener.Addr().String()
 	clock := startClock(ctx)
 	server, err := app.New(ctx, app.Options{
-		DataDirectory: dataDirectory,
-		PublicURL:     serverURL,
-		Limits:        limits,
-		PasswordCost:  bcrypt.MinCost,
-		Clock:         clock,
-		Logger:        logger,
-		Mail:          devInbox.MailSender,
-		SMS:           devInbox.SMSSender,
+		DataDirectory:   dataDirectory,
+		PublicURL:       serverURL,
+		Limits:          limits,
+		PasswordCost:    bcrypt.MinCost,
+		Clock:           clock,
+		Logger:          logger,
+		Mail:            devInbox.MailSender,
+		SMS:             devInbox.SMSSender,
+		WrapPushGateway: devInbox.RecordPushes,
 		// The browser preview has another origin.
 		Middleware: []fiber.Handler{cors.New(cors.Config{MaxAge: 3600})},
 	})
@@ -81,8 +82,15 @@ func runServer(ctx context.Context, listener net.Listener, dataDirectory string,
 		return err
 	}
 	defer func() { err = errors.Join(err, server.Close()) }()
+	// The inbox lists the pushes of every request that has finished.
+	server.Fiber.Use("/dev/inbox", func(c *fiber.Ctx) error {
+		if err := server.FlushNotifications(c.UserContext()); err != nil {
+			return err
+		}
+		return c.Next()
+	})
 	devInbox.Mount(server.Fiber)
-	server.Fiber.Post("/dev/clock/advance", clock.handleAdvance)
+	server.Fiber.Post("/dev/clock/advance", func(c *fiber.Ctx) error { return clock.handleAdvance(c, server.RunDueJobs) })
 
 	logger.Info("dev server listening", "url", serverURL, "inbox", serverURL+"/dev/inbox")
 	return server.Serve(ctx, listener)

@@ -18,6 +18,7 @@ import (
 	"nangan.app/server/internal/config"
 	"nangan.app/server/internal/mail"
 	"nangan.app/server/internal/sms"
+	"nangan.app/server/internal/webhook"
 )
 
 const passwordCost = 12
@@ -40,11 +41,18 @@ func runServer(settings config.Config, logger *slog.Logger) (err error) {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 
+	var pushRelay *webhook.Client
+	if settings.PushRelayURL != "" {
+		pushRelay = webhook.NewClient("push relay", settings.PushRelayURL, settings.PushRelayToken)
+	}
 	server, err := app.New(ctx, app.Options{
 		DataDirectory:  settings.DataDirectory,
 		PublicURL:      settings.PublicURL,
 		TrustedProxies: settings.TrustedProxies,
 		Limits:         settings.Limits,
+		AllowedDomains: settings.AllowedDomains,
+		BlockedDomains: settings.BlockedDomains,
+		PushRelay:      pushRelay,
 		PasswordCost:   passwordCost,
 		Clock:          clockwork.NewRealClock(),
 		Logger:         logger,

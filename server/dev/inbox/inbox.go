@@ -1,4 +1,4 @@
-// Package inbox receives the dev server's mail and SMS, and shows them.
+// Package inbox receives the dev server's mail, SMS and pushes, and shows them.
 package inbox
 
 import (
@@ -35,8 +35,9 @@ type SMS struct {
 
 // Contents lists what an inbox has received, oldest first.
 type Contents struct {
-	Mails []Mail `json:"mails"`
-	SMS   []SMS  `json:"sms"`
+	Mails  []Mail `json:"mails"`
+	SMS    []SMS  `json:"sms"`
+	Pushes []Push `json:"pushes"`
 }
 
 // Inbox keeps messages in memory. It is safe for concurrent use.
@@ -68,7 +69,11 @@ func (inbox *Inbox) Close() error {
 func (inbox *Inbox) GetContents() Contents {
 	inbox.mutex.Lock()
 	defer inbox.mutex.Unlock()
-	return Contents{Mails: append([]Mail{}, inbox.contents.Mails...), SMS: append([]SMS{}, inbox.contents.SMS...)}
+	return Contents{
+		Mails:  append([]Mail{}, inbox.contents.Mails...),
+		SMS:    append([]SMS{}, inbox.contents.SMS...),
+		Pushes: append([]Push{}, inbox.contents.Pushes...),
+	}
 }
 
 func (inbox *Inbox) addMail(received Mail) {

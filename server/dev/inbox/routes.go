@@ -23,6 +23,7 @@ func (inbox *Inbox) Mount(router fiber.Router) {
 		contents := inbox.GetContents()
 		slices.Reverse(contents.Mails)
 		slices.Reverse(contents.SMS)
+		slices.Reverse(contents.Pushes)
 		return pageTemplate.Execute(c.Type("html", "utf-8"), contents)
 	})
 }

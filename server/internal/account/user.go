@@ -6,6 +6,7 @@ import (
 	"gorm.io/gorm"
 
 	"nangan.app/server/api"
+	"nangan.app/server/internal/attachment"
 	"nangan.app/server/internal/changelog"
 	"nangan.app/server/internal/database"
 	"nangan.app/server/internal/model"
@@ -34,21 +35,42 @@ func (service *Service) UpdateUser(ctx context.Context, userID string, request a
 				return err
 			}
 		}
-		if updated == stored {
-			return nil
+		if request.Status != nil {
+			updated.Status = *request.Status
 		}
-		if err := tx.Select("display_name", "language").Updates(&updated).Error; err != nil {
+		isAvatarChanged, err := service.updateAvatar(tx, userID, request.AvatarID)
+		if err != nil || updated == stored && !isAvatarChanged {
 			return err
 		}
-		if updated.ToProfile() != stored.ToProfile() {
-			return changelog.AppendProfileChange(tx, userID)
+		if err := tx.Select("display_name", "language", "status").Updates(&updated).Error; err != nil {
+			return err
 		}
-		return changelog.AppendAccountChange(tx, userID)
+		switch {
+		case isAvatarChanged || updated.DisplayName != stored.DisplayName:
+			return changelog.AppendProfileChange(tx, userID, api.UserChangeTypeProfileUpdate)
+		case updated.Status != stored.Status:
+			return changelog.AppendProfileChange(tx, userID, api.UserChangeTypePresenceStatus)
+		default:
+			return changelog.AppendAccountChange(tx, userID)
+		}
 	})
 	if err != nil {
 		return api.User{}, err
 	}
 	return service.GetUser(ctx, userID)
+}
+
+// updateAvatar keeps the photo when avatarID is nil, and removes it when avatarID is empty.
+func (service *Service) updateAvatar(tx *database.Tx, userID string, avatarID *string) (isChanged bool, err error) {
+	if avatarID == nil {
+		return false, nil
+	}
+	result := tx.Model(&model.User{ID: userID}).Where("COALESCE(avatar_id, '') <> ?", *avatarID).
+		Update("avatar_id", gorm.Expr("NULLIF(?, '')", *avatarID))
+	if result.Error != nil || result.RowsAffected == 0 {
+		return false, result.Error
+	}
+	return true, attachment.ReplacePhoto(tx, attachment.Owner{ID: userID}, userID, *avatarID, service.clock.Now())
 }
 
 // updatePrivateFields stores the non-zero fields of changes, which only their owner can see.

@@ -9,6 +9,7 @@ import (
 	"net"
 	"os"
 	"path/filepath"
+	"sync"
 	"time"
 
 	"github.com/gofiber/fiber/v2"
@@ -17,21 +18,31 @@ import (
 	"nangan.app/server/api"
 	"nangan.app/server/internal/account"
 	"nangan.app/server/internal/apperror"
+	"nangan.app/server/internal/attachment"
 	"nangan.app/server/internal/config"
 	"nangan.app/server/internal/contact"
 	"nangan.app/server/internal/database"
 	"nangan.app/server/internal/httpapi"
+	"nangan.app/server/internal/important"
+	"nangan.app/server/internal/link"
 	"nangan.app/server/internal/mail"
 	"nangan.app/server/internal/message"
+	"nangan.app/server/internal/model"
+	"nangan.app/server/internal/notification"
 	"nangan.app/server/internal/pages"
 	"nangan.app/server/internal/realtime"
 	"nangan.app/server/internal/room"
 	"nangan.app/server/internal/sms"
+	"nangan.app/server/internal/storage"
 	"nangan.app/server/internal/timeline"
+	"nangan.app/server/internal/webhook"
 )
 
 // DatabaseFileName is the SQLite file inside the data directory.
 const DatabaseFileName = "nangan.db"
+
+// MediaDirectoryName is the store of attachments inside the data directory.
+const MediaDirectoryName = "media"
 
 // shutdownTimeout is how long requests in progress may take to finish.
 const shutdownTimeout = 15 * time.Second
@@ -50,6 +61,15 @@ type Options struct {
 	Logger       *slog.Logger
 	Mail         mail.Sender
 	SMS          sms.Sender
+	// AllowedDomains and BlockedDomains are the operator's lists for link screening.
+	AllowedDomains []string
+	BlockedDomains []string
+	// PushRelay is nil when notifications go over sockets only.
+	PushRelay *webhook.Client
+	// PushAckTimeout defaults to notification.DefaultAckTimeout.
+	PushAckTimeout time.Duration
+	// WrapPushGateway, if set, returns the gateway to use in place of the production one.
+	WrapPushGateway func(notification.PushGateway) notification.PushGateway
 	// Middleware runs before every route.
 	Middleware []fiber.Handler
 }
@@ -57,9 +77,13 @@ type Options struct {
 // App is a wired server.
 type App struct {
 	httpapi.Services
-	Fiber     *fiber.App
-	hub       *realtime.Hub
-	publisher *realtime.Publisher
+	Fiber      *fiber.App
+	hub        *realtime.Hub
+	publisher  *realtime.Publisher
+	gateway    *notification.SocketGateway
+	dispatcher *notification.Dispatcher
+	logger     *slog.Logger
+	jobMutex   sync.Mutex
 }
 
 // New opens the database and registers all routes. The caller must Close the app.
@@ -71,21 +95,25 @@ func New(ctx context.Context, options Options) (*App, error) {
 	if err != nil {
 		return nil, err
 	}
-	app := &App{}
+	app := &App{logger: options.Logger}
 	if err := app.createServices(db, options); err != nil {
 		return nil, errors.Join(err, db.Close())
 	}
-	app.hub = realtime.NewHub(realtime.Options{Authenticate: app.authenticateSocket, Logger: options.Logger})
-	app.publisher = realtime.NewPublisher(db, app.hub, options.Logger)
-	db.SetCommitListener(app.publisher.Enqueue)
+	app.startDelivery(options)
 	if err := app.mountRoutes(options); err != nil {
 		return nil, errors.Join(err, app.Close())
 	}
 	return app, nil
 }
 
-// Serve answers requests on listener until ctx ends, then waits for the requests in progress.
-func (app *App) Serve(ctx context.Context, listener net.Listener) error {
+// Serve answers requests on listener and runs the jobs until ctx ends, then waits for the requests
+// in progress.
+func (app *App) Serve(ctx context.Context, listener net.Listener) (err error) {
+	scheduler, err := app.startScheduler()
+	if err != nil {
+		return err
+	}
+	defer func() { err = errors.Join(err, scheduler.Shutdown()) }()
 	serveErrors := make(chan error, 1)
 	go func() { serveErrors <- app.Fiber.Listener(listener) }()
 	select {
@@ -105,10 +133,17 @@ func (app *App) Close() error {
 	app.hub.Close()
 	app.Accounts.WaitForRecoveryMails()
 	app.publisher.Close()
+	app.dispatcher.Close()
+	app.gateway.Close()
 	return app.DB.Close()
 }
 
 func (app *App) createServices(db *database.DB, options Options) error {
+	store, err := storage.New(filepath.Join(options.DataDirectory, MediaDirectoryName))
+	if err != nil {
+		return err
+	}
+	screener := link.NewScreener(options.AllowedDomains, options.BlockedDomains)
 	accounts, err := account.NewService(account.Options{
 		DB:               db,
 		Clock:            options.Clock,
@@ -121,14 +156,48 @@ func (app *App) createServices(db *database.DB, options Options) error {
 		DisconnectDevice: func(deviceID string) { app.hub.DisconnectDevice(deviceID) },
 	})
 	app.Services = httpapi.Services{
-		DB:       db,
-		Accounts: accounts,
-		Contacts: contact.NewService(db, options.Clock, options.Limits.PhoneLookups),
-		Rooms:    room.NewService(db, options.Clock),
-		Messages: message.NewService(db, options.Clock, options.Limits.Messages),
-		Timeline: timeline.NewService(db),
+		DB:          db,
+		Accounts:    accounts,
+		Contacts:    contact.NewService(db, options.Clock, options.Limits.PhoneLookups),
+		Rooms:       room.NewService(db, options.Clock),
+		Messages:    message.NewService(db, options.Clock, screener, options.Limits.Messages),
+		Important:   important.NewService(db, options.Clock),
+		Attachments: attachment.NewService(db, options.Clock, store, options.Limits.Uploads),
+		Timeline:    timeline.NewService(db),
 	}
 	return err
+}
+
+// startDelivery connects each commit to the sockets and the push gateway.
+func (app *App) startDelivery(options Options) {
+	app.hub = realtime.NewHub(realtime.Options{
+		Authenticate: app.authenticateSocket,
+		OnConnect:    app.notifyReconnected,
+		Logger:       options.Logger,
+	})
+	app.publisher = realtime.NewPublisher(app.DB, app.hub, options.Logger)
+	app.gateway = notification.NewSocketGateway(notification.GatewayOptions{
+		DB:         app.DB,
+		Sockets:    app.hub,
+		Logger:     options.Logger,
+		Relay:      options.PushRelay,
+		AckTimeout: options.PushAckTimeout,
+	})
+	app.Pushes = app.gateway
+	if options.WrapPushGateway != nil {
+		app.Pushes = options.WrapPushGateway(app.gateway)
+	}
+	app.dispatcher = notification.NewDispatcher(app.DB, app.Pushes, options.Logger)
+	app.DB.SetCommitListener(func(changes model.ChangeSet) {
+		app.publisher.Enqueue(changes)
+		app.dispatcher.Enqueue(changes.Notices)
+	})
+}
+
+func (app *App) notifyReconnected(identity realtime.Identity) {
+	if err := app.gateway.NotifyReconnected(context.Background(), identity.UserID, identity.DeviceID); err != nil {
+		app.logger.Warn("missed notifications were not sent", "deviceId", identity.DeviceID, "error", err)
+	}
 }
 
 func (app *App) mountRoutes(options Options) error {

@@ -22,6 +22,7 @@ const (
 	TooLarge
 	RateLimited
 	Unavailable
+	StorageFull
 )
 
 // Error is a refusal whose code, message and fields are safe to send to the client.

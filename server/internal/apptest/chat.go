@@ -2,6 +2,7 @@ package apptest
 
 import (
 	"net/http"
+	"testing"
 
 	"nangan.app/server/api"
 	"nangan.app/server/internal/model"
@@ -26,8 +27,44 @@ func (client *Client) GetRoom(roomID string) api.Room {
 
 // SendText sends a text message with a new clientMessageId.
 func (client *Client) SendText(roomID, text string) api.Message {
-	request := api.SendMessageRequest{ClientMessageID: model.NewID(), Text: text}
-	return Decode[api.Message](client.Request(http.MethodPost, "/rooms/"+roomID+"/messages", request))
+	return client.SendMessage(roomID, api.SendMessageRequest{Text: text})
+}
+
+// SendMessage sends request with a new clientMessageId and requires success.
+func (client *Client) SendMessage(roomID string, request api.SendMessageRequest) api.Message {
+	return Decode[api.Message](client.PostMessage(roomID, request))
+}
+
+// PostMessage sends request with a new clientMessageId.
+func (client *Client) PostMessage(roomID string, request api.SendMessageRequest) Response {
+	request.ClientMessageID = model.NewID()
+	return client.Request(http.MethodPost, "/rooms/"+roomID+"/messages", request)
+}
+
+// ListRoomChanges returns the first page of the room's log.
+func (client *Client) ListRoomChanges(roomID string) []api.RoomChange {
+	return Decode[api.RoomChangePage](client.Request(http.MethodGet, "/rooms/"+roomID+"/changes", nil)).Changes
+}
+
+// MuteRoom mutes the room for client.
+func (client *Client) MuteRoom(roomID string) {
+	client.Request(http.MethodPut, "/rooms/"+roomID+"/mute", api.MuteRequest{Muted: true}).RequireOK()
+}
+
+// Crew is a running server with one group: Pim, its admin, and the members Lek and Mali.
+type Crew struct {
+	*Server
+	Pim, Lek, Mali *Client
+	RoomID         string
+}
+
+// StartCrew runs a server with a Crew.
+func StartCrew(t testing.TB, options ...Option) Crew {
+	t.Helper()
+	server := Start(t, options...)
+	crew := Crew{Server: server, Pim: server.CreateUser("Pim"), Lek: server.CreateUser("Lek"), Mali: server.CreateUser("Mali")}
+	crew.RoomID = crew.Pim.CreateGroup(crew.Lek, crew.Mali)
+	return crew
 }
 
 // ListMessages returns the room's newest page of messages.

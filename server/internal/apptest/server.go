@@ -3,8 +3,10 @@
 package apptest
 
 import (
+	"context"
 	"log/slog"
 	"net"
+	"sync"
 	"sync/atomic"
 	"testing"
 	"time"
@@ -17,6 +19,7 @@ import (
 	"nangan.app/server/internal/app"
 	"nangan.app/server/internal/config"
 	"nangan.app/server/internal/mail"
+	"nangan.app/server/internal/notification"
 	"nangan.app/server/internal/sms"
 )
 
@@ -28,13 +31,16 @@ type Option func(options *app.Options)
 // Server is a running app. It stops when the test ends.
 type Server struct {
 	*app.App
-	URL   string
-	Clock *clockwork.FakeClock
-	Mail  *Recorder[mail.Message]
-	SMS   *Recorder[sms.Message]
+	URL           string
+	DataDirectory string
+	Clock         *clockwork.FakeClock
+	Mail          *Recorder[mail.Message]
+	SMS           *Recorder[sms.Message]
 
 	t         testing.TB
 	userCount atomic.Int64
+	pushes    Recorder[Push]
+	stop      func()
 }
 
 // Start runs a server with an empty database and the default rate limits.
@@ -60,18 +66,36 @@ func Start(t testing.TB, options ...Option) *Server {
 		Logger:        slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
 		Mail:          server.Mail,
 		SMS:           server.SMS,
+		WrapPushGateway: func(next notification.PushGateway) notification.PushGateway {
+			return recordingGateway{PushGateway: next, pushes: &server.pushes}
+		},
 	}
 	for _, applyOption := range options {
 		applyOption(&appOptions)
 	}
+	server.DataDirectory = appOptions.DataDirectory
 	server.App, err = app.New(t.Context(), appOptions)
 	require.NoError(t, err)
 
+	ctx, cancel := context.WithCancel(t.Context())
 	serveErrors := make(chan error, 1)
-	go func() { serveErrors <- server.Serve(t.Context(), listener) }()
-	t.Cleanup(func() {
+	go func() { serveErrors <- server.Serve(ctx, listener) }()
+	server.stop = sync.OnceFunc(func() {
+		cancel()
 		assert.NoError(t, <-serveErrors)
 		assert.NoError(t, server.Close())
 	})
+	t.Cleanup(server.stop)
 	return server
+}
+
+// Restart stops the server and returns a new one, at another URL, with the same data and clock.
+func (server *Server) Restart() *Server {
+	server.t.Helper()
+	server.stop()
+	restarted := Start(server.t, func(options *app.Options) {
+		options.DataDirectory, options.Clock = server.DataDirectory, server.Clock
+	})
+	restarted.Clock = server.Clock
+	return restarted
 }

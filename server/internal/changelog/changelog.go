@@ -55,7 +55,7 @@ func AppendAccountChange(tx *database.Tx, userID string) error {
 
 // AppendProfileChange is AppendAccountChange for a public field. It also logs the change for
 // everyone who has the user as a contact or is in a room that the user is or was in.
-func AppendProfileChange(tx *database.Tx, userID string) error {
+func AppendProfileChange(tx *database.Tx, userID string, changeType api.UserChangeType) error {
 	if err := AppendAccountChange(tx, userID); err != nil {
 		return err
 	}
@@ -69,7 +69,7 @@ func AppendProfileChange(tx *database.Tx, userID string) error {
 	if err != nil {
 		return err
 	}
-	return AppendUserChanges(tx, viewerIDs, api.UserChangeTypeProfileUpdate, userID)
+	return AppendUserChanges(tx, viewerIDs, changeType, userID)
 }
 
 // GetRoomSeq returns the seq of the room's latest change, or 0.

@@ -11,6 +11,7 @@ import (
 
 	"github.com/caarlos0/env/v11"
 
+	"nangan.app/server/internal/link"
 	"nangan.app/server/internal/mail"
 )
 
@@ -32,7 +33,22 @@ type Config struct {
 	SMSGatewayURL   string `env:"NANGAN_SMS_GATEWAY_URL,notEmpty"`
 	SMSGatewayToken string `env:"NANGAN_SMS_GATEWAY_TOKEN,notEmpty"`
 
+	PushRelayURL   string `env:"NANGAN_PUSH_RELAY_URL"`
+	PushRelayToken string `env:"NANGAN_PUSH_RELAY_TOKEN"`
+
+	AllowedDomains DomainList `env:"NANGAN_LINK_ALLOW_LIST_FILE"`
+	BlockedDomains DomainList `env:"NANGAN_LINK_BLOCK_LIST_FILE"`
+
 	Limits
+}
+
+// DomainList holds the domains in the file that a variable names.
+type DomainList []string
+
+// UnmarshalText reads the file at path.
+func (list *DomainList) UnmarshalText(path []byte) (err error) {
+	*list, err = link.ReadDomainList(string(path))
+	return err
 }
 
 // Load reads the settings from environment. Its error names the missing or invalid variables.

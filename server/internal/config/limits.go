@@ -16,6 +16,7 @@ type Limits struct {
 	SMSCodes                ratelimit.Limit `env:"NANGAN_LIMIT_SMS_CODES" envDefault:"5/1h"`
 	PhoneLookups            ratelimit.Limit `env:"NANGAN_LIMIT_PHONE_LOOKUPS" envDefault:"100/24h"`
 	Messages                ratelimit.Limit `env:"NANGAN_LIMIT_MESSAGES" envDefault:"1200/1m"`
+	Uploads                 ratelimit.Limit `env:"NANGAN_LIMIT_UPLOADS" envDefault:"1000/1h"`
 }
 
 // LoadLimits reads only the rate limits from environment, for entry points that need no other

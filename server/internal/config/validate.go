@@ -22,6 +22,12 @@ func (config Config) validate() error {
 	if (config.SMTPUsername == "") != (config.SMTPPassword == "") {
 		causes = append(causes, errors.New("NANGAN_SMTP_USERNAME and NANGAN_SMTP_PASSWORD must be set together"))
 	}
+	if (config.PushRelayURL == "") != (config.PushRelayToken == "") {
+		causes = append(causes, errors.New("NANGAN_PUSH_RELAY_URL and NANGAN_PUSH_RELAY_TOKEN must be set together"))
+	}
+	if config.PushRelayURL != "" {
+		causes = append(causes, validateSecureURL("NANGAN_PUSH_RELAY_URL", config.PushRelayURL))
+	}
 	if _, err := netmail.ParseAddress(config.MailFrom); err != nil {
 		causes = append(causes, fmt.Errorf("NANGAN_MAIL_FROM: %w", err))
 	}

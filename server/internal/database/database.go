@@ -8,6 +8,7 @@ import (
 	"fmt"
 	"net/url"
 	"runtime"
+	"sync/atomic"
 
 	"github.com/mattn/go-sqlite3"
 	"github.com/pressly/goose/v3"
@@ -34,6 +35,8 @@ type DB struct {
 	closing       chan struct{}
 	writerStopped chan struct{}
 	onCommit      func(model.ChangeSet)
+	// isScrubRequested is true while the WAL may hold erased content.
+	isScrubRequested atomic.Bool
 }
 
 type pool struct {
@@ -62,6 +65,8 @@ func Open(ctx context.Context, path string) (*DB, error) {
 		writerStopped: make(chan struct{}),
 		onCommit:      func(model.ChangeSet) {},
 	}
+	// The previous process may have stopped between an erasure and its scrub.
+	db.RequestScrub()
 	go db.runWriter()
 	return db, nil
 }

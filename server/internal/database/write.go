@@ -96,10 +96,11 @@ func (db *DB) commitBatch(batch []*writeRequest) {
 		} else {
 			committed.Room = append(committed.Room, request.changes.Room...)
 			committed.User = append(committed.User, request.changes.User...)
+			committed.Notices = append(committed.Notices, request.changes.Notices...)
 		}
 		close(request.done)
 	}
-	if len(committed.Room) > 0 || len(committed.User) > 0 {
+	if len(committed.Room) > 0 || len(committed.User) > 0 || len(committed.Notices) > 0 {
 		db.onCommit(committed)
 	}
 }

@@ -39,11 +39,14 @@ func createFixture(t *testing.T) fixture {
 	server := apptest.Start(t)
 	admin, member := server.CreateUser("Pim"), server.CreateUser("Lek")
 	roomID := admin.CreateGroup(member)
+	attachmentID := admin.Upload("plan.txt", []byte("level 12")).ID
+	admin.SendAttachments(roomID, attachmentID)
 	return fixture{
 		server: server,
 		roomEntityIDs: map[string]string{
-			"{roomId}":    roomID,
-			"{messageId}": admin.SendText(roomID, "gate 4821").ID,
+			"{roomId}":       roomID,
+			"{attachmentId}": attachmentID,
+			"{messageId}":    admin.SendText(roomID, "gate 4821").ID,
 		},
 		otherIDs: map[string]string{"{userId}": member.ID, "{deviceId}": model.NewID()},
 	}

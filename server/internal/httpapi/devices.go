@@ -10,3 +10,7 @@ func (handlers *handlers) ListDevices(ctx context.Context, _ ListDevicesRequestO
 func (handlers *handlers) RevokeDevice(ctx context.Context, request RevokeDeviceRequestObject) (RevokeDeviceResponseObject, error) {
 	return RevokeDevice204Response{}, handlers.Accounts.RevokeDevice(ctx, getCaller(ctx).UserID, request.DeviceID)
 }
+
+func (handlers *handlers) SetPushToken(ctx context.Context, request SetPushTokenRequestObject) (SetPushTokenResponseObject, error) {
+	return SetPushToken204Response{}, handlers.Pushes.Register(ctx, getCaller(ctx).DeviceID, request.Body.Token)
+}

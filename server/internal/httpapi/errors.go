@@ -22,6 +22,7 @@ var statusByKind = map[apperror.Kind]int{
 	apperror.TooLarge:     fiber.StatusRequestEntityTooLarge,
 	apperror.RateLimited:  fiber.StatusTooManyRequests,
 	apperror.Unavailable:  fiber.StatusServiceUnavailable,
+	apperror.StorageFull:  fiber.StatusInsufficientStorage,
 }
 
 // newErrorHandler returns the one function that turns errors into responses.

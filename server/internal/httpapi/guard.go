@@ -3,6 +3,7 @@ package httpapi
 import (
 	"context"
 	"regexp"
+	"slices"
 	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -20,12 +21,15 @@ type (
 
 var pathParameterPattern = regexp.MustCompile(`\{(\w+)\}`)
 
-// registerGuards puts authentication and validation in front of every operation of the contract,
-// so a new operation is protected unless openapi.yaml declares it public.
-func registerGuards(router fiber.Router, contract *openapi3.T, accounts *account.Service) {
+// registerGuards puts authentication and validation in front of the contract's streaming operations,
+// or of all its others, so a new operation is protected unless openapi.yaml declares it public.
+func registerGuards(router fiber.Router, contract *openapi3.T, accounts *account.Service, streaming bool) {
 	for path, pathItem := range contract.Paths.Map() {
 		routePath := pathParameterPattern.ReplaceAllString(path, ":$1")
 		for method, operation := range pathItem.Operations() {
+			if isStreaming(operation) != streaming {
+				continue
+			}
 			guard := newGuard(operation, accounts)
 			router.Add(method, routePath, guard)
 			// Fiber also routes HEAD requests to a GET handler.
@@ -34,6 +38,11 @@ func registerGuards(router fiber.Router, contract *openapi3.T, accounts *account
 			}
 		}
 	}
+}
+
+// isStreaming reports whether the operation has a handler that is not generated.
+func isStreaming(operation *openapi3.Operation) bool {
+	return slices.Contains(operation.Tags, "streaming")
 }
 
 func newGuard(operation *openapi3.Operation, accounts *account.Service) fiber.Handler {

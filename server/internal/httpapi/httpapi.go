@@ -12,9 +12,12 @@ import (
 
 	"nangan.app/server/api"
 	"nangan.app/server/internal/account"
+	"nangan.app/server/internal/attachment"
 	"nangan.app/server/internal/contact"
 	"nangan.app/server/internal/database"
+	"nangan.app/server/internal/important"
 	"nangan.app/server/internal/message"
+	"nangan.app/server/internal/notification"
 	"nangan.app/server/internal/room"
 	"nangan.app/server/internal/timeline"
 )
@@ -30,12 +33,15 @@ type Options struct {
 
 // Services holds what the handlers call.
 type Services struct {
-	DB       *database.DB
-	Accounts *account.Service
-	Contacts *contact.Service
-	Rooms    *room.Service
-	Messages *message.Service
-	Timeline *timeline.Service
+	DB          *database.DB
+	Accounts    *account.Service
+	Contacts    *contact.Service
+	Rooms       *room.Service
+	Messages    *message.Service
+	Timeline    *timeline.Service
+	Important   *important.Service
+	Attachments *attachment.Service
+	Pushes      notification.PushGateway
 }
 
 // handlers implements StrictServerInterface, with one file for each resource.
@@ -70,9 +76,16 @@ func Mount(fiberApp *fiber.App, services Services) error {
 	if err != nil {
 		return err
 	}
+	operations := &handlers{services}
+	// The streaming operations come before the body limit, and apply their own.
+	fiberApp.Use("/attachments", closeConnectionOnError)
+	registerGuards(fiberApp, contract, services.Accounts, true)
+	fiberApp.Post("/attachments", operations.uploadAttachment)
+	fiberApp.Get("/attachments/:attachmentId", operations.downloadAttachment)
+
 	fiberApp.Use(limitBody)
-	registerGuards(fiberApp, contract, services.Accounts)
-	RegisterHandlers(fiberApp, NewStrictHandler(&handlers{services}, nil))
+	registerGuards(fiberApp, contract, services.Accounts, false)
+	RegisterHandlers(fiberApp, NewStrictHandler(operations, nil))
 	return nil
 }
 

@@ -15,3 +15,29 @@ func (handlers *handlers) SendMessage(ctx context.Context, request SendMessageRe
 	message, err := handlers.Timeline.GetMessage(ctx, messageID)
 	return SendMessage200JSONResponse{MessageJSONResponse(message)}, err
 }
+
+func (handlers *handlers) DeleteMessage(ctx context.Context, request DeleteMessageRequestObject) (DeleteMessageResponseObject, error) {
+	return DeleteMessage204Response{}, handlers.Messages.Delete(ctx, getCaller(ctx).UserID, request.MessageID)
+}
+
+func (handlers *handlers) HideMessage(ctx context.Context, request HideMessageRequestObject) (HideMessageResponseObject, error) {
+	return HideMessage204Response{}, handlers.Messages.Hide(ctx, getCaller(ctx).UserID, request.MessageID)
+}
+
+func (handlers *handlers) PinMessage(ctx context.Context, request PinMessageRequestObject) (PinMessageResponseObject, error) {
+	return PinMessage204Response{}, handlers.Messages.Pin(ctx, getCaller(ctx).UserID, request.RoomID, request.Body.MessageID)
+}
+
+func (handlers *handlers) UnpinMessage(ctx context.Context, request UnpinMessageRequestObject) (UnpinMessageResponseObject, error) {
+	return UnpinMessage204Response{}, handlers.Messages.Unpin(ctx, getCaller(ctx).UserID, request.RoomID)
+}
+
+func (handlers *handlers) ListRoomMedia(ctx context.Context, request ListRoomMediaRequestObject) (ListRoomMediaResponseObject, error) {
+	page, err := handlers.Timeline.ListMedia(ctx, getCaller(ctx).UserID, request.RoomID, request.Params)
+	return ListRoomMedia200JSONResponse(page), err
+}
+
+func (handlers *handlers) CheckLink(_ context.Context, request CheckLinkRequestObject) (CheckLinkResponseObject, error) {
+	result, err := handlers.Messages.CheckLink(request.Body.URL)
+	return CheckLink200JSONResponse(result), err
+}

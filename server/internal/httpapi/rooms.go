@@ -36,3 +36,7 @@ func (handlers *handlers) SetReadMarker(ctx context.Context, request SetReadMark
 	err := handlers.Rooms.SetReadMarker(ctx, getCaller(ctx).UserID, request.RoomID, request.Body.Seq)
 	return SetReadMarker204Response{}, err
 }
+
+func (handlers *handlers) SetRoomPhoto(ctx context.Context, request SetRoomPhotoRequestObject) (SetRoomPhotoResponseObject, error) {
+	return SetRoomPhoto204Response{}, handlers.Rooms.SetPhoto(ctx, getCaller(ctx).UserID, request.RoomID, request.Body.AttachmentID)
+}

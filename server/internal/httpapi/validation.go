@@ -29,7 +29,7 @@ func validateRequest(c *fiber.Ctx, operation *openapi3.Operation) error {
 	if err := validateQuery(c, operation.Parameters); err != nil {
 		return err
 	}
-	if operation.RequestBody == nil {
+	if operation.RequestBody == nil || isStreaming(operation) {
 		return nil
 	}
 	return validateBody(c, operation.RequestBody.Value.Content.Get(fiber.MIMEApplicationJSON).Schema.Value)

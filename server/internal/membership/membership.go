@@ -36,6 +36,28 @@ func RequireAdmin(tx *gorm.DB, roomID, userID string) error {
 	return nil
 }
 
+// RequireMessage returns a message of one of the user's rooms. A missing message and one in
+// another room give the same message_not_found error.
+func RequireMessage(tx *gorm.DB, messageID, userID string) (model.Message, error) {
+	var row model.Message
+	err := tx.Take(&row, "id = ? AND EXISTS (SELECT 1 FROM memberships WHERE room_id = messages.room_id AND user_id = ?)",
+		messageID, userID).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return row, apperror.New(apperror.NotFound, api.ErrorCodeMessageNotFound,
+			"message %s does not exist or the caller is not a member of its room", messageID)
+	}
+	return row, err
+}
+
+// RequireContent returns an error for a system message and for one that is deleted for everyone.
+func RequireContent(row model.Message) error {
+	if row.DeletedForAll || row.Kind == api.MessageKindSystem {
+		return apperror.New(apperror.Conflict, api.ErrorCodeMessageUnavailable,
+			"message %s is deleted or is a system message", row.ID)
+	}
+	return nil
+}
+
 // ListMemberIDs returns the IDs of the room's members.
 func ListMemberIDs(tx *gorm.DB, roomID string) ([]string, error) {
 	var userIDs []string

@@ -4,15 +4,20 @@ package message
 import (
 	"context"
 	"errors"
+	"time"
 
 	"github.com/jonboulle/clockwork"
 	"gorm.io/gorm"
 
 	"nangan.app/server/api"
 	"nangan.app/server/internal/apperror"
+	"nangan.app/server/internal/attachment"
 	"nangan.app/server/internal/database"
+	"nangan.app/server/internal/important"
+	"nangan.app/server/internal/link"
 	"nangan.app/server/internal/membership"
 	"nangan.app/server/internal/model"
+	"nangan.app/server/internal/notification"
 	"nangan.app/server/internal/ratelimit"
 	"nangan.app/server/internal/textinput"
 )
@@ -21,12 +26,13 @@ import (
 type Service struct {
 	db          *database.DB
 	clock       clockwork.Clock
+	screener    *link.Screener
 	sendLimiter *ratelimit.Limiter
 }
 
 // NewService returns a service that applies sendLimit to each sender.
-func NewService(db *database.DB, clock clockwork.Clock, sendLimit ratelimit.Limit) *Service {
-	return &Service{db: db, clock: clock, sendLimiter: ratelimit.New(sendLimit, clock)}
+func NewService(db *database.DB, clock clockwork.Clock, screener *link.Screener, sendLimit ratelimit.Limit) *Service {
+	return &Service{db: db, clock: clock, screener: screener, sendLimiter: ratelimit.New(sendLimit, clock)}
 }
 
 // Send stores a message and returns its ID. Any member may call it. A repeated clientMessageId
@@ -35,31 +41,90 @@ func (service *Service) Send(ctx context.Context, senderID, roomID string, reque
 	if err := service.sendLimiter.Acquire(senderID); err != nil {
 		return "", err
 	}
+	// Scanning is linear in the text's length, so it stays outside the transaction.
+	spans := service.screener.Scan(request.Text)
 	var messageID string
-	err := service.db.Write(ctx, func(tx *database.Tx) (err error) {
-		if _, err := membership.RequireMember(tx.DB, roomID, senderID); err != nil {
+	err := service.db.Write(ctx, func(tx *database.Tx) error {
+		sender, err := membership.RequireMember(tx.DB, roomID, senderID)
+		if err != nil {
 			return err
 		}
 		messageID, err = findSentMessageID(tx.DB, senderID, roomID, request.ClientMessageID)
 		if !errors.Is(err, gorm.ErrRecordNotFound) {
 			return err
 		}
-		if err := textinput.RequireText("text", request.Text); err != nil {
-			return err
-		}
-		message := model.Message{
-			RoomID:          roomID,
-			SenderID:        senderID,
-			ClientMessageID: &request.ClientMessageID,
-			Kind:            api.MessageKindText,
-			Text:            &request.Text,
-			CreatedAt:       model.NewTimestamp(service.clock.Now()),
-		}
-		err = Append(tx, &message)
-		messageID = message.ID
+		messageID, err = storeMessage(tx, sender, request, spans, service.clock.Now())
 		return err
 	})
 	return messageID, err
+}
+
+func storeMessage(
+	tx *database.Tx, sender model.Membership, request api.SendMessageRequest, spans []link.Span, now time.Time,
+) (string, error) {
+	row, err := buildMessage(tx.DB, sender, request)
+	if err != nil {
+		return "", err
+	}
+	references, err := attachment.BuildReferences(tx.DB, sender.UserID, request.AttachmentIDs, request.AttachmentOptions, now)
+	if err != nil {
+		return "", err
+	}
+	row.Kind, row.Links, row.CreatedAt = selectKind(references), buildLinks(spans, row.Mentions), model.NewTimestamp(now)
+	if err := Append(tx, &row); err != nil {
+		return "", err
+	}
+	if err := attachment.AddReferences(tx, attachment.Owner{ID: row.ID, RoomID: &row.RoomID}, references); err != nil {
+		return "", err
+	}
+	if request.Important {
+		return row.ID, important.RequestConfirmations(tx, row, sender.UserID, now)
+	}
+	notification.NotifyMembers(tx, row)
+	return row.ID, nil
+}
+
+// buildMessage validates the text, the mentions and the reply target of request.
+func buildMessage(tx *gorm.DB, sender model.Membership, request api.SendMessageRequest) (row model.Message, err error) {
+	row = model.Message{
+		RoomID:          sender.RoomID,
+		SenderID:        sender.UserID,
+		ClientMessageID: &request.ClientMessageID,
+		ReplyToID:       request.ReplyToID,
+	}
+	if request.ReplyToID != nil {
+		if _, err := requireRoomMessage(tx, sender.RoomID, *request.ReplyToID, sender.UserID); err != nil {
+			return row, err
+		}
+	}
+	if len(request.AttachmentIDs) > 0 && textinput.IsBlank(request.Text) {
+		return row, nil
+	}
+	if err := textinput.RequireText("text", request.Text); err != nil {
+		return row, err
+	}
+	row.Text = &request.Text
+	row.Mentions, err = resolveMentions(tx, sender, request.Text, request.Mentions)
+	return row, err
+}
+
+func selectKind(references []model.AttachmentReference) api.MessageKind {
+	kind := api.MessageKindText
+	for _, reference := range references {
+		if reference.Kind != api.AttachmentKindImage && reference.Kind != api.AttachmentKindVideo {
+			return api.MessageKindFile
+		}
+		kind = api.MessageKindMedia
+	}
+	return kind
+}
+
+func requireRoomMessage(tx *gorm.DB, roomID, messageID, userID string) (model.Message, error) {
+	row, err := membership.RequireMessage(tx, messageID, userID)
+	if err == nil && row.RoomID != roomID {
+		return row, apperror.New(apperror.NotFound, api.ErrorCodeMessageNotFound, "message %s is not in room %s", messageID, roomID)
+	}
+	return row, err
 }
 
 // findSentMessageID returns gorm.ErrRecordNotFound when the sender has not used clientMessageID.

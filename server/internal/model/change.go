@@ -18,8 +18,9 @@ type UserChange struct {
 	EntityID string
 }
 
-// ChangeSet holds the log entries of one commit, each list in the order of writing.
+// ChangeSet holds the log entries and notices of one commit, each list in the order of writing.
 type ChangeSet struct {
-	Room []RoomChange
-	User []UserChange
+	Room    []RoomChange
+	User    []UserChange
+	Notices []Notice
 }

@@ -15,9 +15,11 @@ type Room struct {
 	Type api.RoomType
 	Name *string
 	// DirectKey joins the two sorted user IDs of a direct room, so that a pair has only one.
-	DirectKey *string
-	CreatedBy string
-	CreatedAt Timestamp
+	DirectKey       *string
+	PhotoID         *string
+	PinnedMessageID *string
+	CreatedBy       string
+	CreatedAt       Timestamp
 }
 
 // Membership is a user's current access to a room, with their settings for it.

@@ -6,3 +6,10 @@ import "gorm.io/gorm"
 func OnboardedUsers(tx *gorm.DB) *gorm.DB {
 	return tx.Where("users.phone IS NOT NULL AND users.display_name <> ''")
 }
+
+// VisibleMessages returns a GORM scope that leaves out the messages that userID has hidden.
+func VisibleMessages(userID string) func(*gorm.DB) *gorm.DB {
+	return func(tx *gorm.DB) *gorm.DB {
+		return tx.Where("NOT EXISTS (SELECT 1 FROM hidden_messages WHERE message_id = messages.id AND user_id = ?)", userID)
+	}
+}

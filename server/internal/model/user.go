@@ -10,6 +10,7 @@ type User struct {
 	PasswordHash  string
 	Phone         *string
 	DisplayName   string
+	AvatarID      *string
 	Status        api.UserStatus
 	Language      api.Language
 	Version       int64
@@ -29,6 +30,7 @@ func (user User) ToAccount() api.User {
 		EmailVerified: user.EmailVerified,
 		Phone:         user.Phone,
 		DisplayName:   user.DisplayName,
+		AvatarID:      user.AvatarID,
 		Status:        user.Status,
 		Language:      user.Language,
 		Version:       user.Version,
@@ -41,6 +43,7 @@ func (user User) ToProfile() api.Profile {
 	return api.Profile{
 		ID:          user.ID,
 		DisplayName: user.DisplayName,
+		AvatarID:    user.AvatarID,
 		Status:      user.Status,
 		Version:     user.Version,
 	}
@@ -53,5 +56,6 @@ type Device struct {
 	TokenHash    string
 	Name         string
 	Platform     string
+	PushToken    string
 	LastActiveAt Timestamp
 }

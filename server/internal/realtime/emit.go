@@ -1,15 +1,10 @@
 package realtime
 
 import (
-	"context"
 	"encoding/json"
-	"errors"
 	"fmt"
 	"strconv"
 )
-
-// ErrNotConnected means that the device has no connection, or lost it before acknowledging.
-var ErrNotConnected = errors.New("device is not connected")
 
 // EmitToUsers sends event to every connected device of userIDs, which must be distinct. It encodes
 // payload once and never waits for a client. Successive calls arrive in the order they were made.
@@ -28,35 +23,38 @@ func (h *Hub) EmitToUsers(userIDs []string, event string, payload any) {
 	}
 }
 
-// EmitToDeviceWithAck sends event to deviceID and waits for the acknowledgement until ctx ends.
-// It uses the device's newest connection; an older one is usually dead but not yet timed out.
-func (h *Hub) EmitToDeviceWithAck(ctx context.Context, deviceID, event string, payload any) error {
+// RequestUserAcks sends event to every connected device of userID without waiting. It calls onAck
+// for each acknowledgement until stop is called. stop is nil when no device is connected.
+func (h *Hub) RequestUserAcks(userID, event string, payload any, onAck func(deviceID string)) (stop func()) {
+	return h.requestAcks(h.registry.findByUsers([]string{userID}), event, payload, onAck)
+}
+
+// RequestDeviceAck is RequestUserAcks for one device. It uses the device's newest connection; an
+// older one is usually dead but not yet timed out.
+func (h *Hub) RequestDeviceAck(deviceID, event string, payload any, onAck func(deviceID string)) (stop func()) {
 	connections := h.registry.findByDevice(deviceID)
+	return h.requestAcks(connections[max(0, len(connections)-1):], event, payload, onAck)
+}
+
+func (h *Hub) requestAcks(connections []*connection, event string, payload any, onAck func(deviceID string)) (stop func()) {
 	if len(connections) == 0 {
-		return fmt.Errorf("emit %q to device %s: %w", event, deviceID, ErrNotConnected)
+		return nil
 	}
-	connection := connections[len(connections)-1]
-	ackID := connection.client.Nsp().Ids()
+	ackID := connections[0].client.Nsp().Ids()
 	packet, err := encodeEvent(strconv.FormatUint(ackID, 10), event, payload)
 	if err != nil {
-		return err
-	}
-
-	// The library removes a callback after its first call, so the channel is closed only once.
-	acknowledged := make(chan struct{})
-	connection.client.Acks().Store(ackID, func([]any, error) { close(acknowledged) })
-	defer connection.client.Acks().Delete(ackID)
-	connection.send(packet)
-
-	select {
-	case <-acknowledged:
+		h.options.Logger.Error("socket event was not sent", "error", err)
 		return nil
-	case <-connection.ctx.Done():
-		err = ErrNotConnected
-	case <-ctx.Done():
-		err = ctx.Err()
 	}
-	return fmt.Errorf("wait for device %s to acknowledge %q: %w", deviceID, event, err)
+	for _, connection := range connections {
+		connection.client.Acks().Store(ackID, func([]any, error) { onAck(connection.identity.DeviceID) })
+		connection.send(packet)
+	}
+	return func() {
+		for _, connection := range connections {
+			connection.client.Acks().Delete(ackID)
+		}
+	}
 }
 
 // encodeEvent returns an EVENT packet for the main namespace. ackID may be empty. The library's

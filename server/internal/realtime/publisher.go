@@ -3,9 +3,11 @@ package realtime
 import (
 	"context"
 	"log/slog"
+	"slices"
 
 	"gorm.io/gorm"
 
+	"nangan.app/server/api"
 	"nangan.app/server/internal/database"
 	"nangan.app/server/internal/membership"
 	"nangan.app/server/internal/model"
@@ -97,17 +99,43 @@ func loadRoomEmissions(tx *gorm.DB, entries []model.RoomChange) ([]emission, err
 	if err != nil {
 		return nil, err
 	}
+	// Nobody can have hidden a message that is only now being announced.
+	hiderIDsByMessage, err := timeline.LoadHiderIDs(tx, slices.DeleteFunc(slices.Clone(changes), func(change api.RoomChange) bool {
+		return change.Type == api.RoomChangeTypeMessageNew
+	}))
+	if err != nil {
+		return nil, err
+	}
 	memberIDsByRoom := map[string][]string{}
-	emissions := make([]emission, len(changes))
-	for index, change := range changes {
+	var emissions []emission
+	for _, change := range changes {
 		if _, isLoaded := memberIDsByRoom[change.RoomID]; !isLoaded {
 			if memberIDsByRoom[change.RoomID], err = membership.ListMemberIDs(tx, change.RoomID); err != nil {
 				return nil, err
 			}
 		}
-		emissions[index] = emission{userIDs: memberIDsByRoom[change.RoomID], event: string(change.Type), payload: change}
+		hiderIDs := hiderIDsByMessage[timeline.GetCarriedMessageID(change)]
+		emissions = append(emissions, buildRoomEmissions(change, memberIDsByRoom[change.RoomID], hiderIDs)...)
 	}
 	return emissions, nil
+}
+
+// buildRoomEmissions sends change whole to memberIDs, and without its message to those in hiderIDs.
+func buildRoomEmissions(change api.RoomChange, memberIDs, hiderIDs []string) []emission {
+	whole := emission{userIDs: memberIDs, event: string(change.Type), payload: change}
+	if len(hiderIDs) == 0 {
+		return []emission{whole}
+	}
+	redacted := emission{event: whole.event, payload: timeline.RemoveMessage(change)}
+	whole.userIDs = nil
+	for _, memberID := range memberIDs {
+		if slices.Contains(hiderIDs, memberID) {
+			redacted.userIDs = append(redacted.userIDs, memberID)
+		} else {
+			whole.userIDs = append(whole.userIDs, memberID)
+		}
+	}
+	return []emission{whole, redacted}
 }
 
 func (publisher *Publisher) loadUserEmissions(tx *gorm.DB, entries []model.UserChange) ([]emission, error) {

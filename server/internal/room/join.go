@@ -13,7 +13,6 @@ import (
 	"nangan.app/server/internal/changelog"
 	"nangan.app/server/internal/database"
 	"nangan.app/server/internal/membership"
-	"nangan.app/server/internal/message"
 	"nangan.app/server/internal/model"
 )
 
@@ -103,10 +102,7 @@ func announceMemberChange(tx *database.Tx, roomID, actorID string, event api.Sys
 			return err
 		}
 	}
-	if _, err := changelog.AppendRoomChange(tx, roomID, api.RoomChangeTypeRoomUpdate, roomID); err != nil {
-		return err
-	}
-	return message.AppendSystemEvent(tx, roomID, actorID, event, now)
+	return announceRoomChange(tx, roomID, actorID, event, now)
 }
 
 // subtractIDs returns the distinct elements of ids that are not in excludedIDs, in their order.

@@ -12,6 +12,7 @@ import (
 	"nangan.app/server/internal/apperror"
 	"nangan.app/server/internal/changelog"
 	"nangan.app/server/internal/database"
+	"nangan.app/server/internal/important"
 	"nangan.app/server/internal/membership"
 	"nangan.app/server/internal/model"
 )
@@ -26,6 +27,9 @@ func (service *Service) RemoveMember(ctx context.Context, callerID, roomID, user
 		result := tx.Delete(&model.Membership{}, "room_id = ? AND user_id = ?", roomID, userID)
 		if result.Error != nil || result.RowsAffected == 0 {
 			return result.Error
+		}
+		if err := important.RemoveRecipient(tx, roomID, userID); err != nil {
+			return err
 		}
 		if err := changelog.AppendMembershipChanges(tx, roomID, userID); err != nil {
 			return err

@@ -3,17 +3,20 @@ package room
 
 import (
 	"context"
+	"time"
 
 	"github.com/jonboulle/clockwork"
 	"gorm.io/gorm"
 
 	"nangan.app/server/api"
 	"nangan.app/server/internal/apperror"
+	"nangan.app/server/internal/attachment"
 	"nangan.app/server/internal/changelog"
 	"nangan.app/server/internal/database"
 	"nangan.app/server/internal/membership"
 	"nangan.app/server/internal/message"
 	"nangan.app/server/internal/model"
+	"nangan.app/server/internal/notification"
 	"nangan.app/server/internal/textinput"
 )
 
@@ -42,11 +45,28 @@ func (service *Service) Rename(ctx context.Context, callerID, roomID, typedName 
 		if result.Error != nil || result.RowsAffected == 0 {
 			return result.Error
 		}
-		if _, err := changelog.AppendRoomChange(tx, roomID, api.RoomChangeTypeRoomUpdate, roomID); err != nil {
+		event := api.SystemEvent{Code: api.SystemEventCodeGroupRenamed, Name: &name}
+		return announceRoomChange(tx, roomID, callerID, event, service.clock.Now())
+	})
+}
+
+// SetPhoto replaces a group's photo, or removes it when attachmentID is empty. Only its admins may
+// call it.
+func (service *Service) SetPhoto(ctx context.Context, callerID, roomID, attachmentID string) error {
+	return service.db.Write(ctx, func(tx *database.Tx) error {
+		if err := requireGroupAdmin(tx.DB, roomID, callerID); err != nil {
 			return err
 		}
-		event := api.SystemEvent{Code: api.SystemEventCodeGroupRenamed, Name: &name}
-		return message.AppendSystemEvent(tx, roomID, callerID, event, service.clock.Now())
+		result := tx.Model(&model.Room{ID: roomID}).Where("COALESCE(photo_id, '') <> ?", attachmentID).
+			Update("photo_id", gorm.Expr("NULLIF(?, '')", attachmentID))
+		if result.Error != nil || result.RowsAffected == 0 {
+			return result.Error
+		}
+		now := service.clock.Now()
+		if err := attachment.ReplacePhoto(tx, attachment.Owner{ID: roomID, RoomID: &roomID}, callerID, attachmentID, now); err != nil {
+			return err
+		}
+		return announceRoomChange(tx, roomID, callerID, api.SystemEvent{Code: api.SystemEventCodeGroupPhotoChanged}, now)
 	})
 }
 
@@ -83,8 +103,17 @@ func (service *Service) SetReadMarker(ctx context.Context, callerID, roomID stri
 		if err := tx.Model(&caller).Update("last_read_seq", readSeq).Error; err != nil {
 			return err
 		}
+		notification.WithdrawRead(tx, roomID, callerID, readSeq, model.NewTimestamp(service.clock.Now()))
 		return changelog.AppendMembershipChanges(tx, roomID, callerID)
 	})
+}
+
+// announceRoomChange logs the room's new details and posts event as a system message.
+func announceRoomChange(tx *database.Tx, roomID, actorID string, event api.SystemEvent, now time.Time) error {
+	if _, err := changelog.AppendRoomChange(tx, roomID, api.RoomChangeTypeRoomUpdate, roomID); err != nil {
+		return err
+	}
+	return message.AppendSystemEvent(tx, roomID, actorID, event, now)
 }
 
 func requireGroupAdmin(tx *gorm.DB, roomID, userID string) error {

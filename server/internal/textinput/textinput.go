@@ -34,6 +34,15 @@ func NormalizeName(field, name string) (string, error) {
 	return normalized, RequireText(field, normalized)
 }
 
+// IsUTF16Boundary reports whether index lies between two code points of units, or at either end.
+func IsUTF16Boundary(units []uint16, index int) bool {
+	const firstLowSurrogate, lastLowSurrogate = 0xDC00, 0xDFFF
+	if index < 0 || index >= len(units) {
+		return index == len(units)
+	}
+	return units[index] < firstLowSurrogate || units[index] > lastLowSurrogate
+}
+
 func isSeparator(character rune) bool {
 	return unicode.IsSpace(character) || unicode.IsControl(character)
 }

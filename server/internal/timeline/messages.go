@@ -1,30 +1,59 @@
 package timeline
 
 import (
+	"slices"
+
 	"gorm.io/gorm"
 
 	"nangan.app/server/api"
+	"nangan.app/server/internal/attachment"
 	"nangan.app/server/internal/model"
 )
 
-func loadMessagesByID(tx *gorm.DB, messageIDs []string) (map[string]*api.Message, error) {
-	if len(messageIDs) == 0 {
-		return nil, nil
+func findMessageRows(tx *gorm.DB, messageIDs []string) (rows []model.Message, err error) {
+	if len(messageIDs) > 0 {
+		err = tx.Find(&rows, "id IN ?", sortUnique(messageIDs)).Error
 	}
-	var rows []model.Message
-	if err := tx.Find(&rows, "id IN ?", messageIDs).Error; err != nil {
-		return nil, err
-	}
-	messages := presentMessages(rows)
-	messagesByID := make(map[string]*api.Message, len(messages))
-	for index, message := range messages {
-		messagesByID[message.ID] = &messages[index]
-	}
-	return messagesByID, nil
+	return rows, err
 }
 
-// presentMessages is the only conversion from stored messages to what clients see.
-func presentMessages(rows []model.Message) []api.Message {
+func loadMessagesByID(tx *gorm.DB, messageIDs []string) (map[string]*api.Message, error) {
+	rows, err := findMessageRows(tx, messageIDs)
+	if err != nil {
+		return nil, err
+	}
+	messages, err := presentMessages(tx, rows)
+	messagesByID := make(map[string]*api.Message, len(messages))
+	for index := range messages {
+		messagesByID[messages[index].ID] = &messages[index]
+	}
+	return messagesByID, err
+}
+
+// presentMessages is the only conversion from stored messages to what clients see. Plain text
+// messages need no further query.
+func presentMessages(tx *gorm.DB, rows []model.Message) ([]api.Message, error) {
+	var quotedIDs, importantIDs []string
+	for _, row := range rows {
+		if row.ReplyToID != nil {
+			quotedIDs = append(quotedIDs, *row.ReplyToID)
+		}
+		if row.MarkedBy != nil {
+			importantIDs = append(importantIDs, row.ID)
+		}
+	}
+	quotes, err := loadPreviewsByID(tx, quotedIDs)
+	if err != nil {
+		return nil, err
+	}
+	progress, err := loadProgress(tx, importantIDs)
+	if err != nil {
+		return nil, err
+	}
+	attachments, err := loadAttachments(tx, rows)
+	if err != nil {
+		return nil, err
+	}
 	messages := make([]api.Message, len(rows))
 	for index, row := range rows {
 		messages[index] = api.Message{
@@ -35,11 +64,56 @@ func presentMessages(rows []model.Message) []api.Message {
 			ClientMessageID: row.ClientMessageID,
 			Kind:            row.Kind,
 			Text:            row.Text,
+			Mentions:        row.Mentions,
+			Links:           append([]api.Link{}, row.Links...),
+			Attachments:     attachments[row.ID],
+			DeletedForAll:   row.DeletedForAll,
 			System:          row.System,
 			CreatedAt:       row.CreatedAt.Time(),
 		}
+		if row.ReplyToID != nil {
+			messages[index].ReplyTo = quotes[*row.ReplyToID]
+		}
+		if row.MarkedBy != nil {
+			messages[index].Importance = &api.Importance{MarkedBy: *row.MarkedBy, MarkedAt: row.MarkedAt.Time(), Progress: progress[row.ID]}
+		}
 	}
-	return messages
+	return messages, nil
+}
+
+func loadPreviewsByID(tx *gorm.DB, messageIDs []string) (map[string]*api.MessagePreview, error) {
+	rows, err := findMessageRows(tx, messageIDs)
+	if err != nil {
+		return nil, err
+	}
+	attachments, err := loadAttachments(tx, rows)
+	previews := make(map[string]*api.MessagePreview, len(rows))
+	for _, row := range rows {
+		preview := &api.MessagePreview{
+			ID:              row.ID,
+			Seq:             row.Seq,
+			SenderID:        row.SenderID,
+			Kind:            row.Kind,
+			AttachmentCount: len(attachments[row.ID]),
+			DeletedForAll:   row.DeletedForAll,
+		}
+		preview.Text, preview.Mentions = row.GetExcerpt()
+		if preview.AttachmentCount > 0 {
+			preview.Attachment = &attachments[row.ID][0]
+		}
+		previews[row.ID] = preview
+	}
+	return previews, err
+}
+
+func loadAttachments(tx *gorm.DB, rows []model.Message) (map[string][]api.Attachment, error) {
+	var ownerIDs []string
+	for _, row := range rows {
+		if row.Kind == api.MessageKindMedia || row.Kind == api.MessageKindFile {
+			ownerIDs = append(ownerIDs, row.ID)
+		}
+	}
+	return attachment.LoadByOwner(tx, ownerIDs)
 }
 
 // listReferencedUserIDs returns the users whose names are needed to show message, which may be nil.
@@ -47,9 +121,20 @@ func listReferencedUserIDs(message *api.Message) []string {
 	if message == nil {
 		return nil
 	}
-	userIDs := []string{message.SenderID}
+	userIDs := slices.Concat([]string{message.SenderID},
+		model.ListMentionedUserIDs(message.Mentions), listPreviewUserIDs(message.ReplyTo))
 	if message.System != nil {
 		userIDs = append(userIDs, message.System.UserIDs...)
 	}
+	if message.Importance != nil {
+		userIDs = append(userIDs, message.Importance.MarkedBy)
+	}
 	return userIDs
+}
+
+func listPreviewUserIDs(preview *api.MessagePreview) []string {
+	if preview == nil {
+		return nil
+	}
+	return append(model.ListMentionedUserIDs(preview.Mentions), preview.SenderID)
 }

@@ -1,6 +1,9 @@
 package timeline
 
 import (
+	"maps"
+	"slices"
+
 	"gorm.io/gorm"
 
 	"nangan.app/server/api"
@@ -32,15 +35,43 @@ func LoadRoomChanges(tx *gorm.DB, entries []model.RoomChange) ([]api.RoomChange,
 
 // roomChangeLoaders holds, for each type, the function that fills in the state of such changes.
 var roomChangeLoaders = map[api.RoomChangeType]func(*gorm.DB, []*api.RoomChange) error{
-	api.RoomChangeTypeMessageNew:   attachMessages,
-	api.RoomChangeTypeRoomUpdate:   attachRoomDetails,
-	api.RoomChangeTypeMemberUpdate: attachMembers,
+	api.RoomChangeTypeMessageNew:    attachMessages,
+	api.RoomChangeTypeMessageUpdate: attachMessages,
+	api.RoomChangeTypeMessageDelete: attachMessages,
+	api.RoomChangeTypeImportantAck:  attachProgress,
+	api.RoomChangeTypePinSet:        attachPins,
+	api.RoomChangeTypeRoomUpdate:    attachRoomDetails,
+	api.RoomChangeTypeMemberUpdate:  attachMembers,
 }
 
 func attachMessages(tx *gorm.DB, changes []*api.RoomChange) error {
 	messages, err := loadMessagesByID(tx, listEntityIDs(changes))
 	for _, change := range changes {
 		change.Message = messages[change.EntityID]
+	}
+	return err
+}
+
+func attachProgress(tx *gorm.DB, changes []*api.RoomChange) error {
+	progress, err := loadProgress(tx, listEntityIDs(changes))
+	for _, change := range changes {
+		change.Progress = new(progress[change.EntityID])
+	}
+	return err
+}
+
+func attachPins(tx *gorm.DB, changes []*api.RoomChange) error {
+	var rooms []model.Room
+	if err := tx.Find(&rooms, "id IN ? AND pinned_message_id IS NOT NULL", listEntityIDs(changes)).Error; err != nil {
+		return err
+	}
+	pinnedIDsByRoom := map[string]string{}
+	for _, pinningRoom := range rooms {
+		pinnedIDsByRoom[pinningRoom.ID] = *pinningRoom.PinnedMessageID
+	}
+	previews, err := loadPreviewsByID(tx, slices.Collect(maps.Values(pinnedIDsByRoom)))
+	for _, change := range changes {
+		change.PinnedMessage = previews[pinnedIDsByRoom[change.RoomID]]
 	}
 	return err
 }
@@ -83,7 +114,7 @@ func attachUsers(tx *gorm.DB, changes []api.RoomChange) error {
 }
 
 func listChangeUserIDs(change api.RoomChange) []string {
-	userIDs := listReferencedUserIDs(change.Message)
+	userIDs := append(listReferencedUserIDs(change.Message), listPreviewUserIDs(change.PinnedMessage)...)
 	if change.Member != nil {
 		userIDs = append(userIDs, change.Member.UserID)
 	}

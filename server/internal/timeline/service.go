@@ -4,8 +4,6 @@ package timeline
 
 import (
 	"context"
-	"math"
-	"slices"
 
 	"gorm.io/gorm"
 
@@ -16,10 +14,7 @@ import (
 	"nangan.app/server/internal/model"
 )
 
-const (
-	defaultMessagePageSize = 50
-	changePageSize         = 200
-)
+const changePageSize = 200
 
 // Service answers each request from one database snapshot. Room methods require a member.
 type Service struct {
@@ -84,37 +79,6 @@ func (service *Service) GetMessage(ctx context.Context, messageID string) (api.M
 	})
 }
 
-// ListMessages returns the newest messages before params.Before, oldest first.
-func (service *Service) ListMessages(
-	ctx context.Context, callerID, roomID string, params api.ListMessagesParams,
-) (api.MessagePage, error) {
-	beforeSeq, pageSize := int64(math.MaxInt64), defaultMessagePageSize
-	if params.Before != nil {
-		beforeSeq = *params.Before
-	}
-	if params.Limit != nil {
-		pageSize = *params.Limit
-	}
-	return readRoom(ctx, service.db, callerID, roomID, func(tx *gorm.DB) (page api.MessagePage, err error) {
-		query := tx.Where("room_id = ? AND seq < ?", roomID, beforeSeq).Order("seq DESC")
-		rows, hasMore, err := findPage[model.Message](query, pageSize)
-		if err != nil {
-			return page, err
-		}
-		slices.Reverse(rows)
-		page.HasMore, page.Messages = hasMore, presentMessages(rows)
-		var userIDs []string
-		for index := range page.Messages {
-			userIDs = append(userIDs, listReferencedUserIDs(&page.Messages[index])...)
-		}
-		if page.Users, err = loadProfileList(tx, userIDs); err != nil {
-			return page, err
-		}
-		page.Seq, err = changelog.GetRoomSeq(tx, roomID)
-		return page, err
-	})
-}
-
 // ListRoomChanges returns one page of the room's changes after afterSeq.
 func (service *Service) ListRoomChanges(ctx context.Context, callerID, roomID string, afterSeq int64) (api.RoomChangePage, error) {
 	return readRoom(ctx, service.db, callerID, roomID, func(tx *gorm.DB) (api.RoomChangePage, error) {
@@ -124,6 +88,9 @@ func (service *Service) ListRoomChanges(ctx context.Context, callerID, roomID st
 			return api.RoomChangePage{}, err
 		}
 		changes, err := LoadRoomChanges(tx, entries)
+		if err == nil {
+			err = removeHiddenMessages(tx, callerID, changes)
+		}
 		return api.RoomChangePage{Changes: changes, HasMore: hasMore}, err
 	})
 }

@@ -48,6 +48,8 @@ var userChangeLoaders = map[api.UserChangeType]func(*gorm.DB, userChangeGroup) e
 	api.UserChangeTypeProfileUpdate:    attachProfiles,
 	api.UserChangeTypeContactUpdate:    attachContacts,
 	api.UserChangeTypeMembershipUpdate: attachRooms,
+	api.UserChangeTypePresenceStatus:   attachProfiles,
+	api.UserChangeTypeMessageHide:      attachMessageRoomIDs,
 }
 
 func attachAccount(tx *gorm.DB, group userChangeGroup) error {
@@ -85,6 +87,18 @@ func attachRooms(tx *gorm.DB, group userChangeGroup) error {
 		if index := slices.IndexFunc(rooms, func(room api.Room) bool { return room.ID == change.EntityID }); index >= 0 {
 			change.Room = &rooms[index]
 		}
+	}
+	return err
+}
+
+func attachMessageRoomIDs(tx *gorm.DB, group userChangeGroup) error {
+	rows, err := findMessageRows(tx.Select("id", "room_id"), group.entityIDs)
+	roomIDs := map[string]*string{}
+	for _, row := range rows {
+		roomIDs[row.ID] = &row.RoomID
+	}
+	for _, change := range group.changes {
+		change.RoomID = roomIDs[change.EntityID]
 	}
 	return err
 }

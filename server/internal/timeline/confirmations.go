@@ -1,0 +1,93 @@
+package timeline
+
+import (
+	"context"
+
+	"gorm.io/gorm"
+
+	"nangan.app/server/api"
+	"nangan.app/server/internal/changelog"
+	"nangan.app/server/internal/database"
+	"nangan.app/server/internal/membership"
+	"nangan.app/server/internal/model"
+)
+
+// recentConfirmationCount bounds Room.confirmedMessageIds.
+const recentConfirmationCount = 10
+
+// ListConfirmations returns the recipients of a message, unconfirmed first. Any member may call it.
+func (service *Service) ListConfirmations(ctx context.Context, callerID, messageID string) (api.ConfirmationList, error) {
+	return database.Read(ctx, service.db, func(tx *gorm.DB) (list api.ConfirmationList, err error) {
+		row, err := membership.RequireMessage(tx, messageID, callerID)
+		if err != nil {
+			return list, err
+		}
+		var acks []model.ImportantAck
+		if err := tx.Order("confirmed_at NULLS FIRST, user_id").Find(&acks, "message_id = ?", messageID).Error; err != nil {
+			return list, err
+		}
+		list.Confirmations = make([]api.Confirmation, len(acks))
+		userIDs := make([]string, len(acks))
+		for index, ack := range acks {
+			confirmation := api.Confirmation{UserID: ack.UserID, ReminderCount: ack.ReminderCount}
+			if ack.ReceivedAt != nil {
+				confirmation.ConfirmedAt, confirmation.ReceivedAt = new(ack.ConfirmedAt.Time()), new(ack.ReceivedAt.Time())
+			}
+			list.Confirmations[index], userIDs[index] = confirmation, ack.UserID
+		}
+		if list.Users, err = loadProfileList(tx, userIDs); err != nil {
+			return list, err
+		}
+		list.Seq, err = changelog.GetRoomSeq(tx, row.RoomID)
+		return list, err
+	})
+}
+
+// loadProgress has no entry for a message without recipients, whose progress is the zero value.
+func loadProgress(tx *gorm.DB, messageIDs []string) (map[string]api.ConfirmationProgress, error) {
+	progress := map[string]api.ConfirmationProgress{}
+	if len(messageIDs) == 0 {
+		return progress, nil
+	}
+	var rows []struct {
+		MessageID string
+		api.ConfirmationProgress
+	}
+	err := tx.Raw(`
+		SELECT message_id, COUNT(*) AS recipient_count, COUNT(received_at) AS confirmed_count,
+			COUNT(received_at) + COUNT(remind_at) < COUNT(*) AS reminders_exhausted
+		FROM important_acks WHERE message_id IN ? GROUP BY message_id`, messageIDs).Scan(&rows).Error
+	for _, row := range rows {
+		progress[row.MessageID] = row.ConfirmationProgress
+	}
+	return progress, err
+}
+
+// viewerConfirmations holds one member's important messages of one room, newest first.
+type viewerConfirmations struct {
+	unconfirmedIDs []string
+	confirmedIDs   []string
+}
+
+func loadViewerConfirmations(tx *gorm.DB, viewerID string, roomIDs []string) (map[string]viewerConfirmations, error) {
+	var acks []model.ImportantAck
+	err := tx.Raw(`
+		SELECT room_id, message_id, received_at FROM (
+			SELECT room_id, message_id, received_at, ROW_NUMBER() OVER (
+				PARTITION BY room_id ORDER BY received_at DESC NULLS LAST, message_id DESC) AS recency
+			FROM important_acks AS ack WHERE user_id = ? AND room_id IN ?
+			AND NOT EXISTS (SELECT 1 FROM hidden_messages WHERE message_id = ack.message_id AND user_id = ack.user_id)
+		) WHERE received_at IS NULL OR recency <= ? ORDER BY recency`,
+		viewerID, roomIDs, recentConfirmationCount).Scan(&acks).Error
+	confirmationsByRoom := map[string]viewerConfirmations{}
+	for _, ack := range acks {
+		confirmations := confirmationsByRoom[ack.RoomID]
+		if ack.ReceivedAt == nil {
+			confirmations.unconfirmedIDs = append(confirmations.unconfirmedIDs, ack.MessageID)
+		} else {
+			confirmations.confirmedIDs = append(confirmations.confirmedIDs, ack.MessageID)
+		}
+		confirmationsByRoom[ack.RoomID] = confirmations
+	}
+	return confirmationsByRoom, err
+}
