@@ -18,10 +18,19 @@ const importRestrictions = {
   },
   nativeLibraries: {
     group: [
+      '@dr.pogodin/react-native-fs',
       '@react-native-async-storage/async-storage',
+      '@react-native-clipboard/clipboard',
       '@react-native-community/netinfo',
+      '@react-native-community/push-notification-ios',
+      '@react-native-documents/*',
       'react-native-haptic-feedback',
+      'react-native-image-picker',
       'react-native-keychain',
+      'react-native-notify-kit',
+      'react-native-permissions',
+      'react-native-share',
+      'react-native-video',
     ],
     message: 'Only src/native/phone imports this library. Call useNativeModules instead.',
   },
@@ -81,7 +90,7 @@ export default defineConfig(
   { files: ['jest.setup.js', ...testFiles], languageOptions: { globals: globals.jest } },
   // Playwright requires a fixture without dependencies to destructure an empty object.
   { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
-  { files: ['{src,dev}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  { files: ['{src,dev,desktop}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   {
     files: ['src/**/*.{ts,tsx}'],
     rules: {

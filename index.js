@@ -4,7 +4,7 @@ import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
 
 import { name as appName } from './app.json';
-import { App } from './src/App';
+import { createApp } from './src/App';
 import { createPhoneModules } from './src/native/phone';
 
 const nativeModules = createPhoneModules();
@@ -12,8 +12,6 @@ const nativeModules = createPhoneModules();
 // babel.config.js validates this setting and inlines it at build time.
 const serverUrl = process.env.NANGAN_SERVER_URL;
 
-function PhoneApp() {
-  return <App nativeModules={nativeModules} serverUrl={serverUrl} />;
-}
+const App = createApp({ nativeModules, serverUrl });
 
-AppRegistry.registerComponent(appName, () => PhoneApp);
+AppRegistry.registerComponent(appName, () => App);

@@ -18,7 +18,8 @@ export default defineConfig<AppearanceOptions>({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: findChromium() },
+    // Without a GPU, software compositing takes less CPU time than an emulated one.
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
     viewport: { width: 390, height: 844 },
     timezoneId: 'Asia/Bangkok',
     actionTimeout: 15_000,

@@ -1,10 +1,15 @@
+import { clipboard } from '../../desktop/modules/clipboard';
+import { createExternalApps } from '../../desktop/modules/externalApps';
+import { createFiles } from '../../desktop/modules/files';
+import { mediaPicker } from '../../desktop/modules/mediaPicker';
+import { VideoPlayer } from '../../desktop/modules/VideoPlayer';
 import type { NativeModules } from '../../src/native/modules';
 import type { NetworkMonitor } from '../../src/native/network';
 import type { KeyValueStorage } from '../../src/native/storage';
 import type { TokenStore } from '../../src/native/tokenStore';
-import { createFakeHaptics } from '../fakes/haptics';
 import { limitValueSize } from '../fakes/storage';
-import { STORAGE_KEY_PREFIX, TOKEN_KEY } from './storageKeys';
+import { createSimulatedModules } from './simulatedModules';
+import { DATABASE_NAME_KEY, STORAGE_KEY_PREFIX, TOKEN_KEY } from './storageKeys';
 
 const storage: KeyValueStorage = {
   async getItem(key) {
@@ -46,13 +51,25 @@ const network: NetworkMonitor = {
   },
 };
 
-/** Creates modules backed by sessionStorage: each tab is one device and survives a reload. */
-export function createBrowserModules(): NativeModules {
+function getTabDatabaseName(): string {
+  const databaseName = sessionStorage.getItem(DATABASE_NAME_KEY) ?? crypto.randomUUID();
+  sessionStorage.setItem(DATABASE_NAME_KEY, databaseName);
+  return databaseName;
+}
+
+/** Creates modules scoped by sessionStorage: each tab is one device and survives a reload. */
+export async function createBrowserModules(): Promise<NativeModules> {
+  const files = createFiles(getTabDatabaseName());
   return {
     storage: limitValueSize(storage),
     tokenStore,
     network,
     device: { name: 'Browser preview', platform: 'web', preferredLanguage: navigator.language },
-    haptics: createFakeHaptics(),
+    clipboard,
+    externalApps: createExternalApps(files, clipboard),
+    mediaPicker,
+    files,
+    VideoPlayer,
+    ...(await createSimulatedModules()),
   };
 }

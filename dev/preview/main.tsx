@@ -1,6 +1,6 @@
 import { createRoot } from 'react-dom/client';
 
-import { App } from '../../src/App';
+import { createApp } from '../../src/App';
 import { createBrowserModules } from './browserModules';
 
 const DEFAULT_SERVER_URL = 'http://127.0.0.1:8080';
@@ -15,5 +15,6 @@ if (window.innerWidth > MAX_PHONE_WIDTH) {
 } else {
   // Lists measure their rows on the first render, so the fonts must be loaded by then.
   await Promise.all([...document.fonts].map(font => font.load()));
-  root.render(<App nativeModules={createBrowserModules()} serverUrl={serverUrl} />);
+  const App = createApp({ nativeModules: await createBrowserModules(), serverUrl });
+  root.render(<App />);
 }

@@ -57,3 +57,37 @@ textarea {
   border: 8px solid #0a1117;
   border-radius: 28px;
 }
+
+.notification-banner {
+  position: fixed;
+  z-index: 10000;
+  inset: 8px 8px auto;
+  display: flex;
+  border-radius: 14px;
+  background: #26323d;
+  box-shadow: 0 4px 16px #0006;
+  animation: hide-banner 0s forwards;
+}
+
+.notification-banner button {
+  padding: 12px 16px;
+  border: 0;
+  background: none;
+  color: #7dd3fc;
+  font: 15px/1.4 Anuphan-Regular;
+  cursor: pointer;
+}
+
+.notification-banner button:first-child {
+  display: grid;
+  flex: 1;
+  color: #fff;
+  text-align: start;
+  overflow-wrap: anywhere;
+}
+
+@keyframes hide-banner {
+  to {
+    visibility: hidden;
+  }
+}

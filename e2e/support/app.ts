@@ -1,8 +1,11 @@
 import type { Browser, BrowserContext, Page } from '@playwright/test';
 import path from 'node:path';
 
+import type { DeviceSettings } from '../../dev/preview/previewDevice';
+import { DEVICE_SETTINGS_KEY } from '../../dev/preview/storageKeys';
 import type { Language } from '../../src/i18n/language';
 import { collectErrors } from './consoleErrors';
+import { createDeviceDriver, type DeviceDriver } from './device';
 import { getBuildPaths } from './paths';
 import { startTcpProxy } from './proxy';
 import { createSessionEntries, type Session } from './storedSession';
@@ -18,12 +21,14 @@ export interface AppearanceOptions {
 interface LaunchOptions extends AppearanceOptions {
   serverPort: number;
   session?: Session;
+  permissions?: DeviceSettings['permissions'];
   allowedErrors: RegExp[];
 }
 
 export interface AppPage extends Page {
   /** Cuts or restores this device's HTTP and WebSocket traffic. The page can still reload. */
   setAirplaneMode(isEnabled: boolean): Promise<void>;
+  device: DeviceDriver;
 }
 
 export interface RunningApp {
@@ -41,12 +46,17 @@ async function servePreview(context: BrowserContext): Promise<void> {
   });
 }
 
-/** Stores `session` once, from a blank page, so that a reload after Sign out stays signed out. */
-async function storeSession(page: Page, session: Session): Promise<void> {
+/** Stores the state once, from a blank page, so that a reload after Sign out stays signed out. */
+async function storeInitialState(
+  page: Page,
+  { session, permissions }: LaunchOptions
+): Promise<void> {
   const blankUrl = `${PREVIEW_ORIGIN}/blank`;
   await page.route(blankUrl, route => route.fulfill({ contentType: 'text/html', body: '' }));
   await page.goto(blankUrl);
-  const entries = [...(await createSessionEntries(session))];
+  const settings: DeviceSettings = { permissions, hidesBanners: true };
+  const entries = session ? [...(await createSessionEntries(session))] : [];
+  entries.push([DEVICE_SETTINGS_KEY, JSON.stringify(settings)]);
   await page.evaluate(
     items => items.forEach(([key, value]) => sessionStorage.setItem(key, value)),
     entries
@@ -59,15 +69,14 @@ export async function launchApp(browser: Browser, options: LaunchOptions): Promi
   const context = await browser.newContext({
     locale: LOCALES[options.language],
     colorScheme: options.theme,
-    permissions: ['local-network-access'],
+    permissions: ['local-network-access', 'clipboard-read', 'clipboard-write'],
   });
   await servePreview(context);
 
   const page = await context.newPage();
   const errors = collectErrors(page, options.allowedErrors);
-  if (options.session) {
-    await storeSession(page, options.session);
-  }
+  const device = await createDeviceDriver(page);
+  await storeInitialState(page, options);
   await page.goto(`${PREVIEW_ORIGIN}/?server=${proxy.url}`);
 
   async function setAirplaneMode(isEnabled: boolean) {
@@ -76,7 +85,7 @@ export async function launchApp(browser: Browser, options: LaunchOptions): Promi
   }
 
   return {
-    page: Object.assign(page, { setAirplaneMode }),
+    page: Object.assign(page, { setAirplaneMode, device }),
     errors,
     async close() {
       await context.close();

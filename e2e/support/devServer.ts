@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 
+import type { components } from '../../src/api/schema';
 import { getBuildPaths } from './paths';
 import { LOOPBACK_HOST } from './ports';
 
@@ -20,10 +21,14 @@ export interface Sms {
   code: string;
 }
 
+/** A notification that the server passed to its push gateway. */
+export type Push = components['schemas']['Notification'] & { userId: string; bypassMute: boolean };
+
 /** What the dev server has sent, oldest first. */
 export interface Inbox {
   mails: Mail[];
   sms: Sms[];
+  pushes: Push[];
 }
 
 /** A dev server process. It keeps its port and its data across `kill` and `start`. */
@@ -74,6 +79,11 @@ export class DevServer {
   /** Waits until `phone`, in E.164 form, has `count` messages, and returns the last of them. */
   waitForSms(phone: string, count = 1): Promise<Sms> {
     return waitForDelivery(async () => (await this.getInbox()).sms, phone, count);
+  }
+
+  /** Returns the pushes to `userId`, oldest first, including withdrawals. */
+  async getPushes(userId: string): Promise<Push[]> {
+    return (await this.getInbox()).pushes.filter(push => push.userId === userId);
   }
 
   async advanceClock(seconds: number): Promise<void> {

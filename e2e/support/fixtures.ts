@@ -4,6 +4,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import type { PermissionStatuses } from '../../dev/fakes/permissions';
 import { createI18n } from '../../src/i18n/createI18n';
 import type { Language } from '../../src/i18n/language';
 import { Api, getResponseData, type Credentials } from './api';
@@ -18,6 +19,8 @@ export interface OpenAppOptions extends Partial<AppearanceOptions> {
   account?: Credentials;
   /** Console errors that this test provokes, such as a response with status 500. */
   allowedErrors?: RegExp[];
+  /** The initial statuses. An omitted permission is granted. */
+  permissions?: Partial<PermissionStatuses>;
 }
 
 interface Fixtures extends AppearanceOptions {
@@ -61,7 +64,7 @@ export const test = base.extend<Fixtures>({
   openApp: async ({ browser, server, api, language, theme }, use) => {
     const apps: RunningApp[] = [];
 
-    await use(async ({ account, allowedErrors = [], ...overrides } = {}) => {
+    await use(async ({ account, allowedErrors = [], permissions, ...overrides } = {}) => {
       const appearance = { language, theme, ...overrides };
       const session = account && (await createSession(api, account, appearance.language));
       const app = await launchApp(browser, {
@@ -69,6 +72,7 @@ export const test = base.extend<Fixtures>({
         serverPort: server.port,
         session,
         allowedErrors,
+        permissions,
       });
       apps.push(app);
       return app.page;

@@ -3,5 +3,6 @@ export { expect } from '@playwright/test';
 export { accounts, type Account } from './accounts';
 export { getResponseData, type Api, type ApiSession, type Credentials } from './api';
 export type { AppPage } from './app';
-export type { DevServer } from './devServer';
+export type { DevServer, Push } from './devServer';
 export { test } from './fixtures';
+export { createTestFile, createTestImage, createTestVideo, type TestFile } from './media';

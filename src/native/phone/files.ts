@@ -1,0 +1,83 @@
+import {
+  copyFile,
+  exists,
+  hash,
+  moveFile,
+  readDir,
+  stat,
+  TemporaryDirectoryPath,
+  touch,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
+
+import type { FileDirectory, FileInfo, FilePath, Files } from '../files';
+import { uploadWithXhr } from '../xhrTransfer';
+import { download } from './download';
+import {
+  directoryPaths,
+  getAbsolutePath,
+  getExistingPath,
+  removeIfPresent,
+  replaceFile,
+  throwFileError,
+  toFileUri,
+} from './fileSystem';
+
+/** react-native-fs reads `content://` URIs, but does not percent-decode `file://` ones. */
+function toSourcePath(uri: string): string {
+  return uri.startsWith('file://') ? decodeURIComponent(uri.slice('file://'.length)) : uri;
+}
+
+async function getInfo(path: FilePath): Promise<FileInfo | null> {
+  const absolutePath = getAbsolutePath(path);
+  if (!(await exists(absolutePath))) {
+    return null;
+  }
+  const { size, mtime } = await stat(absolutePath).catch(throwFileError);
+  return { path, bytes: size, modifiedAtMs: mtime.getTime() };
+}
+
+async function listFiles(directory: FileDirectory): Promise<FileInfo[]> {
+  if (!(await exists(directoryPaths[directory]))) {
+    return [];
+  }
+  const entries = await readDir(directoryPaths[directory]).catch(throwFileError);
+  return entries.map(({ name, size, mtime }) => ({
+    path: `${directory}/${name}`,
+    bytes: size,
+    modifiedAtMs: mtime?.getTime() ?? 0,
+  }));
+}
+
+async function wipeFiles(): Promise<void> {
+  await Promise.all(Object.values(directoryPaths).map(removeIfPresent));
+  // The system owns some temporary entries and refuses their removal.
+  const temporaryEntries = await readDir(TemporaryDirectoryPath);
+  await Promise.allSettled(temporaryEntries.map(entry => unlink(entry.path)));
+}
+
+export const files: Files = {
+  stage: (sourceUri, path) =>
+    replaceFile(getAbsolutePath(path), target => copyFile(toSourcePath(sourceUri), target)),
+  writeText: (path, text) =>
+    replaceFile(getAbsolutePath(path), target => writeFile(target, text, 'utf8')),
+  async move(sourcePath, destinationPath) {
+    const source = await getExistingPath(sourcePath);
+    await replaceFile(getAbsolutePath(destinationPath), target => moveFile(source, target));
+  },
+  getInfo,
+  computeSha256: async path => hash(await getExistingPath(path), 'sha256').catch(throwFileError),
+  getUri: async path => toFileUri(await getExistingPath(path)),
+  touch: async path => touch(await getExistingPath(path), new Date()).catch(throwFileError),
+  list: listFiles,
+  remove: path => removeIfPresent(getAbsolutePath(path)).catch(throwFileError),
+  wipe: () => wipeFiles().catch(throwFileError),
+  // The uploadFiles of react-native-fs does not keep the order of fields. On Android it also
+  // corrupts non-ASCII values and ignores cancellation.
+  async upload(request) {
+    const uri = toFileUri(await getExistingPath(request.path));
+    return uploadWithXhr(request, { uri, name: 'file', type: 'application/octet-stream' });
+  },
+  download,
+};
