@@ -6,6 +6,8 @@ import Share from 'react-native-share';
 import type { ExportedFile, ExternalApps } from '../externalApps';
 import { getExistingPath, replaceFile, toFileUri } from './fileSystem';
 
+const APPLICATION_ID = 'app.nangan';
+
 /** File systems allow 255 bytes per name, and a Thai letter takes 3. */
 const MAX_NAME_LENGTH = 60;
 
@@ -39,7 +41,13 @@ export const externalApps: ExternalApps = {
     });
   },
   async shareFile(file) {
-    await Share.open({ url: await exportFile(file), type: file.mime, failOnCancel: false });
+    await Share.open({
+      url: await exportFile(file),
+      type: file.mime,
+      failOnCancel: false,
+      // The Android share activity refuses files that this app itself provides.
+      excludedActivityTypes: [APPLICATION_ID],
+    });
   },
   async shareText(text) {
     await Share.open({ message: text, failOnCancel: false });
