@@ -40,7 +40,7 @@ export class DevServer {
 
   constructor(
     readonly port: number,
-    private readonly dataDirectory: string
+    readonly dataDirectory: string
   ) {
     this.url = `http://${LOOPBACK_HOST}:${port}`;
   }

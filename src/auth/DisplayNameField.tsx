@@ -1,13 +1,10 @@
-import UserRound from 'lucide-react-native/icons/user-round';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar } from '../components/Avatar';
 import { FormTextField } from '../components/FormTextField';
-import { IconCircle } from '../components/IconCircle';
-import { useCurrentUser } from '../session/useSession';
 import { spacing } from '../theme';
+import { ProfilePhotoButton } from './ProfilePhotoButton';
 import type { DisplayNameValues } from './useDisplayNameForm';
 import { validateDisplayName } from './validation';
 
@@ -18,19 +15,14 @@ interface DisplayNameFieldProps {
   onSubmit: () => void;
 }
 
-/** The name input below a preview of the avatar that the name produces. */
+/** The name input below the profile photo, which previews the name's initial. */
 export function DisplayNameField({ control, onSubmit }: DisplayNameFieldProps) {
   const { t } = useTranslation();
-  const { id } = useCurrentUser();
   const displayName = useWatch({ control, name: 'displayName' }).trim();
   return (
     <>
       <View style={styles.preview}>
-        {displayName ? (
-          <Avatar id={id} name={displayName} size={PREVIEW_SIZE} />
-        ) : (
-          <IconCircle icon={UserRound} size={PREVIEW_SIZE} />
-        )}
+        <ProfilePhotoButton name={displayName} size={PREVIEW_SIZE} />
       </View>
       <FormTextField
         control={control}

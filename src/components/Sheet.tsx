@@ -91,13 +91,18 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'visible'>) {
   );
 }
 
+/** Returns a function that closes the enclosing sheet and then calls `onClosed`. */
+export function useCloseSheet() {
+  return useContext(CloseSheetContext);
+}
+
 interface SheetActionProps extends ListRowProps {
   onPress: () => void;
 }
 
 /** A row that closes its sheet and then calls `onPress`, since iOS presents one modal at a time. */
 export function SheetAction({ onPress, ...rowProps }: SheetActionProps) {
-  const closeSheet = useContext(CloseSheetContext);
+  const closeSheet = useCloseSheet();
   return <ListRow {...rowProps} onPress={() => closeSheet(onPress)} />;
 }
 

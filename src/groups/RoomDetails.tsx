@@ -4,19 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Member, Room } from '../api/types';
-import { RoomAvatar } from '../chat/RoomAvatar';
 import { getRoomTitle } from '../chat/roomTitle';
 import { useUserNames } from '../chat/useUserNames';
 import { ErrorState } from '../components/ErrorState';
 import { ListSkeleton } from '../components/ListSkeleton';
 import { SectionLabel } from '../components/SectionLabel';
-import { IdentitySummary, SUMMARY_AVATAR_SIZE } from '../contacts/IdentitySummary';
+import { IdentitySummary } from '../contacts/IdentitySummary';
 import { PERSON_AVATAR_SIZE, PersonRow } from '../contacts/PersonRow';
 import { useMembers } from '../rooms/useRooms';
 import { spacing } from '../theme';
 import { MemberSheet } from './MemberSheet';
 import { sortMembers } from './membership';
 import { RoomActions } from './RoomActions';
+import { RoomPhoto } from './RoomPhoto';
 
 interface RoomDetailsProps {
   room: Room;
@@ -54,7 +54,7 @@ export function RoomDetails({ room }: RoomDetailsProps) {
         ListHeaderComponent={
           <>
             <IdentitySummary
-              avatar={<RoomAvatar room={room} title={title} size={SUMMARY_AVATAR_SIZE} />}
+              avatar={<RoomPhoto room={room} title={title} />}
               name={title}
               caption={isGroup ? t('groups.memberCount', { count: room.memberCount }) : undefined}
             />

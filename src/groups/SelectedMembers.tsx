@@ -7,6 +7,7 @@ import { Avatar } from '../components/Avatar';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { createThemedStyles, opacities, radii, sizes, spacing } from '../theme';
+import { useProfiles } from '../users/useProfiles';
 
 interface SelectedMembersProps {
   userIds: string[];
@@ -18,6 +19,7 @@ export function SelectedMembers({ userIds, onDeselect }: SelectedMembersProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { getName } = useUserNames();
+  const profiles = useProfiles();
   return (
     <FlatList
       horizontal
@@ -33,7 +35,12 @@ export function SelectedMembers({ userIds, onDeselect }: SelectedMembersProps) {
           onPress={() => onDeselect(userId)}
           style={({ pressed }) => [styles.chip, pressed && styles.pressed]}
         >
-          <Avatar id={userId} name={getName(userId)} size={32} />
+          <Avatar
+            id={userId}
+            name={getName(userId)}
+            photoId={profiles[userId]?.avatarId}
+            size={32}
+          />
           <Text variant="secondary" weight="medium" numberOfLines={1} style={styles.name}>
             {getName(userId)}
           </Text>

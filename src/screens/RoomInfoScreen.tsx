@@ -5,7 +5,7 @@ import { ListSkeleton } from '../components/ListSkeleton';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { ConnectionBanners } from '../connection/ConnectionBanners';
-import { RoomDetails } from '../groups/RoomDetails';
+import { RoomSections } from '../groups/RoomSections';
 import type { RootScreenProps } from '../navigation/routes';
 import { useRoom } from '../rooms/useRooms';
 
@@ -16,7 +16,7 @@ export function RoomInfoScreen({ navigation, route }: RootScreenProps<'RoomInfo'
     <Screen>
       <ScreenHeader title={t('chat.room.info')} onBack={navigation.goBack} />
       <ConnectionBanners />
-      {room && <RoomDetails room={room} />}
+      {room && <RoomSections room={room} />}
       {error && <RoomErrorState error={error} onRetry={refetch} />}
       {!room && !error && <ListSkeleton />}
     </Screen>

@@ -19,7 +19,11 @@ const darkColors = {
   successSoft: '#15302A',
   onAvatar: '#FFFFFF',
   pressed: '#F7FAFC14',
+  highlight: '#7DD3FC2E',
   backdrop: '#000000A6',
+  mediaPlaceholder: '#151C22',
+  scrim: '#000000A6',
+  onScrim: '#FFFFFF',
 };
 
 export type ColorName = keyof typeof darkColors;
@@ -44,7 +48,11 @@ const lightColors: Colors = {
   successSoft: '#DFF3EA',
   onAvatar: '#FFFFFF',
   pressed: '#10141812',
+  highlight: '#0369A12E',
   backdrop: '#10141880',
+  mediaPlaceholder: '#E6ECF0',
+  scrim: '#000000A6',
+  onScrim: '#FFFFFF',
 };
 
 export const colorsByScheme: Record<ColorScheme, Colors> = { dark: darkColors, light: lightColors };

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Room } from '../api/types';
+import { RoomAvatar } from '../chat/RoomAvatar';
+import { SUMMARY_AVATAR_SIZE } from '../contacts/IdentitySummary';
+import { EditablePhoto } from '../media/EditablePhoto';
+import { useSetRoomPhoto } from '../rooms/useRoomMutations';
+import { canManageGroup } from './membership';
+
+interface RoomPhotoProps {
+  room: Room;
+  title: string;
+}
+
+/** A room's large avatar, whose photo a group admin can change. */
+export function RoomPhoto({ room, title }: RoomPhotoProps) {
+  const { t } = useTranslation();
+  const setPhoto = useSetRoomPhoto(room.id);
+  const avatar = <RoomAvatar room={room} title={title} size={SUMMARY_AVATAR_SIZE} />;
+  if (!canManageGroup(room)) return avatar;
+  return (
+    <EditablePhoto
+      label={t('media.photo.group')}
+      hasPhoto={Boolean(room.photoId)}
+      mutation={setPhoto}
+    >
+      {avatar}
+    </EditablePhoto>
+  );
+}

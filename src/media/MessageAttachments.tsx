@@ -1,0 +1,63 @@
+import { useWindowDimensions, View } from 'react-native';
+
+import type { Attachment } from '../api/types';
+import type { QueuedMessage } from '../outbox/entries';
+import { FileCard } from './FileCard';
+import { FileSummary } from './FileSummary';
+import { MediaGrid } from './MediaGrid';
+import { isVisual } from './mediaItem';
+import { UploadStatus } from './UploadStatus';
+import { useMediaViewer } from './useMediaViewer';
+
+const MAX_WIDTH = 280;
+/** The sender's avatar, the row's margins and the bubble's padding. */
+const HORIZONTAL_MARGIN = 108;
+
+export function useAttachmentWidth(): number {
+  return Math.min(MAX_WIDTH, Math.floor(useWindowDimensions().width) - HORIZONTAL_MARGIN);
+}
+
+interface MessageAttachmentsProps {
+  attachments?: Attachment[];
+  onLongPress?: () => void;
+}
+
+export function MessageAttachments({ attachments = [], onLongPress }: MessageAttachmentsProps) {
+  const width = useAttachmentWidth();
+  const openViewer = useMediaViewer();
+  if (attachments.length === 0) return null;
+
+  const visuals = attachments.filter(isVisual);
+  const files = attachments.filter(attachment => !isVisual(attachment));
+  return (
+    <View style={{ width }}>
+      <MediaGrid
+        items={visuals}
+        width={width}
+        onItemPress={index => openViewer(visuals, index)}
+        onLongPress={onLongPress}
+      />
+      {files.map((file, index) => (
+        <FileCard key={`${file.id}/${index}`} attachment={file} onLongPress={onLongPress} />
+      ))}
+    </View>
+  );
+}
+
+interface QueuedAttachmentsProps {
+  message: QueuedMessage;
+  onLongPress?: () => void;
+}
+
+export function QueuedAttachments({ message, onLongPress }: QueuedAttachmentsProps) {
+  const width = useAttachmentWidth();
+  const { id, files = [], errorCode } = message;
+  if (files.length === 0) return null;
+  return (
+    <View style={{ width }}>
+      <MediaGrid items={files.filter(isVisual)} width={width} onLongPress={onLongPress} />
+      {files.map((file, index) => !isVisual(file) && <FileSummary key={index} item={file} />)}
+      {!errorCode && <UploadStatus entryId={id} />}
+    </View>
+  );
+}

@@ -1,0 +1,79 @@
+import { FlashList } from '@shopify/flash-list';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { FieldError } from '../../components/FieldError';
+import { ListSkeleton } from '../../components/ListSkeleton';
+import { getErrorMessage } from '../../i18n/errors';
+import type { useRoomMedia } from '../../rooms/useRoomMedia';
+import { spacing, useTheme } from '../../theme';
+import type { LibraryEntry } from './libraryEntries';
+
+export const LIBRARY_PADDING = spacing.sm;
+
+interface LibraryListProps<Item> {
+  query: ReturnType<typeof useRoomMedia>;
+  entries: LibraryEntry<Item>[];
+  renderEntry: (entry: LibraryEntry<Item>, index: number) => ReactElement;
+  columnCount?: number;
+  skeleton?: ReactElement;
+  emptyIcon: LucideIcon;
+  emptyTitle: string;
+}
+
+/** One paginated category of a room's media, with its loading, empty and error states. */
+export function LibraryList<Item>({
+  query,
+  entries,
+  renderEntry,
+  columnCount,
+  skeleton = <ListSkeleton />,
+  emptyIcon,
+  emptyTitle,
+}: LibraryListProps<Item>) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { data, error, refetch, hasMore, loadMore, isLoadingMore, moreError } = query;
+
+  if (error) return <ErrorState error={error} onRetry={refetch} />;
+  if (!data) return skeleton;
+  if (entries.length === 0 && !hasMore) {
+    return (
+      <EmptyState icon={emptyIcon} title={emptyTitle} message={t('media.library.emptyMessage')} />
+    );
+  }
+  return (
+    <FlashList
+      data={entries}
+      numColumns={columnCount}
+      keyExtractor={entry => entry.key}
+      renderItem={({ item, index }) => renderEntry(item, index)}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      onEndReached={hasMore && !moreError ? loadMore : undefined}
+      ListFooterComponent={
+        <View style={styles.footer}>
+          {isLoadingMore && (
+            <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
+          )}
+          {moreError && !isLoadingMore && (
+            <>
+              <FieldError message={getErrorMessage(moreError, t)} />
+              <Button variant="text" label={t('common.retry')} onPress={loadMore} />
+            </>
+          )}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: LIBRARY_PADDING },
+  footer: { padding: spacing.lg },
+});

@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Message } from '../../api/types';
+import { useToday } from '../../chat/useToday';
+import { useUserNames } from '../../chat/useUserNames';
+import { formatListTime } from '../../i18n/dateFormats';
+
+/** Returns a function that describes who sent a message and when. */
+export function useMessageOrigin(): (message: Message) => string {
+  const { t } = useTranslation();
+  const { getName } = useUserNames();
+  const today = useToday();
+  return ({ senderId, createdAt }) =>
+    `${getName(senderId)} · ${formatListTime(new Date(createdAt), today, t)}`;
+}
