@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ComponentType } from 'react';
 import { AppState } from 'react-native';
 
 import { AppProviders } from './AppProviders';
@@ -7,57 +7,53 @@ import { RootNavigator } from './navigation/RootNavigator';
 import { createSocket } from './realtime/socket';
 import { startServices, type Services } from './state/services';
 
-interface AppProps {
+interface AppOptions {
   nativeModules: NativeModules;
   serverUrl: string;
 }
 
-function useStartedServices({ nativeModules, serverUrl }: AppProps): Services | undefined {
-  const [services, setServices] = useState<Services>();
-  useEffect(() => {
-    let isCurrent = true;
-    const started = startServices({
-      nativeModules,
-      serverUrl,
-      fetch: request => fetch(request),
-      createSocket,
-    });
-    void started.then(result => isCurrent && setServices(result));
-    return () => {
-      isCurrent = false;
-      void started.then(result => result.stop());
-    };
-  }, [nativeModules, serverUrl]);
-  return services;
-}
-
-function useAppLifecycle(services: Services | undefined) {
-  useEffect(() => {
-    // iOS also reports `inactive`, as under the notification shade, where the socket stays alive.
-    let isInBackground = AppState.currentState === 'background';
-    const subscription = AppState.addEventListener('change', state => {
-      if (state === 'background') {
-        isInBackground = true;
-        void services?.handleBackground();
-      } else if (state === 'active' && isInBackground) {
-        isInBackground = false;
-        services?.handleForeground();
-      }
-    });
-    return () => subscription.remove();
-  }, [services]);
-}
-
-export function App({ nativeModules, serverUrl }: AppProps) {
-  const services = useStartedServices({ nativeModules, serverUrl });
-  useAppLifecycle(services);
-
-  if (!services) {
-    return null;
+function followAppState(services: Services) {
+  // iOS also reports `inactive`, as under the notification shade, where the socket stays alive.
+  function applyAppState() {
+    const { isForeground } = services.store.getState().device;
+    if (AppState.currentState === 'background' && isForeground) {
+      void services.handleBackground();
+    } else if (AppState.currentState === 'active' && !isForeground) {
+      services.handleForeground();
+    }
   }
-  return (
-    <AppProviders nativeModules={nativeModules} services={services}>
-      <RootNavigator />
-    </AppProviders>
-  );
+
+  AppState.addEventListener('change', applyAppState);
+  applyAppState();
+}
+
+/**
+ * Starts the data layer for the life of the process, and returns the root component. Android also
+ * runs the process without mounting it: for the foreground service, a Confirm action or a reboot.
+ */
+export function createApp({ nativeModules, serverUrl }: AppOptions): ComponentType {
+  const startup = startServices({
+    nativeModules,
+    serverUrl,
+    fetch: request => fetch(request),
+    createSocket,
+    isForeground: AppState.currentState === 'active',
+  });
+  void startup.then(followAppState);
+
+  return function App() {
+    const [services, setServices] = useState<Services>();
+    useEffect(() => {
+      void startup.then(setServices);
+    }, []);
+
+    if (!services) {
+      return null;
+    }
+    return (
+      <AppProviders nativeModules={nativeModules} services={services}>
+        <RootNavigator />
+      </AppProviders>
+    );
+  };
 }

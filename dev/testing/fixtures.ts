@@ -1,5 +1,14 @@
 import { ApiError } from '../../src/api/errors';
-import type { ErrorCode, Member, Message, Profile, Room, User } from '../../src/api/types';
+import type {
+  Attachment,
+  ErrorCode,
+  Member,
+  Message,
+  Notification,
+  Profile,
+  Room,
+  User,
+} from '../../src/api/types';
 
 const CREATED_AT = '2027-01-09T02:00:00Z';
 
@@ -7,6 +16,7 @@ const STATUS_BY_CODE: Partial<Record<ErrorCode, number>> = {
   unauthorized: 401,
   not_found: 404,
   room_not_found: 404,
+  attachment_not_found: 404,
   rate_limited: 429,
   internal_error: 500,
   storage_full: 507,
@@ -44,6 +54,8 @@ export function createRoom(overrides: Partial<Room> = {}): Room {
     seq: overrides.lastMessage?.seq ?? 0,
     lastReadSeq: 0,
     unreadCount: 0,
+    hasUnreadMention: false,
+    unconfirmedCount: overrides.unconfirmedMessageIds?.length ?? 0,
     lastActivityAt: overrides.lastMessage?.createdAt ?? CREATED_AT,
     users: [],
     ...overrides,
@@ -60,6 +72,7 @@ export function createMessage(overrides: Partial<Message> = {}): Message {
     senderId: 'u2',
     kind,
     text,
+    links: [],
     createdAt: CREATED_AT,
     ...overrides,
   };
@@ -74,6 +87,36 @@ export function createMessages(count: number, overrides: Partial<Message> = {}):
 
 export function createMember(overrides: Partial<Member> = {}): Member {
   return { userId: 'u2', role: 'member', joinedAt: CREATED_AT, ...overrides };
+}
+
+export function createAttachment(overrides: Partial<Attachment> = {}): Attachment {
+  return {
+    id: 'a1',
+    kind: 'image',
+    name: 'slab.jpg',
+    mime: 'image/jpeg',
+    bytes: 4096,
+    width: 400,
+    height: 300,
+    ...overrides,
+  };
+}
+
+export function createNotification(overrides: Partial<Notification> = {}): Notification {
+  const { roomId = 'r1', seq = 1, kind = 'message' } = overrides;
+  const messageId = `${roomId}-m${seq}`;
+  return {
+    id: `${kind}-${messageId}`,
+    kind,
+    tag: messageId,
+    roomId,
+    messageId,
+    seq,
+    title: 'Tower B',
+    body: `Lek: Message ${seq}`,
+    createdAt: CREATED_AT,
+    ...overrides,
+  };
 }
 
 /** A stub route that throws this error answers with it. */

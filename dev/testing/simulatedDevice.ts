@@ -23,6 +23,8 @@ export async function startSimulatedDevice(serverUrl: string, session: Schemas['
     return response;
   }
 
+  nativeModules.files.fetch = fetchWithFaults;
+
   function start() {
     return startServices({
       nativeModules,
@@ -46,6 +48,7 @@ export async function startSimulatedDevice(serverUrl: string, session: Schemas['
     userId: session.user.id,
     /** Reaches the server without faults and without touching the cache. */
     directApi: createApi({ serverUrl, fetch, token: session.token }),
+    nativeModules,
     network: nativeModules.network,
     faults,
     /** Whether the device can have missed something that only a reconnect finds. */

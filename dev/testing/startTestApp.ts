@@ -29,14 +29,18 @@ export async function startTestApp(options: TestAppOptions = {}) {
     isReachable = isNetworkOnline;
   });
 
+  function fetchIfReachable(request: Request) {
+    return isReachable
+      ? backend.fetch(request)
+      : Promise.reject(new TypeError('Network request failed'));
+  }
+  nativeModules.files.fetch = fetchIfReachable;
+
   async function start() {
     const services = await startServices({
       nativeModules,
       serverUrl: 'http://server.test',
-      fetch: request =>
-        isReachable
-          ? backend.fetch(request)
-          : Promise.reject(new TypeError('Network request failed')),
+      fetch: fetchIfReachable,
       createSocket: backend.createSocket,
       offlineGracePeriodMs,
     });

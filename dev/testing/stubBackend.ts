@@ -1,4 +1,4 @@
-import type { RoomChange, UserChange } from '../../src/api/types';
+import type { Notification, RoomChange, UserChange } from '../../src/api/types';
 import type { CreateSocket, SocketOptions } from '../../src/realtime/socket';
 import { createStubData, type StubSeed } from './stubData';
 import { createStubRouter, type Routes } from './stubRouter';
@@ -31,6 +31,7 @@ export function createStubBackend(seed: StubSeed, routes: Routes = {}) {
     defaultRoutes,
     createSocket,
     emit: (change: RoomChange | UserChange) => connectedSocket?.onChange(change),
+    notify: (notification: Notification) => connectedSocket?.onNotification(notification),
     dropSocket: () => connectedSocket?.onConnectionChange(false),
     getConnectCount: () => connectCount,
   };

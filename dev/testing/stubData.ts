@@ -93,6 +93,18 @@ export function createStubData(seed: StubSeed) {
       return addRoomChange(roomId, { type: 'message:new', entityId: message.id, message });
     },
 
+    updateMessage(
+      roomId: string,
+      messageId: string,
+      overrides: Partial<Message>,
+      type: 'message:update' | 'message:delete' = 'message:update'
+    ): RoomChange {
+      const index = messages.findIndex(({ id }) => id === messageId);
+      const message = createMessage({ ...messages[index], ...overrides });
+      messages[index] = message;
+      return addRoomChange(roomId, { type, entityId: messageId, message });
+    },
+
     /** Replaces the user's view of a room. Without `room`, the user is no longer a member. */
     setMembership(roomId: string, room?: Room): UserChange {
       if (room) {

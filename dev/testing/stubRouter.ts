@@ -5,6 +5,7 @@ export interface StubRequest {
   body: Record<string, unknown>;
   params: Record<string, string>;
   query: Record<string, string>;
+  authorization?: string | null;
 }
 
 /** Returns the response body, or undefined for 204. A thrown `ApiError` is sent as the response. */
@@ -17,6 +18,16 @@ function matchRoute(routeKey: string, requestLine: string): StubRequest['params'
   const pattern = routeKey.replace(/\{(\w+)\}/g, '(?<$1>[^/]+)');
   const match = new RegExp(`^${pattern}$`).exec(requestLine);
   return match ? { ...match.groups } : undefined;
+}
+
+/** Reads a JSON body, or the parts of a multipart body as text. */
+async function readBody(request: Request): Promise<StubRequest['body']> {
+  const text = await request.text();
+  if (!request.headers.get('Content-Type')?.startsWith('multipart/')) {
+    return JSON.parse(text || '{}') as StubRequest['body'];
+  }
+  const parts = [...text.matchAll(/; name="(\w+)".*?\r\n\r\n(.*?)\r\n--/gs)];
+  return Object.fromEntries(parts.map(([, name = '', content]) => [name, content]));
 }
 
 function createResponse(status: number, body: unknown): Response {
@@ -36,13 +47,18 @@ export function createStubRouter(routes: Routes) {
   async function handleRequest(request: Request): Promise<unknown> {
     const url = new URL(request.url);
     const requestLine = `${request.method} ${url.pathname}`;
-    const body = JSON.parse((await request.text()) || '{}') as StubRequest['body'];
+    const body = await readBody(request);
     const query = Object.fromEntries(url.searchParams);
     requests.push({ requestLine, body, query, params: {} });
     for (const [routeKey, handler] of Object.entries(routes)) {
       const params = matchRoute(routeKey, requestLine);
       if (params) {
-        return handler({ body, query, params });
+        return handler({
+          body,
+          query,
+          params,
+          authorization: request.headers.get('Authorization'),
+        });
       }
     }
     throw createApiError('not_found');

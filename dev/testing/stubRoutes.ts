@@ -1,4 +1,7 @@
-import type { Message } from '../../src/api/types';
+import type { MediaCategory, Message, Schemas } from '../../src/api/types';
+import { isInCategory } from '../../src/cache/mediaList';
+import { applyConfirmations } from '../../src/rooms/confirmations';
+import { createApiError, createAttachment } from './fixtures';
 import type { StubData } from './stubData';
 import type { StubRequest } from './stubRouter';
 
@@ -13,9 +16,43 @@ function getChangePage<Change extends { seq: number }>(log: Change[], { query }:
   };
 }
 
+function getMessagePage(messages: Message[], { before, after, around }: StubRequest['query']) {
+  const countBelow = (seq: number) => messages.filter(message => message.seq < seq).length;
+  let start = countBelow(Number(before ?? Infinity)) - MESSAGE_PAGE_SIZE;
+  if (after) {
+    start = countBelow(Number(after) + 1);
+  } else if (around) {
+    start = Math.max(0, countBelow(Number(around)) - MESSAGE_PAGE_SIZE / 2);
+  }
+  const end = start + MESSAGE_PAGE_SIZE;
+  const hasNewer = Boolean(after ?? around) && end < messages.length;
+  return {
+    messages: messages.slice(Math.max(0, start), end),
+    hasMore: start > 0,
+    hasNewer: hasNewer || undefined,
+  };
+}
+
+function createMessageFields(request: Schemas['SendMessageRequest']): Partial<Message> {
+  const { clientMessageId, text, mentions, attachmentIds, attachmentOptions } = request;
+  const attachments = attachmentIds?.map((id, index) => {
+    const { name = id, asFile } = attachmentOptions?.[index] ?? {};
+    return createAttachment({ id, name, kind: asFile ? 'file' : 'image' });
+  });
+  const attachmentKind = attachments?.some(({ kind }) => kind === 'file') ? 'file' : 'media';
+  return {
+    clientMessageId,
+    text,
+    mentions,
+    attachments,
+    kind: attachments ? attachmentKind : 'text',
+  };
+}
+
 /** The routes that the sync engine and the outbox call by themselves. */
 export function createDefaultRoutes(data: StubData) {
   const { account, users } = data;
+  const uploadedHashes = new Set<unknown>();
   return {
     'POST /auth/login': () => ({ token: 'test-token', user: account.user }),
     'POST /auth/logout': () => undefined,
@@ -40,14 +77,34 @@ export function createDefaultRoutes(data: StubData) {
     },
     'GET /rooms/{roomId}/messages': ({ params, query }: StubRequest) => {
       const { id, seq } = data.getRoom(params.roomId);
-      const before = Number(query.before ?? Infinity);
-      const messages = data.getMessages(id).filter(message => message.seq < before);
-      const hasMore = messages.length > MESSAGE_PAGE_SIZE;
-      return { messages: messages.slice(-MESSAGE_PAGE_SIZE), hasMore, seq, users };
+      return { ...getMessagePage(data.getMessages(id), query), seq, users };
+    },
+    'GET /rooms/{roomId}/media': ({ params, query }: StubRequest) => {
+      const { id, seq } = data.getRoom(params.roomId);
+      const category = query.category as MediaCategory;
+      const messages = data.getMessages(id).filter(message => isInCategory(message, category));
+      return { ...getMessagePage(messages, query), seq, users };
+    },
+    'POST /attachments': ({ body }: StubRequest) => {
+      if (body.file === undefined && !uploadedHashes.has(body.sha256)) {
+        throw createApiError('attachment_not_found');
+      }
+      uploadedHashes.add(body.sha256);
+      return createAttachment({ id: String(body.sha256), name: String(body.name) });
+    },
+    'GET /attachments/{attachmentId}': ({ params }: StubRequest) => params.attachmentId,
+    'PUT /me/push-token': () => undefined,
+    'PUT /messages/{messageId}/confirmation': ({ params: { messageId = '' } }: StubRequest) => {
+      for (const room of data.rooms.values()) {
+        data.setMembership(room.id, applyConfirmations(room, [{ messageId }]));
+      }
     },
     'POST /rooms/{roomId}/messages': ({ params, body }: StubRequest) => {
       const { id } = data.getRoom(params.roomId);
-      const fields = { ...(body as Partial<Message>), senderId: account.user.id };
+      const fields = {
+        ...createMessageFields(body as Schemas['SendMessageRequest']),
+        senderId: account.user.id,
+      };
       const stored = data
         .getMessages(id)
         .find(message => message.clientMessageId === fields.clientMessageId);

@@ -6,6 +6,8 @@ export function createAccountApi({ http, send }: ApiClient) {
     get: () => send(signal => http.GET('/me', { signal })),
     update: (body: Schemas['UpdateMeRequest']) =>
       send(signal => http.PATCH('/me', { body, signal })),
+    setPushToken: (token: string) =>
+      send(signal => http.PUT('/me/push-token', { body: { token }, signal })),
     listChanges: (after: number) =>
       send(signal => http.GET('/me/changes', { params: { query: { after } }, signal })),
   };

@@ -1,4 +1,5 @@
 import { createAccountApi } from './account';
+import { createAttachmentsApi } from './attachments';
 import { createAuthApi } from './auth';
 import { createApiClient, type ApiClientOptions } from './client';
 import { createContactsApi } from './contacts';
@@ -12,6 +13,7 @@ export function createApi(options: ApiClientOptions) {
   const client = createApiClient(options);
   return {
     account: createAccountApi(client),
+    attachments: createAttachmentsApi(client),
     auth: createAuthApi(client),
     contacts: createContactsApi(client),
     members: createMembersApi(client),

@@ -1,6 +1,6 @@
 import createClient, { type Client } from 'openapi-fetch';
 
-import { ApiError } from './errors';
+import { ApiError, createResponseError } from './errors';
 import type { paths } from './schema';
 import type { Schemas } from './types';
 
@@ -71,16 +71,10 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       if (response.ok) {
         return data as Data;
       }
-      const { status } = response;
-      if (!error?.code) {
-        // A proxy or a captive portal answered in place of the server.
-        const message = `the response with status ${status} has no error code`;
-        throw new ApiError({ code: 'network_unavailable', message, status });
-      }
-      if (error.code === 'unauthorized') {
+      if (error?.code === 'unauthorized') {
         onUnauthorized?.();
       }
-      throw new ApiError({ ...error, status });
+      throw createResponseError(response.status, error);
     },
 
     close() {

@@ -1,4 +1,4 @@
-import type { ErrorCode } from './types';
+import type { ErrorCode, Schemas } from './types';
 
 /** A code of the server, or one of the two that the app raises itself. */
 export type ApiErrorCode = ErrorCode | 'network_unavailable' | 'device_storage_failed';
@@ -32,9 +32,25 @@ export class ApiError extends Error {
   }
 }
 
+/** Creates the error for a response that is not a success, from its parsed body. */
+export function createResponseError(status: number, body: Schemas['Error'] | undefined): ApiError {
+  if (!body?.code) {
+    // A proxy or a captive portal answered in place of the server.
+    const message = `the response with status ${status} has no error code`;
+    return new ApiError({ code: 'network_unavailable', message, status });
+  }
+  return new ApiError({ ...body, status });
+}
+
 export function getErrorCode(error: unknown): ApiErrorCode {
   return error instanceof ApiError ? error.code : 'internal_error';
 }
+
+const TRANSIENT_CODES: ApiErrorCode[] = [
+  'network_unavailable',
+  'rate_limited',
+  'upload_incomplete',
+];
 
 /** Reports whether the same request can succeed later without the user changing anything. */
 export function isTransientError(error: unknown): error is ApiError {
@@ -42,7 +58,7 @@ export function isTransientError(error: unknown): error is ApiError {
     return false;
   }
   const isServerFailure = error.status !== undefined && error.status >= 500;
-  return isServerFailure || error.code === 'network_unavailable' || error.code === 'rate_limited';
+  return isServerFailure || TRANSIENT_CODES.includes(error.code);
 }
 
 export function createRoomNotFoundError(roomId: string): ApiError {

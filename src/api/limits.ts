@@ -8,6 +8,10 @@ export const LIMITS = {
   roomNameMaxLength: 200,
   messageTextMaxLength: 10_000,
   groupMaxMembers: 200,
+  everyoneMentionMaxMembers: 50,
+  attachmentMaxCount: 20,
+  fileMaxBytes: 100 * 1024 * 1024,
+  videoMaxSeconds: 180,
 } as const;
 
 export function countCodePoints(text: string): number {

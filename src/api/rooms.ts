@@ -12,6 +12,16 @@ export function createRoomsApi({ http, send }: ApiClient) {
       send(signal =>
         http.PUT('/rooms/{roomId}/mute', { params: { path: { roomId } }, body, signal })
       ),
+    setPhoto: (roomId: string, body: Schemas['RoomPhotoRequest']) =>
+      send(signal =>
+        http.PUT('/rooms/{roomId}/photo', { params: { path: { roomId } }, body, signal })
+      ),
+    pinMessage: (roomId: string, body: Schemas['PinRequest']) =>
+      send(signal =>
+        http.PUT('/rooms/{roomId}/pin', { params: { path: { roomId } }, body, signal })
+      ),
+    unpinMessage: (roomId: string) =>
+      send(signal => http.DELETE('/rooms/{roomId}/pin', { params: { path: { roomId } }, signal })),
     setReadMarker: (roomId: string, body: Schemas['ReadMarkerRequest']) =>
       send(signal =>
         http.PUT('/rooms/{roomId}/read-marker', { params: { path: { roomId } }, body, signal })

@@ -2,11 +2,19 @@ import type { components } from './schema';
 
 export type Schemas = components['schemas'];
 
+export type Attachment = Schemas['Attachment'];
+export type Confirmation = Schemas['Confirmation'];
 export type Device = Schemas['Device'];
 export type ErrorCode = Schemas['ErrorCode'];
 export type Language = Schemas['Language'];
+export type Link = Schemas['Link'];
+export type LinkCheck = Schemas['LinkCheck'];
+export type MediaCategory = Schemas['MediaCategory'];
 export type Member = Schemas['Member'];
+export type Mention = Schemas['Mention'];
 export type Message = Schemas['Message'];
+export type MessagePreview = Schemas['MessagePreview'];
+export type Notification = Schemas['Notification'];
 export type Profile = Schemas['Profile'];
 export type Role = Schemas['Role'];
 export type Room = Schemas['Room'];

@@ -1,4 +1,4 @@
-import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { matchQuery, QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
 
 import type { Profile } from '../api/types';
 import type { Overview } from './overview';
@@ -88,11 +88,11 @@ export function createCache(queryClient: QueryClient) {
         setCollection(roomId, name, update(value));
       }
     },
-    removeCollections(roomId: string) {
+    /** Removes the collection `name`, or without it every collection of the room. */
+    removeCollections(roomId: string, name?: CollectionName) {
+      const queryKey = name ? queryKeys.collection(roomId, name) : queryKeys.room(roomId);
       // Unlike removal, a reset also tells the screens that show the room.
-      for (const query of queryClient
-        .getQueryCache()
-        .findAll({ queryKey: queryKeys.room(roomId) })) {
+      for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
         query.reset();
       }
     },
@@ -107,7 +107,10 @@ export function createCache(queryClient: QueryClient) {
     /** Calls `listener` after each write. Returns the function that unsubscribes it. */
     subscribe(listener: () => void) {
       return queryClient.getQueryCache().subscribe(event => {
-        if (event.type === 'updated') {
+        if (
+          event.type === 'updated' &&
+          !matchQuery({ queryKey: queryKeys.load() }, event.query as Query)
+        ) {
           listener();
         }
       });

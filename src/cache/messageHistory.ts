@@ -1,8 +1,9 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 
 import type { Message, RoomChange, Schemas } from '../api/types';
+import { applyMessageUpdate } from './messageUpdates';
 
-/** A room's newest messages, oldest first. */
+/** A range of a room's messages, oldest first. It ends with the newest unless `hasNewer`. */
 export type MessageHistory = Omit<Schemas['MessagePage'], 'users'>;
 
 const STORED_MESSAGE_COUNT = 50;
@@ -15,7 +16,7 @@ export function upsertMessage(history: MessageHistory, message: Message): Messag
     index -= 1;
   }
   const existing = messages[index]?.id === message.id ? messages[index] : undefined;
-  const precedesLoadedRange = !existing && index === 0 && hasMore;
+  const precedesLoadedRange = !existing && index === 0 && hasMore && messages.length > 0;
   const updated = replaceEqualDeep(existing, message);
   if (precedesLoadedRange || updated === existing) {
     return history;
@@ -25,16 +26,44 @@ export function upsertMessage(history: MessageHistory, message: Message): Messag
 }
 
 export function applyMessageChange(history: MessageHistory, change: RoomChange): MessageHistory {
-  return change.message ? upsertMessage(history, change.message) : history;
+  if (change.type === 'message:new') {
+    return change.message && !history.hasNewer ? upsertMessage(history, change.message) : history;
+  }
+  const message = history.messages.find(({ id }) => id === change.entityId);
+  return message ? upsertMessage(history, applyMessageUpdate(message, change)) : history;
+}
+
+/** Returns `history` itself when none of its messages is in `messageIds`. */
+export function removeMessages(history: MessageHistory, messageIds: Set<string>): MessageHistory {
+  const messages = history.messages.filter(({ id }) => !messageIds.has(id));
+  return messages.length === history.messages.length ? history : { ...history, messages };
 }
 
 /** Adds an older page. `seq` moves back when the page predates changes that are already applied. */
 export function prependPage(history: MessageHistory, page: MessageHistory): MessageHistory {
   return {
+    ...history,
     messages: [...page.messages, ...history.messages],
     hasMore: page.hasMore,
     seq: Math.min(history.seq, page.seq),
   };
+}
+
+/** Adds a newer page, with the same rule for `seq`. */
+export function appendPage(history: MessageHistory, page: MessageHistory): MessageHistory {
+  return {
+    ...history,
+    messages: [...history.messages, ...page.messages],
+    hasNewer: page.hasNewer,
+    seq: Math.min(history.seq, page.seq),
+  };
+}
+
+/** Reports whether the position `seq` lies within the loaded range. */
+export function coversSeq({ messages, hasMore, hasNewer }: MessageHistory, seq: number): boolean {
+  const isAfterStart = !hasMore || seq >= (messages[0]?.seq ?? Infinity);
+  const isBeforeEnd = !hasNewer || seq <= (messages.at(-1)?.seq ?? 0);
+  return isAfterStart && isBeforeEnd;
 }
 
 export function trimHistory(history: MessageHistory): MessageHistory {

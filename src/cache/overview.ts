@@ -1,6 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 
-import type { Room, RoomChange, Schemas, UserChange } from '../api/types';
+import type { Message, Room, RoomChange, Schemas, UserChange } from '../api/types';
+import { applyMessageUpdate } from './messageUpdates';
 
 /** What the user's log keeps current: the room list and the contacts. */
 export interface Overview {
@@ -61,19 +62,36 @@ export function applyUserChange(overview: Overview, change: UserChange): Overvie
   }
 }
 
+function addMessage(room: Room, message: Message, viewerId: string): Room {
+  const { senderId, kind, deletedForAll, mentions = [] } = message;
+  const isUnread = senderId !== viewerId && kind !== 'system' && !deletedForAll;
+  const mentionsViewer = mentions.some(
+    ({ userId }) => userId === viewerId || userId === 'everyone'
+  );
+  return {
+    ...room,
+    lastMessage: message,
+    lastActivityAt: message.createdAt,
+    unreadCount: room.unreadCount + (isUnread ? 1 : 0),
+    hasUnreadMention: room.hasUnreadMention || (isUnread && mentionsViewer),
+  };
+}
+
 /** Updates a room as `viewerId` sees it, by the rules of `Room` in the API contract. */
 export function applyRoomChange(room: Room, change: RoomChange, viewerId: string): Room {
-  const { type, message, details } = change;
-  if (type === 'message:new' && message) {
-    const isUnread = message.senderId !== viewerId && message.kind !== 'system';
-    return {
-      ...room,
-      lastMessage: message,
-      lastActivityAt: message.createdAt,
-      unreadCount: room.unreadCount + (isUnread ? 1 : 0),
-    };
+  switch (change.type) {
+    case 'message:new':
+      return change.message ? addMessage(room, change.message, viewerId) : room;
+    case 'pin:set':
+      return { ...room, pinnedMessage: change.pinnedMessage };
+    case 'room:update':
+      return { ...room, name: undefined, photoId: undefined, ...change.details };
+    default:
+      return {
+        ...room,
+        lastMessage: room.lastMessage && applyMessageUpdate(room.lastMessage, change),
+      };
   }
-  return type === 'room:update' ? { ...room, ...details } : room;
 }
 
 /** Returns the rooms with the most recent activity first. */

@@ -20,7 +20,8 @@ export interface StoredCache {
 
 function exportCollection<Name extends CollectionName>(cache: Cache, roomId: string, name: Name) {
   const value = cache.getCollection(roomId, name);
-  return value ? [{ roomId, name, value: ROOM_COLLECTIONS[name].trim?.(value) ?? value }] : [];
+  const { fetchSnapshot, trim } = ROOM_COLLECTIONS[name];
+  return value && fetchSnapshot ? [{ roomId, name, value: trim?.(value) ?? value }] : [];
 }
 
 export function exportCache(cache: Cache): StoredCache | undefined {

@@ -3,8 +3,16 @@ import { v4 as createUuid } from 'uuid';
 
 import type { ApiErrorCode } from '../api/errors';
 import type { Language } from '../api/types';
+import { quotedMessageDeleted } from '../state/draftsSlice';
 import { accountDataCleared } from '../state/sessionSlice';
-import { getQueueKey, isBackgroundEntry, type OutboxEntry, type QueuedReadMarker } from './entries';
+import {
+  getQueueKey,
+  isBackgroundEntry,
+  type MessageOptions,
+  type OutboxEntry,
+  type QueuedMessage,
+  type QueuedReadMarker,
+} from './entries';
 
 export const outboxSlice = createSlice({
   name: 'outbox',
@@ -29,15 +37,45 @@ export const outboxSlice = createSlice({
       delete entries.find(entry => entry.id === id)?.errorCode;
     },
   },
-  extraReducers: builder => builder.addCase(accountDataCleared, () => []),
+  extraReducers: builder =>
+    builder
+      .addCase(accountDataCleared, () => [])
+      .addCase(quotedMessageDeleted, (entries, { payload: messageId }) => {
+        for (const entry of entries) {
+          if (
+            entry.kind === 'message' &&
+            entry.replyTo?.id === messageId &&
+            !entry.replyTo.deletedForAll
+          ) {
+            const { id, seq, senderId } = entry.replyTo;
+            entry.replyTo = {
+              id,
+              seq,
+              senderId,
+              kind: 'text',
+              attachmentCount: 0,
+              deletedForAll: true,
+            };
+          }
+        }
+      }),
 });
 
 export const { outboxRestored, entryQueued, entryRemoved, entryRefused, entryRetried } =
   outboxSlice.actions;
 
-export function queueMessage(roomId: string, text: string) {
+export function queueMessage(
+  roomId: string,
+  text: string,
+  options: Partial<Pick<QueuedMessage, 'id' | 'files' | keyof MessageOptions>> = {}
+) {
   const createdAt = new Date().toISOString();
-  return entryQueued({ kind: 'message', id: createUuid(), roomId, text, createdAt });
+  return entryQueued({ kind: 'message', id: createUuid(), roomId, text, createdAt, ...options });
+}
+
+export function queueConfirmation(roomId: string, messageId: string) {
+  const confirmedAt = new Date().toISOString();
+  return entryQueued({ kind: 'confirmation', id: createUuid(), roomId, messageId, confirmedAt });
 }
 
 export function queueReadMarker(marker: Pick<QueuedReadMarker, 'roomId' | 'seq' | 'readCount'>) {

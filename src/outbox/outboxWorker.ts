@@ -1,12 +1,13 @@
 import { getBackoffDelayMs } from '../api/backoff';
 import { getErrorCode, isTransientError, type ApiError } from '../api/errors';
 import type { AppStore } from '../state/store';
-import { getQueueKey, isBackgroundEntry, type OutboxEntry } from './entries';
+import { getQueueKey, isDroppedWhenRefused, type OutboxEntry } from './entries';
 import { entryRefused, entryRemoved } from './outboxSlice';
 
 interface OutboxWorkerOptions {
   store: AppStore;
-  send(entry: OutboxEntry): Promise<void>;
+  /** `signal` aborts when the entry is discarded or the worker stops. */
+  send(entry: OutboxEntry, signal: AbortSignal): Promise<void>;
   /** Resolves when the write of the current outbox has finished, successfully or not. */
   waitUntilStored(): Promise<void>;
 }
@@ -18,44 +19,50 @@ interface Delay {
 
 /** Sends the store's outbox entries whenever the network is up, until `stop`. */
 export function startOutboxWorker({ store, send, waitUntilStored }: OutboxWorkerOptions) {
-  const sendingQueueKeys = new Set<string>();
+  const attempts = new Map<string, { entryId: string; controller: AbortController }>();
   const delays = new Map<string, Delay>();
   const failureCounts = new Map<string, number>();
   let isStopped = false;
 
   function sendNextEntries() {
     const { outbox, device } = store.getState();
+    for (const { entryId, controller } of attempts.values()) {
+      if (!outbox.some(({ id }) => id === entryId)) {
+        controller.abort();
+      }
+    }
     if (isStopped || !device.isNetworkOnline) {
       return;
     }
     for (const entry of outbox) {
       const queueKey = getQueueKey(entry);
-      if (!entry.errorCode && !sendingQueueKeys.has(queueKey) && !delays.has(queueKey)) {
-        sendingQueueKeys.add(queueKey);
-        void attemptEntry(entry, queueKey);
+      if (!entry.errorCode && !attempts.has(queueKey) && !delays.has(queueKey)) {
+        const controller = new AbortController();
+        attempts.set(queueKey, { entryId: entry.id, controller });
+        void attemptEntry(entry, queueKey, controller.signal);
       }
     }
   }
 
-  async function attemptEntry(entry: OutboxEntry, queueKey: string) {
+  async function attemptEntry(entry: OutboxEntry, queueKey: string, signal: AbortSignal) {
     try {
       await waitUntilStored();
-      await send(entry);
+      await send(entry, signal);
       failureCounts.delete(queueKey);
       store.dispatch(entryRemoved(entry.id));
     } catch (error) {
       if (isStopped) {
         return;
       }
-      if (isTransientError(error)) {
+      if (isTransientError(error) && !signal.aborted) {
         delayQueue(queueKey, error);
-      } else if (isBackgroundEntry(entry)) {
+      } else if (isDroppedWhenRefused(entry)) {
         store.dispatch(entryRemoved(entry.id));
       } else {
         store.dispatch(entryRefused({ id: entry.id, errorCode: getErrorCode(error) }));
       }
     }
-    sendingQueueKeys.delete(queueKey);
+    attempts.delete(queueKey);
     sendNextEntries();
   }
 
@@ -88,6 +95,7 @@ export function startOutboxWorker({ store, send, waitUntilStored }: OutboxWorker
     stop() {
       isStopped = true;
       unsubscribe();
+      attempts.forEach(({ controller }) => controller.abort());
       delays.forEach(({ timer }) => clearTimeout(timer));
     },
   };

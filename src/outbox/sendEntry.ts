@@ -2,21 +2,41 @@ import type { Api } from '../api/api';
 import type { User } from '../api/types';
 import type { Cache } from '../cache/cache';
 import type { Sync } from '../realtime/sync';
-import type { OutboxEntry, QueuedMessage, QueuedReadMarker } from './entries';
+import type { Uploader } from '../transfers/uploader';
+import type { OutboxEntry, QueuedConfirmation, QueuedMessage, QueuedReadMarker } from './entries';
 
 interface SendContext {
   api: Api;
   cache: Cache;
   sync: Sync;
+  uploader: Uploader;
+  signal: AbortSignal;
   onAccount(user: User): void;
 }
 
-async function sendMessage({ id, roomId, text }: QueuedMessage, { api, cache, sync }: SendContext) {
-  const message = await api.messages.send(roomId, { clientMessageId: id, text });
+async function sendMessage(
+  entry: QueuedMessage,
+  { api, cache, sync, uploader, signal }: SendContext
+) {
+  const { id, roomId, text, mentions, replyTo, important, files = [] } = entry;
+  const body = { clientMessageId: id, text, mentions, replyToId: replyTo?.id, important };
+  const message = await uploader.sendWithFiles(files, signal, attachments =>
+    api.messages.send(roomId, { ...body, ...attachments })
+  );
   if (cache.getRoom(roomId)) {
     // The message needs a history to appear in. It is delivered even if that fails to load.
     await Promise.allSettled([sync.loadCollection(roomId, 'messages')]);
     sync.getRoomSync(roomId).receiveSentMessage(message);
+  }
+}
+
+async function sendConfirmation(
+  { roomId, messageId, confirmedAt }: QueuedConfirmation,
+  { api, cache, sync }: SendContext
+) {
+  await api.messages.confirm(messageId, { confirmedAt });
+  if (cache.getRoom(roomId)?.unconfirmedMessageIds?.includes(messageId)) {
+    await sync.pullUserChanges();
   }
 }
 
@@ -38,6 +58,8 @@ export async function sendEntry(entry: OutboxEntry, context: SendContext): Promi
   switch (entry.kind) {
     case 'message':
       return sendMessage(entry, context);
+    case 'confirmation':
+      return sendConfirmation(entry, context);
     case 'readMarker':
       return sendReadMarker(entry, context);
     case 'language':

@@ -1,20 +1,25 @@
 import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import { useAppDispatch, useAppSelector } from '../state/hooks';
-import { isBackgroundEntry, type QueuedMessage } from './entries';
+import { confirmMessage } from '../rooms/confirmations';
+import { useAppSelector } from '../state/hooks';
+import { useServices } from '../state/ServicesContext';
+import { isBackgroundEntry, type MessageOptions, type QueuedMessage } from './entries';
 import { entryRemoved, entryRetried, queueMessage } from './outboxSlice';
 
 export function useOutbox() {
-  const dispatch = useAppDispatch();
+  const { store } = useServices();
   return useMemo(
     () => ({
-      sendMessage: (roomId: string, text: string): void =>
-        void dispatch(queueMessage(roomId, text)),
-      retryEntry: (id: string): void => void dispatch(entryRetried(id)),
-      discardEntry: (id: string): void => void dispatch(entryRemoved(id)),
+      sendMessage: (roomId: string, text: string, options?: MessageOptions): void =>
+        void store.dispatch(queueMessage(roomId, text, options)),
+      confirmMessage: (roomId: string, messageId: string): void =>
+        confirmMessage(store, roomId, messageId),
+      retryEntry: (id: string): void => void store.dispatch(entryRetried(id)),
+      /** Also cancels the entry's upload. */
+      discardEntry: (id: string): void => void store.dispatch(entryRemoved(id)),
     }),
-    [dispatch]
+    [store]
   );
 }
 

@@ -4,12 +4,16 @@ import fc from 'fast-check';
 
 import { startDevServer, type DevServer } from '../../dev/testing/devServer';
 import { expectCacheToMatchServer } from '../../dev/testing/invariant/compareCache';
+import { MESSAGE_OPERATIONS } from '../../dev/testing/invariant/messageOperations';
 import { DEVICE_OPERATIONS, USER_OPERATIONS } from '../../dev/testing/invariant/operations';
 import { startSimulatedDevice, type SimulatedDevice } from '../../dev/testing/simulatedDevice';
 import { waitUntil } from '../../dev/testing/waitUntil';
 import { ApiError } from '../api/errors';
 import type { Schemas } from '../api/types';
+import { createMessagePreview } from '../cache/messagePreview';
 import { queueMessage } from '../outbox/outboxSlice';
+import { markRoomRead } from '../rooms/readMarkers';
+import { draftChanged } from '../state/draftsSlice';
 
 const BUILD_TIMEOUT_MS = 600_000;
 const PROPERTY_TIMEOUT_MS = 180_000;
@@ -18,7 +22,8 @@ const ACCOUNT_INDEXES = [0, 0, 1, 2];
 /** More than one page, so that devices hold partial histories. */
 const INITIAL_MESSAGE_COUNT = 55;
 
-const OPERATIONS = { ...USER_OPERATIONS, ...DEVICE_OPERATIONS };
+const LIVE_OPERATIONS = { ...USER_OPERATIONS, ...MESSAGE_OPERATIONS };
+const OPERATIONS = { ...LIVE_OPERATIONS, ...DEVICE_OPERATIONS };
 
 function createStepArbitrary(operations: typeof OPERATIONS) {
   const choices = Object.entries(operations).map(([name, { weight }]) => ({
@@ -30,6 +35,7 @@ function createStepArbitrary(operations: typeof OPERATIONS) {
     deviceIndex: fc.nat(ACCOUNT_INDEXES.length - 1),
     otherDeviceIndex: fc.nat(ACCOUNT_INDEXES.length - 1),
     roomIndex: fc.nat(5),
+    messageOffset: fc.nat(2),
     flag: fc.boolean(),
     pauseMs: fc.nat(15),
   });
@@ -90,6 +96,7 @@ async function runSteps(steps: GeneratedStep[], roomIds: string[]) {
       otherUserId: getItem(devices, step.otherDeviceIndex).userId,
       roomId: getItem(roomIds, step.roomIndex),
       flag: step.flag,
+      messageOffset: step.messageOffset,
       text: `ขั้นที่ ${index}`,
       roomIds,
     });
@@ -112,13 +119,13 @@ function expectNothingToSend({ services }: SimulatedDevice) {
 
 // A reconnect replaces the room list, which would hide a wrong live update. So one case has none.
 test.each([
-  { name: 'live events alone', operations: USER_OPERATIONS, numRuns: 3 },
+  { name: 'live events alone', operations: LIVE_OPERATIONS, numRuns: 3 },
   { name: 'faults and restarts', operations: OPERATIONS, numRuns: 5 },
 ])(
   'with $name, the cache of every device equals a fresh fetch',
   async ({ operations, numRuns }) => {
     const property = fc.asyncProperty(
-      fc.array(createStepArbitrary(operations), { minLength: 80, maxLength: 120 }),
+      fc.array(createStepArbitrary(operations), { minLength: 130, maxLength: 170 }),
       async steps => {
         await startDevices();
         await runSteps(steps, [await createGroup(INITIAL_MESSAGE_COUNT)]);
@@ -158,6 +165,82 @@ test('a send whose response is lost is stored once after both sides restart', as
 
   await waitUntil(() => expect(device.services.store.getState().outbox).toEqual([]));
   expect(await listTexts()).toEqual(expectedMessages);
+});
+
+test('a deleted message does not count as unread, and reading clears every device', async () => {
+  await startDevices();
+  const roomId = await createGroup(0);
+  const readers = devices.slice(0, 2);
+  const { messages } = getItem(devices, 2).directApi;
+  const getUnreadCounts = () =>
+    readers.map(({ services }) => services.cache.getRoom(roomId)?.unreadCount);
+  await messages.send(roomId, { clientMessageId: `${roomId}-1`, text: '1' });
+  await messages.send(roomId, { clientMessageId: `${roomId}-2`, text: '2' });
+  const last = await messages.send(roomId, { clientMessageId: `${roomId}-3`, text: '3' });
+
+  await messages.delete(last.id);
+  await waitUntil(() => Promise.all(readers.map(expectCacheToMatchServer)));
+  expect(getUnreadCounts()).toEqual([2, 2]);
+
+  const { store, cache } = getItem(readers, 0).services;
+  markRoomRead(store, cache, roomId);
+  await waitUntil(() => expect(getUnreadCounts()).toEqual([0, 0]));
+});
+
+/** Returns everything that the device holds in memory, in storage and in the notification shade. */
+async function dumpDevice({
+  services,
+  nativeModules: { storage, notifications },
+}: SimulatedDevice) {
+  await services.handleBackground();
+  const storedValues = await Promise.all(
+    (await storage.getAllKeys()).map(key => storage.getItem(key))
+  );
+  const cachedValues = services.queryClient.getQueriesData({});
+  return JSON.stringify([
+    storedValues,
+    cachedValues,
+    services.store.getState(),
+    notifications.displayed,
+  ]);
+}
+
+test.each([
+  { name: 'connected', isOnline: true },
+  { name: 'offline', isOnline: false },
+])('text deleted for everyone leaves a device that was $name', async ({ isOnline }) => {
+  await startDevices();
+  const roomId = await createGroup(0);
+  const { directApi } = getItem(devices, 0);
+  const reader = getItem(devices, 2);
+  await waitUntil(() =>
+    expect(reader.services.cache.getCollection(roomId, 'messages')).toBeDefined()
+  );
+  const message = await directApi.messages.send(roomId, {
+    clientMessageId: `${roomId}-1`,
+    text: 'gate 4821',
+  });
+  await directApi.messages.send(roomId, {
+    clientMessageId: `${roomId}-2`,
+    text: 'ok',
+    replyToId: message.id,
+  });
+  await directApi.rooms.pinMessage(roomId, { messageId: message.id });
+  await directApi.messages.markImportant(message.id);
+  reader.services.store.dispatch(draftChanged({ roomId, replyTo: createMessagePreview(message) }));
+  await waitUntil(() => expectCacheToMatchServer(reader));
+  await waitUntil(() =>
+    expect(JSON.stringify(reader.nativeModules.notifications.displayed)).toContain('gate 4821')
+  );
+  await reader.services.handleBackground();
+  reader.network.setOnline(isOnline);
+
+  await directApi.messages.delete(message.id);
+  if (!isOnline) {
+    reader.network.setOnline(true);
+  }
+
+  await waitUntil(async () => expect(await dumpDevice(reader)).not.toContain('gate 4821'));
 });
 
 test('a device whose session the server revokes signs out', async () => {

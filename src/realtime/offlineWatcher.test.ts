@@ -34,3 +34,17 @@ test('having no socket while signed out does not count as offline', async () => 
 
   expect(services.store.getState().device.isOffline).toBe(false);
 });
+
+test('a slow reconnect after a return from a picker does not count as offline', async () => {
+  const { backend, services } = await startTestApp({ offlineGracePeriodMs });
+  await services.handleBackground();
+  backend.dropSocket();
+  await advanceTime(60_000);
+  expect(services.store.getState().device.isOffline).toBe(false);
+
+  jest.spyOn(services.session, 'reconnect').mockImplementation();
+  services.handleForeground();
+  await advanceTime(offlineGracePeriodMs * 2);
+
+  expect(services.store.getState().device.isOffline).toBe(false);
+});

@@ -2,6 +2,9 @@ import { offlineStatusChanged } from '../state/deviceSlice';
 import { selectSessionStatus } from '../state/sessionSlice';
 import type { AppStore, RootState } from '../state/store';
 
+/** The system drops the socket of a suspended app, and a weak signal is slow to restore it. */
+const RESUME_GRACE_FACTOR = 4;
+
 function selectIsDisconnected(state: RootState): boolean {
   const { isNetworkOnline, isSocketConnected } = state.device;
   return !isNetworkOnline || (selectSessionStatus(state) === 'signedIn' && !isSocketConnected);
@@ -12,10 +15,17 @@ export function watchOfflineStatus(store: AppStore, gracePeriodMs: number) {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isDisconnected = false;
 
-  function updateStatus() {
+  function reportOffline() {
+    // A status set in the background would flash on the return, before its grace period starts.
+    if (store.getState().device.isForeground) {
+      store.dispatch(offlineStatusChanged(true));
+    }
+  }
+
+  function updateStatus(delayMs = gracePeriodMs) {
     clearTimeout(timer);
     if (isDisconnected) {
-      timer = setTimeout(() => store.dispatch(offlineStatusChanged(true)), gracePeriodMs);
+      timer = setTimeout(reportOffline, delayMs);
     } else {
       store.dispatch(offlineStatusChanged(false));
     }
@@ -33,6 +43,8 @@ export function watchOfflineStatus(store: AppStore, gracePeriodMs: number) {
     resetGracePeriod() {
       if (store.getState().device.isNetworkOnline) {
         store.dispatch(offlineStatusChanged(false));
+        updateStatus(gracePeriodMs * RESUME_GRACE_FACTOR);
+      } else {
         updateStatus();
       }
     },

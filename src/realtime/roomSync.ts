@@ -2,23 +2,35 @@ import type { Api } from '../api/api';
 import type { Message, RoomChange } from '../api/types';
 import type { Cache } from '../cache/cache';
 import { advanceSnapshot } from '../cache/changes';
-import { prependPage, upsertMessage } from '../cache/messageHistory';
+import { removeMessages, upsertMessage } from '../cache/messageHistory';
 import { applyRoomChange, setRoom } from '../cache/overview';
-import { COLLECTION_NAMES, ROOM_COLLECTIONS, type CollectionName } from '../cache/roomCollections';
+import {
+  COLLECTION_NAMES,
+  MESSAGE_LIST_NAMES,
+  ROOM_COLLECTIONS,
+  type CollectionName,
+} from '../cache/roomCollections';
 import { createLogFollower } from './logFollower';
+import { createMessagePaging } from './messagePaging';
 
-interface RoomSyncOptions {
+export interface RoomSyncOptions {
   api: Api;
   cache: Cache;
   userId: string;
   roomId: string;
+  /** Called for each message that is deleted for everyone, with its cached copy. */
+  onMessageDeleted(messageId: string, message: Message | undefined): void;
   onError(error: unknown): void;
 }
 
 export type RoomSync = ReturnType<typeof createRoomSync>;
 
 /** Keeps one room's list entry and collections level with the room's log. */
-export function createRoomSync({ api, cache, userId, roomId, onError }: RoomSyncOptions) {
+export function createRoomSync(options: RoomSyncOptions) {
+  const { api, cache, userId, roomId, onMessageDeleted, onError } = options;
+  /** Responses that were in flight and retained changes can still hold these messages. */
+  const hiddenMessageIds = new Set<string>();
+  const deletedMessageIds = new Set<string>();
   const pendingLoads = new Map<CollectionName, Promise<void>>();
   const follower = createLogFollower<RoomChange>({
     getCursors,
@@ -43,12 +55,34 @@ export function createRoomSync({ api, cache, userId, roomId, onError }: RoomSync
     );
   }
 
+  function findMessage(messageId: string) {
+    return MESSAGE_LIST_NAMES.flatMap(
+      name => cache.getCollection(roomId, name)?.messages ?? []
+    ).find(({ id }) => id === messageId);
+  }
+
+  function reportDeletions(changes: RoomChange[]) {
+    for (const { type, entityId } of changes) {
+      if (type === 'message:delete' && !deletedMessageIds.has(entityId)) {
+        deletedMessageIds.add(entityId);
+        onMessageDeleted(entityId, findMessage(entityId));
+      }
+    }
+  }
+
+  function removeHiddenMessages() {
+    for (const name of hiddenMessageIds.size > 0 ? MESSAGE_LIST_NAMES : []) {
+      cache.updateCollection(roomId, name, list => removeMessages(list, hiddenMessageIds));
+    }
+  }
+
   function applyChanges(changes: RoomChange[]) {
     const overview = cache.getOverview();
     const room = overview?.rooms[roomId];
     if (!overview || !room) {
       return;
     }
+    reportDeletions(changes);
     const previousJoinTime = getOwnJoinTime();
     cache.addProfiles(changes.flatMap(change => change.users));
     const updatedRoom = advanceSnapshot(room, changes, (current, change) =>
@@ -56,6 +90,7 @@ export function createRoomSync({ api, cache, userId, roomId, onError }: RoomSync
     );
     cache.setOverview(setRoom(overview, updatedRoom));
     COLLECTION_NAMES.forEach(name => applyToCollection(name, changes));
+    removeHiddenMessages();
 
     const joinTime = getOwnJoinTime();
     if (joinTime && joinTime !== previousJoinTime) {
@@ -65,16 +100,20 @@ export function createRoomSync({ api, cache, userId, roomId, onError }: RoomSync
   }
 
   async function fetchCollection<Name extends CollectionName>(name: Name) {
-    const { value, users } = await ROOM_COLLECTIONS[name].fetchSnapshot(api, roomId);
-    if (cache.getRoom(roomId)) {
-      cache.addProfiles(users);
-      cache.setCollection(roomId, name, value);
+    const previousValue = cache.getCollection(roomId, name);
+    const snapshot = await ROOM_COLLECTIONS[name].fetchSnapshot?.(api, roomId);
+    // A jump can fill the history first, with a longer range that the screen now shows.
+    const isSuperseded = !previousValue && cache.getCollection(roomId, name) !== undefined;
+    if (snapshot && !isSuperseded && cache.getRoom(roomId)) {
+      cache.addProfiles(snapshot.users);
+      cache.setCollection(roomId, name, snapshot.value);
       follower.reconcile();
     }
   }
 
   return {
     ...follower,
+    ...createMessagePaging({ api, cache, roomId, onPageStored: follower.reconcile }),
 
     async loadCollection(name: CollectionName) {
       if (!cache.getCollection(roomId, name) && !pendingLoads.has(name)) {
@@ -86,17 +125,9 @@ export function createRoomSync({ api, cache, userId, roomId, onError }: RoomSync
       await pendingLoads.get(name);
     },
 
-    async loadOlderMessages() {
-      const before = cache.getCollection(roomId, 'messages')?.messages[0]?.seq;
-      if (before === undefined) {
-        return;
-      }
-      const page = await api.messages.list(roomId, { before });
-      cache.addProfiles(page.users);
-      cache.updateCollection(roomId, 'messages', history =>
-        history.messages[0]?.seq === before ? prependPage(history, page) : history
-      );
-      follower.reconcile();
+    hideMessage(messageId: string) {
+      hiddenMessageIds.add(messageId);
+      removeHiddenMessages();
     },
 
     /** Shows the response to a send at once, even when earlier changes are still missing. */

@@ -16,6 +16,7 @@ beforeEach(async () => {
     token: 'token',
     onConnectionChange: isConnected => events.emit(isConnected ? 'connected' : 'disconnected'),
     onChange: change => events.emit('change', change),
+    onNotification: notification => events.emit('notification', notification),
     onUnauthorized: () => events.emit('unauthorized'),
   });
 });
@@ -48,6 +49,15 @@ test('changes are passed on and other events are not', async () => {
   server.io.emit(change.type, change);
 
   expect(await once(events, 'change')).toEqual([change]);
+});
+
+test('a notification is passed on and acknowledged', async () => {
+  await connect();
+  const received = once(events, 'notification');
+
+  await getServerSockets()[0]?.emitWithAck('notification', { id: 'n1' });
+
+  expect(await received).toEqual([{ id: 'n1' }]);
 });
 
 test('a handshake refused as unauthorized is reported', async () => {

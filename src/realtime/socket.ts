@@ -1,13 +1,14 @@
 import { io } from 'socket.io-client';
 
 import { getBackoffDelayMs } from '../api/backoff';
-import type { RoomChange, UserChange } from '../api/types';
+import type { Notification, RoomChange, UserChange } from '../api/types';
 
 export interface SocketOptions {
   serverUrl: string;
   token: string;
   onConnectionChange(isConnected: boolean): void;
   onChange(change: RoomChange | UserChange): void;
+  onNotification(notification: Notification): void;
   onUnauthorized(): void;
 }
 
@@ -24,7 +25,8 @@ function isChange(payload: unknown): payload is RoomChange | UserChange {
 }
 
 export const createSocket: CreateSocket = options => {
-  const { serverUrl, token, onConnectionChange, onChange, onUnauthorized } = options;
+  const { serverUrl, token, onConnectionChange, onChange, onNotification, onUnauthorized } =
+    options;
   let socket: ReturnType<typeof io> | undefined;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
@@ -62,6 +64,10 @@ export const createSocket: CreateSocket = options => {
       } else {
         retryIfInactive();
       }
+    });
+    socket.on('notification', (notification: Notification, acknowledge: () => void) => {
+      acknowledge();
+      onNotification(notification);
     });
     // Changes of a type that this version does not know still have to advance the log's `seq`.
     socket.onAny((_eventName: string, payload: unknown) => {

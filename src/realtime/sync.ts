@@ -6,7 +6,7 @@ import type { Cache } from '../cache/cache';
 import { getRecentRooms, setRoom } from '../cache/overview';
 import type { CollectionName } from '../cache/roomCollections';
 import { coalesceRuns } from '../state/coalesce';
-import { createRoomSync, type RoomSync } from './roomSync';
+import { createRoomSync, type RoomSync, type RoomSyncOptions } from './roomSync';
 import { createUserSync } from './userSync';
 
 /** Failures further apart than this are unrelated, and the backoff starts again. */
@@ -17,18 +17,24 @@ interface SyncOptions {
   cache: Cache;
   userId: string;
   onAccount(user: User): void;
+  onMessageDeleted: RoomSyncOptions['onMessageDeleted'];
+  onRoomRemoved(roomId: string): void;
+  /** Called when a resync has replaced the room list. */
+  onResynced(): void;
 }
 
 export type Sync = ReturnType<typeof createSync>;
 
 /** The only writer of the cache. It keeps one session's data level with the server's logs. */
-export function createSync({ api, cache, userId, onAccount }: SyncOptions) {
+export function createSync(options: SyncOptions) {
+  const { api, cache, userId, onAccount, onMessageDeleted, onRoomRemoved, onResynced } = options;
   const roomSyncs = new Map<string, RoomSync>();
   const userSync = createUserSync({
     api,
     cache,
     onAccount,
     onRoomsChange: reconcileRooms,
+    onMessageHidden: (roomId, messageId) => getRoomSync(roomId).hideMessage(messageId),
     onError: scheduleRetry,
   });
   let listedRoomIds = Object.keys(cache.getOverview()?.rooms ?? {});
@@ -41,7 +47,7 @@ export function createSync({ api, cache, userId, onAccount }: SyncOptions) {
   function getRoomSync(roomId: string): RoomSync {
     const roomSync =
       roomSyncs.get(roomId) ??
-      createRoomSync({ api, cache, userId, roomId, onError: scheduleRetry });
+      createRoomSync({ api, cache, userId, roomId, onMessageDeleted, onError: scheduleRetry });
     roomSyncs.set(roomId, roomSync);
     return roomSync;
   }
@@ -50,6 +56,7 @@ export function createSync({ api, cache, userId, onAccount }: SyncOptions) {
     for (const roomId of listedRoomIds.filter(id => !cache.getRoom(id))) {
       cache.removeCollections(roomId);
       roomSyncs.delete(roomId);
+      onRoomRemoved(roomId);
     }
     listedRoomIds = Object.keys(cache.getOverview()?.rooms ?? {});
     listedRoomIds.forEach(roomId => getRoomSync(roomId).reconcile());
@@ -69,6 +76,7 @@ export function createSync({ api, cache, userId, onAccount }: SyncOptions) {
   async function refreshAll() {
     await userSync.refreshOverview();
     cache.retryFailedLoads();
+    onResynced();
     if (!isAccountFresh) {
       // The account is stored apart from the overview, so it can be older than the overview's `seq`.
       onAccount(await api.account.get());

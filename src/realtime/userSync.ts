@@ -12,11 +12,13 @@ interface UserSyncOptions {
   onAccount(user: User): void;
   /** Called when rooms may have been added, replaced or removed. */
   onRoomsChange(): void;
+  onMessageHidden(roomId: string, messageId: string): void;
   onError(error: unknown): void;
 }
 
 /** Keeps the overview, the profiles and the account level with the user's log. */
-export function createUserSync({ api, cache, onAccount, onRoomsChange, onError }: UserSyncOptions) {
+export function createUserSync(options: UserSyncOptions) {
+  const { api, cache, onAccount, onRoomsChange, onMessageHidden, onError } = options;
   const follower = createLogFollower<UserChange>({
     getCursors() {
       const overview = cache.getOverview();
@@ -33,6 +35,11 @@ export function createUserSync({ api, cache, onAccount, onRoomsChange, onError }
       changes.flatMap(({ profile, room }) => (profile ? [profile] : (room?.users ?? [])))
     );
     changes.forEach(({ account }) => account && onAccount(account));
+    for (const { type, roomId, entityId } of changes) {
+      if (type === 'message:hide' && roomId) {
+        onMessageHidden(roomId, entityId);
+      }
+    }
 
     const overview = cache.getOverview();
     if (overview) {

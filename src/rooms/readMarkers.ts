@@ -15,7 +15,8 @@ export function applyReadMarker(room: Room, marker: QueuedReadMarker | undefined
   }
   const hasNewerMessages = (room.lastMessage?.seq ?? 0) > marker.seq;
   const unreadCount = hasNewerMessages ? Math.max(0, room.unreadCount - marker.readCount) : 0;
-  return { ...room, lastReadSeq: marker.seq, unreadCount };
+  const hasUnreadMention = room.hasUnreadMention && unreadCount > 0;
+  return { ...room, lastReadSeq: marker.seq, unreadCount, hasUnreadMention };
 }
 
 export function selectReadMarker(state: RootState, roomId: string): QueuedReadMarker | undefined {

@@ -1,15 +1,17 @@
 import { useCallback } from 'react';
 
-import { draftChanged } from '../state/draftsSlice';
+import { draftChanged, EMPTY_DRAFT, type Draft } from '../state/draftsSlice';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 
-/** Returns the room's unsent composer text, which survives a restart, and its setter. */
-export function useDraft(roomId: string): [text: string, setText: (text: string) => void] {
+/** Returns the room's unsent message, which survives a restart, and a function that edits it. */
+export function useDraft(
+  roomId: string
+): [draft: Draft, updateDraft: (changes: Partial<Draft>) => void] {
   const dispatch = useAppDispatch();
-  const draft = useAppSelector(state => state.drafts[roomId] ?? '');
-  const setText = useCallback(
-    (text: string) => void dispatch(draftChanged({ roomId, text })),
+  const draft = useAppSelector(state => state.drafts[roomId] ?? EMPTY_DRAFT);
+  const updateDraft = useCallback(
+    (changes: Partial<Draft>) => void dispatch(draftChanged({ roomId, ...changes })),
     [dispatch, roomId]
   );
-  return [draft, setText];
+  return [draft, updateDraft];
 }

@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import type { ApiError } from '../api/errors';
 import type { Message } from '../api/types';
@@ -6,7 +6,8 @@ import { useRoomCollection, type CachedQuery } from '../cache/useCachedQuery';
 import type { QueuedMessage } from '../outbox/entries';
 import { useQueuedMessages } from '../outbox/useOutbox';
 import { useCurrentUser } from '../session/useSession';
-import { useEngineMutation } from '../state/useMutations';
+import { useMessageWindow } from './useMessageWindow';
+import { usePageLoader } from './usePageLoader';
 
 export interface RoomMessages extends CachedQuery<Message[]> {
   /** The user's messages that `data` does not hold yet. They follow it on screen. */
@@ -15,6 +16,15 @@ export interface RoomMessages extends CachedQuery<Message[]> {
   loadOlder(): void;
   isLoadingOlder: boolean;
   olderError: ApiError | null;
+  /** Resolves once the messages around `seq` are cached. They replace `data` if they are old. */
+  jumpTo(seq: number): Promise<void>;
+  isJumping: boolean;
+  /** Whether `data` is an old range. `queuedMessages` is then empty. */
+  hasNewer: boolean;
+  loadNewer(): void;
+  isLoadingNewer: boolean;
+  newerError: ApiError | null;
+  returnToLatest(): void;
 }
 
 /** A message's event can arrive before the response that removes its outbox entry. */
@@ -30,28 +40,33 @@ function omitDelivered(entries: QueuedMessage[], messages: Message[] | undefined
 /** Returns a room's messages, oldest first. */
 export function useMessages(roomId: string): RoomMessages {
   const userId = useCurrentUser().id;
-  const { data: history, ...status } = useRoomCollection(roomId, 'messages', value => value);
+  const { data: history, error, refetch } = useRoomCollection(roomId, 'messages', value => value);
+  const { range, ...windowControls } = useMessageWindow(roomId);
   const entries = useQueuedMessages(roomId);
-  const { mutate, isPending, error } = useEngineMutation<void, void>(({ sync }) =>
-    sync.getRoomSync(roomId).loadOlderMessages()
+  const messages = (range ?? history)?.messages;
+  const hasOlder = (range ?? history)?.hasMore ?? false;
+  const hasNewer = range !== undefined;
+  const older = usePageLoader(roomId, hasOlder, roomSync =>
+    roomSync.loadOlderMessages(hasNewer ? 'window' : 'messages')
   );
-  const messages = history?.messages;
-  const hasOlder = history?.hasMore ?? false;
+  const newer = usePageLoader(roomId, hasNewer, roomSync => roomSync.loadNewerMessages());
 
   return {
-    ...status,
+    ...windowControls,
     data: messages,
+    error: messages ? null : error,
+    refetch,
     queuedMessages: useMemo(
-      () => omitDelivered(entries, messages, userId),
-      [entries, messages, userId]
+      () => (hasNewer ? [] : omitDelivered(entries, messages, userId)),
+      [hasNewer, entries, messages, userId]
     ),
     hasOlder,
-    loadOlder: useCallback(() => {
-      if (hasOlder && !isPending) {
-        mutate();
-      }
-    }, [hasOlder, isPending, mutate]),
-    isLoadingOlder: isPending,
-    olderError: error,
+    loadOlder: older.load,
+    isLoadingOlder: older.isLoading,
+    olderError: older.error,
+    hasNewer,
+    loadNewer: newer.load,
+    isLoadingNewer: newer.isLoading,
+    newerError: newer.error,
   };
 }

@@ -1,4 +1,5 @@
 import type { Role, Room, Schemas } from '../api/types';
+import type { PickedFile } from '../native/mediaPicker';
 import { useCurrentUser } from '../session/useSession';
 import { useEngineMutation, useWriteMutation, type Mutation } from '../state/useMutations';
 
@@ -13,6 +14,16 @@ export function useCreateRoom(): Mutation<Schemas['CreateRoomRequest'], Room> {
 
 export function useRenameRoom(roomId: string): Mutation<string, void> {
   return useWriteMutation((api, name) => api.rooms.update(roomId, { name }), roomId);
+}
+
+/** Null removes the group's photo. */
+export function useSetRoomPhoto(roomId: string): Mutation<PickedFile | null, void> {
+  return useEngineMutation(async ({ api, sync, transfers }, photo) => {
+    await transfers.sendWithPhoto(photo, attachmentId =>
+      api.rooms.setPhoto(roomId, { attachmentId })
+    );
+    await sync.pullAfterWrite(roomId);
+  });
 }
 
 export function useSetRoomMuted(roomId: string): Mutation<boolean, void> {

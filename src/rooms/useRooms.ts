@@ -7,22 +7,24 @@ import { sortRooms } from '../cache/overview';
 import { useOverview, useRoomCollection, type CachedQuery } from '../cache/useCachedQuery';
 import { useAppSelector } from '../state/hooks';
 import { useServices } from '../state/ServicesContext';
+import { applyConfirmations, selectConfirmations } from './confirmations';
 import { applyReadMarker, markRoomRead, selectReadMarker, selectReadMarkers } from './readMarkers';
 
 /** Returns the rooms with the most recent activity first. */
 export function useRooms(): CachedQuery<Room[]> {
   const { data: rooms, ...status } = useOverview(overview => overview.rooms);
   const markers = useAppSelector(selectReadMarkers, shallowEqual);
+  const confirmations = useAppSelector(selectConfirmations, shallowEqual);
   const data = useMemo(
     () =>
       rooms &&
       sortRooms(rooms).map(room =>
         applyReadMarker(
-          room,
+          applyConfirmations(room, confirmations),
           markers.find(({ roomId }) => roomId === room.id)
         )
       ),
-    [rooms, markers]
+    [rooms, markers, confirmations]
   );
   return { ...status, data };
 }
@@ -31,13 +33,14 @@ export function useRooms(): CachedQuery<Room[]> {
 export function useRoom(roomId: string): CachedQuery<Room> {
   const { data: room, error, refetch } = useOverview(overview => overview.rooms[roomId] ?? null);
   const marker = useAppSelector(state => selectReadMarker(state, roomId));
+  const confirmations = useAppSelector(selectConfirmations, shallowEqual);
   return useMemo(
     () => ({
-      data: room ? applyReadMarker(room, marker) : undefined,
+      data: room ? applyReadMarker(applyConfirmations(room, confirmations), marker) : undefined,
       error: room === null ? createRoomNotFoundError(roomId) : error,
       refetch,
     }),
-    [room, marker, roomId, error, refetch]
+    [room, marker, confirmations, roomId, error, refetch]
   );
 }
 

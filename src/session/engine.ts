@@ -1,19 +1,28 @@
 import { createApi } from '../api/api';
-import type { User } from '../api/types';
+import type { Message, User } from '../api/types';
 import type { Cache } from '../cache/cache';
+import { removeAbandonedEntries } from '../outbox/abandonedEntries';
 import { startOutboxWorker } from '../outbox/outboxWorker';
 import { sendEntry } from '../outbox/sendEntry';
+import type { Notifier } from '../push/notifier';
+import { createTokenRegistration } from '../push/pushToken';
+import { isObsolete } from '../push/withdrawalRules';
 import { createSync } from '../realtime/sync';
 import { socketChanged } from '../state/deviceSlice';
+import { quotedMessageDeleted } from '../state/draftsSlice';
 import type { Persistence } from '../state/persistence';
 import type { ServicesOptions } from '../state/services';
 import { selectSessionStatus, userReceived } from '../state/sessionSlice';
 import type { AppStore } from '../state/store';
+import { startShareContextPublisher } from '../transfers/shareContext';
+import { startShareReceiver } from '../transfers/shareReceiver';
+import { startTransfers } from '../transfers/transfers';
 
 export interface EngineDependencies extends ServicesOptions {
   store: AppStore;
   cache: Cache;
   persistence: Persistence;
+  notifier: Notifier;
 }
 
 interface EngineSession {
@@ -24,29 +33,53 @@ interface EngineSession {
 
 export type Engine = ReturnType<typeof createEngine>;
 
-/** Wires together what lives as long as one session: API client, socket, sync and outbox worker. */
+/** Wires together what lives as long as one session: API, socket, sync, transfers and outbox. */
 export function createEngine(
   dependencies: EngineDependencies,
   { token, user, onUnauthorized }: EngineSession
 ) {
-  const { serverUrl, fetch, createSocket, store, cache, persistence } = dependencies;
+  const { nativeModules, serverUrl, fetch, createSocket, store, cache, persistence, notifier } =
+    dependencies;
   const api = createApi({ serverUrl, fetch, token, onUnauthorized });
-  const sync = createSync({ api, cache, userId: user.id, onAccount: applyAccount });
+  const sync = createSync({
+    api,
+    cache,
+    userId: user.id,
+    onAccount: applyAccount,
+    onMessageDeleted: removeDeletedContent,
+    onRoomRemoved: roomId => void notifier.withdrawMatching(target => target.roomId === roomId),
+    onResynced: () =>
+      void notifier.withdrawMatching(target => isObsolete(target, cache.getRoom(target.roomId))),
+  });
+  const transfers = startTransfers(dependencies, api, token);
+  const shareReceiver = startShareReceiver(nativeModules.shareIntake, store, transfers);
+  const stopShareContextPublisher = startShareContextPublisher(dependencies);
+  const registerPushToken = createTokenRegistration(api, nativeModules.notifications);
   const outboxWorker = startOutboxWorker({
     store,
-    send: entry => sendEntry(entry, { api, cache, sync, onAccount: applyAccount }),
+    send: (entry, signal) =>
+      sendEntry(entry, {
+        api,
+        cache,
+        sync,
+        uploader: transfers.uploader,
+        signal,
+        onAccount: applyAccount,
+      }),
     waitUntilStored: persistence.flushOutbox,
   });
   const socket = createSocket({
     serverUrl,
     token,
     onChange: sync.receiveChange,
+    onNotification: notifier.receiveNotification,
     onUnauthorized,
     onConnectionChange(isConnected) {
       store.dispatch(socketChanged(isConnected));
       if (isConnected) {
         sync.resync();
         outboxWorker.retryNow();
+        registerPushToken();
       }
     },
   });
@@ -55,8 +88,22 @@ export function createEngine(
     return selectSessionStatus(store.getState()) === 'signedIn';
   }
 
-  function addOwnProfile({ id, displayName, status, version }: User) {
-    cache.addProfiles([{ id, displayName, status, version }]);
+  /** Removes a deleted message from what this device holds outside the cache. */
+  function removeDeletedContent(messageId: string, message: Message | undefined) {
+    store.dispatch(quotedMessageDeleted(messageId));
+    void notifier.withdrawMatching(target => target.messageId === messageId);
+    const attachmentIds = message?.attachments?.flatMap(({ id, posterId }) =>
+      posterId ? [id, posterId] : [id]
+    );
+    for (const id of attachmentIds ?? []) {
+      transfers.mediaCache
+        .removeAttachment(id)
+        .catch((error: unknown) => console.warn(`attachment ${id} was not removed`, error));
+    }
+  }
+
+  function addOwnProfile({ id, displayName, avatarId, status, version }: User) {
+    cache.addProfiles([{ id, displayName, avatarId, status, version }]);
   }
 
   function applyAccount(account: User) {
@@ -88,14 +135,20 @@ export function createEngine(
   }
 
   addOwnProfile(user);
+  removeAbandonedEntries(store, cache);
 
   return {
     api,
     sync,
+    transfers,
+    shareReceiver,
     applyAccount,
     reconnect,
     stop() {
       outboxWorker.stop();
+      shareReceiver.stop();
+      stopShareContextPublisher();
+      transfers.stop();
       sync.stop();
       socket.disconnect();
       api.close();

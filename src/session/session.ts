@@ -13,8 +13,8 @@ export interface Credentials {
 
 /** Starts and ends sessions, and holds the current one's engine. */
 export function createSession(dependencies: EngineDependencies) {
-  const { nativeModules, serverUrl, fetch, store, cache, persistence } = dependencies;
-  const { tokenStore, device } = nativeModules;
+  const { nativeModules, serverUrl, fetch, store, cache, persistence, notifier } = dependencies;
+  const { tokenStore, device, files, shareIntake } = nativeModules;
   const publicApi = createApi({ serverUrl, fetch });
   const deviceFields = { deviceName: device.name, platform: device.platform };
   let current: { token: string; engine: Engine } | undefined;
@@ -42,6 +42,10 @@ export function createSession(dependencies: EngineDependencies) {
     await Promise.all([
       persistence.rewriteAccountData(),
       tokenStore.clearToken().catch(() => reportTokenAccess(true)),
+      notifier.withdrawMatching(() => true),
+      Promise.all([files.wipe(), shareIntake.clearContext()]).catch((error: unknown) =>
+        console.warn('account files were not removed', error)
+      ),
     ]);
   }
 
@@ -123,6 +127,7 @@ export function createSession(dependencies: EngineDependencies) {
       return current.engine;
     },
 
+    findEngine: (): Engine | undefined => current?.engine,
     reconnect: () => current?.engine.reconnect(),
     stop: stopEngine,
   };

@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 
 import type { Api } from '../api/api';
-import type { User } from '../api/types';
+import type { User, UserStatus } from '../api/types';
+import type { PickedFile } from '../native/mediaPicker';
 import { useServices } from '../state/ServicesContext';
 import { useEngineMutation, type Mutation } from '../state/useMutations';
 import type { Credentials } from './session';
@@ -47,6 +48,18 @@ export function useRefreshAccount(): Mutation<void, User> {
 
 export function useUpdateAccount(): Mutation<{ displayName: string }, User> {
   return useAccountMutation((api, body) => api.account.update(body));
+}
+
+export function useSetStatus(): Mutation<UserStatus, User> {
+  return useAccountMutation((api, status) => api.account.update({ status }));
+}
+
+/** Null removes the profile photo. */
+export function useSetAvatar(): Mutation<PickedFile | null, User> {
+  const { session } = useServices();
+  return useAccountMutation((api, photo) =>
+    session.getEngine().transfers.sendWithPhoto(photo, avatarId => api.account.update({ avatarId }))
+  );
 }
 
 export function useConfirmPhoneLink(): Mutation<{ code: string }, User> {

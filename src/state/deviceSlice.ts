@@ -4,6 +4,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 export const deviceSlice = createSlice({
   name: 'device',
   initialState: {
+    isForeground: true,
     isNetworkOnline: true,
     isSocketConnected: false,
     /** Whether the app has been disconnected for longer than the grace period. */
@@ -12,6 +13,9 @@ export const deviceSlice = createSlice({
     failedStorageKeys: [] as string[],
   },
   reducers: {
+    foregroundChanged(state, { payload: isForeground }: PayloadAction<boolean>) {
+      state.isForeground = isForeground;
+    },
     networkChanged(state, { payload: isOnline }: PayloadAction<boolean>) {
       state.isNetworkOnline = isOnline;
     },
@@ -31,5 +35,10 @@ export const deviceSlice = createSlice({
   },
 });
 
-export const { networkChanged, socketChanged, offlineStatusChanged, storageAccessed } =
-  deviceSlice.actions;
+export const {
+  foregroundChanged,
+  networkChanged,
+  socketChanged,
+  offlineStatusChanged,
+  storageAccessed,
+} = deviceSlice.actions;

@@ -81,7 +81,7 @@ test('a draft is stored as the app enters the background', async () => {
   await app.services.handleBackground();
   await app.restart();
 
-  expect(app.services.store.getState().drafts).toEqual({ r1: 'ปูนมาแล้ว' });
+  expect(app.services.store.getState().drafts).toEqual({ r1: { text: 'ปูนมาแล้ว', mentions: [] } });
 });
 
 test('a failed write is reported until a later one succeeds', async () => {

@@ -4,6 +4,7 @@ import type { Cache } from '../cache/cache';
 import { exportCache, importCache } from '../cache/storedCache';
 import type { KeyValueStorage } from '../native/storage';
 import { outboxRestored } from '../outbox/outboxSlice';
+import { pushHistoryRestored } from '../push/pushSlice';
 import { storageAccessed } from './deviceSlice';
 import { draftsRestored } from './draftsSlice';
 import { preferencesChanged } from './preferencesSlice';
@@ -69,7 +70,7 @@ export function createPersistence(storage: KeyValueStorage, store: AppStore, cac
   });
   const drafts = defineState({
     key: 'drafts',
-    formatVersion: 1,
+    formatVersion: 2,
     writeDelayMs: 300,
     select: state => state.drafts,
     createRestoreAction: draftsRestored,
@@ -82,14 +83,21 @@ export function createPersistence(storage: KeyValueStorage, store: AppStore, cac
     select: state => state.outbox,
     createRestoreAction: outboxRestored,
   });
+  const pushHistory = defineState({
+    key: 'pushHistory',
+    formatVersion: 1,
+    writeDelayMs: 0,
+    select: state => state.push.history,
+    createRestoreAction: pushHistoryRestored,
+  });
   const storedCache = defineValue({
     key: 'cache',
-    formatVersion: 1,
+    formatVersion: 2,
     writeDelayMs: 1000,
     getValue: () => exportCache(cache),
     restoreValue: value => importCache(cache, value),
   });
-  const storedStates = [preferences, user, drafts, outbox];
+  const storedStates = [preferences, user, drafts, outbox, pushHistory];
   const storedValues = [...storedStates, storedCache];
 
   async function flush() {
@@ -109,7 +117,7 @@ export function createPersistence(storage: KeyValueStorage, store: AppStore, cac
     flushOutbox: outbox.flush,
     /** Writes every part of the account's data, changed or not. */
     rewriteAccountData() {
-      [user, drafts, outbox, storedCache].forEach(value => value.scheduleWrite());
+      [user, drafts, outbox, pushHistory, storedCache].forEach(value => value.scheduleWrite());
       return flush();
     },
     stop() {

@@ -1,10 +1,13 @@
 import type { Fetch } from '../api/client';
 import { createCache, createQueryClient } from '../cache/cache';
 import type { NativeModules } from '../native/modules';
+import { watchPermission } from '../push/notificationPermission';
+import { createNotifier } from '../push/notifier';
+import { createResponseHandler } from '../push/responseHandler';
 import { watchOfflineStatus } from '../realtime/offlineWatcher';
 import type { CreateSocket } from '../realtime/socket';
 import { createSession } from '../session/session';
-import { networkChanged } from './deviceSlice';
+import { foregroundChanged, networkChanged } from './deviceSlice';
 import { createPersistence } from './persistence';
 import { getDefaultPreferences, preferencesChanged } from './preferencesSlice';
 import { createStore } from './store';
@@ -17,6 +20,8 @@ export interface ServicesOptions {
   fetch: Fetch;
   createSocket: CreateSocket;
   offlineGracePeriodMs?: number;
+  /** False when the system started the process without a screen. True by default. */
+  isForeground?: boolean;
 }
 
 export type Services = Awaited<ReturnType<typeof startServices>>;
@@ -26,12 +31,17 @@ export type Services = Awaited<ReturnType<typeof startServices>>;
  * restored, without waiting for the network.
  */
 export async function startServices(options: ServicesOptions) {
-  const { nativeModules, offlineGracePeriodMs = OFFLINE_GRACE_PERIOD_MS } = options;
+  const {
+    nativeModules,
+    isForeground = true,
+    offlineGracePeriodMs = OFFLINE_GRACE_PERIOD_MS,
+  } = options;
   const store = createStore();
   const queryClient = createQueryClient();
   const cache = createCache(queryClient);
   const persistence = createPersistence(nativeModules.storage, store, cache);
-  const session = createSession({ ...options, store, cache, persistence });
+  const notifier = createNotifier(nativeModules, store);
+  const session = createSession({ ...options, store, cache, persistence, notifier });
   const offlineWatcher = watchOfflineStatus(store, offlineGracePeriodMs);
 
   let hasNetworkState = false;
@@ -45,8 +55,15 @@ export async function startServices(options: ServicesOptions) {
   });
 
   store.dispatch(preferencesChanged(getDefaultPreferences(nativeModules.device.preferredLanguage)));
+  store.dispatch(foregroundChanged(isForeground));
   await persistence.start();
   await session.restore();
+  const unsubscribers = [
+    unsubscribeFromNetwork,
+    notifier.start(),
+    watchPermission(nativeModules.permissions, store),
+    nativeModules.notifications.setResponseHandler(createResponseHandler(store, persistence)),
+  ];
 
   return {
     store,
@@ -54,13 +71,17 @@ export async function startServices(options: ServicesOptions) {
     cache,
     session,
     handleForeground() {
+      store.dispatch(foregroundChanged(true));
       session.reconnect();
       offlineWatcher.resetGracePeriod();
     },
     /** The system can end a background process without notice, so pending writes go out now. */
-    handleBackground: persistence.flush,
+    handleBackground() {
+      store.dispatch(foregroundChanged(false));
+      return persistence.flush();
+    },
     stop() {
-      unsubscribeFromNetwork();
+      unsubscribers.forEach(unsubscribe => unsubscribe());
       session.stop();
       offlineWatcher.stop();
       persistence.stop();

@@ -1,6 +1,8 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 
 import { outboxSlice } from '../outbox/outboxSlice';
+import { pushSlice } from '../push/pushSlice';
+import { transfersSlice } from '../transfers/transfersSlice';
 import { deviceSlice } from './deviceSlice';
 import { draftsSlice } from './draftsSlice';
 import { preferencesSlice } from './preferencesSlice';
@@ -11,7 +13,9 @@ const reducer = combineSlices(
   draftsSlice,
   outboxSlice,
   preferencesSlice,
-  sessionSlice
+  pushSlice,
+  sessionSlice,
+  transfersSlice
 );
 
 export function createStore() {

@@ -9,24 +9,29 @@ export interface Step {
   roomId: string;
   otherUserId: string;
   flag: boolean;
+  /** Selects a cached message, counting back from the newest. */
+  messageOffset: number;
   /** Differs in every step. */
   text: string;
   /** The rooms that later steps choose from. */
   roomIds: string[];
 }
 
-interface Operation {
+export interface Operation {
   weight: number;
   /** Whether the next step waits for this one. Otherwise the two race. */
   isExclusive?: boolean;
   run(step: Step): unknown;
 }
 
-function getEngine({ device }: Step) {
+export function getEngine({ device }: Step) {
   return device.services.session.getEngine();
 }
 
-function defineWrite(weight: number, write: (api: Api, step: Step) => Promise<unknown>): Operation {
+export function defineWrite(
+  weight: number,
+  write: (api: Api, step: Step) => Promise<unknown>
+): Operation {
   return {
     weight,
     async run(step) {
@@ -47,7 +52,7 @@ function defineFault(weight: number, faults: Partial<SimulatedDevice['faults']>)
   };
 }
 
-/** Add an operation here for each new kind of write. */
+/** Add an operation here, or in messageOperations.ts, for each new kind of write. */
 export const USER_OPERATIONS: Record<string, Operation> = {
   sendMessage: {
     weight: 12,
@@ -84,6 +89,9 @@ export const USER_OPERATIONS: Record<string, Operation> = {
     flag ? api.contacts.add(otherUserId) : api.contacts.remove(otherUserId)
   ),
   renameUser: defineWrite(2, (api, { text }) => api.account.update({ displayName: text })),
+  setStatus: defineWrite(1, (api, { flag }) =>
+    api.account.update({ status: flag ? 'busy' : 'available' })
+  ),
 
   loadMembers: {
     weight: 3,
