@@ -1,5 +1,7 @@
+import AtSign from 'lucide-react-native/icons/at-sign';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Clock from 'lucide-react-native/icons/clock';
+import Pin from 'lucide-react-native/icons/pin';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -7,16 +9,24 @@ import { Pressable, View } from 'react-native';
 import type { Room } from '../api/types';
 import { Badge } from '../components/Badge';
 import { Icon } from '../components/Icon';
-import { Text } from '../components/Text';
+import { Text, type TextProps } from '../components/Text';
 import { formatListTime } from '../i18n/dateFormats';
 import { useQueuedMessages } from '../outbox/useOutbox';
 import { useDraft } from '../rooms/useDraft';
-import { createThemedStyles, sizes, spacing } from '../theme';
+import { createThemedStyles, radii, sizes, spacing } from '../theme';
 import { RoomAvatar } from './RoomAvatar';
-import { getRoomPreview } from './roomPreview';
+import { getRoomPreview, type RoomPreview } from './roomPreview';
 import { getRoomTitle } from './roomTitle';
 import { useToday } from './useToday';
 import { useUserNames } from './useUserNames';
+
+const PREFIX_STYLES: Record<RoomPreview['state'], Pick<TextProps, 'color' | 'weight'>> = {
+  sent: { color: 'textMuted' },
+  queued: { color: 'textMuted' },
+  draft: { color: 'danger' },
+  refused: { color: 'danger' },
+  unconfirmed: { color: 'warning', weight: 'semiBold' },
+};
 
 interface ChatListRowProps {
   room: Room;
@@ -32,16 +42,19 @@ export const ChatListRow = memo(function ChatListRow({ room, onPress }: ChatList
   const queuedMessages = useQueuedMessages(room.id);
 
   const title = getRoomTitle(room, userNames);
-  const preview = getRoomPreview({ room, draft, queuedMessages }, userNames, t);
+  const preview = getRoomPreview({ room, draft: draft.text, queuedMessages }, userNames, t);
   const time = formatListTime(new Date(room.lastActivityAt), today, t);
-  const needsAttention = preview.state === 'draft' || preview.state === 'refused';
+  const peerStatus = room.peerId && userNames.profiles[room.peerId]?.status;
   const labelParts = [
     title,
     room.unreadCount > 0 && t('chat.unreadCount', { count: room.unreadCount }),
+    room.hasUnreadMention && t('chat.list.mentioned'),
+    room.pinnedMessage && t('chat.list.pinned'),
     room.muted && t('chat.list.muted'),
     preview.state === 'queued' && t('chat.message.queued'),
     preview.prefix ? `${preview.prefix} ${preview.text}` : preview.text,
     time,
+    peerStatus && t(`media.status.${peerStatus}`),
   ];
 
   return (
@@ -57,6 +70,11 @@ export const ChatListRow = memo(function ChatListRow({ room, onPress }: ChatList
           <Text weight="semiBold" numberOfLines={1} style={styles.title}>
             {title}
           </Text>
+          {room.pinnedMessage && (
+            <View>
+              <Icon icon={Pin} color="textMuted" size={sizes.smallIcon} />
+            </View>
+          )}
           {room.muted && (
             <View>
               <Icon icon={BellOff} color="textMuted" size={sizes.smallIcon} />
@@ -72,12 +90,17 @@ export const ChatListRow = memo(function ChatListRow({ room, onPress }: ChatList
           )}
           <Text variant="secondary" color="textMuted" numberOfLines={1} style={styles.preview}>
             {preview.prefix && (
-              <Text variant="secondary" color={needsAttention ? 'danger' : 'textMuted'}>
+              <Text variant="secondary" {...PREFIX_STYLES[preview.state]}>
                 {preview.prefix}{' '}
               </Text>
             )}
             {preview.text}
           </Text>
+          {room.hasUnreadMention && (
+            <View style={styles.mention}>
+              <Icon icon={AtSign} color="onAccent" size={14} strokeWidth={2.5} />
+            </View>
+          )}
           {room.unreadCount > 0 && (
             <Badge value={room.unreadCount} tone={room.muted ? 'neutral' : 'solid'} />
           )}
@@ -101,4 +124,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   title: { flexShrink: 1 },
   time: { flexShrink: 0, marginLeft: 'auto' },
   preview: { flex: 1 },
+  mention: { padding: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.accent },
 }));

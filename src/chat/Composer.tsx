@@ -1,86 +1,154 @@
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import { useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { countCodePoints, LIMITS } from '../api/limits';
+import type { Message, Room } from '../api/types';
+import { createMessagePreview } from '../cache/messagePreview';
 import { FieldError } from '../components/FieldError';
 import { IconButton } from '../components/IconButton';
+import { ImportantBar } from '../important/ImportantBar';
+import { CameraButton } from '../media/CameraButton';
+import { useRoomMediaPicker } from '../media/useRoomMediaPicker';
+import { MentionPicker, type MentionCandidate } from '../mentions/MentionPicker';
+import { trimMentionedText } from '../mentions/mentionRanges';
+import { useMentionInput } from '../mentions/useMentionInput';
 import { useOutbox } from '../outbox/useOutbox';
 import { useDraft } from '../rooms/useDraft';
+import { EMPTY_DRAFT } from '../state/draftsSlice';
 import { createThemedStyles, sizes, spacing, typography, useTheme } from '../theme';
+import { AttachButton } from './AttachButton';
+import { ReplyBar } from './ReplyBar';
+import { useMessageQueuedEffect } from './useMessageQueuedEffect';
 
 const MAX_VISIBLE_LINE_COUNT = 5;
 
+export interface ComposerHandle {
+  startReply(message: Message): void;
+}
+
 interface ComposerProps {
-  roomId: string;
+  ref: Ref<ComposerHandle>;
+  room: Room;
   onSend: () => void;
 }
 
 /** Subscribes to the draft itself, so that typing re-renders nothing else in the room. */
-export function Composer({ roomId, onSend }: ComposerProps) {
+export function Composer({ ref, room, onSend }: ComposerProps) {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const { t } = useTranslation();
-  const [draft, setDraft] = useDraft(roomId);
+  const inputRef = useRef<TextInput>(null);
+  const [draft, updateDraft] = useDraft(room.id);
+  const [isImportant, setIsImportant] = useState(false);
+  const { inputProps, query, selectCandidate } = useMentionInput(draft, updateDraft);
   const { sendMessage } = useOutbox();
+  const { pickMedia, permissionDialog } = useRoomMediaPicker(room.id, { important: isImportant });
 
-  const text = draft.trim();
+  const { text, mentions } = trimMentionedText(draft);
   const limit = LIMITS.messageTextMaxLength;
   const excess = countCodePoints(text) - limit;
 
-  function sendDraft() {
-    sendMessage(roomId, text);
-    setDraft('');
+  useImperativeHandle(ref, () => ({
+    startReply(message) {
+      updateDraft({ replyTo: createMessagePreview(message) });
+      focusInput();
+    },
+  }));
+
+  useMessageQueuedEffect(room.id, () => {
+    setIsImportant(false);
     onSend();
+  });
+
+  /** Waits a frame, because a sheet that is closing holds the focus until it unmounts. */
+  function focusInput() {
+    requestAnimationFrame(() => inputRef.current?.focus());
+  }
+
+  function startImportantMessage() {
+    setIsImportant(true);
+    focusInput();
+  }
+
+  function addMention(candidate: MentionCandidate) {
+    selectCandidate(candidate);
+    inputRef.current?.focus();
+  }
+
+  function sendDraft() {
+    sendMessage(room.id, text, { mentions, replyTo: draft.replyTo, important: isImportant });
+    updateDraft(EMPTY_DRAFT);
   }
 
   return (
-    <View style={styles.composer}>
-      {excess > 0 && <FieldError message={t('chat.composer.tooLong', { excess, limit })} />}
-      <View style={styles.controls}>
-        <TextInput
-          multiline
-          aria-label={t('chat.composer.label')}
-          placeholder={t('chat.composer.label')}
-          placeholderTextColor={colors.textMuted}
-          cursorColor={colors.accent}
-          keyboardAppearance={scheme}
-          value={draft}
-          onChangeText={setDraft}
-          style={styles.input}
-        />
-        <IconButton
-          icon={SendHorizontal}
-          variant="filled"
-          label={t('chat.composer.send')}
-          disabled={text === '' || excess > 0}
-          onPress={sendDraft}
-        />
+    <>
+      {query && room.type === 'group' && (
+        <MentionPicker room={room} query={query.name} onSelect={addMention} />
+      )}
+      {draft.replyTo && (
+        <ReplyBar preview={draft.replyTo} onCancel={() => updateDraft({ replyTo: undefined })} />
+      )}
+      {isImportant && <ImportantBar onCancel={() => setIsImportant(false)} />}
+      <View style={styles.composer}>
+        {excess > 0 && <FieldError message={t('chat.composer.tooLong', { excess, limit })} />}
+        <View style={styles.controls}>
+          <AttachButton onPick={pickMedia} onImportant={startImportantMessage} />
+          <View style={styles.field}>
+            <TextInput
+              {...inputProps}
+              ref={inputRef}
+              multiline
+              aria-label={t('chat.composer.label')}
+              placeholder={t('chat.composer.label')}
+              placeholderTextColor={colors.textMuted}
+              cursorColor={colors.accent}
+              keyboardAppearance={scheme}
+              style={styles.input}
+            />
+            {draft.text === '' && <CameraButton onPick={pickMedia} />}
+          </View>
+          <IconButton
+            icon={SendHorizontal}
+            variant="filled"
+            label={t('chat.composer.send')}
+            disabled={text === '' || excess > 0}
+            onPress={sendDraft}
+          />
+        </View>
       </View>
-    </View>
+      {permissionDialog}
+    </>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   composer: {
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    padding: spacing.sm,
+    paddingLeft: spacing.xs,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  controls: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  controls: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
+  field: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    borderRadius: sizes.touchTarget / 2,
+    backgroundColor: colors.surfaceRaised,
+  },
   input: {
     ...typography.body,
     flex: 1,
     minHeight: sizes.touchTarget,
     maxHeight: typography.body.lineHeight * MAX_VISIBLE_LINE_COUNT + 2 * spacing.md,
-    paddingHorizontal: spacing.lg,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
     // iOS ignores `paddingVertical` at the top of a multiline input.
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
-    borderRadius: sizes.touchTarget / 2,
-    backgroundColor: colors.surfaceRaised,
     color: colors.text,
   },
 }));

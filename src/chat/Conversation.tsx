@@ -1,4 +1,4 @@
-import type { FlashListRef } from '@shopify/flash-list';
+import { useIsFocused } from '@react-navigation/native';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,27 +9,32 @@ import type { Room } from '../api/types';
 import { EmptyState } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
 import { ProfileSheet } from '../contacts/ProfileSheet';
-import { Composer } from './Composer';
+import { useOpenRoom } from '../push/useOpenRoom';
+import { Composer, type ComposerHandle } from './Composer';
+import { MessageInteractions } from './MessageInteractions';
 import { MessageList } from './MessageList';
 import { MessageListSkeleton } from './MessageListSkeleton';
+import { PinBar } from './PinBar';
 import { QueuedMessageList } from './QueuedMessageList';
-import type { TimelineRow } from './timelineRows';
-import { useInitialRowIndex } from './useInitialRowIndex';
+import { useListPosition } from './useListPosition';
 import { useReadMarking } from './useReadMarking';
 import { useTimeline } from './useTimeline';
 
 interface ConversationProps {
   room: Room;
+  /** The `seq` of the message to open at, instead of the first unread one. */
+  initialSeq?: number;
 }
 
 /** A room's messages and composer. The composer works while the messages are unavailable. */
-export function Conversation({ room }: ConversationProps) {
+export function Conversation({ room, initialSeq }: ConversationProps) {
   const { t } = useTranslation();
-  const listRef = useRef<FlashListRef<TimelineRow>>(null);
+  const composerRef = useRef<ComposerHandle>(null);
   const [profileUserId, setProfileUserId] = useState<string>();
   const timeline = useTimeline(room);
-  const { initialIndex, keepPosition } = useInitialRowIndex(timeline.rows);
+  const position = useListPosition(timeline, initialSeq);
   useReadMarking(room, timeline.data);
+  useOpenRoom(useIsFocused() ? room.id : undefined);
 
   function renderMessages() {
     if (timeline.error) return <ErrorState error={timeline.error} onRetry={timeline.refetch} />;
@@ -45,27 +50,30 @@ export function Conversation({ room }: ConversationProps) {
     }
     return (
       <MessageList
-        // FlashList scrolls to its initial index only on mount.
-        key={initialIndex === undefined ? 'latest' : 'unread'}
-        listRef={listRef}
+        key={position.listKey}
         timeline={timeline}
-        initialIndex={initialIndex}
-        onDrag={keepPosition}
+        position={position}
+        initialSeenSeq={position.hasJumped ? room.lastReadSeq : timeline.unreadMarker.lastReadSeq}
         onSenderPress={room.type === 'group' ? setProfileUserId : undefined}
       />
     );
   }
 
-  function showSentMessage() {
-    keepPosition();
-    listRef.current?.scrollToEnd();
-  }
-
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.conversation}>
-      {renderMessages()}
-      {!timeline.data && <QueuedMessageList roomId={room.id} />}
-      <Composer roomId={room.id} onSend={showSentMessage} />
+      {room.pinnedMessage && (
+        <PinBar preview={room.pinnedMessage} onPress={position.jumpToMessage} />
+      )}
+      <MessageInteractions
+        room={room}
+        messages={timeline.data}
+        onJump={position.jumpToMessage}
+        onReply={message => composerRef.current?.startReply(message)}
+      >
+        {renderMessages()}
+        {!timeline.data && <QueuedMessageList roomId={room.id} />}
+      </MessageInteractions>
+      <Composer ref={composerRef} room={room} onSend={position.showLatest} />
       <ProfileSheet userId={profileUserId} onClose={() => setProfileUserId(undefined)} />
     </KeyboardAvoidingView>
   );

@@ -1,16 +1,67 @@
-import { StyleSheet } from 'react-native';
+import Ban from 'lucide-react-native/icons/ban';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
-import type { TimelineMessage } from './timelineRows';
+import { LinkNotice } from '../links/LinkNotice';
+import { selectNoticeLinks } from '../links/linkWarnings';
+import { MessageAttachments, QueuedAttachments } from '../media/MessageAttachments';
+import { sizes, spacing } from '../theme';
+import { MessageQuote } from './MessageQuote';
+import { MessageText } from './MessageText';
+import { hasAttachments, isQueued, type TimelineMessage } from './timelineRows';
+
+export const ATTACHMENT_INSET = spacing.xs;
 
 interface MessageBodyProps {
   message: TimelineMessage;
+  /** Follows a short text on its line, and wraps below a long one. */
+  status?: ReactNode;
+  onLongPress?: () => void;
 }
 
-export function MessageBody({ message }: MessageBodyProps) {
-  return <Text style={styles.text}>{message.text}</Text>;
+/** Selects the content of a bubble or card by what the message holds. */
+export function MessageBody({ message, status, onLongPress }: MessageBodyProps) {
+  const { t } = useTranslation();
+  const sentMessage = isQueued(message) ? undefined : message;
+  const followsBlock = hasAttachments(message) || message.replyTo !== undefined;
+  return (
+    <>
+      {message.replyTo && <MessageQuote preview={message.replyTo} onLongPress={onLongPress} />}
+      {hasAttachments(message) && (
+        <View style={styles.attachments}>
+          {isQueued(message) ? (
+            <QueuedAttachments message={message} />
+          ) : (
+            <MessageAttachments attachments={message.attachments} onLongPress={onLongPress} />
+          )}
+        </View>
+      )}
+      <View style={[styles.caption, followsBlock && styles.captionAfterBlock]}>
+        <View style={styles.line}>
+          {sentMessage?.deletedForAll && (
+            <View style={styles.deleted}>
+              <Icon icon={Ban} color="textMuted" size={sizes.smallIcon} />
+              <Text color="textMuted">{t('chat.message.deleted')}</Text>
+            </View>
+          )}
+          {message.text ? <MessageText content={message} onLongPress={onLongPress} /> : null}
+          {status}
+        </View>
+        {selectNoticeLinks(sentMessage?.links ?? []).map(link => (
+          <LinkNotice key={link.start} link={link} />
+        ))}
+      </View>
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
-  text: { maxWidth: '100%' },
+  attachments: { padding: ATTACHMENT_INSET, paddingBottom: 0 },
+  caption: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  captionAfterBlock: { paddingTop: spacing.xs },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: spacing.sm },
+  deleted: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -1,11 +1,18 @@
-import { View } from 'react-native';
+import { Pressable } from 'react-native';
 
-import { createThemedStyles, radii, spacing } from '../theme';
-import { MessageBody } from './MessageBody';
+import { ImportantContent } from '../important/ImportantContent';
+import { useAttachmentWidth } from '../media/MessageAttachments';
+import { createThemedStyles, radii } from '../theme';
+import { ATTACHMENT_INSET, MessageBody } from './MessageBody';
+import { useMessageHandlers } from './MessageHandlers';
 import { MessageStatus } from './MessageStatus';
-import type { TimelineMessage } from './timelineRows';
+import { hasAttachments, isImportant, isQueued, type TimelineMessage } from './timelineRows';
 
 const TAIL_RADIUS = 4;
+const BORDER_WIDTH = 1;
+const LONG_PRESS_DELAY_MS = 350;
+/** Keeps a touch that starts a scroll from dimming the bubble. */
+const PRESS_DELAY_MS = 100;
 
 interface MessageBubbleProps {
   message: TimelineMessage;
@@ -14,31 +21,51 @@ interface MessageBubbleProps {
 
 export function MessageBubble({ message, isOwn }: MessageBubbleProps) {
   const styles = useStyles();
+  const handlers = useMessageHandlers();
+  const attachmentWidth = useAttachmentWidth();
+  const openActions = isQueued(message) ? undefined : () => handlers?.openActions(message.id);
+  const status = <MessageStatus message={message} onOpenActions={openActions} />;
+  const frame = isOwn ? styles.own : styles.incoming;
+
   return (
-    <View accessible style={[styles.bubble, isOwn ? styles.own : styles.incoming]}>
-      <MessageBody message={message} />
-      <MessageStatus message={message} />
-    </View>
+    // The links and buttons inside must stay reachable for screen readers.
+    <Pressable
+      accessible={false}
+      delayLongPress={LONG_PRESS_DELAY_MS}
+      unstable_pressDelay={PRESS_DELAY_MS}
+      onLongPress={openActions}
+      style={({ pressed }) => [
+        styles.bubble,
+        isImportant(message) ? styles.important : frame,
+        hasAttachments(message) && {
+          width: attachmentWidth + 2 * (ATTACHMENT_INSET + BORDER_WIDTH),
+        },
+        pressed && openActions && styles.pressed,
+      ]}
+    >
+      {isImportant(message) ? (
+        <ImportantContent message={message} status={status}>
+          <MessageBody message={message} onLongPress={openActions} />
+        </ImportantContent>
+      ) : (
+        <MessageBody message={message} status={status} onLongPress={openActions} />
+      )}
+    </Pressable>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, scheme }) => ({
-  // The status follows a short text on its line and wraps below a long one.
-  bubble: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-end',
-    columnGap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.card,
+  bubble: { maxWidth: '100%', borderWidth: BORDER_WIDTH, borderRadius: radii.card },
+  own: {
+    borderBottomRightRadius: TAIL_RADIUS,
+    borderColor: colors.accentSoft,
+    backgroundColor: colors.accentSoft,
   },
-  own: { borderBottomRightRadius: TAIL_RADIUS, backgroundColor: colors.accentSoft },
   incoming: {
     borderTopLeftRadius: TAIL_RADIUS,
-    backgroundColor: scheme === 'dark' ? colors.surfaceRaised : colors.surface,
-    borderWidth: 1,
     borderColor: scheme === 'dark' ? colors.surfaceRaised : colors.border,
+    backgroundColor: scheme === 'dark' ? colors.surfaceRaised : colors.surface,
   },
+  important: { width: '100%', borderColor: colors.warning, backgroundColor: colors.surface },
+  pressed: { opacity: 0.85 },
 }));

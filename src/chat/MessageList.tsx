@@ -1,41 +1,47 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, type RefObject } from 'react';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCurrentUser } from '../session/useSession';
 import { spacing } from '../theme';
+import { JumpIndicator } from './JumpIndicator';
 import { JumpToLatestButton } from './JumpToLatestButton';
 import { MessageRow } from './MessageRow';
-import { OlderMessagesStatus } from './OlderMessagesStatus';
+import { PageLoadStatus } from './PageLoadStatus';
 import { DaySeparator, SystemMessage, UnreadSeparator } from './TimelineMarkers';
-import { getIncomingMessages, type TimelineRow } from './timelineRows';
+import { getIncomingMessages, getRowSeq, type TimelineRow } from './timelineRows';
+import type { ListPosition } from './useListPosition';
 import { AUTOSCROLL_THRESHOLD, useScrollProgress } from './useScrollProgress';
 import type { Timeline } from './useTimeline';
 
-const VISIBLE_CONTENT_POSITION = {
+const FOLLOWING_CONTENT_POSITION = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: AUTOSCROLL_THRESHOLD,
 };
+/** A page that is appended to an old range must not carry the viewport along. */
+const FIXED_CONTENT_POSITION = { startRenderingFromBottom: true };
+/** Leaves some earlier messages visible above the target of a jump. */
+const JUMP_OFFSET = { viewOffset: -96 };
 
 interface MessageListProps {
-  listRef: RefObject<FlashListRef<TimelineRow> | null>;
   timeline: Timeline;
-  /** The row at the top of the viewport on mount. Without it the list starts at its end. */
-  initialIndex?: number;
-  onDrag: () => void;
+  position: ListPosition;
+  /** The highest `seq` that the user had seen when the list mounted. */
+  initialSeenSeq: number;
   onSenderPress?: (userId: string) => void;
 }
 
 export function MessageList({
-  listRef,
   timeline,
-  initialIndex,
-  onDrag,
+  position,
+  initialSeenSeq,
   onSenderPress,
 }: MessageListProps) {
-  const { data: messages = [], rows, hasOlder, olderError, loadOlder, unreadMarker } = timeline;
+  const { data: messages = [], rows, hasOlder, olderError, loadOlder } = timeline;
+  const { hasNewer, newerError, loadNewer, isJumping } = timeline;
+  const { listRef, initialIndex, hasJumped, highlightedSeq, keepPosition, showLatest } = position;
   const currentUserId = useCurrentUser().id;
-  const { isAtEnd, seenSeq, ...scrollHandlers } = useScrollProgress(rows, unreadMarker.lastReadSeq);
+  const { isAtEnd, seenSeq, ...scrollHandlers } = useScrollProgress(rows, initialSeenSeq);
 
   const renderRow = useCallback(
     ({ item: row }: ListRenderItemInfo<TimelineRow>) => {
@@ -52,12 +58,13 @@ export function MessageList({
               message={row.message}
               senderId={row.senderId}
               isFirstInGroup={row.isFirstInGroup}
+              isHighlighted={getRowSeq(row) === highlightedSeq}
               onSenderPress={onSenderPress}
             />
           );
       }
     },
-    [onSenderPress]
+    [highlightedSeq, onSenderPress]
   );
 
   return (
@@ -70,24 +77,40 @@ export function MessageList({
         keyExtractor={row => row.key}
         getItemType={row => row.type}
         initialScrollIndex={initialIndex}
-        maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+        initialScrollIndexParams={hasJumped && initialIndex !== undefined ? JUMP_OFFSET : undefined}
+        maintainVisibleContentPosition={
+          hasNewer ? FIXED_CONTENT_POSITION : FOLLOWING_CONTENT_POSITION
+        }
         onStartReached={loadOlder}
         onStartReachedThreshold={1}
-        onScrollBeginDrag={onDrag}
+        onEndReached={hasNewer ? loadNewer : undefined}
+        onScrollBeginDrag={keepPosition}
         ListHeaderComponent={
-          <OlderMessagesStatus
-            hasOlder={hasOlder}
+          <PageLoadStatus
+            direction="older"
+            hasMore={hasOlder}
             hasFailed={olderError !== null}
             onRetry={loadOlder}
           />
         }
+        ListFooterComponent={
+          hasNewer ? (
+            <PageLoadStatus
+              direction="newer"
+              hasMore
+              hasFailed={newerError !== null}
+              onRetry={loadNewer}
+            />
+          ) : null
+        }
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      {!isAtEnd && (
+      {isJumping && <JumpIndicator />}
+      {(hasNewer || !isAtEnd) && (
         <JumpToLatestButton
-          unseenCount={getIncomingMessages(messages, seenSeq, currentUserId).length}
-          onPress={() => listRef.current?.scrollToEnd()}
+          unseenCount={hasNewer ? 0 : getIncomingMessages(messages, seenSeq, currentUserId).length}
+          onPress={showLatest}
         />
       )}
     </View>

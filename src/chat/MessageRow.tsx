@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Avatar } from '../components/Avatar';
 import { Text } from '../components/Text';
 import { useCurrentUser } from '../session/useSession';
-import { opacities, spacing } from '../theme';
+import { createThemedStyles, opacities, spacing } from '../theme';
 import { useProfile } from '../users/useProfiles';
 import { MessageBubble } from './MessageBubble';
 import { RefusalNotice } from './RefusalNotice';
@@ -17,6 +17,8 @@ interface MessageRowProps {
   message: TimelineMessage;
   senderId: string;
   isFirstInGroup: boolean;
+  /** Marks the message that the user has jumped to. */
+  isHighlighted?: boolean;
   /** Given in group rooms, where other users' messages show their sender. */
   onSenderPress?: (userId: string) => void;
 }
@@ -25,15 +27,25 @@ export const MessageRow = memo(function MessageRow({
   message,
   senderId,
   isFirstInGroup,
+  isHighlighted = false,
   onSenderPress,
 }: MessageRowProps) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const isOwn = useCurrentUser().id === senderId;
-  const senderName = useProfile(senderId)?.displayName ?? t('chat.unknownUser');
+  const sender = useProfile(senderId);
+  const senderName = sender?.displayName ?? t('chat.unknownUser');
   const showsSender = !isOwn && onSenderPress !== undefined;
 
   return (
-    <View style={[styles.row, isOwn && styles.ownRow, isFirstInGroup && styles.firstRow]}>
+    <View
+      style={[
+        styles.row,
+        isOwn && styles.ownRow,
+        isFirstInGroup && styles.firstRow,
+        isHighlighted && styles.highlighted,
+      ]}
+    >
       {showsSender && !isFirstInGroup && <View style={styles.avatar} />}
       {showsSender && isFirstInGroup && (
         <Pressable
@@ -43,7 +55,7 @@ export const MessageRow = memo(function MessageRow({
           onPress={() => onSenderPress(senderId)}
           style={({ pressed }) => [styles.avatar, pressed && styles.pressed]}
         >
-          <Avatar id={senderId} name={senderName} size={AVATAR_SIZE} />
+          <Avatar id={senderId} name={senderName} photoId={sender?.avatarId} size={AVATAR_SIZE} />
         </Pressable>
       )}
       <View style={[styles.content, isOwn && styles.ownContent]}>
@@ -61,19 +73,20 @@ export const MessageRow = memo(function MessageRow({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: spacing.sm,
-    paddingTop: spacing.xs,
+    paddingVertical: 2,
     paddingLeft: spacing.md,
     paddingRight: spacing.xxl + spacing.sm,
   },
   ownRow: { paddingLeft: spacing.xxl + spacing.xl, paddingRight: spacing.md },
-  firstRow: { paddingTop: spacing.md },
+  firstRow: { marginTop: spacing.sm },
+  highlighted: { backgroundColor: colors.highlight },
   avatar: { width: AVATAR_SIZE },
   pressed: { opacity: opacities.pressed },
   content: { flex: 1, alignItems: 'flex-start', gap: 2 },
   ownContent: { alignItems: 'flex-end' },
-});
+}));

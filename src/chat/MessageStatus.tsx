@@ -13,14 +13,23 @@ const ICON_SIZE = 14;
 
 interface MessageStatusProps {
   message: TimelineMessage;
+  /** Gives screen readers the long press of the bubble. */
+  onOpenActions?: () => void;
 }
 
 /** The time of a message, with a clock while it is queued and an alert once it is refused. */
-export function MessageStatus({ message }: MessageStatusProps) {
+export function MessageStatus({ message, onOpenActions }: MessageStatusProps) {
   const { t } = useTranslation();
   return (
     <View style={styles.status}>
-      <Text variant="caption" color="textMuted">
+      <Text
+        variant="caption"
+        color="textMuted"
+        accessibilityActions={
+          onOpenActions && [{ name: 'longpress', label: t('chat.message.options') }]
+        }
+        onAccessibilityAction={onOpenActions}
+      >
         {formatTime(new Date(message.createdAt))}
       </Text>
       {isQueued(message) &&

@@ -1,5 +1,6 @@
 import type { Room } from '../api/types';
 import { Avatar } from '../components/Avatar';
+import { useProfile } from '../users/useProfiles';
 
 interface RoomAvatarProps {
   room: Room;
@@ -8,6 +9,15 @@ interface RoomAvatarProps {
 }
 
 export function RoomAvatar({ room, title, size }: RoomAvatarProps) {
-  const kind = room.type === 'group' ? 'group' : 'person';
-  return <Avatar id={room.peerId ?? room.id} name={title} kind={kind} size={size} />;
+  const peer = useProfile(room.peerId);
+  return (
+    <Avatar
+      id={room.peerId ?? room.id}
+      name={title}
+      kind={room.type === 'group' ? 'group' : 'person'}
+      photoId={room.photoId ?? peer?.avatarId}
+      status={peer?.status}
+      size={size}
+    />
+  );
 }

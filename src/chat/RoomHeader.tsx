@@ -20,11 +20,15 @@ export function RoomHeader({ room }: RoomHeaderProps) {
   if (!room) return <ScreenHeader title={t('chat.room.title')} onBack={navigation.goBack} />;
 
   const title = getRoomTitle(room, userNames);
-  const isGroup = room.type === 'group';
+  const peerStatus = room.peerId && userNames.profiles[room.peerId]?.status;
+  const subtitle =
+    room.type === 'group'
+      ? t('groups.memberCount', { count: room.memberCount })
+      : peerStatus && t(`media.status.${peerStatus}`);
   return (
     <ScreenHeader
       title={title}
-      subtitle={isGroup ? t('groups.memberCount', { count: room.memberCount }) : undefined}
+      subtitle={subtitle}
       onBack={navigation.goBack}
       leading={<RoomAvatar room={room} title={title} size={40} />}
       actions={

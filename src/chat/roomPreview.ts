@@ -2,14 +2,12 @@ import type { TFunction } from 'i18next';
 
 import type { Room } from '../api/types';
 import type { QueuedMessage } from '../outbox/entries';
+import { formatSingleLine, getPreviewText } from './previewText';
 import { formatSystemMessage } from './systemMessages';
 import type { UserNames } from './useUserNames';
 
-/** More than fits on one line, and little enough to lay out quickly. */
-const MAX_PREVIEW_LENGTH = 200;
-
 export interface RoomPreview {
-  state: 'sent' | 'queued' | 'refused' | 'draft';
+  state: 'sent' | 'queued' | 'refused' | 'draft' | 'unconfirmed';
   prefix?: string;
   text: string;
 }
@@ -18,10 +16,6 @@ interface RoomContent {
   room: Room;
   draft: string;
   queuedMessages: QueuedMessage[];
-}
-
-function formatSingleLine(text = ''): string {
-  return text.trim().slice(0, MAX_PREVIEW_LENGTH).replace(/\s+/g, ' ');
 }
 
 function getLastMessagePreview(room: Room, userNames: UserNames, t: TFunction): RoomPreview {
@@ -35,7 +29,7 @@ function getLastMessagePreview(room: Room, userNames: UserNames, t: TFunction): 
   return {
     state: 'sent',
     prefix: showsSender ? t('chat.list.senderPrefix', { name: firstName }) : undefined,
-    text: formatSingleLine(message.text),
+    text: getPreviewText(message, userNames, t),
   };
 }
 
@@ -47,13 +41,19 @@ export function getRoomPreview(
 ): RoomPreview {
   const refusedMessage = queuedMessages.find(message => message.errorCode);
   if (refusedMessage) {
-    const text = formatSingleLine(refusedMessage.text);
+    const text = getPreviewText(refusedMessage, userNames, t);
     return { state: 'refused', prefix: t('chat.list.refusedPrefix'), text };
+  }
+  if (room.unconfirmedCount > 0) {
+    const text = room.unconfirmedMessage
+      ? getPreviewText(room.unconfirmedMessage, userNames, t)
+      : t('important.composerTitle');
+    return { state: 'unconfirmed', prefix: t('chat.list.confirmPrefix'), text };
   }
   if (draft.trim() !== '' && room.unreadCount === 0) {
     return { state: 'draft', prefix: t('chat.list.draftPrefix'), text: formatSingleLine(draft) };
   }
   const queuedMessage = queuedMessages[queuedMessages.length - 1];
-  if (queuedMessage) return { state: 'queued', text: formatSingleLine(queuedMessage.text) };
+  if (queuedMessage) return { state: 'queued', text: getPreviewText(queuedMessage, userNames, t) };
   return getLastMessagePreview(room, userNames, t);
 }

@@ -6,7 +6,7 @@ import { formatSystemMessage } from './systemMessages';
 
 function formatEvent(system: SystemEvent, language: Language = 'en') {
   const message = createMessage({ kind: 'system', senderId: 'Lek', system });
-  const userNames = { currentUserId: 'me', getName: (userId: string) => userId };
+  const userNames = { currentUserId: 'me', profiles: {}, getName: (userId: string) => userId };
   return formatSystemMessage(message, userNames, createI18n(language).t);
 }
 

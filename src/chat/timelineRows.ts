@@ -39,10 +39,41 @@ export function isQueued(message: TimelineMessage): message is QueuedMessage {
   return !('seq' in message);
 }
 
-/** Returns the messages after `seq` that count as unread: other users' non-system messages. */
+export function isImportant(message: TimelineMessage): boolean {
+  return Boolean(isQueued(message) ? message.important : message.importance);
+}
+
+export function hasAttachments(message: TimelineMessage): boolean {
+  return Boolean((isQueued(message) ? message.files : message.attachments)?.length);
+}
+
+/** Returns 0 for a separator or a queued message. */
+export function getRowSeq(row: TimelineRow): number {
+  return 'message' in row && !isQueued(row.message) ? row.message.seq : 0;
+}
+
+/**
+ * Returns the index of the message at `seq`, or of the next one if the user has hidden it. Returns
+ * `undefined` while `rows` do not span `seq`.
+ */
+export function findRowIndex(
+  { rows, hasOlder }: { rows: TimelineRow[]; hasOlder: boolean },
+  seq: number
+): number | undefined {
+  const seqs = rows.map(getRowSeq);
+  const index = seqs.findIndex(rowSeq => rowSeq >= seq);
+  const reachesSeq = !hasOlder || seqs.some(rowSeq => rowSeq > 0 && rowSeq <= seq);
+  return index >= 0 && reachesSeq ? index : undefined;
+}
+
+/** Returns the messages after `seq` that count as unread for the current user. */
 export function getIncomingMessages(messages: Message[], seq: number, currentUserId: string) {
   return messages.filter(
-    message => message.seq > seq && message.senderId !== currentUserId && message.kind !== 'system'
+    message =>
+      message.seq > seq &&
+      message.senderId !== currentUserId &&
+      message.kind !== 'system' &&
+      !message.deletedForAll
   );
 }
 

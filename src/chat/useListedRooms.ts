@@ -6,7 +6,7 @@ import type { RootState } from '../state/store';
 
 function selectRoomIdsWithUnsentText({ drafts, outbox }: RootState): string[] {
   return [
-    ...Object.keys(drafts).filter(roomId => drafts[roomId]?.trim()),
+    ...Object.keys(drafts).filter(roomId => drafts[roomId]?.text.trim()),
     ...outbox.filter(entry => entry.kind === 'message').map(entry => entry.roomId),
   ];
 }

@@ -8,10 +8,13 @@ export function useRoomNavigation() {
       navigation.navigate('Tabs', { screen: 'Chats' }, { pop: true });
     }
 
-    /** Opens a room directly above the chat list, so that Back skips the screens that led to it. */
-    function openRoom(roomId: string) {
+    /**
+     * Opens a room directly above the chat list, so that Back skips the screens that led to it.
+     * With `seq`, the room opens at that message.
+     */
+    function openRoom(roomId: string, seq?: number) {
       openChatList();
-      navigation.navigate('Room', { roomId });
+      navigation.navigate('Room', { roomId, seq });
     }
     return { openChatList, openRoom };
   }, [navigation]);

@@ -2,14 +2,10 @@ import type { ViewToken } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
-import { isQueued, type TimelineRow } from './timelineRows';
+import { getRowSeq, type TimelineRow } from './timelineRows';
 
 /** The distance from the end, in viewport heights, within which the list follows new messages. */
 export const AUTOSCROLL_THRESHOLD = 0.2;
-
-function getRowSeq(row: TimelineRow): number {
-  return row.type === 'message' && !isQueued(row.message) ? row.message.seq : 0;
-}
 
 /** Tracks whether a message list is at its end, and the highest `seq` that it has displayed. */
 export function useScrollProgress(rows: TimelineRow[], initialSeenSeq: number) {

@@ -15,7 +15,7 @@ export function useTimeline(room: Room) {
   const currentUserId = useCurrentUser().id;
   const history = useMessages(room.id);
   const { data: messages, queuedMessages, hasOlder, isLoadingOlder, olderError } = history;
-  const { loadOlder } = history;
+  const { hasNewer, loadOlder } = history;
   const [unreadMarker] = useState<UnreadMarker>({
     lastReadSeq: room.lastReadSeq,
     unreadCount: room.unreadCount,
@@ -25,7 +25,10 @@ export function useTimeline(room: Room) {
   const oldestSeq = messages?.[0]?.seq ?? 0;
   const reachesMarker = !hasOlder || oldestSeq <= unreadMarker.lastReadSeq + 1;
   const needsOlderPage =
-    hasUnread && !reachesMarker && (messages?.length ?? 0) < MAX_PRELOADED_MESSAGE_COUNT;
+    hasUnread &&
+    !reachesMarker &&
+    !hasNewer &&
+    (messages?.length ?? 0) < MAX_PRELOADED_MESSAGE_COUNT;
 
   useEffect(() => {
     if (needsOlderPage && !isLoadingOlder && !olderError) loadOlder();

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import type { ProfileDirectory } from '../cache/profiles';
 import { useCurrentUser } from '../session/useSession';
 import { useProfiles } from '../users/useProfiles';
 
 export interface UserNames {
   currentUserId: string;
+  profiles: ProfileDirectory;
   /** Returns the user's present display name, or "You" for the current user. */
   getName: (userId: string) => string;
 }
@@ -18,5 +20,5 @@ export function useUserNames(): UserNames {
     if (userId === currentUserId) return t('chat.you');
     return profiles[userId]?.displayName ?? t('chat.unknownUser');
   }
-  return { currentUserId, getName };
+  return { currentUserId, profiles, getName };
 }

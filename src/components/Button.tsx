@@ -13,11 +13,12 @@ import {
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text' | 'link';
+export type ButtonVariant = 'primary' | 'secondary' | 'warning' | 'danger' | 'text' | 'link';
 
 const labelColors: Record<ButtonVariant, ColorName> = {
   primary: 'onAccent',
   secondary: 'text',
+  warning: 'onAccent',
   danger: 'onAccent',
   text: 'accent',
   link: 'accent',
@@ -47,7 +48,7 @@ export function Button({
   const styles = useStyles();
   const { colors } = useTheme();
   const labelColor = disabled ? 'textMuted' : labelColors[variant];
-  const isFilled = variant === 'primary' || variant === 'danger';
+  const isFilled = variant === 'primary' || variant === 'warning' || variant === 'danger';
   return (
     <Pressable
       role="button"
@@ -90,6 +91,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   primary: { backgroundColor: colors.accent },
   secondary: { borderWidth: 1, borderColor: colors.border },
+  warning: { backgroundColor: colors.warning },
   danger: { backgroundColor: colors.danger },
   text: { minHeight: sizes.touchTarget },
   link: { minHeight: sizes.touchTarget, alignSelf: 'flex-start', paddingHorizontal: 0 },

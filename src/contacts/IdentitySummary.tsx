@@ -9,17 +9,19 @@ export const SUMMARY_AVATAR_SIZE = 80;
 interface IdentitySummaryProps {
   avatar: ReactNode;
   name: string;
+  status?: string;
   caption?: string;
 }
 
 /** The centred avatar and full name of a person or a room. */
-export function IdentitySummary({ avatar, name, caption }: IdentitySummaryProps) {
+export function IdentitySummary({ avatar, name, status, caption }: IdentitySummaryProps) {
   return (
     <View style={styles.summary}>
       {avatar}
       <Text role="heading" variant="heading" align="center" style={styles.name}>
         {name}
       </Text>
+      {status ? <Text weight="medium">{status}</Text> : null}
       {caption ? (
         <Text variant="secondary" color="textMuted" align="center">
           {caption}

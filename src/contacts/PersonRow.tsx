@@ -8,16 +8,31 @@ export const PERSON_AVATAR_SIZE = 44;
 
 interface PersonRowProps extends Omit<ListRowProps, 'title' | 'leading' | 'icon'> {
   userId: string;
+  avatarSize?: number;
+  showsStatus?: boolean;
 }
 
-export function PersonRow({ userId, ...rowProps }: PersonRowProps) {
+export function PersonRow({
+  userId,
+  avatarSize = PERSON_AVATAR_SIZE,
+  ...rowProps
+}: PersonRowProps) {
   const { t } = useTranslation();
-  const name = useProfile(userId)?.displayName ?? t('chat.unknownUser');
+  const profile = useProfile(userId);
+  const name = profile?.displayName ?? t('chat.unknownUser');
   return (
     <ListRow
       {...rowProps}
       title={name}
-      leading={<Avatar id={userId} name={name} size={PERSON_AVATAR_SIZE} />}
+      leading={
+        <Avatar
+          id={userId}
+          name={name}
+          photoId={profile?.avatarId}
+          status={showsStatus ? profile?.status : undefined}
+          size={avatarSize}
+        />
+      }
     />
   );
 }

@@ -9,14 +9,25 @@ interface ProfileSummaryProps {
   profile: Profile;
 }
 
-export function ProfileSummary({ profile: { id, displayName } }: ProfileSummaryProps) {
+export function ProfileSummary({ profile }: ProfileSummaryProps) {
+  const { id, displayName, avatarId, status } = profile;
   const { t } = useTranslation();
   const isContact = useIsContact(id);
   const caption = t(isContact ? 'contacts.profile.isContact' : 'contacts.profile.isNotContact');
   return (
     <IdentitySummary
-      avatar={<Avatar id={id} name={displayName} size={SUMMARY_AVATAR_SIZE} />}
+      avatar={
+        <Avatar
+          id={id}
+          name={displayName}
+          photoId={avatarId}
+          status={status}
+          ringColor="surface"
+          size={SUMMARY_AVATAR_SIZE}
+        />
+      }
       name={displayName}
+      status={t(`media.status.${status}`)}
       caption={isContact === undefined ? undefined : caption}
     />
   );

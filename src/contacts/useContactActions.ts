@@ -15,11 +15,11 @@ export function useContactActions() {
   const removal = useRemoveContact();
   const { requestConfirmation, confirmationDialog } = useConfirmation();
 
+  // The caller can unmount before the response, after which the callbacks of `mutate` do not run.
   function addContact({ id, displayName }: Profile) {
-    addition.mutate(id, {
-      onSuccess: () => showToast(t('contacts.profile.added', { name: displayName })),
-      onError: showError,
-    });
+    addition
+      .mutateAsync(id)
+      .then(() => showToast(t('contacts.profile.added', { name: displayName })), showError);
   }
 
   function confirmRemoval({ id, displayName }: Profile) {

@@ -14,6 +14,7 @@ import { VerifyEmailScreen } from '../screens/VerifyEmailScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { useTheme } from '../theme';
 import { renderChatRoutes } from './chatRoutes';
+import { renderMediaRoutes } from './mediaRoutes';
 import { createNavigationTheme } from './navigationTheme';
 import { Stack } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -61,6 +62,7 @@ function renderRoutes(stage: AccountStage): ReactNode {
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="EditName" component={EditNameScreen} />
           {renderChatRoutes(Stack)}
+          {renderMediaRoutes(Stack)}
         </>
       );
   }

@@ -10,10 +10,13 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useRoomNavigation } from '../chat/useRoomNavigation';
 import { Icon } from '../components/Icon';
+import { useNotificationTarget } from '../push/useNotificationTarget';
 import { ChatListScreen } from '../screens/ChatListScreen';
 import { ContactsScreen } from '../screens/ContactsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { useShareNavigation } from '../sharing/useShareNavigation';
 import { createThemedStyles, fontFamilies, radii, typography, useTheme } from '../theme';
 import type { TabParams } from './routes';
 
@@ -29,6 +32,11 @@ export function TabNavigator() {
   const { fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const height = ICON_AREA_HEIGHT + typography.caption.lineHeight * fontScale + insets.bottom;
+
+  // The tabs stay mounted below every signed-in screen, so they route what arrives from the system.
+  const { openRoom } = useRoomNavigation();
+  useNotificationTarget(({ roomId, seq }) => openRoom(roomId, seq));
+  useShareNavigation();
 
   function createTabOptions(title: string, icon: LucideIcon): BottomTabNavigationOptions {
     return {

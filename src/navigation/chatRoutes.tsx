@@ -13,7 +13,7 @@ export type ChatRouteParams = {
   NewChat: undefined;
   NewGroup: undefined;
   NameGroup: { memberIds: string[] };
-  Room: { roomId: string };
+  Room: { roomId: string; seq?: number };
   RoomInfo: { roomId: string };
   AddMembers: { roomId: string };
   RenameGroup: { roomId: string; name: string };

@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native-stack';
 
 import type { ChatRouteParams } from './chatRoutes';
+import type { MediaRouteParams } from './mediaRoutes';
 
 export type TabParams = {
   Chats: undefined;
@@ -26,7 +27,7 @@ type AccountRouteParams = {
   EditName: undefined;
 };
 
-export type RootStackParams = AccountRouteParams & ChatRouteParams;
+export type RootStackParams = AccountRouteParams & ChatRouteParams & MediaRouteParams;
 
 export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<
   RootStackParams,

@@ -10,6 +10,7 @@ import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { SearchField } from '../components/SearchField';
 import { ConnectionBanners } from '../connection/ConnectionBanners';
+import { DeliveryNotice } from '../notifications/DeliveryNotice';
 import { spacing } from '../theme';
 
 export function ChatListScreen() {
@@ -37,6 +38,7 @@ export function ChatListScreen() {
         onChangeText={setQuery}
         style={styles.search}
       />
+      <DeliveryNotice />
       <ChatList query={query} />
     </Screen>
   );

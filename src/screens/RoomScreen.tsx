@@ -9,14 +9,14 @@ import type { RootScreenProps } from '../navigation/routes';
 import { useRoom } from '../rooms/useRooms';
 
 export function RoomScreen({ route }: RootScreenProps<'Room'>) {
-  const { roomId } = route.params;
+  const { roomId, seq } = route.params;
   const { data: room, error, refetch } = useRoom(roomId);
   return (
     <Screen>
       <RoomHeader room={room} />
       <ConnectionBanners />
       {room ? (
-        <Conversation room={room} />
+        <Conversation room={room} initialSeq={seq} />
       ) : (
         <>
           {error ? <RoomErrorState error={error} onRetry={refetch} /> : <MessageListSkeleton />}

@@ -10,6 +10,7 @@ import { ListRow } from '../components/ListRow';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { ConnectionBanners } from '../connection/ConnectionBanners';
+import { DeliverySettingsCard } from '../notifications/DeliverySettingsCard';
 import { PreferencesCard } from '../settings/PreferencesCard';
 import { ProfileCard } from '../settings/ProfileCard';
 import { spacing } from '../theme';
@@ -25,6 +26,7 @@ export function SettingsScreen() {
       <ScrollView contentContainerStyle={styles.content}>
         <ProfileCard onEditName={() => navigation.navigate('EditName')} />
         <PreferencesCard />
+        <DeliverySettingsCard />
         <Card divided>
           <ListRow
             icon={LogOut}

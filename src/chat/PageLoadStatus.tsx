@@ -5,28 +5,32 @@ import { Button } from '../components/Button';
 import { Text } from '../components/Text';
 import { sizes, spacing, useTheme } from '../theme';
 
-interface OlderMessagesStatusProps {
-  hasOlder: boolean;
+interface PageLoadStatusProps {
+  direction: 'older' | 'newer';
+  hasMore: boolean;
   hasFailed: boolean;
   onRetry: () => void;
 }
 
-/** The space above the oldest loaded message. Its height is constant, so that rows do not shift. */
-export function OlderMessagesStatus({ hasOlder, hasFailed, onRetry }: OlderMessagesStatusProps) {
+/** The space beyond the loaded messages. Its height is constant, so that rows do not shift. */
+export function PageLoadStatus({ direction, hasMore, hasFailed, onRetry }: PageLoadStatusProps) {
   const { colors } = useTheme();
   const { t } = useTranslation();
+  const loadingLabel = t(
+    direction === 'older' ? 'chat.room.loadingOlder' : 'chat.room.loadingNewer'
+  );
   return (
     <View style={styles.status}>
-      {hasOlder && hasFailed && (
+      {hasMore && hasFailed && (
         <>
           <Text role="alert" variant="secondary" color="textMuted" style={styles.message}>
-            {t('chat.room.olderFailed')}
+            {t(`chat.room.${direction}Failed`)}
           </Text>
           <Button variant="text" label={t('common.retry')} onPress={onRetry} />
         </>
       )}
-      {hasOlder && !hasFailed && (
-        <ActivityIndicator aria-label={t('chat.room.loadingOlder')} color={colors.textMuted} />
+      {hasMore && !hasFailed && (
+        <ActivityIndicator aria-label={loadingLabel} color={colors.textMuted} />
       )}
     </View>
   );

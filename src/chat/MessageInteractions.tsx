@@ -1,0 +1,73 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+
+import type { Message, Room } from '../api/types';
+import { ConfirmationsSheet } from '../important/ConfirmationsSheet';
+import { useLinkOpening } from '../links/useLinkOpening';
+import { useMentionOpening } from '../mentions/useMentionOpening';
+import { useNativeModules } from '../native/NativeModulesContext';
+import { MessageActionSheet } from './MessageActionSheet';
+import { MessageHandlersContext, type MessageHandlers } from './MessageHandlers';
+import { useStableCallback } from './useStableCallback';
+
+interface MessageInteractionsProps {
+  room: Room;
+  messages: Message[] | undefined;
+  onJump: (seq: number) => void;
+  onReply: (message: Message) => void;
+  children: ReactNode;
+}
+
+/** Provides the `MessageHandlers` of a room, and renders the sheets and dialogs that they open. */
+export function MessageInteractions({
+  room,
+  messages,
+  onJump,
+  onReply,
+  children,
+}: MessageInteractionsProps) {
+  const { haptics } = useNativeModules();
+  // Sheets hold an id, so that they follow a message that changes or is deleted while open.
+  const [actionsMessageId, setActionsMessageId] = useState<string>();
+  const [confirmationsMessageId, setConfirmationsMessageId] = useState<string>();
+  const linkOpening = useLinkOpening();
+  const openLink = useStableCallback(linkOpening.openLink);
+  const openMention = useStableCallback(useMentionOpening());
+  const jumpToMessage = useStableCallback(onJump);
+
+  const handlers = useMemo<MessageHandlers>(
+    () => ({
+      openActions(messageId) {
+        haptics.trigger('longPress');
+        Keyboard.dismiss();
+        setActionsMessageId(messageId);
+      },
+      openConfirmations: setConfirmationsMessageId,
+      openLink,
+      openMention,
+      jumpToMessage,
+    }),
+    [haptics, openLink, openMention, jumpToMessage]
+  );
+
+  function findMessage(messageId: string | undefined) {
+    return messageId ? messages?.find(message => message.id === messageId) : undefined;
+  }
+
+  return (
+    <MessageHandlersContext value={handlers}>
+      {children}
+      <MessageActionSheet
+        room={room}
+        message={findMessage(actionsMessageId)}
+        onReply={onReply}
+        onClose={() => setActionsMessageId(undefined)}
+      />
+      <ConfirmationsSheet
+        message={findMessage(confirmationsMessageId)}
+        onClose={() => setConfirmationsMessageId(undefined)}
+      />
+      {linkOpening.linkDialog}
+    </MessageHandlersContext>
+  );
+}

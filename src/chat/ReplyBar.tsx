@@ -1,0 +1,31 @@
+import Reply from 'lucide-react-native/icons/reply';
+import { useTranslation } from 'react-i18next';
+
+import type { MessagePreview } from '../api/types';
+import { ComposerBar } from './ComposerBar';
+import { MessageExcerpt } from './MessageExcerpt';
+import { useUserNames } from './useUserNames';
+
+interface ReplyBarProps {
+  preview: MessagePreview;
+  onCancel: () => void;
+}
+
+export function ReplyBar({ preview, onCancel }: ReplyBarProps) {
+  const { t } = useTranslation();
+  const { currentUserId, getName } = useUserNames();
+  const title =
+    preview.senderId === currentUserId
+      ? t('chat.reply.ownTitle')
+      : t('chat.reply.title', { name: getName(preview.senderId) });
+  return (
+    <ComposerBar
+      icon={Reply}
+      tone="accent"
+      cancelLabel={t('chat.reply.cancel')}
+      onCancel={onCancel}
+    >
+      <MessageExcerpt preview={preview} title={title} />
+    </ComposerBar>
+  );
+}

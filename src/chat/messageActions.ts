@@ -1,0 +1,27 @@
+import type { Message, Room } from '../api/types';
+
+export type MessageAction =
+  'reply' | 'copy' | 'pin' | 'unpin' | 'markImportant' | 'deleteForMe' | 'deleteForEveryone';
+
+/** Reports whether the user may mark `message` important and restart its reminders. */
+export function canManageImportance(message: Message, room: Room, userId: string): boolean {
+  return message.senderId === userId || room.role === 'admin';
+}
+
+/** Returns what the user may do with `message`, in the order of the sheet. */
+export function listMessageActions(message: Message, room: Room, userId: string): MessageAction[] {
+  if (message.deletedForAll) return ['deleteForMe'];
+  const isOwn = message.senderId === userId;
+  // The sender and the marker are not recipients, so someone else must be in the room.
+  const hasRecipients = room.memberCount > (isOwn ? 1 : 2);
+  const canMark = hasRecipients && canManageImportance(message, room, userId);
+  const actions: (MessageAction | false)[] = [
+    'reply',
+    Boolean(message.text) && 'copy',
+    room.role === 'admin' && (room.pinnedMessage?.id === message.id ? 'unpin' : 'pin'),
+    canMark && !message.importance && 'markImportant',
+    'deleteForMe',
+    isOwn && 'deleteForEveryone',
+  ];
+  return actions.filter(action => action !== false);
+}

@@ -1,0 +1,27 @@
+export const important = {
+  label: 'Important',
+  confirm: 'Confirm',
+  youConfirmed: 'You confirmed',
+  confirmationQueued: 'Confirmed. Waiting to send.',
+  progress: '{{confirmedCount}}/{{recipientCount}} confirmed',
+  markedBy: 'Marked important by {{name}}',
+  markTitle: 'Mark as important?',
+  markMessage:
+    'Everyone else here is reminded every 15 minutes until they confirm, even if they muted this chat. This can’t be undone.',
+  composerTitle: 'Important message',
+  composerHint: 'Reminds every 15 minutes until confirmed',
+  cancel: 'Send as a normal message',
+  exhausted_one: 'Reminders have ended. {{count}} person still hasn’t confirmed.',
+  exhausted_other: 'Reminders have ended. {{count}} people still haven’t confirmed.',
+  remindAgain: 'Remind again',
+  reminded: 'Reminder sent',
+  list: {
+    unconfirmed: 'Not confirmed · {{count}}',
+    confirmed: 'Confirmed · {{count}}',
+    notReminded: 'No reminder yet',
+    reminderCount_one: 'Reminded {{count}} time',
+    reminderCount_other: 'Reminded {{count}} times',
+    arrived: 'Arrived {{time}}',
+    empty: 'Nobody in this chat needs to confirm it.',
+  },
+};

@@ -1,0 +1,93 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import type { UserStatus } from '../api/types';
+import { useErrorToast } from '../chat/useErrorToast';
+import { statusColors } from '../components/AvatarStatusDot';
+import { Text } from '../components/Text';
+import { useNativeModules } from '../native/NativeModulesContext';
+import { useSetStatus } from '../session/useAccountMutations';
+import { useCurrentUser } from '../session/useSession';
+import { createThemedStyles, opacities, radii, sizes, spacing, useTheme } from '../theme';
+
+/** Pairs wrap together, which gives one row where the labels fit and a 2 by 2 grid elsewhere. */
+const STATUS_PAIRS: [UserStatus, UserStatus][] = [
+  ['available', 'busy'],
+  ['meeting', 'on_call'],
+];
+
+export function StatusPicker() {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { t } = useTranslation();
+  const { haptics } = useNativeModules();
+  const showError = useErrorToast();
+  const savedStatus = useCurrentUser().status;
+  const { mutate, isPending, variables } = useSetStatus();
+  const selectedStatus = isPending ? variables : savedStatus;
+
+  function selectStatus(status: UserStatus) {
+    haptics.trigger('selection');
+    mutate(status, { onError: showError });
+  }
+
+  function renderOption(status: UserStatus) {
+    const isSelected = status === selectedStatus;
+    return (
+      <Pressable
+        key={status}
+        role="radio"
+        aria-label={t(`status.options.${status}`)}
+        aria-checked={isSelected}
+        onPress={() => selectStatus(status)}
+        style={({ pressed }) => [
+          styles.option,
+          isSelected && styles.selected,
+          pressed && styles.pressed,
+        ]}
+      >
+        <View style={[styles.dot, { backgroundColor: colors[statusColors[status]] }]} />
+        <Text variant="secondary" weight="medium">
+          {t(`status.options.${status}`)}
+        </Text>
+      </Pressable>
+    );
+  }
+
+  return (
+    <View role="radiogroup" aria-label={t('status.label')} style={styles.picker}>
+      {STATUS_PAIRS.map(pair => (
+        <View key={pair[0]} style={styles.pair}>
+          {pair.map(renderOption)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const GAP = 6;
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  picker: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
+  pair: { flexGrow: 1, flexDirection: 'row', gap: GAP },
+  option: {
+    flexGrow: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: GAP,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.pill,
+  },
+  selected: {
+    paddingHorizontal: GAP - 1,
+    borderWidth: 2,
+    borderColor: colors.accent,
+    backgroundColor: colors.accentSoft,
+  },
+  pressed: { opacity: opacities.pressed },
+  dot: { width: spacing.sm, height: spacing.sm, borderRadius: radii.pill },
+}));
