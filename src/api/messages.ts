@@ -48,7 +48,5 @@ export function createMessagesApi({ http, send }: ApiClient) {
       send(signal =>
         http.POST('/messages/{messageId}/reminders', { params: { path: { messageId } }, signal })
       ),
-    checkLink: (url: string) =>
-      send(signal => http.POST('/links/check', { body: { url }, signal })),
   };
 }

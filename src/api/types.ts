@@ -8,7 +8,6 @@ export type Device = Schemas['Device'];
 export type ErrorCode = Schemas['ErrorCode'];
 export type Language = Schemas['Language'];
 export type Link = Schemas['Link'];
-export type LinkCheck = Schemas['LinkCheck'];
 export type MediaCategory = Schemas['MediaCategory'];
 export type Member = Schemas['Member'];
 export type Mention = Schemas['Mention'];

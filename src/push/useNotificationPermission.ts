@@ -13,7 +13,6 @@ export function useNotificationPermission() {
 
   return {
     status: useAppSelector(state => state.push.permissionStatus),
-    request: (): void => updatePermission(permissions, store, 'request'),
     openSettings: (): void => void permissions.openSettings('notifications'),
   };
 }

@@ -1,5 +1,4 @@
-import type { LinkCheck } from '../api/types';
-import { useEngineMutation, useWriteMutation, type Mutation } from '../state/useMutations';
+import { useWriteMutation, type Mutation } from '../state/useMutations';
 
 export function usePinMessage(roomId: string): Mutation<string, void> {
   return useWriteMutation((api, messageId) => api.rooms.pinMessage(roomId, { messageId }), roomId);
@@ -25,8 +24,4 @@ export function useDeleteMessage(roomId: string): Mutation<string, void> {
 
 export function useRestartReminders(roomId: string): Mutation<string, void> {
   return useWriteMutation((api, messageId) => api.messages.restartReminders(messageId), roomId);
-}
-
-export function useCheckLink(): Mutation<string, LinkCheck> {
-  return useEngineMutation(({ api }, url) => api.messages.checkLink(url));
 }

@@ -1,7 +1,7 @@
 import createLimiter from 'p-limit';
 
 import { ApiError } from '../api/errors';
-import type { Files } from '../native/files';
+import type { FilePath, Files } from '../native/files';
 import type { AppStore } from '../state/store';
 import { createDiskCache, type CachedFile } from './diskCache';
 import { getExtension, type StagedContent } from './stagedFile';
@@ -76,9 +76,12 @@ export function createMediaCache(files: Files, client: TransferClient, store: Ap
       if (await findFile({ id })) {
         return;
       }
-      await diskCache.addFile(getMediaKey({ id }), getExtension(name), async cachePath =>
-        files.stage(await files.getUri(path), cachePath)
-      );
+      await diskCache.addFile(getMediaKey({ id }), getExtension(name), async cachePath => {
+        // A copy is not atomic, and the cache cannot tell a truncated file from a complete one.
+        const partialPath: FilePath = `${path}.part`;
+        await files.stage(await files.getUri(path), partialPath);
+        await files.move(partialPath, cachePath);
+      });
     },
 
     async removeAttachment(id: string) {

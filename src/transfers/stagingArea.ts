@@ -34,7 +34,7 @@ export function startStagingArea(files: Files, store: AppStore) {
     }
     const usedPaths = [...heldPaths, ...selectQueuedPaths(state)];
     for (const { path } of stagedFiles) {
-      // The prefix test also keeps a copy in progress, whose name can extend that of its target.
+      // The prefix test also keeps a copy in progress, whose name extends that of its source.
       if (path.startsWith(PATH_PREFIX) && !usedPaths.some(usedPath => path.startsWith(usedPath))) {
         await files.remove(path);
         store.dispatch(transferEnded(path));
