@@ -78,6 +78,26 @@ func TestTheFirstLoginHasChatsAndTheLastHasNone(t *testing.T) {
 	require.Empty(t, fetchJSON[api.RoomList](client, "/rooms").Rooms)
 }
 
+func TestSeededPhotoDownloads(t *testing.T) {
+	client, _ := startDevServer(t, t.TempDir())
+	signIn(client, loadLogins(t)[0])
+	roomID := fetchJSON[api.RoomList](client, "/rooms").Rooms[0].ID
+
+	page := fetchJSON[api.MessagePage](client, "/rooms/"+roomID+"/media?category=visual")
+
+	client.Download(page.Messages[0].Attachments[0].ID).RequireOK()
+}
+
+func TestAdvancingTheClockRecordsDueReminders(t *testing.T) {
+	client, _ := startDevServer(t, t.TempDir())
+
+	client.Request(http.MethodPost, "/dev/clock/advance", map[string]int{"seconds": 15 * 60}).RequireOK()
+
+	pushes := fetchJSON[inbox.Contents](client, "/dev/inbox.json").Pushes
+	require.Len(t, pushes, 3)
+	require.Equal(t, api.NotificationKindReminder, pushes[0].Kind)
+}
+
 func TestAnExistingDataDirectoryIsKept(t *testing.T) {
 	dataDirectory := t.TempDir()
 	client, stop := startDevServer(t, dataDirectory)

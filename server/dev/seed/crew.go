@@ -1,6 +1,7 @@
 package seed
 
 import (
+	"cmp"
 	"context"
 	"encoding/json"
 	"fmt"
@@ -17,6 +18,9 @@ type login struct {
 	Phone       string `json:"phone"`
 	DisplayName string `json:"displayName"`
 }
+
+// statusesByUser lists the members who are not available.
+var statusesByUser = map[string]api.UserStatus{"pim": api.UserStatusBusy, "arun": api.UserStatusMeeting}
 
 // createCrew onboards every account and makes them mutual contacts.
 func (seeder *seeder) createCrew(ctx context.Context, accountsJSON []byte) error {
@@ -66,7 +70,8 @@ func (seeder *seeder) createAccount(ctx context.Context, login login) error {
 	if err := seeder.linkPhone(ctx, session.User.ID, login.Phone); err != nil {
 		return err
 	}
-	_, err = seeder.Accounts.UpdateUser(ctx, session.User.ID, api.UpdateMeRequest{DisplayName: &login.DisplayName})
+	status := cmp.Or(statusesByUser[handle], api.UserStatusAvailable)
+	_, err = seeder.Accounts.UpdateUser(ctx, session.User.ID, api.UpdateMeRequest{DisplayName: &login.DisplayName, Status: &status})
 	return err
 }
 

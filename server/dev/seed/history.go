@@ -5,7 +5,6 @@ import (
 	"time"
 
 	"nangan.app/server/api"
-	"nangan.app/server/internal/model"
 )
 
 var siteTimeZone = time.FixedZone("Asia/Bangkok", 7*60*60)
@@ -20,12 +19,6 @@ type chat struct {
 	// unreadCounts holds how many of the last messages a member has not read.
 	unreadCounts map[string]int
 	mutedBy      []string
-}
-
-type chatMessage struct {
-	getTime relativeTime
-	sender  string
-	text    string
 }
 
 // relativeTime returns a time in the past of now.
@@ -56,7 +49,7 @@ func (seeder *seeder) createChat(ctx context.Context, chat chat) error {
 	if err != nil {
 		return err
 	}
-	messageIDs, err := seeder.sendMessages(ctx, roomID, chat.messages)
+	messageIDs, err := seeder.sendMessages(ctx, roomID, chat)
 	if err != nil {
 		return err
 	}
@@ -72,20 +65,6 @@ func (seeder *seeder) createChat(ctx context.Context, chat chat) error {
 		}
 	}
 	return nil
-}
-
-func (seeder *seeder) sendMessages(ctx context.Context, roomID string, messages []chatMessage) ([]string, error) {
-	var messageIDs []string
-	for _, message := range messages {
-		seeder.setTime(message.getTime(seeder.startTime))
-		request := api.SendMessageRequest{ClientMessageID: model.NewID(), Text: message.text}
-		messageID, err := seeder.Messages.Send(ctx, seeder.userIDs[message.sender], roomID, request)
-		if err != nil {
-			return nil, err
-		}
-		messageIDs = append(messageIDs, messageID)
-	}
-	return messageIDs, nil
 }
 
 func (seeder *seeder) markRead(ctx context.Context, userID, messageID string) error {

@@ -45,6 +45,13 @@ func CreateIfMissing(ctx context.Context, dataDirectory string, accountsJSON []b
 	if err := createDatabase(ctx, stagingDirectory, accountsJSON); err != nil {
 		return fmt.Errorf("seed %s: %w", dataDirectory, err)
 	}
+	mediaDirectory := filepath.Join(dataDirectory, app.MediaDirectoryName)
+	if err := os.RemoveAll(mediaDirectory); err != nil {
+		return err
+	}
+	if err := os.Rename(filepath.Join(stagingDirectory, app.MediaDirectoryName), mediaDirectory); err != nil {
+		return err
+	}
 	if err := os.Rename(filepath.Join(stagingDirectory, app.DatabaseFileName), databasePath); err != nil {
 		return err
 	}

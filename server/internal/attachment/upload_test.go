@@ -3,8 +3,10 @@ package attachment_test
 import (
 	"bytes"
 	"encoding/json"
+	"errors"
 	"image"
 	"image/jpeg"
+	"io"
 	"net/http"
 	"slices"
 	"testing"
@@ -126,6 +128,36 @@ func TestOversizedUploadLeavesNoObject(t *testing.T) {
 	require.Equal(t, http.StatusRequestEntityTooLarge, status)
 	require.Contains(t, body.String(), api.ErrorCodeFileTooLarge)
 	require.Zero(t, server.CountMediaFiles())
+}
+
+func TestImageOver100MegapixelsLeavesNoObject(t *testing.T) {
+	crew := apptest.StartCrew(t)
+	// The frame header's height and width change from 300×400 to 20,000×20,000.
+	content := bytes.Replace(encodePhoto(t, 1), []byte{0x01, 0x2C, 0x01, 0x90}, []byte{0x4E, 0x20, 0x4E, 0x20}, 1)
+
+	response := crew.Pim.PostUpload(apptest.HashContent(content), "site.jpg", content)
+
+	response.RequireError(http.StatusRequestEntityTooLarge, api.ErrorCodeImageTooLarge)
+	require.Zero(t, crew.CountMediaFiles())
+}
+
+func TestTextSentDuringAnUploadArrivesFirst(t *testing.T) {
+	crew := apptest.StartCrew(t)
+	request := buildUploadRequest(t, crew.Server, crew.Pim, 0, 1<<20)
+	content := request.Body
+	pipeReader, pipeWriter := io.Pipe()
+	request.Body = pipeReader
+	status := make(chan int, 1)
+	go func() { status <- sendRequest(t, request, io.Discard) }()
+	_, err := io.CopyN(pipeWriter, content, 1<<19)
+	require.NoError(t, err)
+
+	sent := crew.Pim.SendText(crew.RoomID, "Photo on its way")
+
+	require.Equal(t, sent.ID, crew.Lek.GetRoom(crew.RoomID).LastMessage.ID)
+	_, err = io.Copy(pipeWriter, content)
+	require.NoError(t, errors.Join(err, pipeWriter.Close()))
+	require.Equal(t, http.StatusOK, <-status)
 }
 
 func TestEmptyFileIsRefused(t *testing.T) {

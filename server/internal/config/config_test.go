@@ -2,6 +2,7 @@ package config_test
 
 import (
 	"os"
+	"path/filepath"
 	"strings"
 	"testing"
 	"time"
@@ -40,15 +41,17 @@ func TestLoadNamesEveryMissingVariable(t *testing.T) {
 
 func TestLoadNamesAnInvalidVariable(t *testing.T) {
 	for variable, value := range map[string]string{
-		"NANGAN_PUBLIC_URL":      "chat.example.com",
-		"NANGAN_SMS_GATEWAY_URL": "http://sms.example.com",
-		"NANGAN_SMTP_ENCRYPTION": "none",
-		"NANGAN_SMTP_PORT":       "70000",
-		"NANGAN_SMTP_USERNAME":   "user-without-password",
-		"NANGAN_MAIL_FROM":       "Nangan",
-		"NANGAN_TRUSTED_PROXIES": "proxy.example.com",
-		"NANGAN_LOG_LEVEL":       "verbose",
-		"NANGAN_LIMIT_SMS_CODES": "5 per hour",
+		"NANGAN_PUBLIC_URL":           "chat.example.com",
+		"NANGAN_SMS_GATEWAY_URL":      "http://sms.example.com",
+		"NANGAN_SMTP_ENCRYPTION":      "none",
+		"NANGAN_PUSH_RELAY_URL":       "https://relay-without-token.example.com",
+		"NANGAN_LINK_BLOCK_LIST_FILE": "missing.txt",
+		"NANGAN_SMTP_PORT":            "70000",
+		"NANGAN_SMTP_USERNAME":        "user-without-password",
+		"NANGAN_MAIL_FROM":            "Nangan",
+		"NANGAN_TRUSTED_PROXIES":      "proxy.example.com",
+		"NANGAN_LOG_LEVEL":            "verbose",
+		"NANGAN_LIMIT_SMS_CODES":      "5 per hour",
 	} {
 		t.Run(variable, func(t *testing.T) {
 			_, err := loadWithVariable(variable, value)
@@ -77,6 +80,16 @@ func TestLoadReadsARateLimit(t *testing.T) {
 
 	require.NoError(t, err)
 	require.Equal(t, ratelimit.Limit{Count: 3, Window: 30 * time.Minute}, settings.SMSCodes)
+}
+
+func TestLoadReadsTheBlockListFile(t *testing.T) {
+	path := filepath.Join(t.TempDir(), "blocked.txt")
+	require.NoError(t, os.WriteFile(path, []byte("scam.example\n"), 0o600))
+
+	settings, err := loadWithVariable("NANGAN_LINK_BLOCK_LIST_FILE", path)
+
+	require.NoError(t, err)
+	require.Equal(t, config.DomainList{"scam.example"}, settings.BlockedDomains)
 }
 
 func TestExampleFileAndDocumentationListEveryVariable(t *testing.T) {
