@@ -131,7 +131,6 @@ test('the pin jumps to a message far back, and one press returns to the latest',
 test('a quote jumps to its message, from which scrolling loads the later ones', async ({
   openApp,
   api,
-  t,
 }) => {
   const { roomId, admin, message } = await createGateMessage(api);
   await sendNumberedMessages(admin, roomId, 150);

@@ -50,6 +50,11 @@ export function Composer({ ref, room, onSend }: ComposerProps) {
   const limit = LIMITS.messageTextMaxLength;
   const excess = countCodePoints(text) - limit;
 
+  /** Waits a frame, because a sheet that is closing holds the focus until it unmounts. */
+  function focusInput() {
+    requestAnimationFrame(() => inputRef.current?.focus());
+  }
+
   useImperativeHandle(ref, () => ({
     startReply(message) {
       updateDraft({ replyTo: createMessagePreview(message) });
@@ -61,11 +66,6 @@ export function Composer({ ref, room, onSend }: ComposerProps) {
     setIsImportant(false);
     onSend();
   });
-
-  /** Waits a frame, because a sheet that is closing holds the focus until it unmounts. */
-  function focusInput() {
-    requestAnimationFrame(() => inputRef.current?.focus());
-  }
 
   function startImportantMessage() {
     setIsImportant(true);

@@ -10,6 +10,7 @@ import { MessageRow } from './MessageRow';
 import { PageLoadStatus } from './PageLoadStatus';
 import { DaySeparator, SystemMessage, UnreadSeparator } from './TimelineMarkers';
 import { getIncomingMessages, getRowSeq, type TimelineRow } from './timelineRows';
+import { useJumpAlignment } from './useJumpAlignment';
 import type { ListPosition } from './useListPosition';
 import { AUTOSCROLL_THRESHOLD, useScrollProgress } from './useScrollProgress';
 import type { Timeline } from './useTimeline';
@@ -20,8 +21,6 @@ const FOLLOWING_CONTENT_POSITION = {
 };
 /** A page that is appended to an old range must not carry the viewport along. */
 const FIXED_CONTENT_POSITION = { startRenderingFromBottom: true };
-/** Leaves some earlier messages visible above the target of a jump. */
-const JUMP_OFFSET = { viewOffset: -96 };
 
 interface MessageListProps {
   timeline: Timeline;
@@ -39,7 +38,8 @@ export function MessageList({
 }: MessageListProps) {
   const { data: messages = [], rows, hasOlder, olderError, loadOlder } = timeline;
   const { hasNewer, newerError, loadNewer, isJumping } = timeline;
-  const { listRef, initialIndex, hasJumped, highlightedSeq, keepPosition, showLatest } = position;
+  const { listRef, initialIndex, highlightedSeq, keepPosition, showLatest } = position;
+  const alignmentProps = useJumpAlignment(position);
   const currentUserId = useCurrentUser().id;
   const { isAtEnd, seenSeq, ...scrollHandlers } = useScrollProgress(rows, initialSeenSeq);
 
@@ -71,13 +71,13 @@ export function MessageList({
     <View style={styles.container}>
       <FlashList
         {...scrollHandlers}
+        {...alignmentProps}
         ref={listRef}
         data={rows}
         renderItem={renderRow}
         keyExtractor={row => row.key}
         getItemType={row => row.type}
         initialScrollIndex={initialIndex}
-        initialScrollIndexParams={hasJumped && initialIndex !== undefined ? JUMP_OFFSET : undefined}
         maintainVisibleContentPosition={
           hasNewer ? FIXED_CONTENT_POSITION : FOLLOWING_CONTENT_POSITION
         }

@@ -15,6 +15,7 @@ interface PersonRowProps extends Omit<ListRowProps, 'title' | 'leading' | 'icon'
 export function PersonRow({
   userId,
   avatarSize = PERSON_AVATAR_SIZE,
+  showsStatus = true,
   ...rowProps
 }: PersonRowProps) {
   const { t } = useTranslation();

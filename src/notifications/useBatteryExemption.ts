@@ -13,17 +13,12 @@ export function useBatteryExemption() {
   const showError = useErrorToast();
   const { data, refetch } = useQuery({
     queryKey: ['batteryExemption'],
-    networkMode: 'always',
     queryFn: async () => ({
       status: await permissions.check('background'),
       isDismissed: (await storage.getItem(DISMISSAL_KEY)) !== null,
     }),
   });
-  const options = {
-    networkMode: 'always',
-    onSuccess: () => refetch(),
-    onError: showError,
-  } as const;
+  const options = { onSuccess: () => refetch(), onError: showError };
   const request = useMutation({ ...options, mutationFn: () => permissions.request('background') });
   const dismissal = useMutation({
     ...options,
