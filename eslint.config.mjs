@@ -31,6 +31,7 @@ const importRestrictions = {
       'react-native-permissions',
       'react-native-share',
       'react-native-video',
+      'react-native-vision-camera*',
     ],
     message: 'Only src/native/phone imports this library. Call useNativeModules instead.',
   },

@@ -1,6 +1,7 @@
 // Hermes lacks crypto.getRandomValues, which uuid needs, so this import comes first.
 import 'react-native-get-random-values';
 
+import { createElement, useEffect } from 'react';
 import { AppRegistry } from 'react-native';
 
 import { name as appName } from './app.json';
@@ -14,4 +15,11 @@ const serverUrl = process.env.NANGAN_SERVER_URL;
 
 const App = createApp({ nativeModules, serverUrl });
 
-AppRegistry.registerComponent(appName, () => App);
+function Root() {
+  useEffect(() => {
+    void nativeModules.incomingLinks.readLaunchLink();
+  }, []);
+  return createElement(App);
+}
+
+AppRegistry.registerComponent(appName, () => Root);

@@ -28,6 +28,7 @@ export const mediaPicker: MediaPicker = {
     const accept = mediaType === 'photo' ? 'image/*' : 'video/*';
     return prepareAll(await chooseFiles({ accept, capture: 'environment' }));
   },
+  recoverCapture: async () => [],
   async pickFromGallery({ maxCount, allowsVideos }) {
     const accept = allowsVideos ? 'image/*,video/*' : 'image/*';
     const files = await chooseFiles({ accept, multiple: maxCount > 1 });

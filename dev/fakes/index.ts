@@ -1,4 +1,6 @@
+import { createLinkQueue, type LinkQueue } from '../../src/native/incomingLinks';
 import type { NativeModules } from '../../src/native/modules';
+import { touchShortcuts } from '../../src/native/shortcuts';
 import { createFakeClipboard, type FakeClipboard } from './clipboard';
 import { createFakeExternalApps, type FakeExternalApps } from './externalApps';
 import { createFakeFiles, type FakeFiles } from './files';
@@ -8,6 +10,7 @@ import { createFakeMediaPicker, type FakeMediaPicker } from './mediaPicker';
 import { createFakeNetworkMonitor, type FakeNetworkMonitor } from './network';
 import { createFakeNotifications, type FakeNotifications } from './notifications';
 import { createFakePermissions, type FakePermissions } from './permissions';
+import { createFakeQrScanner, type FakeCamera } from './qrScanner';
 import { createFakeShareIntake, type FakeShareIntake } from './shareIntake';
 import { createFakeStorage } from './storage';
 import { createFakeTokenStore } from './tokenStore';
@@ -24,6 +27,9 @@ export interface FakeNativeModules extends NativeModules {
   mediaPicker: FakeMediaPicker;
   files: FakeFiles;
   shareIntake: FakeShareIntake;
+  incomingLinks: LinkQueue;
+  /** Controls `QrScanner`. */
+  camera: FakeCamera;
 }
 
 /** Creates the in-memory modules of an online English phone with a fresh install. */
@@ -43,6 +49,9 @@ export function createFakeNativeModules(): FakeNativeModules {
     mediaPicker: createFakeMediaPicker(),
     files: createFakeFiles(),
     shareIntake: createFakeShareIntake(),
+    incomingLinks: createLinkQueue(),
+    shortcuts: touchShortcuts,
     VideoPlayer: FakeVideoPlayer,
+    ...createFakeQrScanner(),
   };
 }

@@ -91,3 +91,24 @@ textarea {
     visibility: hidden;
   }
 }
+
+.camera-picture {
+  flex: 1;
+  background: linear-gradient(160deg, #5d6870, #2b333a);
+}
+
+.camera-form {
+  position: fixed;
+  inset: 72px 16px auto;
+  display: flex;
+  gap: 8px;
+}
+
+.camera-form > * {
+  padding: 10px 14px;
+  font: 15px Anuphan-Regular;
+}
+
+.camera-form > input {
+  flex: 1;
+}

@@ -1,4 +1,6 @@
+import { createLinkQueue } from '../../src/native/incomingLinks';
 import type { LocalNotification } from '../../src/native/notifications';
+import { touchShortcuts } from '../../src/native/shortcuts';
 import { createFakeForegroundService } from '../fakes/foregroundService';
 import { createFakeHaptics } from '../fakes/haptics';
 import { createFakeNotifications } from '../fakes/notifications';
@@ -7,6 +9,7 @@ import { createFakeShareIntake } from '../fakes/shareIntake';
 import { createBannerRenderer } from './notificationBanner';
 import type { DeviceSettings, LaunchIntent } from './previewDevice';
 import { injectShare, listenForDrops } from './shareInjection';
+import { createSimulatedCamera } from './simulatedCamera';
 import { DEVICE_SETTINGS_KEY, LAUNCH_INTENT_KEY, NOTIFICATIONS_KEY } from './storageKeys';
 
 function readStoredValue<Value>(key: string): Value | null {
@@ -19,6 +22,8 @@ export async function createSimulatedModules() {
   const renderBanner = settings.hidesBanners ? undefined : createBannerRenderer();
   const permissions = createFakePermissions();
   const shareIntake = createFakeShareIntake();
+  const incomingLinks = createLinkQueue();
+  const { camera, QrScanner } = createSimulatedCamera(!settings.hidesBanners);
   const notifications = createFakeNotifications(permissions, () => {
     sessionStorage.setItem(NOTIFICATIONS_KEY, JSON.stringify(notifications.displayed));
     renderBanner?.(notifications);
@@ -43,11 +48,16 @@ export async function createSimulatedModules() {
   if (launchIntent?.share) {
     await injectShare(shareIntake, launchIntent.share);
   }
+  if (launchIntent?.url) {
+    incomingLinks.receive(launchIntent.url);
+  }
   listenForDrops(shareIntake);
 
   window.previewDevice = {
     permissions,
     notifications,
+    camera,
+    incomingLinks,
     updateSettings,
     injectShare: share => injectShare(shareIntake, share),
   };
@@ -55,6 +65,9 @@ export async function createSimulatedModules() {
     permissions,
     notifications,
     shareIntake,
+    incomingLinks,
+    QrScanner,
+    shortcuts: touchShortcuts,
     haptics: createFakeHaptics(),
     foregroundService: createFakeForegroundService(),
   };

@@ -8,8 +8,8 @@ import type { TestFile } from './media';
 
 export type DeviceDriver = Awaited<ReturnType<typeof createDeviceDriver>>;
 
-interface ShareOptions {
-  /** Restarts the app with the share, as when it was not running. */
+interface IntentOptions {
+  /** Restarts the app with the share or the link, as when it was not running. */
   isColdStart?: boolean;
 }
 
@@ -38,7 +38,7 @@ export async function createDeviceDriver(page: Page) {
     await page.reload();
   }
 
-  async function injectShare(share: InjectedShare, { isColdStart }: ShareOptions = {}) {
+  async function injectShare(share: InjectedShare, { isColdStart }: IntentOptions = {}) {
     if (isColdStart) {
       await relaunch({ share });
     } else {
@@ -97,8 +97,8 @@ export async function createDeviceDriver(page: Page) {
       const [chooser] = await Promise.all([page.waitForEvent('filechooser'), openPicker()]);
       await chooser.setFiles(files);
     },
-    shareText: (text: string, options?: ShareOptions) => injectShare({ text }, options),
-    shareFiles: (files: TestFile[], options?: ShareOptions) =>
+    shareText: (text: string, options?: IntentOptions) => injectShare({ text }, options),
+    shareFiles: (files: TestFile[], options?: IntentOptions) =>
       injectShare(
         {
           files: files.map(({ buffer, ...file }) => ({
@@ -108,6 +108,28 @@ export async function createDeviceDriver(page: Page) {
         },
         options
       ),
+
+    /** Waits for an active scanner, and shows it a QR code that holds `text`. */
+    async scanCode(text: string) {
+      await page.waitForFunction(() => window.previewDevice?.camera.isScanning);
+      await (await getDevice()).evaluate((device, value) => device.camera.scan(value), text);
+    },
+    isTorchOn: async () => (await getDevice()).evaluate(device => device.camera.isTorchOn),
+    /** Makes the scanners that start later fail, until the next reload. */
+    async setCameraBroken(isBroken: boolean) {
+      const deviceHandle = await getDevice();
+      await deviceHandle.evaluate((device, value) => {
+        device.camera.isBroken = value;
+      }, isBroken);
+    },
+    async openLink(url: string, { isColdStart }: IntentOptions = {}) {
+      if (isColdStart) {
+        await relaunch({ url });
+      } else {
+        const deviceHandle = await getDevice();
+        await deviceHandle.evaluate((device, value) => device.incomingLinks.receive(value), url);
+      }
+    },
 
     getOpenedUrls: async () => [...openedUrls],
     getClipboardText: () => page.evaluate(() => navigator.clipboard.readText()),

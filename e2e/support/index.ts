@@ -6,3 +6,4 @@ export type { AppPage } from './app';
 export type { DevServer, Push } from './devServer';
 export { test } from './fixtures';
 export { createTestFile, createTestImage, createTestVideo, type TestFile } from './media';
+export { readQrCode } from './qrCode';

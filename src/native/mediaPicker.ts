@@ -26,6 +26,11 @@ export interface PickedFile extends LocalFile {
  */
 export interface MediaPicker {
   capture(mediaType: 'photo' | 'video'): Promise<PickedFile[]>;
+  /**
+   * Resolves, once, the photo of a `capture` during which Android ended the process, and an empty
+   * array if there is none. The next `capture` discards that photo.
+   */
+  recoverCapture(): Promise<PickedFile[]>;
   pickFromGallery(options: { maxCount: number; allowsVideos: boolean }): Promise<PickedFile[]>;
   /** Every result has the kind `file` and keeps its full resolution. */
   pickFiles(): Promise<PickedFile[]>;

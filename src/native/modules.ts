@@ -4,11 +4,14 @@ import type { ExternalApps } from './externalApps';
 import type { Files } from './files';
 import type { ForegroundService } from './foregroundService';
 import type { Haptics } from './haptics';
+import type { IncomingLinks } from './incomingLinks';
 import type { MediaPicker } from './mediaPicker';
 import type { NetworkMonitor } from './network';
 import type { Notifications } from './notifications';
 import type { Permissions } from './permissions';
+import type { QrScanner } from './qrScanner';
 import type { ShareIntake } from './shareIntake';
+import type { Shortcuts } from './shortcuts';
 import type { KeyValueStorage } from './storage';
 import type { TokenStore } from './tokenStore';
 import type { VideoPlayer } from './videoPlayer';
@@ -28,5 +31,9 @@ export interface NativeModules {
   mediaPicker: MediaPicker;
   files: Files;
   shareIntake: ShareIntake;
+  incomingLinks: IncomingLinks;
+  shortcuts: Shortcuts;
   VideoPlayer: VideoPlayer;
+  /** Null on a computer. */
+  QrScanner: QrScanner | null;
 }

@@ -60,3 +60,6 @@ const lightColors: Colors = {
 export const colorsByScheme: Record<ColorScheme, Colors> = { dark: darkColors, light: lightColors };
 
 export const avatarColors = ['#0369A1', '#047857', '#B45309', '#6D28D9', '#BE185D', '#0F766E'];
+
+/** The same in both themes, because not every scanner reads an inverted code. */
+export const qrCodeColors = { foreground: '#101418', background: '#FFFFFF' };

@@ -1,21 +1,24 @@
 import type { NativeModules } from '../modules';
+import { touchShortcuts } from '../shortcuts';
 import { clipboard } from './clipboard';
 import { getDeviceInfo } from './device';
 import { externalApps } from './externalApps';
 import { files } from './files';
 import { createForegroundService } from './foregroundService';
 import { haptics } from './haptics';
+import { createIncomingLinks } from './incomingLinks';
 import { scopeToInstallation } from './installationScope';
 import { mediaPicker } from './mediaPicker';
 import { createNetworkMonitor } from './network';
 import { createNotifications } from './notifications';
 import { permissions } from './permissions';
+import { QrScanner } from './QrScanner';
 import { shareIntake } from './shareIntake';
 import { appStorage, installationStorage } from './storage';
 import { keychainTokenStore } from './tokenStore';
 import { VideoPlayer } from './VideoPlayer';
 
-export function createPhoneModules(): NativeModules {
+export function createPhoneModules() {
   return {
     storage: appStorage,
     tokenStore: scopeToInstallation(keychainTokenStore, installationStorage),
@@ -30,6 +33,9 @@ export function createPhoneModules(): NativeModules {
     mediaPicker,
     files,
     shareIntake,
+    incomingLinks: createIncomingLinks(),
+    shortcuts: touchShortcuts,
     VideoPlayer,
-  };
+    QrScanner,
+  } satisfies NativeModules;
 }

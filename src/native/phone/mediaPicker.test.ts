@@ -10,6 +10,7 @@ jest.mock('@react-native-documents/picker', () => ({
   isErrorWithCode: (error: object) => 'code' in error,
 }));
 jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
+jest.mock('./interruptedCapture', () => ({}));
 jest.mock('./specs/NativeMedia', () => ({ convertPhoto: jest.fn(), extractPoster: jest.fn() }));
 
 const jpeg = { uri: 'file:///converted.jpg', bytes: 10, width: 1536, height: 2048 };

@@ -7,6 +7,7 @@ import {
 } from 'react-native-image-picker';
 
 import { getJpegName, type MediaPicker, type PickedFile } from '../mediaPicker';
+import { takeInterruptedPhoto, trackCapture } from './interruptedCapture';
 import NativeMedia from './specs/NativeMedia';
 
 const DEFAULT_MIME = 'application/octet-stream';
@@ -48,7 +49,12 @@ async function prepareAssets(response: ImagePickerResponse, maxCount: number) {
 }
 
 export const mediaPicker: MediaPicker = {
-  capture: async mediaType => prepareAssets(await launchCamera({ mediaType }), 1),
+  capture: mediaType =>
+    trackCapture(async () => prepareAssets(await launchCamera({ mediaType }), 1)),
+  async recoverCapture() {
+    const photo = await takeInterruptedPhoto();
+    return photo ? [await prepareAsset(photo)] : [];
+  },
   async pickFromGallery({ maxCount, allowsVideos }) {
     const response = await launchImageLibrary({
       mediaType: allowsVideos ? 'mixed' : 'photo',
