@@ -72,7 +72,7 @@ export function RootNavigator() {
   const theme = useTheme();
   const stage = useAccountStage();
   return (
-    <NavigationContainer theme={createNavigationTheme(theme)}>
+    <NavigationContainer theme={createNavigationTheme(theme)} documentTitle={{ enabled: false }}>
       <StatusBar barStyle={theme.scheme === 'dark' ? 'light-content' : 'dark-content'} />
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {renderRoutes(stage)}
