@@ -6,13 +6,13 @@ import {
   attachFiles,
   countStoredObjects,
   createPhotos,
-  failRequests,
+  failTransfers,
   getCaptionField,
   getTile,
   openAttachSheet,
   OVERSIZED_BYTE_COUNT,
   sendPreview,
-  suspendRequests,
+  suspendTransfers,
   UPLOAD_PATTERN,
   waitForImage,
 } from './flows/media';
@@ -121,7 +121,7 @@ test('a cancelled upload sends and stores nothing', async ({
   t,
 }) => {
   const initialObjectCount = await countStoredObjects(server);
-  const resumeUploads = await suspendRequests(page, UPLOAD_PATTERN);
+  const resumeUploads = await suspendTransfers(page, UPLOAD_PATTERN);
   await attachFiles(page, t, 'gallery', await createPhotos(page, 1));
   await sendPreview(page, t, CAPTION);
 
@@ -135,7 +135,7 @@ test('a cancelled upload sends and stores nothing', async ({
 });
 
 test('text sent during an upload arrives first', async ({ room: { page, peer, roomId }, t }) => {
-  const resumeUploads = await suspendRequests(page, UPLOAD_PATTERN);
+  const resumeUploads = await suspendTransfers(page, UPLOAD_PATTERN);
   await attachFiles(page, t, 'gallery', await createPhotos(page, 1));
   await sendPreview(page, t, CAPTION);
   await expect(page.getByRole('progressbar', { name: t('media.upload.label') })).toBeVisible();
@@ -150,7 +150,7 @@ test.describe(() => {
   test.use({ allowedError: /status of 507/ });
 
   test('a refused upload shows the cause and is sent on Retry', async ({ room: { page }, t }) => {
-    await failRequests(page, UPLOAD_PATTERN, 507, 'storage_full');
+    await failTransfers(page, UPLOAD_PATTERN, 507, 'storage_full');
     await attachFiles(page, t, 'gallery', await createPhotos(page, 1));
     await sendPreview(page, t);
     await expect(page.getByText(t('errors.codes.storage_full'))).toBeVisible();

@@ -4,12 +4,12 @@ import { getVisibleText, goBack, openRoom, restartOnceStored } from './flows/cha
 import {
   createPhotos,
   DOWNLOAD_PATTERN,
-  failRequests,
+  failTransfers,
   getTile,
   openRoomSection,
   postFiles,
   selectRoomSection,
-  suspendRequests,
+  suspendTransfers,
   waitForImage,
 } from './flows/media';
 import { ROOM_NAME, test } from './flows/mediaRoom';
@@ -90,7 +90,7 @@ test('a tile keeps its size when its photo loads', async ({
   server,
   t,
 }) => {
-  const resumeDownloads = await suspendRequests(page, DOWNLOAD_PATTERN);
+  const resumeDownloads = await suspendTransfers(page, DOWNLOAD_PATTERN);
   await postFiles(server, peer, { roomId, files: await createPhotos(page, 1) });
   const tile = getTile(page, t);
   const { width, height } = (await tile.boundingBox())!;
@@ -108,7 +108,7 @@ test.describe(() => {
     server,
     t,
   }) => {
-    await failRequests(page, DOWNLOAD_PATTERN, 500, 'internal_error');
+    await failTransfers(page, DOWNLOAD_PATTERN, 500, 'internal_error');
     await postFiles(server, peer, { roomId, files: await createPhotos(page, 1) });
     await expect(getTile(page, t)).toContainText(t('media.download.failed'));
     await getTile(page, t).click();

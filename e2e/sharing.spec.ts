@@ -3,6 +3,7 @@ import {
   countStoredObjects,
   getCaptionField,
   getTile,
+  routeTransfers,
   selectChats,
   UPLOAD_PATTERN,
   waitForImage,
@@ -29,7 +30,7 @@ test('one photo shared to three chats reaches all and is stored once', async ({
   const initialObjectCount = await countStoredObjects(server);
   const page = await openApp({ account: accounts[0] });
   let uploadCount = 0;
-  await page.route(UPLOAD_PATTERN, route => {
+  await routeTransfers(page, UPLOAD_PATTERN, route => {
     uploadCount += 1;
     return route.fallback();
   });

@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator, Page, Route } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { createHash, randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
@@ -131,25 +131,36 @@ export async function waitForImage(container: Locator, minWidth = 1) {
     .toBeGreaterThanOrEqual(minWidth);
 }
 
-/** Suspends the requests that match `pattern`. The returned function lets them and later ones pass. */
-export async function suspendRequests(page: Page, pattern: string) {
-  let resumeRequests = () => {};
-  const resumption = new Promise<void>(resolve => (resumeRequests = resolve));
-  await page.route(pattern, async route => {
-    await resumption;
-    await route.fallback();
-  });
-  return resumeRequests;
+/** Routes file transfers only. The preview makes them with XHR, and other requests with fetch. */
+export async function routeTransfers(
+  page: Page,
+  pattern: string,
+  handler: (route: Route) => Promise<void>
+) {
+  await page.route(pattern, route =>
+    route.request().resourceType() === 'xhr' ? handler(route) : route.fallback()
+  );
 }
 
-/** Answers the requests that match `pattern` with an error, until `page.unroute(pattern)`. */
-export async function failRequests(page: Page, pattern: string, status: number, code: string) {
-  await page.route(pattern, route =>
-    route.fulfill({
-      status,
-      headers: { 'Access-Control-Allow-Origin': '*' },
-      json: { code, message: 'failed by the test' },
-    })
+/** Returns a route handler that suspends its requests until `resume` is called. */
+export function createSuspension() {
+  let resume = () => {};
+  const resumption = new Promise<void>(resolve => (resume = resolve));
+  return { resume, handleRoute: (route: Route) => resumption.then(() => route.fallback()) };
+}
+
+/** Returns the function that lets the suspended transfers, and later ones, proceed. */
+export async function suspendTransfers(page: Page, pattern: string) {
+  const { handleRoute, resume } = createSuspension();
+  await routeTransfers(page, pattern, handleRoute);
+  return resume;
+}
+
+/** Answers the transfers that match `pattern` with an error, until `page.unroute(pattern)`. */
+export function failTransfers(page: Page, pattern: string, status: number, code: string) {
+  const headers = { 'Access-Control-Allow-Origin': '*' };
+  return routeTransfers(page, pattern, route =>
+    route.fulfill({ status, headers, json: { code, message: 'failed by the test' } })
   );
 }
 

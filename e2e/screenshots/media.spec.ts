@@ -6,18 +6,20 @@ import {
   attachFiles,
   choosePhoto,
   createPhotos,
+  createSuspension,
   DOWNLOAD_PATTERN,
-  failRequests,
+  failTransfers,
   getCaptionField,
   getTile,
   openAttachSheet,
   openRoomSection,
   OVERSIZED_BYTE_COUNT,
   postFiles,
+  routeTransfers,
   selectChats,
   selectRoomSection,
   sendPreview,
-  suspendRequests,
+  suspendTransfers,
   UPLOAD_PATTERN,
   waitForImage,
 } from '../flows/media';
@@ -28,6 +30,7 @@ import { createTestFile, createTestImage, createTestVideo, expect } from '../sup
 const CAPTION = 'เหล็กเสริมชั้น 12 พร้อมเทแล้ว';
 const DRAWING = createTestFile('แบบชั้น 12 (แก้ไข) rev3.pdf', Buffer.alloc(440_000, '%PDF'));
 const SCHEDULE = createTestFile('pour-schedule.xlsx', Buffer.alloc(38_000, 'PK'));
+const UPLOAD_BYTES_PER_SECOND = 5000;
 const SMALL_PHONE = { width: 320, height: 568 };
 
 test.use({ allowedError: /status of 50[07]/ });
@@ -44,18 +47,27 @@ test('sending', async ({ room: { page }, capture, t }) => {
   await capture(page, 'media-camera-denied');
   await pressButton(page, t('media.permission.dismiss'));
 
-  await failRequests(page, UPLOAD_PATTERN, 507, 'storage_full');
+  await failTransfers(page, UPLOAD_PATTERN, 507, 'storage_full');
   await attachFiles(page, t, 'file', [DRAWING]);
   await expect(getCaptionField(page, t)).toBeVisible();
   await capture(page, 'media-preview-file');
   await sendPreview(page, t);
   await expect(page.getByText(t('errors.codes.storage_full'))).toBeVisible();
 
-  await suspendRequests(page, UPLOAD_PATTERN);
+  await page.unroute(UPLOAD_PATTERN);
+  const session = await page.context().newCDPSession(page);
+  await session.send('Network.enable');
+  await session.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: UPLOAD_BYTES_PER_SECOND,
+  });
   await attachFiles(page, t, 'gallery', photos);
   await getCaptionField(page, t).fill(CAPTION);
   await capture(page, 'media-preview');
   await sendPreview(page, t, CAPTION);
+  await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', /\d\d/);
   await capture(page, 'media-uploading');
 });
 
@@ -96,7 +108,7 @@ test('viewing', async ({ room: { page, owner, peer, roomId }, server, capture, t
   await openRoomSection(page, t, 'visual');
   await waitForImage(getTile(page, t, { position: 9, total: 9 }));
   await capture(page, 'media-tab-visual');
-  const resumeDownloads = await suspendRequests(page, DOWNLOAD_PATTERN);
+  const resumeDownloads = await suspendTransfers(page, DOWNLOAD_PATTERN);
   await getTile(page, t, { kind: 'video', total: 9 }).click();
   await capture(page, 'media-viewer-video');
   await pressButton(page, t('media.viewer.play'));
@@ -107,7 +119,7 @@ test('viewing', async ({ room: { page, owner, peer, roomId }, server, capture, t
   await goBack(page, t);
   await goBack(page, t);
 
-  await suspendRequests(page, DOWNLOAD_PATTERN);
+  await suspendTransfers(page, DOWNLOAD_PATTERN);
   await selectRoomSection(page, t, 'files');
   await page.getByRole('button', { name: SCHEDULE.name }).click();
   await capture(page, 'media-tab-files');
@@ -123,18 +135,18 @@ test('loading, failed and offline', async ({
   t,
 }) => {
   const photos = await createPhotos(page, 3);
-  await failRequests(page, DOWNLOAD_PATTERN, 500, 'internal_error');
+  await failTransfers(page, DOWNLOAD_PATTERN, 500, 'internal_error');
   await postFiles(server, peer, { roomId, files: photos.slice(0, 2) });
   await postFiles(server, peer, { roomId, files: [DRAWING] });
   await expect(getVisibleText(page, t('media.download.failed'))).toHaveCount(2);
   await page.getByRole('button', { name: DRAWING.name }).click();
   await expect(getVisibleText(page, t('media.download.retryHint'))).toBeVisible();
-  await suspendRequests(page, DOWNLOAD_PATTERN);
+  await suspendTransfers(page, DOWNLOAD_PATTERN);
   await postFiles(server, peer, { roomId, files: photos.slice(2) });
   await expect(getTile(page, t)).toBeVisible();
   await capture(page, 'media-room-loading-and-failed');
 
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await routeTransfers(page, DOWNLOAD_PATTERN, route => route.abort('internetdisconnected'));
   await page.setAirplaneMode(true);
   await getTile(page, t, { total: 2 }).click();
   await expect(getVisibleText(page, t('errors.codes.network_unavailable'))).toBeVisible();
@@ -148,14 +160,27 @@ test('loading, failed and offline', async ({
   await capture(page, 'media-tab-offline');
 });
 
+test('unplayable video', async ({ room: { page, peer, roomId }, server, capture, t }) => {
+  await routeTransfers(page, DOWNLOAD_PATTERN, route =>
+    route.fulfill({ headers: { 'Access-Control-Allow-Origin': '*' }, body: 'unsupported codec' })
+  );
+  await postFiles(server, peer, { roomId, files: [await createTestVideo(page)] });
+  await expect(getTile(page, t, { kind: 'video' })).toBeVisible();
+  await capture(page, 'media-video-without-poster');
+  await getTile(page, t, { kind: 'video' }).click();
+  await expect(getHeading(page, t('media.viewer.playbackFailed'))).toBeVisible();
+  await capture(page, 'media-video-unplayable');
+});
+
 test('empty tab and photos', async ({ room: { page }, capture, t }) => {
   await pressButton(page, t('chat.room.info'));
   await choosePhoto(page, t, t('media.photo.group'), await createTestImage(page));
   await capture(page, 'media-group-photo');
-  const resumeRequests = await suspendRequests(page, '**/media?*');
+  const suspension = createSuspension();
+  await page.route('**/media?*', suspension.handleRoute);
   await selectRoomSection(page, t, 'visual');
   await capture(page, 'media-tab-loading');
-  resumeRequests();
+  suspension.resume();
   await expect(getHeading(page, t('media.library.empty.visual'))).toBeVisible();
   await capture(page, 'media-tab-empty');
 

@@ -1,8 +1,8 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar } from '../components/Avatar';
 import { IconCircle } from '../components/IconCircle';
+import { Avatar } from '../media/Avatar';
 import { EditablePhoto } from '../media/EditablePhoto';
 import { useSetAvatar } from '../session/useAccountMutations';
 import { useCurrentUser } from '../session/useSession';

@@ -47,7 +47,7 @@ export function AvatarStatusDot({ status, avatarSize, ringColor }: AvatarStatusD
     <View
       accessible
       role="img"
-      aria-label={t(`media.status.${status}`)}
+      aria-label={t(`status.options.${status}`)}
       style={[styles.dot, appearance]}
     >
       <Icon

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, Pressable } from 'react-native';
 
 import { useUserNames } from '../chat/useUserNames';
-import { Avatar } from '../components/Avatar';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
+import { Avatar } from '../media/Avatar';
 import { createThemedStyles, opacities, radii, sizes, spacing } from '../theme';
 import { useProfiles } from '../users/useProfiles';
 

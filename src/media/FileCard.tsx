@@ -6,6 +6,7 @@ import { Pressable } from 'react-native';
 import type { Attachment } from '../api/types';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
+import { getErrorMessage } from '../i18n/errors';
 import { createThemedStyles, radii } from '../theme';
 import { FileSummary } from './FileSummary';
 import { convertToPercent, formatFileDetails } from './formats';
@@ -32,9 +33,12 @@ export function FileCard({ attachment, note, onLongPress }: FileCardProps) {
       return { text, color: 'accent' } as const;
     }
     if (!error) return undefined;
-    return error.code === 'network_unavailable'
-      ? ({ text: t('media.download.offlineHint'), color: 'warning' } as const)
-      : ({ text: t('media.download.retryHint'), color: 'danger' } as const);
+    if (error.code === 'network_unavailable') {
+      return { text: t('media.download.offlineHint'), color: 'warning' } as const;
+    }
+    const text =
+      error.code === 'internal_error' ? t('media.download.retryHint') : getErrorMessage(error, t);
+    return { text, color: 'danger' } as const;
   }
 
   const status = getStatus();

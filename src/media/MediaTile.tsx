@@ -1,14 +1,13 @@
-import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { createThemedStyles, opacities, radii, spacing } from '../theme';
 import { formatDuration } from './formats';
 import type { Size } from './gridLayout';
 import { MediaImage } from './MediaImage';
 import type { MediaItem } from './mediaItem';
+import { PlayBadge } from './PlayBadge';
 import { usePreviewImage } from './usePreviewImage';
 
 const MAX_PLAY_BADGE_SIZE = 52;
@@ -55,14 +54,10 @@ export function MediaTile({
       onLongPress={onLongPress}
       style={({ pressed }) => [styles.tile, pressed && onPress && styles.pressed]}
     >
-      <MediaImage image={image} width={width} height={height} showsFailure={!isVideo} />
+      <MediaImage image={image} width={width} height={height} showsStatus={!isVideo} />
       {isVideo && overflowCount === 0 && (
         <View style={[StyleSheet.absoluteFill, styles.centered]}>
-          <View
-            style={[styles.playBadge, styles.centered, { width: badgeSize, height: badgeSize }]}
-          >
-            <Icon icon={Play} color="onScrim" size={badgeSize / 2} />
-          </View>
+          <PlayBadge size={badgeSize} />
         </View>
       )}
       {isVideo && item.durationSec !== undefined && (
@@ -85,7 +80,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   tile: { overflow: 'hidden', borderRadius: radii.photo },
   pressed: { opacity: opacities.pressed },
   centered: { alignItems: 'center', justifyContent: 'center' },
-  playBadge: { borderRadius: radii.pill, backgroundColor: colors.scrim },
   duration: {
     position: 'absolute',
     left: spacing.xs,

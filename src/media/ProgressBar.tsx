@@ -32,7 +32,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     height: 4,
     overflow: 'hidden',
     borderRadius: radii.pill,
-    backgroundColor: colors.pressed,
+    backgroundColor: colors.track,
   },
   fill: { flex: 1, borderRadius: radii.pill, backgroundColor: colors.accent },
 }));

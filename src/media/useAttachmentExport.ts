@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { Attachment } from '../api/types';
 import { useToast } from '../components/Toast';
-import { getErrorMessage } from '../i18n/errors';
 import { useNativeModules } from '../native/NativeModulesContext';
 import { useAttachmentFile } from '../transfers/useAttachmentFile';
 import { getContentSource } from './mediaItem';
@@ -13,7 +12,10 @@ const FAILURE_MESSAGE_KEYS = {
   shareFile: 'media.download.shareFailed',
 } as const;
 
-/** Passes an attachment to another app, after downloading it unless it is cached. */
+/**
+ * Passes an attachment to another app, after downloading it unless it is cached. A failed download
+ * is reported through `file.error`.
+ */
 export function useAttachmentExport(attachment: Attachment, method: 'openFile' | 'shareFile') {
   const { t } = useTranslation();
   const showToast = useToast();
@@ -30,7 +32,6 @@ export function useAttachmentExport(attachment: Attachment, method: 'openFile' |
           showToast(t(FAILURE_MESSAGE_KEYS[method]))
         );
       },
-      onError: error => showToast(getErrorMessage(error, t)),
     });
   }
   return { file, exportFile };

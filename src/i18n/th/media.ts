@@ -72,7 +72,7 @@ export const media: Translation<typeof english> = {
   },
   library: {
     label: 'หมวด',
-    sections: { details: 'ข้อมูล', visual: 'รูป/วิดีโอ', files: 'ไฟล์', links: 'ลิงก์' },
+    sections: { details: 'ข้อมูล', visual: 'สื่อ', files: 'ไฟล์', links: 'ลิงก์' },
     empty: { visual: 'ยังไม่มีรูปหรือวิดีโอ', files: 'ยังไม่มีไฟล์', links: 'ยังไม่มีลิงก์' },
     emptyMessage: 'สิ่งที่ส่งในแชทนี้จะรวมอยู่ที่นี่',
   },

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { Attachment } from '../../api/types';
-import { Button } from '../../components/Button';
+import { opacities, spacing } from '../../theme';
 import { useAttachmentFile } from '../../transfers/useAttachmentFile';
 import { getContentSource } from '../mediaItem';
+import { PlayBadge } from '../PlayBadge';
 import { DownloadStatus } from './DownloadStatus';
 
 interface ViewerOverlayProps {
@@ -21,19 +21,25 @@ export function ViewerOverlay({ attachment }: ViewerOverlayProps) {
   const file = useAttachmentFile(getContentSource(attachment), { enabled: !isVideo });
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-      {isVideo && !file.isDownloading ? (
-        <Button
-          icon={Play}
-          label={t('media.viewer.play')}
+      {isVideo && (
+        <Pressable
+          role="button"
+          aria-label={t('media.viewer.play')}
           onPress={() => navigation.navigate('Video', { attachment })}
-        />
-      ) : (
-        <DownloadStatus file={file} />
+          style={({ pressed }) => pressed && styles.pressed}
+        >
+          <PlayBadge size={72} />
+        </Pressable>
       )}
+      <View style={styles.status}>
+        <DownloadStatus file={file} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   overlay: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
+  status: { position: 'absolute', bottom: spacing.lg },
+  pressed: { opacity: opacities.pressed },
 });

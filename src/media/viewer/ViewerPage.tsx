@@ -22,7 +22,7 @@ export function ViewerPage({ attachment, containerSize }: ViewerPageProps) {
   const size = fitContainer(getAspectRatio(attachment), containerSize);
   return (
     <View accessible role="img" aria-label={attachment.name} style={size}>
-      <MediaImage image={preview} {...size} showsFailure={false} />
+      <MediaImage image={preview} {...size} showsStatus={attachment.kind === 'image'} />
       {photo.uri && (
         // `scale` keeps the full resolution for zooming; Android would otherwise downsample.
         <Image source={{ uri: photo.uri }} resizeMethod="scale" style={StyleSheet.absoluteFill} />
