@@ -1,5 +1,4 @@
 export const media = {
-  status: { available: 'Available', busy: 'Busy', meeting: 'In a meeting', on_call: 'On a call' },
   kinds: { image: 'Photo', video: 'Video', file: 'File' },
   counts: { image: '{{count}} photos', video: '{{count}} videos', file: '{{count}} files' },
   itemLabel: '{{kind}} {{position}} of {{total}}',

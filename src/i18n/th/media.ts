@@ -2,7 +2,6 @@ import type { media as english } from '../en/media';
 import type { Translation } from '../translation';
 
 export const media: Translation<typeof english> = {
-  status: { available: 'ว่าง', busy: 'ไม่ว่าง', meeting: 'ประชุมอยู่', on_call: 'ติดสาย' },
   kinds: { image: 'รูปภาพ', video: 'วิดีโอ', file: 'ไฟล์' },
   counts: { image: 'รูปภาพ {{count}} รูป', video: 'วิดีโอ {{count}} คลิป', file: '{{count}} ไฟล์' },
   itemLabel: '{{kind}}ที่ {{position}} จาก {{total}}',
