@@ -114,7 +114,7 @@ test('Remind again starts another round after the eighth reminder', async ({
   const { roomId, sessions } = await createCrew(api, pim, lek);
   const [sender, recipient] = sessions;
   const { id } = await postMessage(sender, roomId, { text: NOTICE, important: true });
-  await exhaustReminders(server, sender);
+  await exhaustReminders(server, sender, roomId);
   const page = await openApp({ account: pim });
   await openRoom(page, CREW_NAME);
 

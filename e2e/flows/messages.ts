@@ -62,13 +62,15 @@ export async function listPushes(server: DevServer, { user }: ApiSession, kind: 
   return (await server.getPushes(user.id)).filter(push => push.kind === kind);
 }
 
-/** Advances the clock through the eight reminders of a round and the report to `sender`. */
-export async function exhaustReminders(server: DevServer, sender: ApiSession) {
+/** Advances the clock through the eight reminders in `roomId` and the report to `sender`. */
+export async function exhaustReminders(server: DevServer, sender: ApiSession, roomId: string) {
   await expect
     .poll(
       async () => {
         await server.advanceClock(REMINDER_INTERVAL_SECONDS);
-        return listPushes(server, sender, 'unconfirmed');
+        return (await listPushes(server, sender, 'unconfirmed')).filter(
+          push => push.roomId === roomId
+        );
       },
       { intervals: [100] }
     )

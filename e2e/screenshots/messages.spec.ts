@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import {
   getChatRow,
   getComposer,
@@ -30,6 +32,12 @@ const SMALL_PHONE = { width: 320, height: 640 };
 const PIN = 'Gate 2 is closed until Friday. Use gate 4.';
 const NOTICE = 'Crane lift at 14:00. Keep zone C clear.';
 const REPLY = 'รับทราบครับ จะย้ายรถปูนไปประตู 4';
+
+/** Presses the backdrop and waits until the sheet has closed. */
+async function closeSheet(page: Page) {
+  await page.mouse.click(200, 80);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
 
 /** Fills a group with a pin, a reply, a mention, an important message and a suspicious link. */
 async function createBusyRoom(api: Api) {
@@ -70,14 +78,14 @@ test('a recipient in a busy room', async ({ openApp, api, capture, t }) => {
   await getProgressButton(page, t, 0, 4).click();
   await expect(getVisibleText(page, t('common.loadFailed'))).toBeVisible();
   await capture(page, 'messages-confirmations-offline');
-  await page.keyboard.press('Escape');
+  await closeSheet(page);
   await page.setAirplaneMode(false);
   await expect(getProgressButton(page, t, 1, 4)).toBeVisible();
   await capture(page, 'messages-confirmed');
 });
 
 test('the sender of an important message', async ({ openApp, api, server, capture, t }) => {
-  const { admin, driver, foreman, notice } = await createBusyRoom(api);
+  const { roomId, admin, driver, foreman, notice } = await createBusyRoom(api);
   for (const recipient of [driver, foreman]) {
     await getResponseData(
       recipient.client.PUT('/messages/{messageId}/confirmation', {
@@ -86,7 +94,7 @@ test('the sender of an important message', async ({ openApp, api, server, captur
       })
     );
   }
-  await exhaustReminders(server, admin);
+  await exhaustReminders(server, admin, roomId);
   const page = await openApp({ account: pim });
   await openRoom(page, CREW_NAME);
   await page.getByRole('button', { name: t('important.remindAgain') }).scrollIntoViewIfNeeded();
@@ -94,7 +102,7 @@ test('the sender of an important message', async ({ openApp, api, server, captur
   await getProgressButton(page, t, 2, 4).click();
   await expect(page.getByRole('group').first()).toBeVisible();
   await capture(page, 'messages-confirmations');
-  await page.keyboard.press('Escape');
+  await closeSheet(page);
 
   await startImportantMessage(page, t);
   await getComposer(page, t).fill('ฝนกำลังมา คลุมปูนด้วย');
@@ -117,7 +125,7 @@ test('message actions', async ({ openApp, api, capture, t }) => {
 
   await openMessageActions(page, t, NOTICE);
   await capture(page, 'messages-actions');
-  await page.keyboard.press('Escape');
+  await closeSheet(page);
   const dialogs = [
     ['pin', t('chat.pin.replaceTitle')],
     ['markImportant', t('important.markTitle')],

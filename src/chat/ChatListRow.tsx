@@ -54,7 +54,7 @@ export const ChatListRow = memo(function ChatListRow({ room, onPress }: ChatList
     preview.state === 'queued' && t('chat.message.queued'),
     preview.prefix ? `${preview.prefix} ${preview.text}` : preview.text,
     time,
-    peerStatus && t(`media.status.${peerStatus}`),
+    peerStatus && t(`status.options.${peerStatus}`),
   ];
 
   return (

@@ -1,5 +1,5 @@
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import { useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { useImperativeHandle, useRef, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
@@ -41,10 +41,10 @@ export function Composer({ ref, room, onSend }: ComposerProps) {
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
   const [draft, updateDraft] = useDraft(room.id);
-  const [isImportant, setIsImportant] = useState(false);
+  const { replyTo, important } = draft;
   const { inputProps, query, selectCandidate } = useMentionInput(draft, updateDraft);
   const { sendMessage } = useOutbox();
-  const { pickMedia, permissionDialog } = useRoomMediaPicker(room.id, { important: isImportant });
+  const { pickMedia, permissionDialog } = useRoomMediaPicker(room.id, { important });
 
   const { text, mentions } = trimMentionedText(draft);
   const limit = LIMITS.messageTextMaxLength;
@@ -63,12 +63,12 @@ export function Composer({ ref, room, onSend }: ComposerProps) {
   }));
 
   useMessageQueuedEffect(room.id, () => {
-    setIsImportant(false);
+    if (important) updateDraft({ important: false });
     onSend();
   });
 
   function startImportantMessage() {
-    setIsImportant(true);
+    updateDraft({ important: true });
     focusInput();
   }
 
@@ -78,7 +78,7 @@ export function Composer({ ref, room, onSend }: ComposerProps) {
   }
 
   function sendDraft() {
-    sendMessage(room.id, text, { mentions, replyTo: draft.replyTo, important: isImportant });
+    sendMessage(room.id, text, { mentions, replyTo, important });
     updateDraft(EMPTY_DRAFT);
   }
 
@@ -87,10 +87,10 @@ export function Composer({ ref, room, onSend }: ComposerProps) {
       {query && room.type === 'group' && (
         <MentionPicker room={room} query={query.name} onSelect={addMention} />
       )}
-      {draft.replyTo && (
-        <ReplyBar preview={draft.replyTo} onCancel={() => updateDraft({ replyTo: undefined })} />
+      {replyTo && (
+        <ReplyBar preview={replyTo} onCancel={() => updateDraft({ replyTo: undefined })} />
       )}
-      {isImportant && <ImportantBar onCancel={() => setIsImportant(false)} />}
+      {important && <ImportantBar onCancel={() => updateDraft({ important: false })} />}
       <View style={styles.composer}>
         {excess > 0 && <FieldError message={t('chat.composer.tooLong', { excess, limit })} />}
         <View style={styles.controls}>

@@ -25,7 +25,6 @@ export function MessageBubble({ message, isOwn }: MessageBubbleProps) {
   const attachmentWidth = useAttachmentWidth();
   const openActions = isQueued(message) ? undefined : () => handlers?.openActions(message.id);
   const status = <MessageStatus message={message} onOpenActions={openActions} />;
-  const frame = isOwn ? styles.own : styles.incoming;
 
   return (
     // The links and buttons inside must stay reachable for screen readers.
@@ -36,7 +35,8 @@ export function MessageBubble({ message, isOwn }: MessageBubbleProps) {
       onLongPress={openActions}
       style={({ pressed }) => [
         styles.bubble,
-        isImportant(message) ? styles.important : frame,
+        isOwn ? styles.own : styles.incoming,
+        isImportant(message) && styles.important,
         hasAttachments(message) && {
           width: attachmentWidth + 2 * (ATTACHMENT_INSET + BORDER_WIDTH),
         },

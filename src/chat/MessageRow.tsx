@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { Avatar } from '../components/Avatar';
 import { Text } from '../components/Text';
+import { Avatar } from '../media/Avatar';
 import { useCurrentUser } from '../session/useSession';
 import { createThemedStyles, opacities, spacing } from '../theme';
 import { useProfile } from '../users/useProfiles';

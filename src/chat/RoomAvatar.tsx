@@ -1,5 +1,5 @@
 import type { Room } from '../api/types';
-import { Avatar } from '../components/Avatar';
+import { Avatar } from '../media/Avatar';
 import { useProfile } from '../users/useProfiles';
 
 interface RoomAvatarProps {

@@ -24,7 +24,7 @@ export function RoomHeader({ room }: RoomHeaderProps) {
   const subtitle =
     room.type === 'group'
       ? t('groups.memberCount', { count: room.memberCount })
-      : peerStatus && t(`media.status.${peerStatus}`);
+      : peerStatus && t(`status.options.${peerStatus}`);
   return (
     <ScreenHeader
       title={title}

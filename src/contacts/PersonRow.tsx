@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Avatar } from '../components/Avatar';
 import { ListRow, type ListRowProps } from '../components/ListRow';
+import { Avatar } from '../media/Avatar';
 import { useProfile } from '../users/useProfiles';
 
 export const PERSON_AVATAR_SIZE = 44;

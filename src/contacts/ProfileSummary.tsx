@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Profile } from '../api/types';
-import { Avatar } from '../components/Avatar';
+import { Avatar } from '../media/Avatar';
 import { IdentitySummary, SUMMARY_AVATAR_SIZE } from './IdentitySummary';
 import { useIsContact } from './useIsContact';
 
@@ -27,7 +27,7 @@ export function ProfileSummary({ profile }: ProfileSummaryProps) {
         />
       }
       name={displayName}
-      status={t(`media.status.${status}`)}
+      status={t(`status.options.${status}`)}
       caption={isContact === undefined ? undefined : caption}
     />
   );

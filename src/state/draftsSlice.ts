@@ -7,9 +7,15 @@ export interface Draft {
   text: string;
   mentions: Mention[];
   replyTo?: MessagePreview;
+  important?: boolean;
 }
 
-export const EMPTY_DRAFT: Draft = { text: '', mentions: [], replyTo: undefined };
+export const EMPTY_DRAFT: Draft = {
+  text: '',
+  mentions: [],
+  replyTo: undefined,
+  important: undefined,
+};
 
 /** The composer's content by room id. */
 type Drafts = Record<string, Draft>;
@@ -25,7 +31,7 @@ export const draftsSlice = createSlice({
     draftChanged(drafts, { payload }: PayloadAction<{ roomId: string } & Partial<Draft>>) {
       const { roomId, ...changes } = payload;
       const draft = { ...(drafts[roomId] ?? EMPTY_DRAFT), ...changes };
-      if (draft.text || draft.replyTo) {
+      if (draft.text || draft.replyTo || draft.important) {
         drafts[roomId] = draft;
       } else {
         delete drafts[roomId];

@@ -12,7 +12,7 @@ export const links = {
     lookalike_domain: 'It imitates a well-known site.',
     mixed_scripts: 'Its name mixes look-alike letters.',
     executable_download: 'It downloads an app or a program.',
-    sensitive_path: 'It’s a sign-in or payment page on an unfamiliar site.',
+    sensitive_path: 'Sign-in or payment on an unfamiliar site.',
     other: 'It didn’t pass the safety check.',
   },
 };

@@ -3,7 +3,7 @@ export const status = {
   options: {
     available: 'Available',
     busy: 'Busy',
-    meeting: 'Meeting',
+    meeting: 'In a meeting',
     on_call: 'On a call',
   },
 };
