@@ -1,4 +1,5 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { Attachment } from '../api/types';
 import type { QueuedMessage } from '../outbox/entries';
@@ -14,7 +15,7 @@ const MAX_WIDTH = 280;
 const HORIZONTAL_MARGIN = 108;
 
 export function useAttachmentWidth(): number {
-  return Math.min(MAX_WIDTH, Math.floor(useWindowDimensions().width) - HORIZONTAL_MARGIN);
+  return Math.min(MAX_WIDTH, Math.floor(useSafeAreaFrame().width) - HORIZONTAL_MARGIN);
 }
 
 interface MessageAttachmentsProps {

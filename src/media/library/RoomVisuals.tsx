@@ -1,6 +1,7 @@
 import Images from 'lucide-react-native/icons/images';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Skeleton } from '../../components/Skeleton';
 import { useRoomMedia } from '../../rooms/useRoomMedia';
@@ -23,7 +24,7 @@ export function RoomVisuals({ roomId }: { roomId: string }) {
     attachments?.filter(isVisual)
   );
   const attachments = entries.map(entry => entry.item);
-  const listWidth = useWindowDimensions().width - 2 * LIBRARY_PADDING;
+  const listWidth = useSafeAreaFrame().width - 2 * LIBRARY_PADDING;
   const tileSize = Math.floor(listWidth / COLUMN_COUNT) - 2 * CELL_PADDING;
 
   return (
