@@ -14,6 +14,7 @@ import { useRoomMediaPicker } from '../media/useRoomMediaPicker';
 import { MentionPicker, type MentionCandidate } from '../mentions/MentionPicker';
 import { trimMentionedText } from '../mentions/mentionRanges';
 import { useMentionInput } from '../mentions/useMentionInput';
+import { useNativeModules } from '../native/NativeModulesContext';
 import { useOutbox } from '../outbox/useOutbox';
 import { useDraft } from '../rooms/useDraft';
 import { EMPTY_DRAFT } from '../state/draftsSlice';
@@ -39,6 +40,7 @@ export function Composer({ ref, room, onSend }: ComposerProps) {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const { t } = useTranslation();
+  const { shortcuts } = useNativeModules();
   const inputRef = useRef<TextInput>(null);
   const [draft, updateDraft] = useDraft(room.id);
   const { replyTo, important } = draft;
@@ -49,6 +51,7 @@ export function Composer({ ref, room, onSend }: ComposerProps) {
   const { text, mentions } = trimMentionedText(draft);
   const limit = LIMITS.messageTextMaxLength;
   const excess = countCodePoints(text) - limit;
+  const canSend = text !== '' && excess <= 0;
 
   /** Waits a frame, because a sheet that is closing holds the focus until it unmounts. */
   function focusInput() {
@@ -98,6 +101,7 @@ export function Composer({ ref, room, onSend }: ComposerProps) {
           <View style={styles.field}>
             <TextInput
               {...inputProps}
+              {...shortcuts.bindEnterKey(() => canSend && sendDraft())}
               ref={inputRef}
               multiline
               aria-label={t('chat.composer.label')}
@@ -113,7 +117,7 @@ export function Composer({ ref, room, onSend }: ComposerProps) {
             icon={SendHorizontal}
             variant="filled"
             label={t('chat.composer.send')}
-            disabled={text === '' || excess > 0}
+            disabled={!canSend}
             onPress={sendDraft}
           />
         </View>

@@ -2,6 +2,7 @@ import { Pressable } from 'react-native';
 
 import { ImportantContent } from '../important/ImportantContent';
 import { useAttachmentWidth } from '../media/MessageAttachments';
+import { useNativeModules } from '../native/NativeModulesContext';
 import { createThemedStyles, radii } from '../theme';
 import { ATTACHMENT_INSET, MessageBody } from './MessageBody';
 import { useMessageHandlers } from './MessageHandlers';
@@ -21,6 +22,7 @@ interface MessageBubbleProps {
 
 export function MessageBubble({ message, isOwn }: MessageBubbleProps) {
   const styles = useStyles();
+  const { shortcuts } = useNativeModules();
   const handlers = useMessageHandlers();
   const attachmentWidth = useAttachmentWidth();
   const openActions = isQueued(message) ? undefined : () => handlers?.openActions(message.id);
@@ -33,6 +35,7 @@ export function MessageBubble({ message, isOwn }: MessageBubbleProps) {
       delayLongPress={LONG_PRESS_DELAY_MS}
       unstable_pressDelay={PRESS_DELAY_MS}
       onLongPress={openActions}
+      {...(openActions && shortcuts.bindSecondaryClick(openActions))}
       style={({ pressed }) => [
         styles.bubble,
         isOwn ? styles.own : styles.incoming,
