@@ -11,6 +11,10 @@ const importRestrictions = {
     regex: '^(\\.\\.?/)+(dev|desktop|e2e)(/|$)|^react-(dom|native-web)(/|$)',
     message: 'Phone code must not import browser or development code.',
   },
+  testCode: {
+    regex: '^(\\.\\./)+(dev|e2e)(/|$)',
+    message: 'The computer client is shipped, so it must not import development code.',
+  },
   iconBarrel: {
     regex: '^lucide-react-native$',
     allowTypeImports: true,
@@ -58,7 +62,7 @@ function restrictImports(files, patterns) {
   };
 }
 
-const { devCode, iconBarrel, nativeLibraries, phoneModules, screens, features } =
+const { devCode, testCode, iconBarrel, nativeLibraries, phoneModules, screens, features } =
   importRestrictions;
 const appRestrictions = [devCode, iconBarrel, nativeLibraries, phoneModules];
 
@@ -118,5 +122,6 @@ export default defineConfig(
   restrictImports(['src/{navigation,screens}/**'], appRestrictions),
   restrictImports(['src/{api,components,theme}/*'], [...appRestrictions, features]),
   restrictImports(['src/native/phone/**'], [devCode, screens]),
+  restrictImports(['desktop/**'], [testCode, iconBarrel, nativeLibraries, phoneModules]),
   restrictImports(['index.js'], [devCode])
 );

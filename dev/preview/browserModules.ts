@@ -2,14 +2,14 @@ import { clipboard } from '../../desktop/modules/clipboard';
 import { createExternalApps } from '../../desktop/modules/externalApps';
 import { createFiles } from '../../desktop/modules/files';
 import { mediaPicker } from '../../desktop/modules/mediaPicker';
+import { network } from '../../desktop/modules/network';
+import { createTokenStore } from '../../desktop/modules/storage';
 import { VideoPlayer } from '../../desktop/modules/VideoPlayer';
 import type { NativeModules } from '../../src/native/modules';
-import type { NetworkMonitor } from '../../src/native/network';
 import type { KeyValueStorage } from '../../src/native/storage';
-import type { TokenStore } from '../../src/native/tokenStore';
 import { limitValueSize } from '../fakes/storage';
 import { createSimulatedModules } from './simulatedModules';
-import { DATABASE_NAME_KEY, STORAGE_KEY_PREFIX, TOKEN_KEY } from './storageKeys';
+import { DATABASE_NAME_KEY, STORAGE_KEY_PREFIX } from './storageKeys';
 
 const storage: KeyValueStorage = {
   async getItem(key) {
@@ -28,29 +28,6 @@ const storage: KeyValueStorage = {
   },
 };
 
-const tokenStore: TokenStore = {
-  async getToken() {
-    return sessionStorage.getItem(TOKEN_KEY);
-  },
-  async setToken(token) {
-    sessionStorage.setItem(TOKEN_KEY, token);
-  },
-  async clearToken() {
-    sessionStorage.removeItem(TOKEN_KEY);
-  },
-};
-
-const network: NetworkMonitor = {
-  subscribe(listener) {
-    const notifyListener = () => listener(navigator.onLine);
-    const subscription = new AbortController();
-    window.addEventListener('online', notifyListener, { signal: subscription.signal });
-    window.addEventListener('offline', notifyListener, { signal: subscription.signal });
-    notifyListener();
-    return () => subscription.abort();
-  },
-};
-
 function getTabDatabaseName(): string {
   const databaseName = sessionStorage.getItem(DATABASE_NAME_KEY) ?? crypto.randomUUID();
   sessionStorage.setItem(DATABASE_NAME_KEY, databaseName);
@@ -62,7 +39,7 @@ export async function createBrowserModules(): Promise<NativeModules> {
   const files = createFiles(getTabDatabaseName());
   return {
     storage: limitValueSize(storage),
-    tokenStore,
+    tokenStore: createTokenStore(sessionStorage),
     network,
     device: { name: 'Browser preview', platform: 'web', preferredLanguage: navigator.language },
     clipboard,

@@ -1,5 +1,6 @@
 import { createRoot } from 'react-dom/client';
 
+import { loadFonts } from '../../desktop/fonts';
 import { createApp } from '../../src/App';
 import { createBrowserModules } from './browserModules';
 
@@ -13,8 +14,7 @@ if (window.innerWidth > MAX_PHONE_WIDTH) {
   // An iframe gives dialogs, sheets and useWindowDimensions a phone-sized window too.
   root.render(<iframe className="phone-frame" title="Nangan" src={location.href} />);
 } else {
-  // Lists measure their rows on the first render, so the fonts must be loaded by then.
-  await Promise.all([...document.fonts].map(font => font.load()));
+  await loadFonts();
   const App = createApp({ nativeModules: await createBrowserModules(), serverUrl });
   root.render(<App />);
 }

@@ -11,7 +11,7 @@ import { startTcpProxy } from './proxy';
 import { createSessionEntries, type Session } from './storedSession';
 
 const PREVIEW_ORIGIN = 'http://preview.localhost';
-const LOCALES: Record<Language, string> = { en: 'en-US', th: 'th-TH' };
+export const LOCALES: Record<Language, string> = { en: 'en-US', th: 'th-TH' };
 
 export interface AppearanceOptions {
   language: Language;

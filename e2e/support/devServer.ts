@@ -40,14 +40,15 @@ export class DevServer {
 
   constructor(
     readonly port: number,
-    readonly dataDirectory: string
+    readonly dataDirectory: string,
+    private readonly extraArgs: string[]
   ) {
     this.url = `http://${LOOPBACK_HOST}:${port}`;
   }
 
   async start(): Promise<void> {
     const args = ['-addr', `${LOOPBACK_HOST}:${this.port}`, '-data-dir', this.dataDirectory];
-    const child = spawn(getBuildPaths().serverExecutable, args);
+    const child = spawn(getBuildPaths().serverExecutable, [...args, ...this.extraArgs]);
     for (const stream of [child.stdout, child.stderr]) {
       stream.setEncoding('utf8').on('data', (text: string) => (this.log += text));
     }

@@ -24,6 +24,8 @@ export interface OpenAppOptions extends Partial<AppearanceOptions> {
 }
 
 interface Fixtures extends AppearanceOptions {
+  /** Added to the dev server's command line. */
+  serverArgs: string[];
   /** A freshly seeded dev server of this test. */
   server: DevServer;
   api: Api;
@@ -44,9 +46,11 @@ export const test = base.extend<Fixtures>({
   language: ['en', { option: true }],
   theme: ['light', { option: true }],
 
-  server: async ({}, use, testInfo) => {
+  serverArgs: ({}, use) => use([]),
+
+  server: async ({ serverArgs }, use, testInfo) => {
     const dataDirectory = await mkdtemp(path.join(tmpdir(), 'nangan-data-'));
-    const server = new DevServer(await findFreePort(), dataDirectory);
+    const server = new DevServer(await findFreePort(), dataDirectory, serverArgs);
     try {
       await server.start();
       await use(server);

@@ -6,7 +6,7 @@ import { promisify } from 'node:util';
 
 import { getBuildPaths, PROJECT_ROOT } from './paths';
 
-async function runCommand(command: string, args: string[]): Promise<void> {
+export async function runCommand(command: string, args: string[]): Promise<void> {
   await promisify(execFile)(command, args, { cwd: PROJECT_ROOT });
 }
 

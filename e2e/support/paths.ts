@@ -2,7 +2,7 @@ import path from 'node:path';
 
 export const PROJECT_ROOT = path.resolve(__dirname, '../..');
 
-/** Returns the paths of what the global setup builds for this run. */
+/** Returns the paths of what this run builds. */
 export function getBuildPaths() {
   const buildDirectory = process.env.NANGAN_E2E_BUILD_DIR;
   if (!buildDirectory) {
@@ -10,6 +10,7 @@ export function getBuildPaths() {
   }
   return {
     previewDirectory: path.join(buildDirectory, 'preview'),
+    desktopDirectory: path.join(buildDirectory, 'desktop'),
     serverExecutable: path.join(buildDirectory, 'dev-server'),
   };
 }

@@ -1,5 +1,6 @@
+import { TOKEN_KEY } from '../../desktop/modules/storage';
 import { createFakeStorage } from '../../dev/fakes/storage';
-import { STORAGE_KEY_PREFIX, TOKEN_KEY } from '../../dev/preview/storageKeys';
+import { STORAGE_KEY_PREFIX } from '../../dev/preview/storageKeys';
 import type { components } from '../../src/api/schema';
 import { createCache, createQueryClient } from '../../src/cache/cache';
 import { createPersistence } from '../../src/state/persistence';

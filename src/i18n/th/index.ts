@@ -1,6 +1,7 @@
 import { auth } from './auth';
 import { chat } from './chat';
 import { common } from './common';
+import { computer } from './computer';
 import { contacts } from './contacts';
 import { dates } from './dates';
 import { errors } from './errors';
@@ -20,6 +21,7 @@ export const th = {
   auth,
   chat,
   common,
+  computer,
   contacts,
   dates,
   errors,

@@ -1,0 +1,29 @@
+import { useEffect, type PropsWithChildren } from 'react';
+
+import { updatePermission } from '../../src/push/notificationPermission';
+import { usePreferences } from '../../src/session/usePreferences';
+import { useSessionStatus } from '../../src/session/useSession';
+import { useServices } from '../../src/state/ServicesContext';
+import { storeLastPreferences } from '../lastPreferences';
+import { permissions, subscribeToPermissionChanges } from '../modules/permissions';
+import { PageFrame } from './PageFrame';
+import { SiteSettingsDialog } from './SiteSettingsDialog';
+
+export function AppFrame({ children }: PropsWithChildren) {
+  const { language, theme } = usePreferences();
+  const { store } = useServices();
+  const isSignedOut = useSessionStatus() === 'signedOut';
+  useEffect(() => storeLastPreferences({ language, theme }), [language, theme]);
+  // Unlike a phone's, a browser's settings change while the app stays in the foreground.
+  useEffect(
+    () => subscribeToPermissionChanges(() => updatePermission(permissions, store, 'check')),
+    [store]
+  );
+
+  return (
+    <PageFrame layout={isSignedOut ? 'full' : 'column'}>
+      {children}
+      <SiteSettingsDialog />
+    </PageFrame>
+  );
+}

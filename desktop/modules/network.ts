@@ -1,0 +1,12 @@
+import type { NetworkMonitor } from '../../src/native/network';
+
+export const network: NetworkMonitor = {
+  subscribe(listener) {
+    const notifyListener = () => listener(navigator.onLine);
+    const subscription = new AbortController();
+    window.addEventListener('online', notifyListener, { signal: subscription.signal });
+    window.addEventListener('offline', notifyListener, { signal: subscription.signal });
+    notifyListener();
+    return () => subscription.abort();
+  },
+};

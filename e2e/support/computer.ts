@@ -1,0 +1,52 @@
+import { devices, expect, type BrowserContext, type Page } from '@playwright/test';
+import path from 'node:path';
+
+import { LOCALES } from './app';
+import { collectErrors } from './consoleErrors';
+import { test as phoneTest } from './fixtures';
+import { runCommand } from './globalSetup';
+import { getBuildPaths } from './paths';
+
+const BUILD_TIMEOUT_MS = 300_000;
+
+interface ComputerFixtures {
+  /** A browser whose pages fail the test with a console error, such as a CSP violation. */
+  computerContext: BrowserContext;
+  /** Opens the computer client, as the server serves it, in a new tab of `computerContext`. */
+  openComputer: () => Promise<Page>;
+}
+
+export const test = phoneTest.extend<ComputerFixtures, { desktopBuild: string }>({
+  desktopBuild: [
+    async ({}, use, { workerIndex }) => {
+      const outputDirectory = path.join(getBuildPaths().desktopDirectory, String(workerIndex));
+      await runCommand('npm', ['run', 'build:desktop', '--', '--outDir', outputDirectory]);
+      await use(outputDirectory);
+    },
+    { scope: 'worker', timeout: BUILD_TIMEOUT_MS },
+  ],
+
+  serverArgs: ({ desktopBuild }, use) => use(['-desktop-dir', desktopBuild]),
+
+  computerContext: async ({ browser, language, theme }, use) => {
+    const context = await browser.newContext({
+      userAgent: devices['Desktop Chrome'].userAgent,
+      viewport: { width: 1280, height: 800 },
+      locale: LOCALES[language],
+      colorScheme: theme,
+      permissions: ['notifications'],
+    });
+    const errorLists: string[][] = [];
+    context.on('page', page => errorLists.push(collectErrors(page, [])));
+    await use(context);
+    await context.close();
+    expect(errorLists.flat(), 'unexpected console errors').toEqual([]);
+  },
+
+  openComputer: ({ computerContext, server }, use) =>
+    use(async () => {
+      const page = await computerContext.newPage();
+      await page.goto(`${server.url}/app/`);
+      return page;
+    }),
+});
