@@ -1,15 +1,20 @@
-import { useEffect, useState, type ComponentType } from 'react';
+import { Fragment, useEffect, useState, type ComponentType, type PropsWithChildren } from 'react';
 import { AppState } from 'react-native';
 
 import { AppProviders } from './AppProviders';
 import type { NativeModules } from './native/modules';
 import { RootNavigator } from './navigation/RootNavigator';
 import { createSocket } from './realtime/socket';
+import { useSessionStatus } from './session/useSession';
 import { startServices, type Services } from './state/services';
 
 interface AppOptions {
   nativeModules: NativeModules;
   serverUrl: string;
+  /** Replaces the welcome and sign-in screens, for a client that signs in another way. */
+  signedOutScreen?: ComponentType;
+  /** Wraps every screen, inside the providers. */
+  frame?: ComponentType<PropsWithChildren>;
 }
 
 function followAppState(services: Services) {
@@ -31,7 +36,12 @@ function followAppState(services: Services) {
  * Starts the data layer for the life of the process, and returns the root component. Android also
  * runs the process without mounting it: for the foreground service, a Confirm action or a reboot.
  */
-export function createApp({ nativeModules, serverUrl }: AppOptions): ComponentType {
+export function createApp({
+  nativeModules,
+  serverUrl,
+  signedOutScreen: SignedOutScreen,
+  frame: Frame = Fragment,
+}: AppOptions): ComponentType {
   const startup = startServices({
     nativeModules,
     serverUrl,
@@ -40,6 +50,11 @@ export function createApp({ nativeModules, serverUrl }: AppOptions): ComponentTy
     isForeground: AppState.currentState === 'active',
   });
   void startup.then(followAppState);
+
+  function Root() {
+    const isSignedOut = useSessionStatus() === 'signedOut';
+    return isSignedOut && SignedOutScreen ? <SignedOutScreen /> : <RootNavigator />;
+  }
 
   return function App() {
     const [services, setServices] = useState<Services>();
@@ -52,7 +67,9 @@ export function createApp({ nativeModules, serverUrl }: AppOptions): ComponentTy
     }
     return (
       <AppProviders nativeModules={nativeModules} services={services}>
-        <RootNavigator />
+        <Frame>
+          <Root />
+        </Frame>
       </AppProviders>
     );
   };

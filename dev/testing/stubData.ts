@@ -1,9 +1,11 @@
 import type {
+  ChecklistItem,
   Member,
   Message,
   Profile,
   Room,
   RoomChange,
+  Task,
   User,
   UserChange,
 } from '../../src/api/types';
@@ -19,13 +21,23 @@ export interface StubSeed {
   /** By room id, oldest first. */
   messages?: Record<string, Message[]>;
   members?: Record<string, Member[]>;
+  checklists?: Record<string, ChecklistItem[]>;
+  tasks?: Task[];
+  blocked?: Profile[];
 }
 
 export type StubData = ReturnType<typeof createStubData>;
 
 /** The state behind the stub backend, with a log for each room and one for the user. */
 export function createStubData(seed: StubSeed) {
-  const { contacts = [], profiles = [], members = {} } = seed;
+  const {
+    contacts = [],
+    profiles = [],
+    members = {},
+    checklists = {},
+    tasks = [],
+    blocked = [],
+  } = seed;
   const account = { user: seed.user ?? CURRENT_USER };
   const users = [...contacts, ...profiles];
   const rooms = new Map<string, Room>();
@@ -73,6 +85,9 @@ export function createStubData(seed: StubSeed) {
     contacts,
     users,
     members,
+    checklists,
+    tasks,
+    blocked,
     rooms,
     roomChanges,
     userChanges,

@@ -63,6 +63,12 @@ export function createDefaultRoutes(data: StubData) {
     },
     'GET /me/changes': (request: StubRequest) => getChangePage(data.userChanges, request),
     'GET /contacts': () => ({ contacts: data.contacts, userSeq: data.userChanges.length }),
+    'GET /tasks': () => ({ tasks: data.tasks, userSeq: data.userChanges.length, users }),
+    'GET /blocks': () => ({ blocked: data.blocked, userSeq: data.userChanges.length }),
+    'GET /rooms/{roomId}/checklist': ({ params }: StubRequest) => {
+      const { id, seq } = data.getRoom(params.roomId);
+      return { runId: 'run-1', items: data.checklists[id] ?? [], seq, users };
+    },
     'GET /rooms': () => ({ rooms: [...data.rooms.values()], userSeq: data.userChanges.length }),
     'GET /rooms/{roomId}/changes': (request: StubRequest) => {
       const { id } = data.getRoom(request.params.roomId);

@@ -10,5 +10,11 @@ export function createAccountApi({ http, send }: ApiClient) {
       send(signal => http.PUT('/me/push-token', { body: { token }, signal })),
     listChanges: (after: number) =>
       send(signal => http.GET('/me/changes', { params: { query: { after } }, signal })),
+    changePassword: (body: Schemas['ChangePasswordRequest']) =>
+      send(signal => http.PUT('/me/password', { body, signal })),
+    startPhoneChange: (body: Schemas['ChangePhoneRequest']) =>
+      send(signal => http.POST('/me/phone', { body, signal })),
+    delete: (body: Schemas['DeleteAccountRequest']) =>
+      send(signal => http.POST('/me/deletion', { body, signal })),
   };
 }

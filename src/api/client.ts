@@ -24,8 +24,11 @@ interface HttpResult<Data> {
 
 export interface ApiClient {
   http: Client<paths>;
-  /** Runs one `http` call under the timeout. Returns its body or throws an `ApiError`. */
-  send<Data>(call: (signal: AbortSignal) => Promise<HttpResult<Data>>): Promise<Data>;
+  /** Runs one `http` call under a timeout. Returns its body or throws an `ApiError`. */
+  send<Data>(
+    call: (signal: AbortSignal) => Promise<HttpResult<Data>>,
+    timeoutMs?: number
+  ): Promise<Data>;
   /** Fails every pending and later request, so that no response outlives its session. */
   close(): void;
 }
@@ -41,9 +44,12 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     }
   }
 
-  async function runWithTimeout<Result>(call: (signal: AbortSignal) => Promise<Result>) {
+  async function runWithTimeout<Result>(
+    call: (signal: AbortSignal) => Promise<Result>,
+    timeoutMs: number
+  ) {
     const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    const timer = setTimeout(() => controller.abort(), timeoutMs);
     pendingControllers.add(controller);
     try {
       assertOpen();
@@ -66,8 +72,11 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       headers: token ? { Authorization: `Bearer ${token}` } : {},
     }),
 
-    async send<Data>(call: (signal: AbortSignal) => Promise<HttpResult<Data>>) {
-      const { data, error, response } = await runWithTimeout(call);
+    async send<Data>(
+      call: (signal: AbortSignal) => Promise<HttpResult<Data>>,
+      timeoutMs = REQUEST_TIMEOUT_MS
+    ) {
+      const { data, error, response } = await runWithTimeout(call, timeoutMs);
       if (response.ok) {
         return data as Data;
       }

@@ -10,5 +10,9 @@ export function createContactsApi({ http, send }: ApiClient) {
       send(signal => http.PUT('/contacts/{userId}', { params: { path: { userId } }, signal })),
     remove: (userId: string) =>
       send(signal => http.DELETE('/contacts/{userId}', { params: { path: { userId } }, signal })),
+    getCode: () => send(signal => http.GET('/me/contact-code', { signal })),
+    resetCode: () => send(signal => http.POST('/me/contact-code/reset', { signal })),
+    lookUpCode: (body: Schemas['CodeRequest']) =>
+      send(signal => http.POST('/contact-codes/lookup', { body, signal })),
   };
 }

@@ -12,6 +12,14 @@ export const LIMITS = {
   attachmentMaxCount: 20,
   fileMaxBytes: 100 * 1024 * 1024,
   videoMaxSeconds: 180,
+  titleMaxLength: 200,
+  detailsMaxLength: 10_000,
+  commentMaxLength: 2000,
+  handoverPhotoMaxCount: 10,
+  checklistMaxItems: 500,
+  noteBodyMaxLength: 100_000,
+  captionMaxLength: 1000,
+  searchQueryMaxLength: 200,
 } as const;
 
 export function countCodePoints(text: string): number {

@@ -33,5 +33,9 @@ export function createRoomsApi({ http, send }: ApiClient) {
           signal,
         })
       ),
+    search: (roomId: string, query: { query: string }) =>
+      send(signal =>
+        http.GET('/rooms/{roomId}/search', { params: { path: { roomId }, query }, signal })
+      ),
   };
 }

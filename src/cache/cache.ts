@@ -10,7 +10,7 @@ export const queryKeys = {
   profiles: ['profiles'],
   room: (roomId: string) => ['room', roomId],
   collection: (roomId: string, name: CollectionName) => ['room', roomId, name],
-  /** The request that fills `dataKey` for the first time. */
+  /** The request that fills `dataKey` for the first time, or a value that follows no log. */
   load: (dataKey: QueryKey = []) => ['load', ...dataKey],
 };
 
@@ -97,7 +97,7 @@ export function createCache(queryClient: QueryClient) {
       }
     },
 
-    /** Repeats the first load of everything that a mounted screen still lacks. */
+    /** Repeats each request under `queryKeys.load` that a mounted screen still uses. */
     retryFailedLoads() {
       void queryClient.refetchQueries(
         { queryKey: queryKeys.load(), type: 'active' },

@@ -6,9 +6,12 @@ function isVisual({ kind }: Attachment): boolean {
 }
 
 export function isInCategory(
-  { attachments = [], links }: Message,
+  { kind, attachments = [], links }: Message,
   category: MediaCategory
 ): boolean {
+  if (kind === 'handover' || kind === 'approval') {
+    return false;
+  }
   switch (category) {
     case 'visual':
       return attachments.some(isVisual);

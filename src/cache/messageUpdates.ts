@@ -1,5 +1,12 @@
 import type { Message, RoomChange } from '../api/types';
 
+const REPLACEMENT_TYPES: RoomChange['type'][] = [
+  'message:update',
+  'message:delete',
+  'handover:update',
+  'approval:decision',
+];
+
 /** Returns `message` as `change` leaves it, which is the same object when it is not affected. */
 export function applyMessageUpdate(message: Message, change: RoomChange): Message {
   if (change.entityId !== message.id) {
@@ -9,6 +16,5 @@ export function applyMessageUpdate(message: Message, change: RoomChange): Messag
   if (type === 'important:ack' && progress && message.importance) {
     return { ...message, importance: { ...message.importance, progress } };
   }
-  const isReplacement = type === 'message:update' || type === 'message:delete';
-  return isReplacement ? (change.message ?? message) : message;
+  return REPLACEMENT_TYPES.includes(type) ? (change.message ?? message) : message;
 }

@@ -1,10 +1,16 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 
-import type { Message, Room, RoomChange, Schemas, UserChange } from '../api/types';
+import type { Message, Room, RoomChange, Schemas, Task, UserChange } from '../api/types';
 import { applyMessageUpdate } from './messageUpdates';
 
-/** What the user's log keeps current: the room list and the contacts. */
-export interface Overview {
+/** The lists that load after the room list, so that they do not delay it. */
+export interface UserLists {
+  tasks: Task[];
+  blockedIds: string[];
+}
+
+/** What the user's log keeps current. */
+export interface Overview extends Partial<UserLists> {
   /** Every change of the user's log up to this one has been applied. */
   seq: number;
   rooms: Record<string, Room>;
@@ -46,17 +52,30 @@ function removeRoom(overview: Overview, roomId: string): Overview {
   return { ...overview, rooms };
 }
 
+function setIncluded(ids: string[], id: string, isIncluded: boolean): string[] {
+  const otherIds = ids.filter(otherId => otherId !== id);
+  return isIncluded ? [...otherIds, id] : otherIds;
+}
+
+function replaceTasks(tasks: Task[], change: UserChange): Task[] {
+  return [...tasks.filter(task => task.message.id !== change.entityId), ...(change.tasks ?? [])];
+}
+
 export function applyUserChange(overview: Overview, change: UserChange): Overview {
+  const { contactIds, blockedIds, tasks } = overview;
+  const hasProfile = change.profile !== undefined;
   switch (change.type) {
     case 'membership:update':
       return change.room ? setRoom(overview, change.room) : removeRoom(overview, change.entityId);
-    case 'contact:update': {
-      const otherIds = overview.contactIds.filter(id => id !== change.entityId);
+    case 'contact:update':
+      return { ...overview, contactIds: setIncluded(contactIds, change.entityId, hasProfile) };
+    case 'block:update':
       return {
         ...overview,
-        contactIds: change.profile ? [...otherIds, change.entityId] : otherIds,
+        blockedIds: blockedIds && setIncluded(blockedIds, change.entityId, hasProfile),
       };
-    }
+    case 'task:update':
+      return { ...overview, tasks: tasks && replaceTasks(tasks, change) };
     default:
       return overview;
   }

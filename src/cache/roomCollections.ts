@@ -3,6 +3,14 @@ import type { MediaCategory, Profile, RoomChange } from '../api/types';
 import { applyMediaChange } from './mediaList';
 import { applyMemberChange, type MemberList } from './memberList';
 import { applyMessageChange, trimHistory, type MessageHistory } from './messageHistory';
+import {
+  applyAlbumChange,
+  applyChecklistChange,
+  applyNoteChange,
+  type AlbumList,
+  type Checklist,
+  type NoteList,
+} from './workLists';
 
 /** `messages` is the newest range, and `window` an older one that the user jumped to. */
 export const MESSAGE_LIST_NAMES = ['messages', 'window', 'visual', 'files', 'links'] as const;
@@ -12,6 +20,9 @@ export type MessageListName = (typeof MESSAGE_LIST_NAMES)[number];
 /** The parts of a room that load on demand. Each has its own `seq` in the room's log. */
 export interface RoomCollections extends Record<MessageListName, MessageHistory> {
   members: MemberList;
+  checklist: Checklist;
+  notes: NoteList;
+  albums: AlbumList;
 }
 
 export type CollectionName = keyof RoomCollections;
@@ -62,6 +73,18 @@ export const ROOM_COLLECTIONS: {
   members: {
     fetchSnapshot: (api, roomId) => api.members.list(roomId).then(splitProfiles),
     applyChange: applyMemberChange,
+  },
+  checklist: {
+    fetchSnapshot: (api, roomId) => api.checklist.get(roomId).then(splitProfiles),
+    applyChange: applyChecklistChange,
+  },
+  notes: {
+    fetchSnapshot: (api, roomId) => api.notes.list(roomId).then(splitProfiles),
+    applyChange: applyNoteChange,
+  },
+  albums: {
+    fetchSnapshot: (api, roomId) => api.albums.list(roomId).then(splitProfiles),
+    applyChange: applyAlbumChange,
   },
 };
 

@@ -4,7 +4,7 @@ import { useCallback } from 'react';
 import type { ApiError } from '../api/errors';
 import { useServices } from '../state/ServicesContext';
 import { queryKeys } from './cache';
-import type { Overview } from './overview';
+import type { Overview, UserLists } from './overview';
 import type { CollectionName, RoomCollections } from './roomCollections';
 
 /** With neither `data` nor `error`, the first load is in progress. */
@@ -22,11 +22,12 @@ export interface CachedQuery<Data> {
 function useCachedQuery<Value, Data>(
   queryKey: QueryKey,
   load: () => Promise<void>,
-  select: (value: Value) => Data
+  select: (value: Value) => Data,
+  loadKey = queryKey
 ): CachedQuery<Data> {
   const { data } = useQuery<Value, ApiError, Data>({ queryKey, queryFn: skipToken, select });
   const { error, refetch } = useQuery<null, ApiError>({
-    queryKey: queryKeys.load(queryKey),
+    queryKey: queryKeys.load(loadKey),
     queryFn: () => load().then(() => null),
     enabled: data === undefined,
     gcTime: 0,
@@ -45,6 +46,18 @@ export function useOverview<Data>(select: (overview: Overview) => Data): CachedQ
     queryKeys.overview,
     async () => session.getEngine().sync.loadOverview(),
     select
+  );
+}
+
+export function useUserList<Name extends keyof UserLists>(
+  name: Name
+): CachedQuery<UserLists[Name]> {
+  const { session } = useServices();
+  return useCachedQuery(
+    queryKeys.overview,
+    async () => session.getEngine().sync.loadUserList(name),
+    (lists: UserLists) => lists[name],
+    [name]
   );
 }
 

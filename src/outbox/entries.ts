@@ -1,5 +1,12 @@
 import type { ApiErrorCode } from '../api/errors';
-import type { Language, Mention, MessagePreview } from '../api/types';
+import type {
+  Approval,
+  Handover,
+  HandoverAction,
+  Language,
+  Mention,
+  MessagePreview,
+} from '../api/types';
 import type { StagedFile } from '../transfers/stagedFile';
 
 interface BaseEntry {
@@ -22,6 +29,35 @@ export interface QueuedMessage extends BaseEntry, MessageOptions {
   roomId: string;
   text: string;
   createdAt: string;
+  /** Makes the message a handover card, whose title is `text`. */
+  handover?: Handover;
+  /** Makes the message an approval card, whose subject is `text`. */
+  approval?: Approval;
+}
+
+interface QueuedWork extends BaseEntry {
+  roomId: string;
+  /** The handover's title or the item's text, which names the entry if it is refused. */
+  title: string;
+  tappedAt: string;
+}
+
+/** Its `id` is the step's `clientStepId`. */
+export interface QueuedHandoverStep extends QueuedWork {
+  kind: 'handoverStep';
+  messageId: string;
+  action: HandoverAction;
+  note?: string;
+  assigneeId?: string;
+}
+
+/** Its `id` is the request's `clientTickId`. A file in `files` replaces the item's photo. */
+export interface QueuedTick extends QueuedWork {
+  kind: 'tick';
+  itemId: string;
+  runId: string;
+  done: boolean;
+  removesPhoto?: boolean;
 }
 
 export interface QueuedConfirmation extends BaseEntry {
@@ -45,11 +81,17 @@ export interface QueuedLanguage extends BaseEntry {
   language: Language;
 }
 
-export type OutboxEntry = QueuedMessage | QueuedConfirmation | QueuedReadMarker | QueuedLanguage;
+export type OutboxEntry =
+  | QueuedMessage
+  | QueuedHandoverStep
+  | QueuedTick
+  | QueuedConfirmation
+  | QueuedReadMarker
+  | QueuedLanguage;
 
 /** Entries of one queue are sent in order, one at a time. Queues do not wait for each other. */
 export function getQueueKey(entry: OutboxEntry): string {
-  const prefix = entry.files?.length ? 'upload' : entry.kind;
+  const prefix = entry.kind === 'message' && entry.files?.length ? 'upload' : entry.kind;
   return 'roomId' in entry ? `${prefix}/${entry.roomId}` : prefix;
 }
 

@@ -1,32 +1,54 @@
 import type { Api } from '../api/api';
-import type { User } from '../api/types';
-import type { Cache } from '../cache/cache';
-import type { Sync } from '../realtime/sync';
-import type { Uploader } from '../transfers/uploader';
+import type { AttachmentFields } from '../transfers/uploader';
 import type { OutboxEntry, QueuedConfirmation, QueuedMessage, QueuedReadMarker } from './entries';
+import type { SendContext } from './sendContext';
+import { sendHandoverStep, sendTick } from './sendWorkEntry';
 
-interface SendContext {
-  api: Api;
-  cache: Cache;
-  sync: Sync;
-  uploader: Uploader;
-  signal: AbortSignal;
-  onAccount(user: User): void;
+function postMessage(api: Api, entry: QueuedMessage, attachments: AttachmentFields) {
+  const { id: clientMessageId, roomId, handover, approval } = entry;
+  if (handover) {
+    const { title, details, assigneeId, dueAt } = handover;
+    const { attachmentIds } = attachments;
+    return api.handovers.create(roomId, {
+      clientMessageId,
+      title,
+      details,
+      assigneeId,
+      dueAt,
+      attachmentIds,
+    });
+  }
+  if (approval) {
+    const { subject, description, approverIds } = approval;
+    return api.approvals.create(roomId, {
+      clientMessageId,
+      subject,
+      description,
+      approverIds,
+      ...attachments,
+    });
+  }
+  const { text, mentions, replyTo, important } = entry;
+  const body = { clientMessageId, text, mentions, replyToId: replyTo?.id, important };
+  return api.messages.send(roomId, { ...body, ...attachments });
 }
 
 async function sendMessage(
   entry: QueuedMessage,
   { api, cache, sync, uploader, signal }: SendContext
 ) {
-  const { id, roomId, text, mentions, replyTo, important, files = [] } = entry;
-  const body = { clientMessageId: id, text, mentions, replyToId: replyTo?.id, important };
+  const { roomId, files = [] } = entry;
   const message = await uploader.sendWithFiles(files, signal, attachments =>
-    api.messages.send(roomId, { ...body, ...attachments })
+    postMessage(api, entry, attachments)
   );
   if (cache.getRoom(roomId)) {
     // The message needs a history to appear in. It is delivered even if that fails to load.
     await Promise.allSettled([sync.loadCollection(roomId, 'messages')]);
     sync.getRoomSync(roomId).receiveSentMessage(message);
+  }
+  if (entry.handover || entry.approval) {
+    // The card's task is in the user's log.
+    await sync.pullAfterWrite();
   }
 }
 
@@ -58,6 +80,10 @@ export async function sendEntry(entry: OutboxEntry, context: SendContext): Promi
   switch (entry.kind) {
     case 'message':
       return sendMessage(entry, context);
+    case 'handoverStep':
+      return sendHandoverStep(entry, context);
+    case 'tick':
+      return sendTick(entry, context);
     case 'confirmation':
       return sendConfirmation(entry, context);
     case 'readMarker':

@@ -3,9 +3,9 @@ import { getBackoffDelayMs } from '../api/backoff';
 import { ApiError, createRoomNotFoundError } from '../api/errors';
 import type { Room, RoomChange, User, UserChange } from '../api/types';
 import type { Cache } from '../cache/cache';
-import { getRecentRooms, setRoom } from '../cache/overview';
+import { setRoom, type UserLists } from '../cache/overview';
 import type { CollectionName } from '../cache/roomCollections';
-import { coalesceRuns } from '../state/coalesce';
+import { createPrefetcher } from './prefetcher';
 import { createRoomSync, type RoomSync, type RoomSyncOptions } from './roomSync';
 import { createUserSync } from './userSync';
 
@@ -37,6 +37,7 @@ export function createSync(options: SyncOptions) {
     onMessageHidden: (roomId, messageId) => getRoomSync(roomId).hideMessage(messageId),
     onError: scheduleRetry,
   });
+  const { prefetchRooms, requestChecklists } = createPrefetcher(cache, getRoomSync);
   let listedRoomIds = Object.keys(cache.getOverview()?.rooms ?? {});
   let isAccountFresh = false;
   let isStopped = false;
@@ -58,20 +59,14 @@ export function createSync(options: SyncOptions) {
       roomSyncs.delete(roomId);
       onRoomRemoved(roomId);
     }
-    listedRoomIds = Object.keys(cache.getOverview()?.rooms ?? {});
-    listedRoomIds.forEach(roomId => getRoomSync(roomId).reconcile());
-    prefetchMessages().catch(scheduleRetry);
-  }
-
-  // One room at a time, which leaves a weak connection free for what the user is doing.
-  const prefetchMessages = coalesceRuns(async () => {
-    const overview = cache.getOverview();
-    for (const { id } of overview ? getRecentRooms(overview) : []) {
-      if (cache.getRoom(id)) {
-        await getRoomSync(id).loadCollection('messages');
-      }
+    const roomIds = Object.keys(cache.getOverview()?.rooms ?? {});
+    if (roomIds.some(id => !listedRoomIds.includes(id))) {
+      requestChecklists();
     }
-  });
+    listedRoomIds = roomIds;
+    listedRoomIds.forEach(roomId => getRoomSync(roomId).reconcile());
+    prefetchRooms().catch(scheduleRetry);
+  }
 
   async function refreshAll() {
     await userSync.refreshOverview();
@@ -82,6 +77,7 @@ export function createSync(options: SyncOptions) {
       onAccount(await api.account.get());
       isAccountFresh = true;
     }
+    await Promise.all(Object.values(userSync.listLoaders).map(loadList => loadList()));
   }
 
   function resync() {
@@ -116,6 +112,11 @@ export function createSync(options: SyncOptions) {
     getRoomSync,
     pullUserChanges: userSync.pull,
 
+    async loadUserList(name: keyof UserLists) {
+      await loadOverview();
+      await userSync.listLoaders[name]();
+    },
+
     async loadCollection(roomId: string, name: CollectionName) {
       await loadOverview();
       if (cache.getRoom(roomId)) {
@@ -132,8 +133,12 @@ export function createSync(options: SyncOptions) {
         return;
       }
       getRoomSync(change.roomId).receive(change);
-      if (!cache.getCollection(change.roomId, 'messages')) {
-        prefetchMessages().catch(scheduleRetry);
+      if (
+        !cache.getCollection(change.roomId, 'messages') ||
+        !cache.getCollection(change.roomId, 'checklist')
+      ) {
+        requestChecklists();
+        prefetchRooms().catch(scheduleRetry);
       }
     },
 

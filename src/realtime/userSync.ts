@@ -2,7 +2,7 @@ import type { Api } from '../api/api';
 import type { User, UserChange } from '../api/types';
 import type { Cache } from '../cache/cache';
 import { advanceSnapshot } from '../cache/changes';
-import { applyRoomList, applyUserChange, createOverview } from '../cache/overview';
+import { applyRoomList, applyUserChange, createOverview, type UserLists } from '../cache/overview';
 import { coalesceRuns } from '../state/coalesce';
 import { createLogFollower } from './logFollower';
 
@@ -32,7 +32,9 @@ export function createUserSync(options: UserSyncOptions) {
   function applyChanges(changes: UserChange[]) {
     // Profiles and the account carry versions, so they need no order.
     cache.addProfiles(
-      changes.flatMap(({ profile, room }) => (profile ? [profile] : (room?.users ?? [])))
+      changes.flatMap(({ profile, room, users }) =>
+        profile ? [profile] : (room?.users ?? users ?? [])
+      )
     );
     changes.forEach(({ account }) => account && onAccount(account));
     for (const { type, roomId, entityId } of changes) {
@@ -65,5 +67,34 @@ export function createUserSync(options: UserSyncOptions) {
     }
   });
 
-  return { ...follower, refreshOverview };
+  async function fetchList(name: keyof UserLists) {
+    if (name === 'tasks') {
+      const { tasks, users, userSeq } = await api.tasks.list();
+      return { list: { tasks }, users, userSeq };
+    }
+    const { blocked, userSeq } = await api.safety.listBlocks();
+    return { list: { blockedIds: blocked.map(({ id }) => id) }, users: blocked, userSeq };
+  }
+
+  /** `seq` moves back when the list is older than the overview, so that the rest is replayed. */
+  function createListLoader(name: keyof UserLists) {
+    return coalesceRuns(async () => {
+      if (cache.getOverview()?.[name]) {
+        return;
+      }
+      const { list, users, userSeq } = await fetchList(name);
+      const overview = cache.getOverview();
+      if (overview) {
+        cache.addProfiles(users);
+        cache.setOverview({ ...overview, ...list, seq: Math.min(overview.seq, userSeq) });
+        follower.reconcile(Math.max(overview.seq, userSeq));
+      }
+    });
+  }
+
+  return {
+    ...follower,
+    refreshOverview,
+    listLoaders: { tasks: createListLoader('tasks'), blockedIds: createListLoader('blockedIds') },
+  };
 }

@@ -1,15 +1,23 @@
+import type { Api } from '../api/api';
 import type { Role, Room, Schemas } from '../api/types';
 import type { PickedFile } from '../native/mediaPicker';
 import { useCurrentUser } from '../session/useSession';
 import { useEngineMutation, useWriteMutation, type Mutation } from '../state/useMutations';
 
-export function useCreateRoom(): Mutation<Schemas['CreateRoomRequest'], Room> {
-  return useEngineMutation(async ({ api, sync }, body) => {
+/** Runs a request that makes the user a member of a room, which can then be opened at once. */
+export function useRoomEntryMutation<Input>(
+  request: (api: Api, input: Input) => Promise<Room>
+): Mutation<Input, Room> {
+  return useEngineMutation(async ({ api, sync }, input) => {
     await sync.loadOverview();
-    const room = await api.rooms.create(body);
+    const room = await request(api, input);
     sync.addRoom(room);
     return room;
   });
+}
+
+export function useCreateRoom(): Mutation<Schemas['CreateRoomRequest'], Room> {
+  return useRoomEntryMutation((api, body) => api.rooms.create(body));
 }
 
 export function useRenameRoom(roomId: string): Mutation<string, void> {

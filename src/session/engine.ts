@@ -92,10 +92,11 @@ export function createEngine(
   function removeDeletedContent(messageId: string, message: Message | undefined) {
     store.dispatch(quotedMessageDeleted(messageId));
     void notifier.withdrawMatching(target => target.messageId === messageId);
-    const attachmentIds = message?.attachments?.flatMap(({ id, posterId }) =>
-      posterId ? [id, posterId] : [id]
+    const stepPhotos = message?.handover?.steps.flatMap(step => step.photos ?? []) ?? [];
+    const attachmentIds = [...(message?.attachments ?? []), ...stepPhotos].flatMap(
+      ({ id, posterId }) => (posterId ? [id, posterId] : [id])
     );
-    for (const id of attachmentIds ?? []) {
+    for (const id of attachmentIds) {
       transfers.mediaCache
         .removeAttachment(id)
         .catch((error: unknown) => console.warn(`attachment ${id} was not removed`, error));

@@ -1,5 +1,5 @@
 import { createApi } from '../api/api';
-import { ApiError } from '../api/errors';
+import { ApiError, isTransientError } from '../api/errors';
 import type { Schemas, User } from '../api/types';
 import { queueLanguage } from '../outbox/outboxSlice';
 import { storageAccessed } from '../state/deviceSlice';
@@ -17,6 +17,8 @@ export function createSession(dependencies: EngineDependencies) {
   const { tokenStore, device, files, shareIntake } = nativeModules;
   const publicApi = createApi({ serverUrl, fetch });
   const deviceFields = { deviceName: device.name, platform: device.platform };
+  /** The tokens of sign-outs that the server has not received. They are never stored. */
+  const unrevokedTokens = new Set<string>();
   let current: { token: string; engine: Engine } | undefined;
 
   function reportTokenAccess(hasFailed: boolean) {
@@ -49,6 +51,15 @@ export function createSession(dependencies: EngineDependencies) {
     ]);
   }
 
+  function revokeTokens() {
+    for (const token of [...unrevokedTokens]) {
+      unrevokedTokens.delete(token);
+      createApi({ serverUrl, fetch, token })
+        .auth.signOut()
+        .catch((error: unknown) => isTransientError(error) && unrevokedTokens.add(token));
+    }
+  }
+
   function handleRevocation() {
     void clearAccountData();
     store.dispatch(sessionRevoked());
@@ -67,6 +78,7 @@ export function createSession(dependencies: EngineDependencies) {
     }
     reportTokenAccess(false);
     startEngine(token, user);
+    revokeTokens();
     const { language } = store.getState().preferences;
     if (language !== user.language) {
       store.dispatch(queueLanguage(language));
@@ -106,18 +118,25 @@ export function createSession(dependencies: EngineDependencies) {
       await startSession(await publicApi.auth.signIn({ ...credentials, ...deviceFields }));
     },
 
-    /** Works offline. The server then keeps the device listed, but its token exists nowhere. */
+    /** Works offline. If the process ends before a connection returns, the device stays listed. */
     async signOut() {
       const token = current?.token;
       const cleared = clearAccountData();
       if (token) {
-        createApi({ serverUrl, fetch, token })
-          .auth.signOut()
-          .catch(() => undefined);
+        unrevokedTokens.add(token);
+        revokeTokens();
       }
       await cleared;
     },
 
+    async deleteAccount(body: Schemas['DeleteAccountRequest']) {
+      // The deletion revokes the session, which would abort a request of the engine's client.
+      const api = createApi({ serverUrl, fetch, token: current?.token });
+      await api.account.delete(body);
+      await clearAccountData();
+    },
+
+    desktopLinks: publicApi.desktopLinks,
     startRecovery: publicApi.auth.startRecovery,
 
     getEngine(): Engine {
@@ -128,7 +147,10 @@ export function createSession(dependencies: EngineDependencies) {
     },
 
     findEngine: (): Engine | undefined => current?.engine,
-    reconnect: () => current?.engine.reconnect(),
+    reconnect() {
+      revokeTokens();
+      current?.engine.reconnect();
+    },
     stop: stopEngine,
   };
 }

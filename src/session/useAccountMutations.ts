@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import type { Api } from '../api/api';
-import type { User, UserStatus } from '../api/types';
+import type { Schemas, User, UserStatus } from '../api/types';
 import type { PickedFile } from '../native/mediaPicker';
 import { useServices } from '../state/ServicesContext';
 import { useEngineMutation, type Mutation } from '../state/useMutations';
@@ -29,6 +29,19 @@ export function useResendVerification(): Mutation<void, void> {
 
 export function useStartPhoneLink(): Mutation<{ phone: string }, { phone: string }> {
   return useEngineMutation(({ api }, body) => api.auth.startPhoneLink(body));
+}
+
+export function useChangePassword(): Mutation<Schemas['ChangePasswordRequest'], void> {
+  return useEngineMutation(({ api }, body) => api.account.changePassword(body));
+}
+
+/** `useConfirmPhoneLink` finishes the change. */
+export function useStartPhoneChange(): Mutation<Schemas['ChangePhoneRequest'], { phone: string }> {
+  return useEngineMutation(({ api }, body) => api.account.startPhoneChange(body));
+}
+
+export function useDeleteAccount(): Mutation<Schemas['DeleteAccountRequest'], void> {
+  return useMutation({ mutationFn: useServices().session.deleteAccount });
 }
 
 /** Runs a request that returns the account, and stores the result. */

@@ -8,11 +8,13 @@ export const PUBLISH_DELAY_MS = 500;
 
 function listChats(cache: Cache): ShareChat[] {
   const profiles = cache.getProfiles();
-  return sortRooms(cache.getOverview()?.rooms ?? {}).map(({ id, type, name, peerId }) => ({
-    roomId: id,
-    title: (peerId ? profiles[peerId]?.displayName : name) ?? '',
-    isGroup: type === 'group',
-  }));
+  return sortRooms(cache.getOverview()?.rooms ?? {})
+    .filter(({ peerId }) => !(peerId && profiles[peerId]?.deleted))
+    .map(({ id, type, name, peerId }) => ({
+      roomId: id,
+      title: (peerId ? profiles[peerId]?.displayName : name) ?? '',
+      isGroup: type === 'group',
+    }));
 }
 
 /** Keeps the share extension's chat list and language current. Returns the function that stops. */

@@ -1,7 +1,7 @@
 import type { Api } from '../api/api';
 import type { PickedFile } from '../native/mediaPicker';
-import type { MessageOptions } from '../outbox/entries';
-import { queueMessage } from '../outbox/outboxSlice';
+import type { MessageOptions, OutboxEntry } from '../outbox/entries';
+import { entryQueued, queueMessage } from '../outbox/outboxSlice';
 import type { EngineDependencies } from '../session/engine';
 import { createMediaCache } from './mediaCache';
 import { startStagingArea } from './stagingArea';
@@ -24,6 +24,18 @@ export function startTransfers(dependencies: EngineDependencies, api: Api, token
   const stagingArea = startStagingArea(nativeModules.files, store);
   const uploader = createUploader({ api, client, mediaCache, store });
 
+  /** Uploads `files` now, and calls `send` with their attachment ids. */
+  function uploadAndSend<Result>(
+    files: PickedFile[],
+    send: (attachmentIds: string[]) => Promise<Result>
+  ) {
+    return stagingArea.withStagedFiles(files, stagedFiles =>
+      uploader.sendWithFiles(stagedFiles, undefined, ({ attachmentIds = [] }) =>
+        send(attachmentIds)
+      )
+    );
+  }
+
   return {
     mediaCache,
     stagingArea,
@@ -40,16 +52,20 @@ export function startTransfers(dependencies: EngineDependencies, api: Api, token
         await persistence.flushOutbox();
       }),
 
+    /** Queues `entry` with staged copies of `files`, and resolves once it is stored. */
+    queueEntry: (entry: OutboxEntry, files: PickedFile[] = []) =>
+      stagingArea.withStagedFiles(files, async stagedFiles => {
+        store.dispatch(entryQueued(files.length > 0 ? { ...entry, files: stagedFiles } : entry));
+        await persistence.flushOutbox();
+      }),
+
+    uploadAndSend,
+
     /** Uploads `photo` now, and calls `send` with its attachment id, or with '' for null. */
     sendWithPhoto: <Result>(
       photo: PickedFile | null,
       send: (attachmentId: string) => Promise<Result>
-    ) =>
-      stagingArea.withStagedFiles(photo ? [photo] : [], stagedFiles =>
-        uploader.sendWithFiles(stagedFiles, undefined, ({ attachmentIds }) =>
-          send(attachmentIds?.[0] ?? '')
-        )
-      ),
+    ) => uploadAndSend(photo ? [photo] : [], ([attachmentId = '']) => send(attachmentId)),
 
     stop() {
       stagingArea.stop();

@@ -84,6 +84,7 @@ export const chat = {
     group_photo_changed: '{{actor}} changed the group photo',
     members_added: '{{actor}} added {{targets}}',
     member_removed: '{{actor}} removed {{targets}}',
+    member_joined: '{{actor}} joined with an invite',
     member_left: '{{actor}} left the group',
     admin_granted: '{{actor}} made {{targets}} an admin',
     admin_revoked: '{{actor}} removed {{targets}} as admin',

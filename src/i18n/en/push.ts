@@ -1,7 +1,7 @@
 export const push = {
   channels: {
     messages: 'Messages',
-    important: 'Important messages and mentions',
+    important: 'Important messages, tasks and mentions',
     connection: 'Background connection',
   },
   confirm: 'Confirm',

@@ -86,6 +86,7 @@ export const chat: Translation<typeof english> = {
     group_photo_changed: '{{actor}} เปลี่ยนรูปกลุ่ม',
     members_added: '{{actor}} เพิ่ม {{targets}} เข้ากลุ่ม',
     member_removed: '{{actor}} นำ {{targets}} ออกจากกลุ่ม',
+    member_joined: '{{actor}} เข้าร่วมกลุ่มด้วยคำเชิญ',
     member_left: '{{actor}} ออกจากกลุ่ม',
     admin_granted: '{{actor}} ตั้ง {{targets}} เป็นแอดมิน',
     admin_revoked: '{{actor}} ถอด {{targets}} จากการเป็นแอดมิน',

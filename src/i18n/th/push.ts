@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const push: Translation<typeof english> = {
   channels: {
     messages: 'ข้อความ',
-    important: 'ข้อความสำคัญและการแท็กถึงคุณ',
+    important: 'ข้อความสำคัญ งาน และการแท็กถึงคุณ',
     connection: 'การเชื่อมต่อเบื้องหลัง',
   },
   confirm: 'รับทราบ',

@@ -1,0 +1,66 @@
+import { useEffect, useMemo, useState } from 'react';
+
+import type { Cache } from '../cache/cache';
+import { useUserList, type CachedQuery } from '../cache/useCachedQuery';
+import type { QueuedHandoverStep, QueuedMessage, QueuedTick } from '../outbox/entries';
+import { useCurrentUser } from '../session/useSession';
+import { useAppSelector } from '../state/hooks';
+import { useServices } from '../state/ServicesContext';
+import { compareTasks, createTaskItem, type TaskItem } from './tasks';
+
+export type { TaskItem };
+
+const CLOCK_INTERVAL_MS = 30_000;
+
+interface Tasks extends CachedQuery<TaskItem[]> {
+  /** The user's handovers and approval requests that the server does not have. */
+  queuedCards: QueuedMessage[];
+  refusedEntries: (QueuedHandoverStep | QueuedTick)[];
+}
+
+function useCurrentTime(): number {
+  const [nowMs, setNowMs] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setNowMs(Date.now()), CLOCK_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+  return nowMs;
+}
+
+/** A card's task can arrive before the response that removes its outbox entry. */
+function isDelivered({ id, roomId }: QueuedMessage, cache: Cache): boolean {
+  const messages = cache.getCollection(roomId, 'messages')?.messages ?? [];
+  return messages.some(message => message.clientMessageId === id);
+}
+
+/** Returns the tasks of all rooms, in display order. */
+export function useTasks(): Tasks {
+  const { cache } = useServices();
+  const userId = useCurrentUser().id;
+  const { data: tasks, ...status } = useUserList('tasks');
+  const outbox = useAppSelector(state => state.outbox);
+  const nowMs = useCurrentTime();
+  const lists = useMemo(
+    () => ({
+      data: tasks?.map(task => createTaskItem(task, outbox, userId, nowMs)).sort(compareTasks),
+      queuedCards: outbox
+        .filter(entry => entry.kind === 'message')
+        .filter(entry => (entry.handover ?? entry.approval) && !isDelivered(entry, cache)),
+      refusedEntries: outbox
+        .filter(entry => entry.kind === 'handoverStep' || entry.kind === 'tick')
+        .filter(entry => entry.errorCode),
+    }),
+    [tasks, outbox, userId, nowMs, cache]
+  );
+  return { ...status, ...lists };
+}
+
+/** Counts the tasks on which the user still has to act. */
+export function useTaskBadgeCount(): number {
+  const userId = useCurrentUser().id;
+  const { data: tasks = [] } = useUserList('tasks');
+  return useAppSelector(
+    ({ outbox }) =>
+      tasks.filter(task => createTaskItem(task, outbox, userId, Date.now()).needsAction).length
+  );
+}
