@@ -6,6 +6,7 @@ import { startDevServer, type DevServer } from '../../dev/testing/devServer';
 import { expectCacheToMatchServer } from '../../dev/testing/invariant/compareCache';
 import { MESSAGE_OPERATIONS } from '../../dev/testing/invariant/messageOperations';
 import { DEVICE_OPERATIONS, USER_OPERATIONS } from '../../dev/testing/invariant/operations';
+import { WORK_OPERATIONS } from '../../dev/testing/invariant/workOperations';
 import { startSimulatedDevice, type SimulatedDevice } from '../../dev/testing/simulatedDevice';
 import { waitUntil } from '../../dev/testing/waitUntil';
 import { ApiError } from '../api/errors';
@@ -22,7 +23,7 @@ const ACCOUNT_INDEXES = [0, 0, 1, 2];
 /** More than one page, so that devices hold partial histories. */
 const INITIAL_MESSAGE_COUNT = 55;
 
-const LIVE_OPERATIONS = { ...USER_OPERATIONS, ...MESSAGE_OPERATIONS };
+const LIVE_OPERATIONS = { ...USER_OPERATIONS, ...MESSAGE_OPERATIONS, ...WORK_OPERATIONS };
 const OPERATIONS = { ...LIVE_OPERATIONS, ...DEVICE_OPERATIONS };
 
 function createStepArbitrary(operations: typeof OPERATIONS) {
@@ -60,11 +61,18 @@ function stopDevices() {
   devices.splice(0).forEach(device => device.services.stop());
 }
 
+/** The accounts are shared by every test, and a block would keep a user out of the next group. */
+async function removeBlocks({ directApi: { safety } }: SimulatedDevice) {
+  const { blocked } = await safety.listBlocks();
+  await Promise.all(blocked.map(({ id }) => safety.unblock(id)));
+}
+
 async function startDevices() {
   stopDevices();
   devices = await Promise.all(
     sessions.map(session => startSimulatedDevice(server.serverUrl, session))
   );
+  await Promise.all(devices.map(removeBlocks));
 }
 
 function getItem<Item>(items: Item[], index: number): Item {
@@ -91,9 +99,11 @@ async function runSteps(steps: GeneratedStep[], roomIds: string[]) {
   const results: Promise<unknown>[] = [];
   for (const [index, step] of steps.entries()) {
     const operation = OPERATIONS[step.operation];
+    const otherDevice = getItem(devices, step.otherDeviceIndex);
     const result = operation?.run({
       device: getItem(devices, step.deviceIndex),
-      otherUserId: getItem(devices, step.otherDeviceIndex).userId,
+      otherDevice,
+      otherUserId: otherDevice.userId,
       roomId: getItem(roomIds, step.roomIndex),
       flag: step.flag,
       messageOffset: step.messageOffset,
@@ -243,14 +253,21 @@ test.each([
   await waitUntil(async () => expect(await dumpDevice(reader)).not.toContain('gate 4821'));
 });
 
-test('a device whose session the server revokes signs out', async () => {
+test.each([
+  { name: 'connected', isOnline: true },
+  { name: 'offline', isOnline: false },
+])('a device revoked while $name signs out and wipes its data', async ({ isOnline }) => {
   const device = await startSimulatedDevice(server.serverUrl, await server.signIn(0));
   devices.push(device);
-  await waitUntil(() =>
-    expect(device.services.store.getState().device.isSocketConnected).toBe(true)
-  );
+  await waitUntil(() => expectCacheToMatchServer(device));
+  const { devices: listedDevices } = await device.directApi.devices.list();
+  device.network.setOnline(isOnline);
 
-  await device.directApi.auth.signOut();
+  await device.directApi.devices.revoke(listedDevices.find(({ current }) => current)?.id ?? '');
+  if (!isOnline) {
+    device.network.setOnline(true);
+  }
 
   await waitUntil(() => expect(device.services.store.getState().session.wasRevoked).toBe(true));
+  expect(await dumpDevice(device)).not.toContain(device.userId);
 });

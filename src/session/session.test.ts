@@ -63,6 +63,31 @@ test('signing out revokes the token on the server', async () => {
   expect(app.backend.getRequests('POST /auth/logout')).toHaveLength(1);
 });
 
+test('an offline sign-out revokes the token once the connection returns', async () => {
+  const app = await startAppWithData();
+  await app.services.session.signOut();
+  await advanceTime();
+
+  app.nativeModules.network.setOnline(true);
+  await advanceTime();
+
+  expect(app.backend.getRequests('POST /auth/logout')).toHaveLength(1);
+});
+
+test('deleting the account wipes the data and is not reported as a revocation', async () => {
+  const app = await startAppWithData();
+  app.nativeModules.network.setOnline(true);
+  app.backend.setRoute('POST /me/deletion', async () => {
+    app.backend.setRoute('GET /me', () => Promise.reject(createApiError('unauthorized')));
+    await Promise.allSettled([app.services.session.getEngine().api.account.get()]);
+  });
+
+  await app.services.session.deleteAccount({ confirmation: 'DELETE' });
+
+  expect(app.services.store.getState().session).toMatchObject({ user: null, wasRevoked: false });
+  expect(await readStorage(app)).not.toContain('secret');
+});
+
 test('preferences outlast a sign-out and a restart', async () => {
   const app = await startTestApp();
   app.services.store.dispatch(preferencesChanged({ language: 'th', theme: 'dark' }));

@@ -2,6 +2,7 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 
 import type { Cache } from '../cache/cache';
 import { exportCache, importCache } from '../cache/storedCache';
+import { formDraftsRestored } from '../cards/formDraftsSlice';
 import type { KeyValueStorage } from '../native/storage';
 import { outboxRestored } from '../outbox/outboxSlice';
 import { pushHistoryRestored } from '../push/pushSlice';
@@ -75,6 +76,13 @@ export function createPersistence(storage: KeyValueStorage, store: AppStore, cac
     select: state => state.drafts,
     createRestoreAction: draftsRestored,
   });
+  const formDrafts = defineState({
+    key: 'formDrafts',
+    formatVersion: 1,
+    writeDelayMs: 300,
+    select: state => state.formDrafts,
+    createRestoreAction: formDraftsRestored,
+  });
   // Unsent messages exist nowhere else: a new `formatVersion` needs a migration from the old one.
   const outbox = defineState({
     key: 'outbox',
@@ -97,7 +105,7 @@ export function createPersistence(storage: KeyValueStorage, store: AppStore, cac
     getValue: () => exportCache(cache),
     restoreValue: value => importCache(cache, value),
   });
-  const storedStates = [preferences, user, drafts, outbox, pushHistory];
+  const storedStates = [preferences, user, drafts, formDrafts, outbox, pushHistory];
   const storedValues = [...storedStates, storedCache];
 
   async function flush() {
@@ -117,7 +125,9 @@ export function createPersistence(storage: KeyValueStorage, store: AppStore, cac
     flushOutbox: outbox.flush,
     /** Writes every part of the account's data, changed or not. */
     rewriteAccountData() {
-      [user, drafts, outbox, pushHistory, storedCache].forEach(value => value.scheduleWrite());
+      [user, drafts, formDrafts, outbox, pushHistory, storedCache].forEach(value =>
+        value.scheduleWrite()
+      );
       return flush();
     },
     stop() {

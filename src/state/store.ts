@@ -1,5 +1,6 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 
+import { formDraftsSlice } from '../cards/formDraftsSlice';
 import { outboxSlice } from '../outbox/outboxSlice';
 import { pushSlice } from '../push/pushSlice';
 import { transfersSlice } from '../transfers/transfersSlice';
@@ -11,6 +12,7 @@ import { sessionSlice } from './sessionSlice';
 const reducer = combineSlices(
   deviceSlice,
   draftsSlice,
+  formDraftsSlice,
   outboxSlice,
   preferencesSlice,
   pushSlice,

@@ -1,7 +1,8 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import type { Cache } from '../cache/cache';
 import { useUserList, type CachedQuery } from '../cache/useCachedQuery';
+import { useCurrentTime } from '../components/useCurrentTime';
 import type { QueuedHandoverStep, QueuedMessage, QueuedTick } from '../outbox/entries';
 import { useCurrentUser } from '../session/useSession';
 import { useAppSelector } from '../state/hooks';
@@ -10,21 +11,10 @@ import { compareTasks, createTaskItem, type TaskItem } from './tasks';
 
 export type { TaskItem };
 
-const CLOCK_INTERVAL_MS = 30_000;
-
 interface Tasks extends CachedQuery<TaskItem[]> {
   /** The user's handovers and approval requests that the server does not have. */
   queuedCards: QueuedMessage[];
   refusedEntries: (QueuedHandoverStep | QueuedTick)[];
-}
-
-function useCurrentTime(): number {
-  const [nowMs, setNowMs] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNowMs(Date.now()), CLOCK_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, []);
-  return nowMs;
 }
 
 /** A card's task can arrive before the response that removes its outbox entry. */

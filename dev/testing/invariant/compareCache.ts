@@ -1,5 +1,9 @@
-import type { Member, Profile, Room } from '../../../src/api/types';
-import { MESSAGE_LIST_NAMES, type MessageListName } from '../../../src/cache/roomCollections';
+import type { Member, Profile, Room, Task } from '../../../src/api/types';
+import {
+  MESSAGE_LIST_NAMES,
+  ROOM_COLLECTIONS,
+  type MessageListName,
+} from '../../../src/cache/roomCollections';
 import type { SimulatedDevice } from '../simulatedDevice';
 
 /** More messages than any room of the test has. */
@@ -44,6 +48,33 @@ async function expectMembers(device: SimulatedDevice, room: Room) {
   }
 }
 
+async function expectWorkLists(device: SimulatedDevice, room: Room) {
+  for (const name of ['checklist', 'notes', 'albums'] as const) {
+    const list = device.services.cache.getCollection(room.id, name);
+    if (list) {
+      const snapshot = await ROOM_COLLECTIONS[name].fetchSnapshot?.(device.directApi, room.id);
+      expect(list).toEqual(snapshot?.value);
+      expectProfiles(device, snapshot?.users ?? []);
+    }
+  }
+}
+
+function sortTasks(tasks: Task[]) {
+  return [...tasks].sort((first, second) => first.id.localeCompare(second.id));
+}
+
+async function expectUserLists(device: SimulatedDevice) {
+  const { services, directApi } = device;
+  const [{ tasks, users }, { blocked }] = await Promise.all([
+    directApi.tasks.list(),
+    directApi.safety.listBlocks(),
+  ]);
+  const { tasks: cachedTasks, blockedIds } = services.cache.getOverview() ?? {};
+  expect(cachedTasks && sortTasks(cachedTasks)).toEqual(sortTasks(tasks));
+  expect(blockedIds && new Set(blockedIds)).toEqual(new Set(blocked.map(({ id }) => id)));
+  expectProfiles(device, [...users, ...blocked]);
+}
+
 /** Asserts that everything the device has cached equals a fresh fetch. */
 export async function expectCacheToMatchServer(device: SimulatedDevice) {
   const { services, directApi } = device;
@@ -61,10 +92,12 @@ export async function expectCacheToMatchServer(device: SimulatedDevice) {
   expect(new Set(overview?.contactIds)).toEqual(new Set(contacts.map(contact => contact.id)));
   expect(services.store.getState().session.user).toEqual(account);
   expectProfiles(device, [...contacts, ...rooms.flatMap(room => room.users)]);
+  await expectUserLists(device);
   for (const room of rooms) {
     for (const name of MESSAGE_LIST_NAMES) {
       await expectMessages(device, room, name);
     }
     await expectMembers(device, room);
+    await expectWorkLists(device, room);
   }
 }

@@ -13,14 +13,14 @@ const ONE_PIXEL_PNG = Buffer.from(
   'base64'
 );
 
-function createPhoto({ device }: Step): PickedFile {
+export function createPhoto({ device }: Step): PickedFile {
   return {
     ...device.nativeModules.files.createSource('slab.png', 'image/png', ONE_PIXEL_PNG),
     kind: 'image',
   };
 }
 
-function createDocument({ device, text }: Step): PickedFile {
+export function createDocument({ device, text }: Step): PickedFile {
   return {
     ...device.nativeModules.files.createSource('แบบ.txt', 'text/plain', text),
     kind: 'file',

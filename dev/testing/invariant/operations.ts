@@ -7,6 +7,7 @@ import type { SimulatedDevice } from '../simulatedDevice';
 export interface Step {
   device: SimulatedDevice;
   roomId: string;
+  otherDevice: SimulatedDevice;
   otherUserId: string;
   flag: boolean;
   /** Selects a cached message, counting back from the newest. */
@@ -52,7 +53,7 @@ function defineFault(weight: number, faults: Partial<SimulatedDevice['faults']>)
   };
 }
 
-/** Add an operation here, or in messageOperations.ts, for each new kind of write. */
+/** Add an operation here, or in messageOperations.ts or workOperations.ts, for each new kind of write. */
 export const USER_OPERATIONS: Record<string, Operation> = {
   sendMessage: {
     weight: 12,
@@ -88,6 +89,17 @@ export const USER_OPERATIONS: Record<string, Operation> = {
   setContact: defineWrite(2, (api, { otherUserId, flag }) =>
     flag ? api.contacts.add(otherUserId) : api.contacts.remove(otherUserId)
   ),
+  setBlocked: defineWrite(3, (api, { otherUserId, flag }) =>
+    flag ? api.safety.block(otherUserId) : api.safety.unblock(otherUserId)
+  ),
+  joinByInvite: {
+    weight: 3,
+    async run(step) {
+      const { api, sync } = getEngine(step);
+      const { code } = await step.otherDevice.directApi.invites.get(step.roomId);
+      sync.addRoom(await api.invites.join({ code }));
+    },
+  },
   renameUser: defineWrite(2, (api, { text }) => api.account.update({ displayName: text })),
   setStatus: defineWrite(1, (api, { flag }) =>
     api.account.update({ status: flag ? 'busy' : 'available' })

@@ -1,0 +1,40 @@
+import { act } from '@testing-library/react-native';
+
+import { createRoom } from '../../dev/testing/fixtures';
+import { flushUpdates, renderHookWithApp } from '../../dev/testing/renderWithApp';
+import { useInvite, useJoinByInvite, useResetInvite } from './useInvite';
+import { useRoom } from './useRooms';
+
+jest.useFakeTimers();
+
+test('a reset replaces the shown code', async () => {
+  const { result } = await renderHookWithApp(
+    () => ({ ...useInvite('r1'), reset: useResetInvite('r1') }),
+    {
+      routes: {
+        'GET /rooms/r1/invite': () => ({ code: 'OLD' }),
+        'POST /rooms/r1/invite/reset': () => ({ code: 'NEW' }),
+      },
+    }
+  );
+  await flushUpdates();
+
+  await act(() => result.current.reset.mutateAsync());
+  await flushUpdates();
+
+  expect(result.current.data?.code).toBe('NEW');
+});
+
+test('a joined group is listed without a socket event', async () => {
+  const { backend, result } = await renderHookWithApp(() => ({
+    ...useRoom('r1'),
+    join: useJoinByInvite(),
+  }));
+  await flushUpdates();
+  backend.setRoute('POST /invites/join', () => backend.data.setMembership('r1', createRoom()).room);
+
+  await act(() => result.current.join.mutateAsync('CODE'));
+  await flushUpdates();
+
+  expect(result.current.data?.name).toBe('Tower B');
+});
