@@ -40,7 +40,7 @@ paths:
   /auth/login:
     post:
       operationId: signIn
-      summary: Creates a session for a new device.
+      summary: Creates a session for a new device. A suspended account gets 403 `account_suspended`.
       security: []
       requestBody:
         required: true
@@ -563,6 +563,627 @@ paths:
         '304': { description: The content matches `If-None-Match`. }
         default: { $ref: '#/components/responses/Error' }
 
+  /rooms/{roomId}/handovers:
+    parameters:
+      - $ref: '#/components/parameters/RoomId'
+    post:
+      operationId: createHandover
+      summary: Posts a handover card. Repeating a `clientMessageId` returns the stored message.
+      description: |
+        Safe to queue offline. The assignee must be another member (`member_required`,
+        `user_is_self`).
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/CreateHandoverRequest' } }
+      responses:
+        '200': { $ref: '#/components/responses/Message' }
+        default: { $ref: '#/components/responses/Error' }
+  /handovers/{messageId}/steps:
+    parameters:
+      - $ref: '#/components/parameters/MessageId'
+    post:
+      operationId: addHandoverStep
+      summary: Takes one step. Repeating a `clientStepId` changes nothing, also after later steps.
+      description: |
+        Safe to queue offline, in order. Refusals: `assignee_required`, `sender_required`,
+        `handover_step_invalid` (not allowed in the current state), `member_required`,
+        `user_is_self` and `message_unavailable` (deleted).
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/HandoverStepRequest' } }
+      responses:
+        '200': { $ref: '#/components/responses/Message' }
+        default: { $ref: '#/components/responses/Error' }
+  /rooms/{roomId}/approvals:
+    parameters:
+      - $ref: '#/components/parameters/RoomId'
+    post:
+      operationId: createApproval
+      summary: Posts an approval card. Repeating a `clientMessageId` returns the stored message.
+      description: |
+        Safe to queue offline. Approvers must be other members (`member_required`, `user_is_self`).
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/CreateApprovalRequest' } }
+      responses:
+        '200': { $ref: '#/components/responses/Message' }
+        default: { $ref: '#/components/responses/Error' }
+  /approvals/{messageId}/decisions:
+    parameters:
+      - $ref: '#/components/parameters/MessageId'
+    post:
+      operationId: decideApproval
+      summary: Records the caller's decision, which is final. Repeating it changes nothing.
+      description: |
+        Refusals: `approver_required`, `decision_final` (the caller decided the opposite),
+        `approval_closed` (no longer pending) and `message_unavailable` (deleted).
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/DecisionRequest' } } }
+      responses:
+        '200': { $ref: '#/components/responses/Message' }
+        default: { $ref: '#/components/responses/Error' }
+  /approvals/{messageId}/withdrawal:
+    parameters:
+      - $ref: '#/components/parameters/MessageId'
+    put:
+      operationId: withdrawApproval
+      summary: Withdraws a pending request (`approval_closed`). Only its sender may. Idempotent.
+      responses:
+        '200': { $ref: '#/components/responses/Message' }
+        default: { $ref: '#/components/responses/Error' }
+  /tasks:
+    get:
+      operationId: listTasks
+      summary: Returns the caller's tasks of all rooms.
+      responses:
+        '200':
+          description: The tasks, in display order.
+          content: { application/json: { schema: { $ref: '#/components/schemas/TaskList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /rooms/{roomId}/checklist:
+    parameters:
+      - $ref: '#/components/parameters/RoomId'
+    get:
+      operationId: getChecklist
+      summary: Returns the room's checklist, which is empty at first.
+      responses:
+        '200':
+          description: The checklist.
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/ChecklistSnapshot' } }
+        default: { $ref: '#/components/responses/Error' }
+  /rooms/{roomId}/checklist/items:
+    parameters:
+      - $ref: '#/components/parameters/RoomId'
+    post:
+      operationId: addChecklistItem
+      summary: Appends an item, up to 500 (`checklist_full`). Admins only.
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/ChecklistItemRequest' } }
+      responses:
+        '200':
+          description: The new item.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ChecklistItem' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /rooms/{roomId}/checklist/reset:
+    parameters:
+      - $ref: '#/components/parameters/RoomId'
+    post:
+      operationId: resetChecklist
+      summary: Unticks every item and starts a new run. Admins only.
+      description: |
+        A run with a ticked item goes to Records. It changes nothing when `runId` has already ended.
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/ResetChecklistRequest' } }
+      responses:
+        '204': { description: The run has ended. }
+        default: { $ref: '#/components/responses/Error' }
+  /checklist-items/{itemId}:
+    parameters:
+      - $ref: '#/components/parameters/ItemId'
+    patch:
+      operationId: editChecklistItem
+      summary: Changes an item's text. Admins only.
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/ChecklistItemRequest' } }
+      responses:
+        '204': { description: The text is stored. }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteChecklistItem
+      summary: Deletes an item. Admins only.
+      responses:
+        '204': { description: The item is deleted. }
+        default: { $ref: '#/components/responses/Error' }
+  /checklist-items/{itemId}/position:
+    parameters:
+      - $ref: '#/components/parameters/ItemId'
+    put:
+      operationId: moveChecklistItem
+      summary: Moves one item and keeps the order of all others. Admins only.
+      description: |
+        When another admin has deleted either item, the answer is `checklist_item_not_found`.
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/MoveChecklistItemRequest' } }
+      responses:
+        '204': { description: The item is moved. }
+        default: { $ref: '#/components/responses/Error' }
+  /checklist-items/{itemId}/tick:
+    parameters:
+      - $ref: '#/components/parameters/ItemId'
+    put:
+      operationId: tickChecklistItem
+      summary: Ticks or unticks an item, or changes the photo of a ticked one. Any member may.
+      description: |
+        Safe to queue offline. Repeating a `clientTickId` changes nothing, also after later ticks or
+        a reset. Ticking a ticked item keeps the first name and time. Unticking removes the photo,
+        and is ignored when someone else ticked the item after `tappedAt`. Refusals:
+        `checklist_run_ended` and `checklist_item_not_found`.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/TickRequest' } } }
+      responses:
+        '200':
+          description: The item in its current state.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ChecklistItem' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /rooms/{roomId}/notes:
+    parameters:
+      - $ref: '#/components/parameters/RoomId'
+    get:
+      operationId: listNotes
+      summary: Returns the room's notes without their bodies.
+      responses:
+        '200':
+          description: The notes.
+          content: { application/json: { schema: { $ref: '#/components/schemas/NoteList' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createNote
+      summary: Creates a note. Any member may.
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/CreateNoteRequest' } }
+      responses:
+        '200':
+          description: The new note.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Note' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /notes/{noteId}:
+    parameters:
+      - $ref: '#/components/parameters/NoteId'
+    get:
+      operationId: getNote
+      summary: Returns a note. Fetch it again when its `NoteSummary` has a higher `version`.
+      responses:
+        '200':
+          description: The note.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Note' } } }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      operationId: updateNote
+      summary: Saves a note. Its author or an admin may (`author_required`).
+      description: |
+        When the stored note has another `version` and other content, the answer is `note_conflict`.
+        Keep the typed text, fetch the note, and save with its `version` to overwrite it.
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/UpdateNoteRequest' } }
+      responses:
+        '200':
+          description: The saved note.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Note' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteNote
+      summary: Deletes a note. Its author or an admin may (`author_required`).
+      responses:
+        '204': { description: The note is deleted. }
+        default: { $ref: '#/components/responses/Error' }
+  /rooms/{roomId}/albums:
+    parameters:
+      - $ref: '#/components/parameters/RoomId'
+    get:
+      operationId: listAlbums
+      summary: Returns the room's albums without their photos.
+      responses:
+        '200':
+          description: The albums.
+          content: { application/json: { schema: { $ref: '#/components/schemas/AlbumList' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createAlbum
+      summary: Creates an empty album. Any member may.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/AlbumRequest' } } }
+      responses:
+        '200':
+          description: The new album.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Album' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /albums/{albumId}:
+    parameters:
+      - $ref: '#/components/parameters/AlbumId'
+    get:
+      operationId: getAlbum
+      summary: Returns all photos. Fetch them again when the listed `Album` has a higher `version`.
+      responses:
+        '200':
+          description: The album with its photos.
+          content: { application/json: { schema: { $ref: '#/components/schemas/AlbumDetail' } } }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: renameAlbum
+      summary: Renames an album. Its author or an admin may (`author_required`).
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/AlbumRequest' } } }
+      responses:
+        '204': { description: The name is stored. }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteAlbum
+      summary: Deletes an album and its photos. Its author or an admin may (`author_required`).
+      responses:
+        '204': { description: The album is deleted. }
+        default: { $ref: '#/components/responses/Error' }
+  /albums/{albumId}/photos:
+    parameters:
+      - $ref: '#/components/parameters/AlbumId'
+    post:
+      operationId: addAlbumPhotos
+      summary: Appends images, up to 1,000 (`album_full`), skipping those it has. Any member may.
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/AddAlbumPhotosRequest' } }
+      responses:
+        '204': { description: The album has the photos. }
+        default: { $ref: '#/components/responses/Error' }
+  /album-photos/{photoId}:
+    parameters:
+      - $ref: '#/components/parameters/PhotoId'
+    patch:
+      operationId: setPhotoCaption
+      summary: Sets a caption. The photo's author, the album's or an admin may (`author_required`).
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/CaptionRequest' } } }
+      responses:
+        '204': { description: The caption is stored. }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteAlbumPhoto
+      summary: Removes a photo. The photo's author, the album's or an admin may (`author_required`).
+      responses:
+        '204': { description: The photo is removed. }
+        default: { $ref: '#/components/responses/Error' }
+  /rooms/{roomId}/search:
+    parameters:
+      - $ref: '#/components/parameters/RoomId'
+    get:
+      operationId: searchRoom
+      summary: Finds a literal substring in notes, album names and captions.
+      description: |
+        Case, zero-width characters, runs of spaces, Thai digits and the typing order of Thai marks
+        make no difference. A blank query has no results.
+      parameters:
+        - { name: query, in: query, required: true, schema: { type: string, maxLength: 200 } }
+      responses:
+        '200':
+          description: The 50 most recently changed matches.
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/SearchResultList' } }
+        default: { $ref: '#/components/responses/Error' }
+  /rooms/{roomId}/records:
+    parameters:
+      - $ref: '#/components/parameters/RoomId'
+    get:
+      operationId: listRecords
+      summary: Returns one page of the room's work records, newest first.
+      description: |
+        Records are not kept current by changes. Fetch them again when the screen opens, and after
+        `handover:update`, `approval:decision`, `important:ack`, `checklist:update` or `message:*`.
+        The caller's hidden messages are left out.
+      parameters:
+        - $ref: '#/components/parameters/RecordTypeFilter'
+        - $ref: '#/components/parameters/RecordStateFilter'
+        - name: cursor
+          in: query
+          description: The previous page's `nextCursor`.
+          schema: { type: integer, format: int64, minimum: 1 }
+        - name: limit
+          in: query
+          description: 50 when omitted.
+          schema: { type: integer, minimum: 1, maximum: 250 }
+      responses:
+        '200':
+          description: One page of records.
+          content: { application/json: { schema: { $ref: '#/components/schemas/RecordPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /rooms/{roomId}/records/export:
+    parameters:
+      - $ref: '#/components/parameters/RoomId'
+    get:
+      operationId: exportRecords
+      summary: Returns all matching records as UTF-8 CSV with a BOM, in the caller's language.
+      description: |
+        There is one row for each step, decision, recipient or checklist item. The client names the
+        file and must keep the BOM, which `Response.text()` removes.
+      parameters:
+        - $ref: '#/components/parameters/RecordTypeFilter'
+        - $ref: '#/components/parameters/RecordStateFilter'
+        - name: timeZone
+          in: query
+          schema: { $ref: '#/components/schemas/TimeZone' }
+        - name: language
+          in: query
+          description: The account's language when omitted.
+          schema: { $ref: '#/components/schemas/Language' }
+      responses:
+        '200':
+          description: The file.
+          content: { text/csv: { schema: { type: string, format: binary } } }
+        default: { $ref: '#/components/responses/Error' }
+  /rooms/{roomId}/summary:
+    parameters:
+      - $ref: '#/components/parameters/RoomId'
+    get:
+      operationId: getSummaryStatus
+      summary: Returns the caller's quota and their latest summary of this room.
+      responses:
+        '200':
+          description: The status.
+          content: { application/json: { schema: { $ref: '#/components/schemas/SummaryStatus' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createSummary
+      summary: Summarises up to 500 messages in the caller's language. It can take two minutes.
+      description: |
+        Refusals, none of which uses quota: `summary_not_configured`, `summary_empty` (no text in
+        the range), `summary_quota_exceeded` (with `retryAfterSeconds`), `summary_timeout` and
+        `summary_failed`.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SummaryRequest' } } }
+      responses:
+        '200':
+          description: The new summary.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Summary' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /blocks:
+    get:
+      operationId: listBlocks
+      summary: Returns the users whom the caller has blocked.
+      responses:
+        '200':
+          description: The blocked users, ordered by name.
+          content: { application/json: { schema: { $ref: '#/components/schemas/BlockList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /blocks/{userId}:
+    parameters:
+      - $ref: '#/components/parameters/UserId'
+    put:
+      operationId: blockUser
+      summary: Blocks a user, who is not told. Idempotent.
+      description: |
+        For the blocker, the direct room leaves the room list through a `membership:update`, and
+        returns after unblocking. Opening it, writing to it and adding that user to a group give
+        `user_blocked`. Contacts stay. In groups, the client collapses the messages whose `senderId`
+        is blocked; they send no `message` or `mention` notification.
+
+        The blocked user's requests succeed as before, but their direct messages never reach the
+        blocker and their group invitations skip the blocker.
+      responses:
+        '200': { $ref: '#/components/responses/Profile' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: unblockUser
+      summary: Unblocks a user. Idempotent.
+      responses:
+        '204': { description: The user is not blocked. }
+        default: { $ref: '#/components/responses/Error' }
+  /reports:
+    post:
+      operationId: createReport
+      summary: Reports a user to the operator, with a copy of the message if one is named.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ReportRequest' } } }
+      responses:
+        '204': { description: The report is stored. }
+        default: { $ref: '#/components/responses/Error' }
+  /me/password:
+    put:
+      operationId: changePassword
+      summary: Changes the password and signs out every other device.
+      description: |
+        A wrong `currentPassword` gives 403 `password_incorrect` and counts as a failed sign-in.
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/ChangePasswordRequest' } }
+      responses:
+        '204': { description: The password is changed. }
+        default: { $ref: '#/components/responses/Error' }
+  /me/phone:
+    post:
+      operationId: startPhoneChange
+      summary: Texts a code to a new number. Finish with `/auth/phone/confirm`.
+      description: |
+        A wrong `password` gives 403 `password_incorrect`. The other refusals are those of
+        `/auth/phone/start`, which answers an onboarded account with `password_required`.
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/ChangePhoneRequest' } }
+      responses:
+        '200':
+          description: The number in E.164 form.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PhoneNumber' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /me/deletion:
+    post:
+      operationId: deleteAccount
+      summary: Deletes the account, signs out every device and frees the email and phone.
+      description: |
+        The user leaves their groups, and their `Profile` becomes `deleted`. A job then erases their
+        messages, notes and photos, which others see as ordinary changes. A direct room stays
+        readable for the peer, and writing to it gives `user_not_found`.
+      x-onboarding: true
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/DeleteAccountRequest' } }
+      responses:
+        '204': { description: The account is deleted. }
+        default: { $ref: '#/components/responses/Error' }
+  /me/contact-code:
+    get:
+      operationId: getContactCode
+      summary: Returns the code behind the caller's personal QR code.
+      responses:
+        '200':
+          description: The code.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ShareCode' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /me/contact-code/reset:
+    post:
+      operationId: resetContactCode
+      summary: Replaces the caller's code. The previous one stops working.
+      responses:
+        '200':
+          description: The new code.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ShareCode' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /contact-codes/lookup:
+    post:
+      operationId: lookUpContactCode
+      summary: Finds the owner of a personal code (`contact_code_invalid`), who can be the caller.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/CodeRequest' } } }
+      responses:
+        '200': { $ref: '#/components/responses/Profile' }
+        default: { $ref: '#/components/responses/Error' }
+  /rooms/{roomId}/invite:
+    parameters:
+      - $ref: '#/components/parameters/RoomId'
+    get:
+      operationId: getInvite
+      summary: Returns the code behind a group's invite QR code and link. Admins only.
+      responses:
+        '200':
+          description: The code.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ShareCode' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /rooms/{roomId}/invite/reset:
+    parameters:
+      - $ref: '#/components/parameters/RoomId'
+    post:
+      operationId: resetInvite
+      summary: Replaces a group's code. The previous one stops working. Admins only.
+      responses:
+        '200':
+          description: The new code.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ShareCode' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /invites/preview:
+    post:
+      operationId: previewInvite
+      summary: Describes the group of an invite code (`invite_invalid`).
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/CodeRequest' } } }
+      responses:
+        '200':
+          description: The group.
+          content: { application/json: { schema: { $ref: '#/components/schemas/InvitePreview' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /invites/join:
+    post:
+      operationId: joinByInvite
+      summary: Joins the group of an invite code (`invite_invalid`, `group_full`). Idempotent.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/CodeRequest' } } }
+      responses:
+        '200': { $ref: '#/components/responses/Room' }
+        default: { $ref: '#/components/responses/Error' }
+  /desktop-links:
+    post:
+      operationId: createDesktopLink
+      summary: Starts signing in a computer. The link expires after 120 seconds.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/CreateDesktopLinkRequest' } }
+      responses:
+        '200':
+          description: The new link.
+          content: { application/json: { schema: { $ref: '#/components/schemas/DesktopLink' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /desktop-links/preview:
+    post:
+      operationId: previewDesktopLink
+      summary: Names the computer of a pending link (`desktop_link_invalid`), for confirmation.
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/DesktopTokenRequest' } }
+      responses:
+        '200':
+          description: The computer.
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/DesktopLinkPreview' } }
+        default: { $ref: '#/components/responses/Error' }
+  /desktop-links/approval:
+    post:
+      operationId: approveDesktopLink
+      summary: Lets the computer collect a session of the caller's account (`desktop_link_invalid`).
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/DesktopTokenRequest' } }
+      responses:
+        '204': { description: The link is approved. }
+        default: { $ref: '#/components/responses/Error' }
+  /desktop-links/session:
+    post:
+      operationId: collectDesktopSession
+      summary: Returns the session, once, after the approval. The computer polls it every second.
+      description: |
+        An expired, used or unknown link and a wrong secret all give 404 `desktop_link_invalid`. An
+        approved link can be collected for 30 seconds more, so poll until that error.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/CollectDesktopSessionRequest' } }
+      responses:
+        '200':
+          description: The state of the link.
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/DesktopLinkStatus' } }
+        default: { $ref: '#/components/responses/Error' }
+
 components:
   securitySchemes:
     session: { type: http, scheme: bearer }
@@ -571,6 +1192,18 @@ components:
     RoomId: { name: roomId, in: path, required: true, schema: { type: string } }
     MessageId: { name: messageId, in: path, required: true, schema: { type: string } }
     UserId: { name: userId, in: path, required: true, schema: { type: string } }
+    ItemId: { name: itemId, in: path, required: true, schema: { type: string } }
+    NoteId: { name: noteId, in: path, required: true, schema: { type: string } }
+    AlbumId: { name: albumId, in: path, required: true, schema: { type: string } }
+    PhotoId: { name: photoId, in: path, required: true, schema: { type: string } }
+    RecordTypeFilter:
+      name: type
+      in: query
+      schema: { $ref: '#/components/schemas/RecordType' }
+    RecordStateFilter:
+      name: state
+      in: query
+      schema: { $ref: '#/components/schemas/RecordState' }
     After:
       name: after
       in: query
@@ -670,6 +1303,35 @@ components:
         - image_too_large
         - hash_mismatch
         - upload_incomplete
+        # Work records
+        - member_required
+        - assignee_required
+        - handover_step_invalid
+        - approver_required
+        - approval_closed
+        - decision_final
+        - checklist_item_not_found
+        - checklist_full
+        - checklist_run_ended
+        - author_required
+        - note_not_found
+        - note_conflict
+        - album_not_found
+        - album_full
+        - photo_not_found
+        - summary_not_configured
+        - summary_empty
+        - summary_quota_exceeded
+        - summary_timeout
+        - summary_failed
+        # Safety and account control
+        - user_blocked
+        - password_incorrect
+        - password_required
+        - account_suspended
+        - contact_code_invalid
+        - invite_invalid
+        - desktop_link_invalid
 
     Language: { type: string, enum: [th, en] }
     UserStatus: { type: string, enum: [available, busy, meeting, on_call] }
@@ -773,6 +1435,10 @@ components:
         displayName: { type: string }
         avatarId: { type: string, description: The attachment that is the profile photo. }
         status: { $ref: '#/components/schemas/UserStatus' }
+        deleted:
+          type: boolean
+          description: The account is deleted and `displayName` is empty. Show "Deleted user".
+          x-go-type-skip-optional-pointer: true
         version: { $ref: '#/components/schemas/UserVersion' }
     ReferencedProfiles:
       type: array
@@ -820,12 +1486,13 @@ components:
         - `message:new` sets `lastMessage` and `lastActivityAt`, and adds 1 to `unreadCount` unless
           the message is the viewer's own, a system message or deleted for everyone. When it adds 1
           and the message mentions the viewer or `everyone`, it also sets `hasUnreadMention`.
-        - `message:update` and `message:delete` replace `lastMessage` if it has that ID.
+        - `message:update`, `message:delete`, `handover:update` and `approval:decision` replace
+          `lastMessage` if it has that ID.
         - `important:ack` sets `lastMessage.importance.progress` if `lastMessage` has that ID and
           an `importance`.
         - `pin:set` sets `pinnedMessage`, or removes it when the change has none.
         - `room:update` sets the fields of `RoomDetails`, and removes those that it lacks.
-        - A `message:*` change without `message` only advances `seq`.
+        - Any of those message changes without `message` only advances `seq`.
 
         Hidden messages count nowhere in a room. A message deleted for everyone can be
         `lastMessage`, and counts nowhere else. `users` can lack a profile after a change is
@@ -948,8 +1615,11 @@ components:
 
     MessageKind:
       type: string
-      description: '`media` has only images and videos, and `file` any other attachments. Both can have `text`.'
-      enum: [text, media, file, system]
+      description: |
+        `media` has only images and videos, and `file` any other attachments. Both can have `text`.
+        For `handover` and `approval`, `text` is the title or subject and `attachments` holds the
+        card's photos or files, which the media lists leave out.
+      enum: [text, media, file, system, handover, approval]
     Message:
       type: object
       description: A message is the same for every member.
@@ -973,9 +1643,11 @@ components:
         attachments: { type: array, items: { $ref: '#/components/schemas/Attachment' } }
         replyTo: { $ref: '#/components/schemas/MessagePreview' }
         importance: { $ref: '#/components/schemas/Importance' }
+        handover: { $ref: '#/components/schemas/Handover' }
+        approval: { $ref: '#/components/schemas/Approval' }
         deletedForAll:
           type: boolean
-          description: When true, `kind` is `text` and there is no text, attachment, quote or importance.
+          description: When true, `kind` is `text` and there is no text, attachment, quote, card or importance.
           x-go-type-skip-optional-pointer: true
         system: { $ref: '#/components/schemas/SystemEvent' }
         createdAt: { type: string, format: date-time }
@@ -1090,6 +1762,7 @@ components:
         - group_renamed
         - group_photo_changed
         - members_added
+        - member_joined # By invite.
         - member_removed
         - member_left
         - admin_granted
@@ -1201,8 +1874,9 @@ components:
         | `important` | It awaits the recipient's confirmation. Offer Confirm | Yes |
         | `reminder` | It still does. Offer Confirm | Yes |
         | `unconfirmed` | To its sender and marker: who is missing after the eighth reminder | Yes |
+        | `task` | A handover or approval needs the recipient, or has an outcome for them | Yes |
         | `withdraw` | Shows nothing and removes notifications | Yes |
-      enum: [message, mention, important, reminder, unconfirmed, withdraw]
+      enum: [message, mention, important, reminder, unconfirmed, task, withdraw]
     Notification:
       type: object
       description: |
@@ -1241,6 +1915,13 @@ components:
         - pin:set
         - room:update
         - member:update
+        - handover:update
+        - approval:decision
+        - checklist:toggle
+        - checklist:item
+        - checklist:update
+        - note:update
+        - album:update
     RoomChange:
       type: object
       description: |
@@ -1255,6 +1936,13 @@ components:
         | `pin:set` | Room | `pinnedMessage`, absent when there is no pin |
         | `room:update` | Room | `details` |
         | `member:update` | User | `member`, absent when the user is not a member |
+        | `handover:update` | Message | `message`, as for `message:update` |
+        | `approval:decision` | Message | `message`, as for `message:update`. Also a withdrawal or cancellation |
+        | `checklist:toggle` | Item | `checklistItem`: insert or replace it, then sort by `position`. When absent, remove the item |
+        | `checklist:item` | Item | The same, after adding, editing or deleting |
+        | `checklist:update` | Room | `checklist`, which replaces the cached one, after a move or a reset |
+        | `note:update` | Note | `note`: insert or replace it. When absent, remove the note |
+        | `album:update` | Album | `album`: insert or replace it. When absent, remove the album |
 
         A change is the same for every member, except that `message` and `pinnedMessage` are absent
         for a member who has hidden that message. Such a change still takes its `seq`.
@@ -1270,6 +1958,10 @@ components:
         pinnedMessage: { $ref: '#/components/schemas/MessagePreview' }
         details: { $ref: '#/components/schemas/RoomDetails' }
         member: { $ref: '#/components/schemas/Member' }
+        checklistItem: { $ref: '#/components/schemas/ChecklistItem' }
+        checklist: { $ref: '#/components/schemas/Checklist' }
+        note: { $ref: '#/components/schemas/NoteSummary' }
+        album: { $ref: '#/components/schemas/Album' }
         users: { $ref: '#/components/schemas/ReferencedProfiles' }
     RoomChangePage:
       type: object
@@ -1286,6 +1978,8 @@ components:
         - contact:update
         - membership:update
         - message:hide
+        - task:update
+        - block:update
     UserChange:
       type: object
       description: |
@@ -1294,11 +1988,13 @@ components:
         | `type` | `entityId` | State |
         |---|---|---|
         | `account:update` | The user | `account` |
-        | `profile:update` | A contact, or a present or past member of one of the user's rooms | `profile` |
+        | `profile:update` | A contact, a blocked user, or a present or past member of one of the user's rooms | `profile` |
         | `presence:status` | As `profile:update`, when only the status changed | `profile` |
         | `contact:update` | User | `profile`, absent when that user is not a contact |
         | `membership:update` | Room | `room`, absent when the user is not a member |
         | `message:hide` | Message | `roomId`. Remove the message from the cache, and ignore copies of it in responses that were in flight. A `membership:update` follows |
+        | `task:update` | Message | `tasks` and `users`. They replace all cached tasks of that message; absent means none |
+        | `block:update` | User | `profile`, absent when that user is not blocked |
       required: [log, seq, type, entityId]
       properties:
         log: { type: string, enum: [user] }
@@ -1309,9 +2005,611 @@ components:
         account: { $ref: '#/components/schemas/User' }
         profile: { $ref: '#/components/schemas/Profile' }
         room: { $ref: '#/components/schemas/Room' }
+        tasks: { type: array, items: { $ref: '#/components/schemas/Task' } }
+        users: { type: array, items: { $ref: '#/components/schemas/Profile' } }
     UserChangePage:
       type: object
       required: [changes, hasMore]
       properties:
         changes: { type: array, items: { $ref: '#/components/schemas/UserChange' } }
         hasMore: { type: boolean }
+
+    HandoverState:
+      type: string
+      enum: [open, accepted, declined, done, cancelled]
+    HandoverAction:
+      type: string
+      description: |
+        | Action | Who | From | To |
+        |---|---|---|---|
+        | `accept` | Assignee | `open` | `accepted` |
+        | `decline` | Assignee | `open`, `accepted` | `declined` |
+        | `complete` | Assignee | `accepted` | `done` |
+        | `reassign` | Sender | `open`, `accepted`, `declined` | `open` |
+        | `cancel` | Sender | `open`, `accepted`, `declined` | `cancelled` |
+      enum: [accept, decline, complete, reassign, cancel]
+    HandoverStepType:
+      type: string
+      description: |
+        An action, the creation, or `leave`: the assignee left the room, which declines the handover.
+      enum: [create, accept, decline, complete, reassign, cancel, leave]
+    Handover:
+      type: object
+      description: |
+        The viewer's buttons are `assigneeActions` if they are the assignee, `senderActions` if they
+        sent the message, and none otherwise. It is overdue when `dueAt` has passed and it is
+        neither `done` nor `cancelled`.
+      required: [title, details, assigneeId, state, assigneeActions, senderActions, steps]
+      properties:
+        title: { type: string }
+        details: { type: string }
+        assigneeId: { type: string }
+        dueAt: { type: string, format: date-time }
+        state: { $ref: '#/components/schemas/HandoverState' }
+        assigneeActions: { type: array, items: { $ref: '#/components/schemas/HandoverAction' } }
+        senderActions: { type: array, items: { $ref: '#/components/schemas/HandoverAction' } }
+        steps:
+          type: array
+          description: Oldest first, starting with `create`.
+          items: { $ref: '#/components/schemas/HandoverStep' }
+    HandoverStep:
+      type: object
+      required: [type, userId, at, receivedAt]
+      properties:
+        type: { $ref: '#/components/schemas/HandoverStepType' }
+        userId: { type: string }
+        clientStepId:
+          type: string
+          description: Tells the client that its queued step has arrived.
+        at: { type: string, description: The time of the tap., format: date-time }
+        receivedAt: { type: string, format: date-time }
+        assigneeId: { type: string, description: For `create` and `reassign`. }
+        note: { type: string }
+        photos: { type: array, items: { $ref: '#/components/schemas/Attachment' } }
+    CreateHandoverRequest:
+      type: object
+      required: [clientMessageId, title, assigneeId]
+      properties:
+        clientMessageId: { $ref: '#/components/schemas/ClientMessageId' }
+        title: { type: string, maxLength: 200 }
+        details: { type: string, maxLength: 10000, x-go-type-skip-optional-pointer: true }
+        assigneeId: { type: string }
+        dueAt: { type: string, format: date-time }
+        attachmentIds:
+          type: array
+          description: Images only (`image_required`).
+          items: { type: string }
+          maxItems: 10
+    HandoverStepRequest:
+      type: object
+      required: [clientStepId, action]
+      properties:
+        clientStepId: { $ref: '#/components/schemas/ClientMessageId' }
+        action: { $ref: '#/components/schemas/HandoverAction' }
+        tappedAt:
+          type: string
+          description: The time of the tap, clamped to at most now. Now when omitted.
+          format: date-time
+        note:
+          type: string
+          description: Required for `decline` as the reason.
+          maxLength: 2000
+          x-go-type-skip-optional-pointer: true
+        assigneeId:
+          type: string
+          description: Required for `reassign`.
+          x-go-type-skip-optional-pointer: true
+        attachmentIds:
+          type: array
+          description: Images, for `complete`.
+          items: { type: string }
+          maxItems: 10
+    ApprovalState:
+      type: string
+      description: |
+        `cancelled` means that an undecided approver left the room.
+      enum: [pending, approved, rejected, withdrawn, cancelled]
+    Decision:
+      type: string
+      enum: [approved, rejected]
+    Approval:
+      type: object
+      description: |
+        Show Approve and Reject to the users in `pendingApproverIds`, and Withdraw to the sender
+        while it is `pending`. Once it has a decision it stays in Records, without attachments, even
+        if its message is deleted; deleting withdraws it if it is still pending.
+      required: [subject, description, approverIds, pendingApproverIds, state, decisions]
+      properties:
+        subject: { type: string }
+        description: { type: string }
+        approverIds: { type: array, items: { type: string } }
+        pendingApproverIds:
+          type: array
+          description: Empty unless it is `pending`.
+          items: { type: string }
+        state: { $ref: '#/components/schemas/ApprovalState' }
+        decisions:
+          type: array
+          description: Oldest first.
+          items: { $ref: '#/components/schemas/ApprovalDecision' }
+        closedAt: { type: string, description: When it stopped being `pending`., format: date-time }
+    ApprovalDecision:
+      type: object
+      required: [userId, decision, at]
+      properties:
+        userId: { type: string }
+        decision: { $ref: '#/components/schemas/Decision' }
+        comment: { type: string }
+        at: { type: string, format: date-time }
+    CreateApprovalRequest:
+      type: object
+      required: [clientMessageId, subject, approverIds]
+      properties:
+        clientMessageId: { $ref: '#/components/schemas/ClientMessageId' }
+        subject: { type: string, maxLength: 200 }
+        description: { type: string, maxLength: 10000, x-go-type-skip-optional-pointer: true }
+        approverIds: { type: array, items: { type: string }, minItems: 1, maxItems: 200 }
+        attachmentIds: { type: array, items: { type: string }, maxItems: 20 }
+        attachmentOptions:
+          type: array
+          items: { $ref: '#/components/schemas/AttachmentOptions' }
+          maxItems: 20
+    DecisionRequest:
+      type: object
+      required: [decision]
+      properties:
+        decision: { $ref: '#/components/schemas/Decision' }
+        comment: { type: string, maxLength: 2000, x-go-type-skip-optional-pointer: true }
+    TaskType:
+      type: string
+      enum: [important, handover, approval]
+    TaskGroup:
+      type: string
+      description: |
+        | Type | `for_me` | `waiting` |
+        |---|---|---|
+        | `important` | An unconfirmed recipient | Its sender and marker, until all confirm |
+        | `handover` | The assignee while `open` or `accepted`; the sender while `declined` | The sender while `open` or `accepted` |
+        | `approval` | A pending approver | The sender while `pending` |
+      enum: [for_me, waiting]
+    Task:
+      type: object
+      description: |
+        Only `task:update` changes a task, also when the user leaves the room or the message is
+        hidden or deleted. The room's name is in the room list. The badge counts `for_me`. Display
+        order: overdue handovers by ascending `handover.dueAt`, then the rest by descending
+        `createdAt`, then by `id`. The client applies it with its own clock.
+      required: [id, type, group, roomId, message, createdAt]
+      properties:
+        id: { type: string, description: The type and the message's ID. }
+        type: { $ref: '#/components/schemas/TaskType' }
+        group: { $ref: '#/components/schemas/TaskGroup' }
+        roomId: { type: string }
+        message: { $ref: '#/components/schemas/MessagePreview' }
+        createdAt:
+          type: string
+          description: When the message was sent or marked important.
+          format: date-time
+        handover: { $ref: '#/components/schemas/Handover' }
+        approval: { $ref: '#/components/schemas/Approval' }
+        progress: { $ref: '#/components/schemas/ConfirmationProgress' } # For `important` in `waiting`.
+    TaskList:
+      type: object
+      required: [tasks, userSeq, users]
+      properties:
+        tasks: { type: array, items: { $ref: '#/components/schemas/Task' } }
+        userSeq: { $ref: '#/components/schemas/UserSeq' }
+        users: { $ref: '#/components/schemas/ReferencedProfiles' }
+
+    ChecklistItem:
+      type: object
+      required: [id, text, position, done]
+      properties:
+        id: { type: string }
+        text: { type: string }
+        position:
+          type: integer
+          description: Unique in the checklist, which is sorted by it.
+        done: { type: boolean }
+        doneBy: { type: string }
+        doneAt: { type: string, description: The time of the tap., format: date-time }
+        receivedAt:
+          type: string
+          description: When the tap reached the server.
+          format: date-time
+        photo: { $ref: '#/components/schemas/Attachment' }
+    Checklist:
+      type: object
+      required: [runId, items]
+      properties:
+        runId: { type: string, description: Changes with each reset. }
+        items: { type: array, items: { $ref: '#/components/schemas/ChecklistItem' } }
+    ChecklistSnapshot:
+      type: object
+      required: [runId, items, seq, users]
+      properties:
+        runId: { type: string }
+        items: { type: array, items: { $ref: '#/components/schemas/ChecklistItem' } }
+        seq: { $ref: '#/components/schemas/RoomSeq' }
+        users: { $ref: '#/components/schemas/ReferencedProfiles' }
+    ChecklistItemRequest:
+      type: object
+      required: [text]
+      properties:
+        text: { type: string, maxLength: 200 }
+    MoveChecklistItemRequest:
+      type: object
+      properties:
+        afterItemId:
+          type: string
+          description: The item that will precede it. Omit it for the top.
+          x-go-type-skip-optional-pointer: true
+    ResetChecklistRequest:
+      type: object
+      required: [runId]
+      properties:
+        runId: { type: string }
+    TickRequest:
+      type: object
+      required: [clientTickId, runId, done]
+      properties:
+        clientTickId: { $ref: '#/components/schemas/ClientMessageId' }
+        runId: { type: string }
+        done: { type: boolean }
+        tappedAt:
+          type: string
+          description: The time of the tap, clamped to at most now. Now when omitted.
+          format: date-time
+        photoId:
+          type: string
+          description: With `done`, an image that replaces the photo. Empty removes it.
+    ChecklistRun:
+      type: object
+      description: The items as they were at the reset.
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ChecklistItem' } }
+
+    NoteSummary:
+      type: object
+      required: [id, authorId, title, excerpt, version, updatedAt]
+      properties:
+        id: { type: string }
+        authorId: { type: string }
+        title: { type: string }
+        excerpt: { type: string, description: About the first 200 characters of the body. }
+        version: { type: integer, format: int64 }
+        updatedAt: { type: string, format: date-time }
+    Note:
+      type: object
+      required: [id, roomId, authorId, title, body, version, updatedAt]
+      properties:
+        id: { type: string }
+        roomId: { type: string }
+        authorId: { type: string }
+        title: { type: string }
+        body: { type: string }
+        version: { type: integer, format: int64 }
+        updatedAt: { type: string, format: date-time }
+    NoteList:
+      type: object
+      required: [notes, seq, users]
+      properties:
+        notes:
+          type: array
+          description: By descending `updatedAt`, then descending `id`.
+          items: { $ref: '#/components/schemas/NoteSummary' }
+        seq: { $ref: '#/components/schemas/RoomSeq' }
+        users: { $ref: '#/components/schemas/ReferencedProfiles' }
+    CreateNoteRequest:
+      type: object
+      required: [title, body]
+      properties:
+        title: { type: string, maxLength: 200 }
+        body: { type: string, maxLength: 100000 }
+    UpdateNoteRequest:
+      type: object
+      required: [title, body, version]
+      properties:
+        title: { type: string, maxLength: 200 }
+        body: { type: string, maxLength: 100000 }
+        version: { type: integer, description: The version that was edited., format: int64 }
+    Album:
+      type: object
+      required: [id, roomId, authorId, name, photoCount, version, updatedAt]
+      properties:
+        id: { type: string }
+        roomId: { type: string }
+        authorId: { type: string }
+        name: { type: string }
+        photoCount: { type: integer }
+        cover: { $ref: '#/components/schemas/Attachment' } # The latest photo.
+        version:
+          type: integer
+          description: Grows with each change of its name, photos or captions.
+          format: int64
+        updatedAt: { type: string, format: date-time }
+    AlbumList:
+      type: object
+      required: [albums, seq, users]
+      properties:
+        albums:
+          type: array
+          description: By descending `updatedAt`, then descending `id`.
+          items: { $ref: '#/components/schemas/Album' }
+        seq: { $ref: '#/components/schemas/RoomSeq' }
+        users: { $ref: '#/components/schemas/ReferencedProfiles' }
+    AlbumPhoto:
+      type: object
+      required: [id, authorId, attachment, createdAt]
+      properties:
+        id: { type: string }
+        authorId: { type: string }
+        attachment: { $ref: '#/components/schemas/Attachment' }
+        caption: { type: string }
+        createdAt: { type: string, format: date-time }
+    AlbumDetail:
+      type: object
+      required: [album, photos, users]
+      properties:
+        album: { $ref: '#/components/schemas/Album' }
+        photos:
+          type: array
+          description: Oldest first.
+          items: { $ref: '#/components/schemas/AlbumPhoto' }
+        users: { $ref: '#/components/schemas/ReferencedProfiles' }
+    AlbumRequest:
+      type: object
+      required: [name]
+      properties:
+        name: { type: string, maxLength: 200 }
+    NewAlbumPhoto:
+      type: object
+      required: [attachmentId]
+      properties:
+        attachmentId: { type: string }
+        caption: { type: string, maxLength: 1000, x-go-type-skip-optional-pointer: true }
+    AddAlbumPhotosRequest:
+      type: object
+      required: [photos]
+      properties:
+        photos:
+          type: array
+          items: { $ref: '#/components/schemas/NewAlbumPhoto' }
+          minItems: 1
+          maxItems: 20
+    CaptionRequest:
+      type: object
+      required: [caption]
+      properties:
+        caption: { type: string, description: Empty removes it., maxLength: 1000 }
+    SearchResultType:
+      type: string
+      enum: [note, album, photo]
+    Snippet:
+      type: object
+      description: A verbatim part of the original text, with the range of the first match in it.
+      required: [text, start, length]
+      properties:
+        text: { type: string, description: Starts or ends with … where it is cut. }
+        start: { type: integer }
+        length: { type: integer }
+    SearchResult:
+      type: object
+      required: [type, id, title, isTitleMatch, snippet, updatedAt]
+      properties:
+        type: { $ref: '#/components/schemas/SearchResultType' }
+        id:
+          type: string
+          description: The ID of the note, album or photo.
+        albumId: { type: string, description: For `album` and `photo`. }
+        title: { type: string, description: The note's title or the album's name. }
+        isTitleMatch:
+          type: boolean
+          description: Whether `snippet` is of the title rather than of a body or caption.
+        snippet: { $ref: '#/components/schemas/Snippet' }
+        attachment: { $ref: '#/components/schemas/Attachment' } # The photo, or the album's cover.
+        updatedAt: { type: string, format: date-time }
+    SearchResultList:
+      type: object
+      required: [results, hasMore]
+      properties:
+        results: { type: array, items: { $ref: '#/components/schemas/SearchResult' } }
+        hasMore: { type: boolean }
+
+    RecordType:
+      type: string
+      enum: [handover, approval, important, checklist]
+    RecordState:
+      type: string
+      description: |
+        A `HandoverState` or an `ApprovalState`; `unconfirmed` or `confirmed` (by all) for
+        `important`; `incomplete` or `completed` (every item ticked) for `checklist`.
+      enum:
+        - open
+        - accepted
+        - declined
+        - done
+        - cancelled
+        - pending
+        - approved
+        - rejected
+        - withdrawn
+        - unconfirmed
+        - confirmed
+        - incomplete
+        - completed
+    WorkRecord:
+      type: object
+      required: [id, type, state, authorId, createdAt]
+      properties:
+        id: { type: string }
+        type: { $ref: '#/components/schemas/RecordType' }
+        state: { $ref: '#/components/schemas/RecordState' }
+        authorId:
+          type: string
+          description: The sender, or the admin who reset the checklist.
+        createdAt: { type: string, format: date-time }
+        message: { $ref: '#/components/schemas/Message' } # Absent for `checklist`, and for an approval whose message is deleted.
+        approval: { $ref: '#/components/schemas/Approval' } # For every `approval`.
+        checklistRun: { $ref: '#/components/schemas/ChecklistRun' }
+    RecordPage:
+      type: object
+      required: [records, users]
+      properties:
+        records: { type: array, items: { $ref: '#/components/schemas/WorkRecord' } }
+        nextCursor: { type: integer, description: Absent on the last page., format: int64 }
+        users: { $ref: '#/components/schemas/ReferencedProfiles' }
+    TimeZone:
+      type: string
+      description: An IANA name. `Asia/Bangkok` when omitted or unknown.
+      maxLength: 100
+    SummaryRange:
+      type: string
+      enum: [last_100, last_300, last_500, since_read]
+    SummaryRequest:
+      type: object
+      required: [range]
+      properties:
+        range: { $ref: '#/components/schemas/SummaryRange' }
+        afterSeq:
+          type: integer
+          description: For `since_read`, the `lastReadSeq` from before the room was opened. The stored marker when omitted.
+          format: int64
+          minimum: 0
+        timeZone: { $ref: '#/components/schemas/TimeZone' }
+    Summary:
+      type: object
+      description: Model output. Show it as plain text.
+      required:
+        - id
+        - range
+        - text
+        - messageCount
+        - fromMessageId
+        - toMessageId
+        - createdAt
+        - remainingCount
+      properties:
+        id: { type: string }
+        range: { $ref: '#/components/schemas/SummaryRange' }
+        text: { type: string }
+        messageCount: { type: integer }
+        fromMessageId: { type: string }
+        toMessageId: { type: string }
+        createdAt: { type: string, format: date-time }
+        remainingCount: { type: integer, description: The requests left of 10 in 24 hours. }
+    SummaryStatus:
+      type: object
+      required: [isConfigured, remainingCount]
+      properties:
+        isConfigured: { type: boolean }
+        remainingCount: { type: integer }
+        retryAfterSeconds: { type: integer, description: Present when `remainingCount` is 0. }
+        latest: { $ref: '#/components/schemas/Summary' } # Absent once a message in its range is deleted.
+
+    BlockList:
+      type: object
+      required: [blocked, userSeq]
+      properties:
+        blocked: { type: array, items: { $ref: '#/components/schemas/Profile' } }
+        userSeq: { $ref: '#/components/schemas/UserSeq' }
+    ReportReason:
+      type: string
+      enum: [spam, abuse, scam, other]
+    ReportRequest:
+      type: object
+      required: [userId, reason]
+      properties:
+        userId: { type: string }
+        messageId:
+          type: string
+          description: A message that this user sent in one of the caller's rooms.
+        reason: { $ref: '#/components/schemas/ReportReason' }
+        note: { type: string, maxLength: 2000, x-go-type-skip-optional-pointer: true }
+    ChangePasswordRequest:
+      type: object
+      required: [currentPassword, newPassword]
+      properties:
+        currentPassword: { type: string, minLength: 1, maxLength: 128 }
+        newPassword: { $ref: '#/components/schemas/NewPassword' }
+    ChangePhoneRequest:
+      type: object
+      required: [phone, password]
+      properties:
+        phone: { type: string, maxLength: 40 }
+        password: { type: string, minLength: 1, maxLength: 128 }
+    DeleteAccountRequest:
+      type: object
+      required: [confirmation]
+      properties:
+        confirmation:
+          type: string
+          description: The word DELETE, in any case (`invalid_value`).
+          maxLength: 40
+    ShareCode:
+      type: object
+      description: |
+        `url` is `nangan://<kind>/<code>`, where the kind is `contact` or `invite`. `webUrl` is
+        `<server>/open/<kind>/<code>`, a page that opens `url`. Share `webUrl` and put it in the QR
+        code, because chat and camera apps do not open other schemes. The scanner accepts both.
+      required: [code, url, webUrl]
+      properties:
+        code: { type: string, description: Capital letters and digits. }
+        url: { type: string }
+        webUrl: { type: string }
+    CodeRequest:
+      type: object
+      required: [code]
+      properties:
+        code: { type: string, maxLength: 200 }
+    InvitePreview:
+      type: object
+      required: [roomId, name, memberCount, isMember, admins]
+      properties:
+        roomId: { type: string }
+        name: { type: string }
+        memberCount: { type: integer }
+        isMember: { type: boolean }
+        admins: { type: array, items: { $ref: '#/components/schemas/Profile' } }
+    CreateDesktopLinkRequest:
+      type: object
+      required: [deviceName]
+      properties:
+        deviceName: { $ref: '#/components/schemas/DeviceName' }
+    DesktopLink:
+      type: object
+      required: [token, secret, url, expiresInSeconds]
+      properties:
+        token: { type: string }
+        secret: { type: string, description: Stays on the computer. It is never in the QR code. }
+        url:
+          type: string
+          description: '`nangan://desktop/<token>`, the content of the QR code.'
+        expiresInSeconds: { type: integer }
+    DesktopTokenRequest:
+      type: object
+      required: [token]
+      properties:
+        token: { type: string, maxLength: 200 }
+    DesktopLinkPreview:
+      type: object
+      required: [deviceName, expiresInSeconds]
+      properties:
+        deviceName: { type: string }
+        expiresInSeconds: { type: integer }
+    CollectDesktopSessionRequest:
+      type: object
+      required: [token, secret]
+      properties:
+        token: { type: string, maxLength: 200 }
+        secret: { type: string, maxLength: 200 }
+    DesktopLinkState:
+      type: string
+      enum: [pending, approved]
+    DesktopLinkStatus:
+      type: object
+      required: [state]
+      properties:
+        state: { $ref: '#/components/schemas/DesktopLinkState' }
+        session: { $ref: '#/components/schemas/Session' } # Present when it is `approved`.
