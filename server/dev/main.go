@@ -30,26 +30,27 @@ var accountsJSON []byte
 func main() {
 	address := flag.String("addr", "127.0.0.1:8080", "host and port to listen on; port 0 picks a free one")
 	dataDirectory := flag.String("data-dir", "data", "data directory; seeded when it has no database")
+	desktopDirectory := flag.String("desktop-dir", "", "built computer client to serve at /app/")
 	flag.Parse()
 
 	logger := slog.New(slog.NewTextHandler(os.Stderr, nil))
-	if err := listenAndServe(*address, *dataDirectory, logger); err != nil {
+	if err := listenAndServe(*address, *dataDirectory, *desktopDirectory, logger); err != nil {
 		logger.Error("dev server failed", "error", err)
 		os.Exit(1)
 	}
 }
 
-func listenAndServe(address, dataDirectory string, logger *slog.Logger) error {
+func listenAndServe(address, dataDirectory, desktopDirectory string, logger *slog.Logger) error {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 	listener, err := net.Listen("tcp", address)
 	if err != nil {
 		return err
 	}
-	return runServer(ctx, listener, dataDirectory, logger)
+	return runServer(ctx, listener, dataDirectory, desktopDirectory, logger)
 }
 
-func runServer(ctx context.Context, listener net.Listener, dataDirectory string, logger *slog.Logger) (err error) {
+func runServer(ctx context.Context, listener net.Listener, dataDirectory, desktopDirectory string, logger *slog.Logger) (err error) {
 	limits, err := config.LoadLimits(env.ToMap(os.Environ()))
 	if err != nil {
 		return err
@@ -65,16 +66,19 @@ func runServer(ctx context.Context, listener net.Listener, dataDirectory string,
 
 	serverURL := "http://" + listener.Addr().String()
 	clock := startClock(ctx)
+	summaryFake := &fakeSummarizer{}
 	server, err := app.New(ctx, app.Options{
-		DataDirectory:   dataDirectory,
-		PublicURL:       serverURL,
-		Limits:          limits,
-		PasswordCost:    bcrypt.MinCost,
-		Clock:           clock,
-		Logger:          logger,
-		Mail:            devInbox.MailSender,
-		SMS:             devInbox.SMSSender,
-		WrapPushGateway: devInbox.RecordPushes,
+		DesktopDirectory: desktopDirectory,
+		Summarizer:       summaryFake,
+		DataDirectory:    dataDirectory,
+		PublicURL:        serverURL,
+		Limits:           limits,
+		PasswordCost:     bcrypt.MinCost,
+		Clock:            clock,
+		Logger:           logger,
+		Mail:             devInbox.MailSender,
+		SMS:              devInbox.SMSSender,
+		WrapPushGateway:  devInbox.RecordPushes,
 		// The browser preview has another origin.
 		Middleware: []fiber.Handler{cors.New(cors.Config{MaxAge: 3600})},
 	})
@@ -90,6 +94,7 @@ func runServer(ctx context.Context, listener net.Listener, dataDirectory string,
 		return c.Next()
 	})
 	devInbox.Mount(server.Fiber)
+	server.Fiber.Post("/dev/summarizer", summaryFake.handleSetMode)
 	server.Fiber.Post("/dev/clock/advance", func(c *fiber.Ctx) error { return clock.handleAdvance(c, server.RunDueJobs) })
 
 	logger.Info("dev server listening", "url", serverURL, "inbox", serverURL+"/dev/inbox")

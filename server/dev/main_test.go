@@ -27,7 +27,7 @@ func startDevServer(t *testing.T, dataDirectory string) (client *apptest.Client,
 	ctx, cancel := context.WithCancel(t.Context())
 	var server sync.WaitGroup
 	server.Go(func() {
-		assert.NoError(t, runServer(ctx, listener, dataDirectory, slog.New(slog.DiscardHandler)))
+		assert.NoError(t, runServer(ctx, listener, dataDirectory, "", slog.New(slog.DiscardHandler)))
 		_ = listener.Close()
 	})
 	stop = func() {
@@ -126,9 +126,10 @@ func TestTheInboxDecodesThaiMailThatArrivesBySMTP(t *testing.T) {
 
 func TestTheInboxPageShowsAnSMSCode(t *testing.T) {
 	client, _ := startDevServer(t, t.TempDir())
-	signIn(client, loadLogins(t)[0])
+	login := loadLogins(t)[0]
+	signIn(client, login)
 
-	client.Request(http.MethodPost, "/auth/phone/start", api.PhoneNumber{Phone: "0612345678"}).RequireOK()
+	client.Request(http.MethodPost, "/me/phone", api.ChangePhoneRequest{Phone: "0612345678", Password: login.Password}).RequireOK()
 
 	code := fetchJSON[inbox.Contents](client, "/dev/inbox.json").SMS[0].Code
 	require.Len(t, code, 6)

@@ -1,4 +1,5 @@
-// Command nangan runs the production server. docs/configuration.md lists its variables.
+// Command nangan runs the production server, or with arguments an operator command.
+// docs/configuration.md lists its variables, and docs/operations.md the commands.
 package main
 
 import (
@@ -18,12 +19,20 @@ import (
 	"nangan.app/server/internal/config"
 	"nangan.app/server/internal/mail"
 	"nangan.app/server/internal/sms"
+	"nangan.app/server/internal/summarizer"
 	"nangan.app/server/internal/webhook"
 )
 
 const passwordCost = 12
 
 func main() {
+	if len(os.Args) > 1 {
+		if err := runCommand(os.Getenv("NANGAN_DATA_DIRECTORY"), os.Args[1:], os.Stdout); err != nil {
+			fmt.Fprintln(os.Stderr, err)
+			os.Exit(1)
+		}
+		return
+	}
 	settings, err := config.Load(env.ToMap(os.Environ()))
 	if err != nil {
 		fmt.Fprintf(os.Stderr, "invalid configuration:\n%v\n", err)
@@ -45,17 +54,31 @@ func runServer(settings config.Config, logger *slog.Logger) (err error) {
 	if settings.PushRelayURL != "" {
 		pushRelay = webhook.NewClient("push relay", settings.PushRelayURL, settings.PushRelayToken)
 	}
+	var summaryClient summarizer.Summarizer
+	if settings.SummarizerURL != "" {
+		summaryClient, err = summarizer.NewClient(summarizer.Config{
+			BaseURL: settings.SummarizerURL,
+			Model:   settings.SummarizerModel,
+			APIKey:  settings.SummarizerAPIKey,
+			Timeout: settings.SummarizerTimeout,
+		})
+		if err != nil {
+			return err
+		}
+	}
 	server, err := app.New(ctx, app.Options{
-		DataDirectory:  settings.DataDirectory,
-		PublicURL:      settings.PublicURL,
-		TrustedProxies: settings.TrustedProxies,
-		Limits:         settings.Limits,
-		AllowedDomains: settings.AllowedDomains,
-		BlockedDomains: settings.BlockedDomains,
-		PushRelay:      pushRelay,
-		PasswordCost:   passwordCost,
-		Clock:          clockwork.NewRealClock(),
-		Logger:         logger,
+		DesktopDirectory: settings.DesktopDirectory,
+		Summarizer:       summaryClient,
+		DataDirectory:    settings.DataDirectory,
+		PublicURL:        settings.PublicURL,
+		TrustedProxies:   settings.TrustedProxies,
+		Limits:           settings.Limits,
+		AllowedDomains:   settings.AllowedDomains,
+		BlockedDomains:   settings.BlockedDomains,
+		PushRelay:        pushRelay,
+		PasswordCost:     passwordCost,
+		Clock:            clockwork.NewRealClock(),
+		Logger:           logger,
 		Mail: mail.NewSMTPSender(mail.SMTPOptions{
 			Host:       settings.SMTPHost,
 			Port:       int(settings.SMTPPort),

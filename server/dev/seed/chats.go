@@ -1,6 +1,10 @@
 package seed
 
-import "fmt"
+import (
+	"fmt"
+
+	"nangan.app/server/api"
+)
 
 // listChats returns the demo chats. lek is in all of them and daniel in none.
 func listChats() []chat {
@@ -11,21 +15,30 @@ var towerChat = chat{
 	name:         "Tower B structure",
 	members:      []string{"lek", "pim", "niran", "somchai", "mali", "arun", "ekachai"},
 	unreadCounts: map[string]int{"lek": 4, "mali": 2, "ekachai": 6},
+	addContent:   createTowerLibrary,
 	messages: []chatMessage{
 		newMessage(daysAgo(2, 7, 45), "lek", "Morning all. This group is for the Tower B structure, levels 10 to 14."),
 		newMessage(daysAgo(2, 7, 52), "somchai", "รับทราบครับ วันนี้ทีมผมเข้าแบบเสาชั้น 12"),
 		newMessage(daysAgo(2, 10, 20), "pim", "Gate 2 is closed until Friday. Use gate 4.", pinMessage),
 		newMessage(daysAgo(2, 10, 24), "ekachai", "รถเทรลเลอร์เข้าประตู 4 ได้ไหมครับ"),
 		newMessage(daysAgo(2, 10, 26), "pim", "ได้ค่ะ แต่ต้องมาก่อน 9 โมง", quotePrevious),
+		newMessage(daysAgo(2, 14, 10), "lek", "ตั้งนั่งร้านฝั่งทิศเหนือ ชั้น 12",
+			handOver("ekachai", "ติดราวกันตกและป้ายเขียวให้ครบ", daysAgo(1, 12, 0), api.HandoverActionAccept, api.HandoverActionComplete)),
 		newMessage(daysAgo(1, 8, 5), "niran", "Formwork on grid C3 to C7 is done. Ready for inspection."),
 		newMessage(daysAgo(1, 8, 6), "niran", "Two props near the lift core need replacing."),
 		newMessage(daysAgo(1, 8, 15), "lek", "Thanks. I’ll be up at 9 with the consultant."),
 		newMessage(daysAgo(1, 13, 40), "mali", "แบบชั้น 12 ฉบับแก้ไขครั้งที่ 3 อนุมัติแล้วนะคะ รับได้ที่ออฟฟิศสนาม"),
 		newMessage(daysAgo(1, 13, 41), "mali", "", attachPDF("แบบชั้น12-rev3.pdf")),
+		newMessage(daysAgo(1, 14, 30), "niran", "Extra props for the lift core",
+			requestApproval("12 steel props, rented for two weeks. About 4,800 baht.", 2, "pim", "lek")),
+		newMessage(daysAgo(1, 16, 20), "niran", "Strip formwork, level 11", attachPhotos(2),
+			handOver("lek", "Start on the east side. Leave the props under the beams.", minutesAgo(125), api.HandoverActionAccept)),
 		newMessage(daysAgo(1, 16, 55), "somchai", "พรุ่งนี้เทคอนกรีตพื้นโซน A ครับ ปั๊มมา 7 โมง"),
 		newMessage(minutesAgo(95), "arun", "Pump is set up. First truck is on the way."),
 		newMessage(minutesAgo(88), "lek", "Good. Slump test on every truck today, please."),
 		newMessage(minutesAgo(87), "lek", "ใครว่างช่วยกั้นโซน C ให้ด้วยครับ"),
+		newMessage(minutesAgo(45), "lek", "Pour slab, level 12 zone A", attachPhotos(3),
+			handOver("somchai", "Five trucks. Cover the slab as soon as it is floated.", minutesAgo(-420))),
 		newMessage(minutesAgo(29), "niran", "Rebar on level 12 is ready for checking", attachPhotos(1)),
 		newMessage(minutesAgo(21), "somchai", "กั้นโซน C เรียบร้อยแล้วครับ"),
 		newMessage(minutesAgo(18), "lek", "ขอบคุณครับ", quotePrevious),
@@ -46,6 +59,8 @@ var servicesChat = chat{
 		newMessage(daysAgo(3, 9, 30), "lek", "ฝากวางปลอกท่อให้ครบก่อนเทพื้นด้วยครับ"),
 		newMessage(daysAgo(1, 11, 2), "ekachai", "ชั้นที่ ๒ ปั๊มน้ำ ผู้รับเหมาจะเข้ามาดูบ่ายนี้ครับ"),
 		newMessage(daysAgo(1, 15, 48), "mali", "ท่อ PVC 4 นิ้วเหลือ 6 เส้น สั่งเพิ่มแล้วค่ะ"),
+		newMessage(minutesAgo(110), "mali", "Overtime, 3 hours",
+			requestApproval("Six people on Monday, to finish the drainage before the ceiling closes.", 1, "niran", "lek")),
 		newMessage(minutesAgo(70), "ekachai", "เดินท่อน้ำทิ้งฝั่งตะวันออกเสร็จแล้วครับ", attachPhotos(3)),
 		newMessage(minutesAgo(69), "ekachai", "เหลือทดสอบแรงดันอย่างเดียว"),
 		newMessage(minutesAgo(52), "mali", "ขอรูปก่อนปิดฝ้าด้วยนะคะ"),
@@ -61,6 +76,8 @@ var safetyChat = chat{
 		newMessage(daysAgo(4, 11, 12), "arun", "Edge protection is missing on level 11, east side."),
 		newMessage(daysAgo(4, 11, 14), "lek", "Stop work there until it’s fixed.", markImportant("pim", "arun", "mali")),
 		newMessage(daysAgo(4, 13, 5), "arun", "Fixed and tagged 👍"),
+		newMessage(daysAgo(1, 10, 15), "lek", "Hot work permit, level 10",
+			requestApproval("Welding the stair brackets. A fire watch stays for an hour afterwards.", 0, "pim")),
 		newMessage(daysAgo(1, 17, 10), "mali", "Harness check for the night crew is done"),
 	},
 }

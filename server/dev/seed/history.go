@@ -19,6 +19,8 @@ type chat struct {
 	// unreadCounts holds how many of the last messages a member has not read.
 	unreadCounts map[string]int
 	mutedBy      []string
+	// addContent, if set, adds what the room holds besides messages.
+	addContent func(ctx context.Context, seeder *seeder, roomID string) error
 }
 
 // relativeTime returns a time in the past of now.
@@ -42,9 +44,7 @@ func (seeder *seeder) createChat(ctx context.Context, chat chat) error {
 	if chat.name == "" {
 		request.Type = api.RoomTypeDirect
 	}
-	for _, member := range chat.members[1:] {
-		request.MemberIDs = append(request.MemberIDs, seeder.userIDs[member])
-	}
+	request.MemberIDs = seeder.listUserIDs(chat.members[1:])
 	roomID, err := seeder.Rooms.Create(ctx, seeder.userIDs[chat.members[0]], request)
 	if err != nil {
 		return err
@@ -52,6 +52,11 @@ func (seeder *seeder) createChat(ctx context.Context, chat chat) error {
 	messageIDs, err := seeder.sendMessages(ctx, roomID, chat)
 	if err != nil {
 		return err
+	}
+	if chat.addContent != nil {
+		if err := chat.addContent(ctx, seeder, roomID); err != nil {
+			return err
+		}
 	}
 	for _, member := range chat.members {
 		lastReadID := messageIDs[len(messageIDs)-1-chat.unreadCounts[member]]

@@ -6,6 +6,7 @@ import (
 	"crypto/sha256"
 	"errors"
 	"fmt"
+	"slices"
 	"strings"
 	"time"
 	"unicode/utf16"
@@ -27,6 +28,8 @@ type chatMessage struct {
 	confirmedBy []string
 	photoCount  int
 	pdfName     string
+	// postCard, if set, posts the request's content as a handover or an approval.
+	postCard func(ctx context.Context, seeder *seeder, roomID string, request api.SendMessageRequest) (string, error)
 }
 
 type messageOption func(*chatMessage)
@@ -71,7 +74,12 @@ func (seeder *seeder) sendMessages(ctx context.Context, roomID string, chat chat
 		if entry.isReply {
 			request.ReplyToID = new(messageIDs[index-1])
 		}
-		messageID, err := seeder.Messages.Send(ctx, seeder.userIDs[entry.sender], roomID, request)
+		var messageID string
+		if entry.postCard != nil {
+			messageID, err = entry.postCard(ctx, seeder, roomID, request)
+		} else {
+			messageID, err = seeder.Messages.Send(ctx, seeder.userIDs[entry.sender], roomID, request)
+		}
 		if err == nil && entry.isPinned {
 			err = seeder.Messages.Pin(ctx, seeder.userIDs[chat.members[0]], roomID, messageID)
 		}
@@ -88,34 +96,41 @@ func (seeder *seeder) sendMessages(ctx context.Context, roomID string, chat chat
 }
 
 // buildRequest also uploads the message's attachments.
-func (seeder *seeder) buildRequest(ctx context.Context, entry chatMessage) (api.SendMessageRequest, error) {
-	request := api.SendMessageRequest{ClientMessageID: model.NewID(), Text: entry.text, Important: entry.isImportant}
+func (seeder *seeder) buildRequest(ctx context.Context, entry chatMessage) (request api.SendMessageRequest, err error) {
+	request = api.SendMessageRequest{ClientMessageID: model.NewID(), Text: entry.text, Important: entry.isImportant}
 	if entry.mentioned != "" {
 		firstWord, _, _ := strings.Cut(entry.text, " ")
 		request.Mentions = []api.Mention{{UserID: seeder.userIDs[entry.mentioned], Length: len(utf16.Encode([]rune(firstWord)))}}
 	}
-	var files []seedFile
-	for index := range entry.photoCount {
-		photo, err := drawSitePhoto(index)
+	request.AttachmentIDs, err = seeder.uploadFiles(ctx, entry.sender, entry.photoCount, entry.pdfName)
+	return request, err
+}
+
+// uploadFiles uploads the first photoCount site photos and, unless pdfName is empty, the plan.
+func (seeder *seeder) uploadFiles(ctx context.Context, uploader string, photoCount int, pdfName string) ([]string, error) {
+	for len(seeder.photos) < photoCount {
+		photo, err := drawSitePhoto(len(seeder.photos))
 		if err != nil {
-			return request, err
+			return nil, err
 		}
-		files = append(files, photo)
+		seeder.photos = append(seeder.photos, photo)
 	}
-	if entry.pdfName != "" {
-		files = append(files, seedFile{entry.pdfName, buildPlanPDF()})
+	files := slices.Clone(seeder.photos[:photoCount])
+	if pdfName != "" {
+		files = append(files, seedFile{pdfName, buildPlanPDF()})
 	}
+	var attachmentIDs []string
 	for _, file := range files {
-		stored, err := seeder.Attachments.Store(ctx, seeder.userIDs[entry.sender], attachment.Upload{
+		stored, err := seeder.Attachments.Store(ctx, seeder.userIDs[uploader], attachment.Upload{
 			Digest:   fmt.Sprintf("%x", sha256.Sum256(file.content)),
 			Name:     file.name,
 			Content:  bytes.NewReader(file.content),
 			MaxBytes: attachment.MaxFileBytes,
 		})
 		if err != nil {
-			return request, err
+			return nil, err
 		}
-		request.AttachmentIDs = append(request.AttachmentIDs, stored.ID)
+		attachmentIDs = append(attachmentIDs, stored.ID)
 	}
-	return request, nil
+	return attachmentIDs, nil
 }

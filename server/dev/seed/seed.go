@@ -29,6 +29,8 @@ type seeder struct {
 	startTime time.Time
 	// userIDs is keyed by the part of each email before the @.
 	userIDs map[string]string
+	// photos holds the site photos drawn so far.
+	photos []seedFile
 }
 
 // CreateIfMissing seeds dataDirectory unless it has a database. The database appears only when it

@@ -45,3 +45,23 @@ func (service *Service) RevokeDevice(ctx context.Context, userID, deviceID strin
 	service.disconnectDevice(deviceID)
 	return nil
 }
+
+// DisconnectDevices closes the sockets of devices whose sessions a committed write has revoked.
+func (service *Service) DisconnectDevices(deviceIDs []string) {
+	for _, deviceID := range deviceIDs {
+		service.disconnectDevice(deviceID)
+	}
+}
+
+// DisconnectPendingDevices closes the sockets of the devices that another process has revoked.
+func (service *Service) DisconnectPendingDevices(ctx context.Context) error {
+	var deviceIDs []string
+	err := service.db.Reader(ctx).Model(&model.PendingDisconnect{}).Pluck("device_id", &deviceIDs).Error
+	if err != nil || len(deviceIDs) == 0 {
+		return err
+	}
+	service.DisconnectDevices(deviceIDs)
+	return service.db.Write(ctx, func(tx *database.Tx) error {
+		return tx.Delete(&model.PendingDisconnect{}, "device_id IN ?", deviceIDs).Error
+	})
+}

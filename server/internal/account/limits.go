@@ -23,6 +23,7 @@ type limiters struct {
 	smsCodes                *ratelimit.Limiter
 	smsInterval             *ratelimit.Limiter
 	phoneLookups            *ratelimit.Limiter
+	desktopLinksPerAddress  *ratelimit.Limiter
 }
 
 func newLimiters(limits config.Limits, clock clockwork.Clock) limiters {
@@ -37,6 +38,7 @@ func newLimiters(limits config.Limits, clock clockwork.Clock) limiters {
 		smsCodes:                ratelimit.New(limits.SMSCodes, clock),
 		smsInterval:             ratelimit.New(resendInterval, clock),
 		phoneLookups:            ratelimit.New(limits.PhoneLookups, clock),
+		desktopLinksPerAddress:  ratelimit.New(limits.DesktopLinksPerAddress, clock),
 	}
 }
 

@@ -18,12 +18,20 @@ import (
 const smsCodeLifetime = 10 * time.Minute
 
 // StartPhoneLink texts a code that replaces the caller's previous one, and returns the number in
-// E.164 form. The caller's email must be verified.
+// E.164 form. The caller's email must be verified, and their onboarding not yet complete.
 func (service *Service) StartPhoneLink(ctx context.Context, userID, phoneText string) (string, error) {
 	user, err := loadUser(service.db.Reader(ctx), userID)
 	if err != nil {
 		return "", err
 	}
+	if user.IsOnboarded() {
+		return "", apperror.New(apperror.Forbidden, api.ErrorCodePasswordRequired,
+			"an onboarded account changes its number through POST /me/phone")
+	}
+	return service.startPhoneChallenge(ctx, user, phoneText)
+}
+
+func (service *Service) startPhoneChallenge(ctx context.Context, user model.User, phoneText string) (string, error) {
 	if !user.EmailVerified {
 		return "", apperror.New(apperror.Forbidden, api.ErrorCodeEmailNotVerified,
 			"the caller's email must be verified before a phone is linked")
@@ -33,16 +41,16 @@ func (service *Service) StartPhoneLink(ctx context.Context, userID, phoneText st
 		return "", err
 	}
 	// phone_taken reveals that a number has an account, so each check counts as a lookup.
-	if err := service.limiters.phoneLookups.Acquire(userID); err != nil {
+	if err := service.limiters.phoneLookups.Acquire(user.ID); err != nil {
 		return "", err
 	}
-	if err := requireUnusedPhone(service.db.Reader(ctx), userID, number); err != nil {
+	if err := requireUnusedPhone(service.db.Reader(ctx), user.ID, number); err != nil {
 		return "", err
 	}
 	quotas := []quota{
-		{service.limiters.smsCodes, userID},
+		{service.limiters.smsCodes, user.ID},
 		{service.limiters.smsCodes, number},
-		{service.limiters.smsInterval, userID},
+		{service.limiters.smsInterval, user.ID},
 		{service.limiters.smsInterval, number},
 	}
 	return number, runWithQuotas(quotas, func() error { return service.issueSMSCode(ctx, user, number) })

@@ -64,9 +64,7 @@ func (service *Service) ResetPassword(ctx context.Context, token, password strin
 	if err != nil {
 		return err
 	}
-	for _, deviceID := range revokedDeviceIDs {
-		service.disconnectDevice(deviceID)
-	}
+	service.DisconnectDevices(revokedDeviceIDs)
 	return nil
 }
 

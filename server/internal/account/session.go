@@ -36,13 +36,16 @@ func (service *Service) Authenticate(ctx context.Context, token string) (Caller,
 		return Caller{}, result.Error
 	}
 	if result.RowsAffected == 0 {
-		return Caller{}, apperror.New(apperror.Unauthorized, api.ErrorCodeUnauthorized,
-			"the session token is missing, unknown or revoked")
+		return Caller{}, newUnauthorizedError()
 	}
 	if service.clock.Since(session.LastActiveAt.Time()) >= activityResolution {
 		service.recordActivity(ctx, session.DeviceID)
 	}
 	return Caller{UserID: session.ID, DeviceID: session.DeviceID, IsOnboarded: session.IsOnboarded()}, nil
+}
+
+func newUnauthorizedError() error {
+	return apperror.New(apperror.Unauthorized, api.ErrorCodeUnauthorized, "the session token is missing, unknown or revoked")
 }
 
 // recordActivity only logs a failure, so that reading still works when the disk is full.
@@ -66,6 +69,9 @@ func newDevice(name, platform string) (device model.Device, err error) {
 
 // createSession stores device as one of user's, with a new session token.
 func (service *Service) createSession(tx *database.Tx, user model.User, device model.Device) (api.Session, error) {
+	if user.IsSuspended {
+		return api.Session{}, apperror.New(apperror.Forbidden, api.ErrorCodeAccountSuspended, "the operator has suspended this account")
+	}
 	token := generateToken()
 	device.ID = model.NewID()
 	device.UserID = user.ID

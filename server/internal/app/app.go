@@ -16,25 +16,17 @@ import (
 	"github.com/jonboulle/clockwork"
 
 	"nangan.app/server/api"
-	"nangan.app/server/internal/account"
 	"nangan.app/server/internal/apperror"
-	"nangan.app/server/internal/attachment"
 	"nangan.app/server/internal/config"
-	"nangan.app/server/internal/contact"
 	"nangan.app/server/internal/database"
 	"nangan.app/server/internal/httpapi"
-	"nangan.app/server/internal/important"
-	"nangan.app/server/internal/link"
 	"nangan.app/server/internal/mail"
-	"nangan.app/server/internal/message"
 	"nangan.app/server/internal/model"
 	"nangan.app/server/internal/notification"
 	"nangan.app/server/internal/pages"
 	"nangan.app/server/internal/realtime"
-	"nangan.app/server/internal/room"
 	"nangan.app/server/internal/sms"
-	"nangan.app/server/internal/storage"
-	"nangan.app/server/internal/timeline"
+	"nangan.app/server/internal/summarizer"
 	"nangan.app/server/internal/webhook"
 )
 
@@ -70,6 +62,10 @@ type Options struct {
 	PushAckTimeout time.Duration
 	// WrapPushGateway, if set, returns the gateway to use in place of the production one.
 	WrapPushGateway func(notification.PushGateway) notification.PushGateway
+	// Summarizer is nil when summaries are not set up.
+	Summarizer summarizer.Summarizer
+	// DesktopDirectory holds the built computer client. It is not served when this is empty.
+	DesktopDirectory string
 	// Middleware runs before every route.
 	Middleware []fiber.Handler
 }
@@ -138,36 +134,6 @@ func (app *App) Close() error {
 	return app.DB.Close()
 }
 
-func (app *App) createServices(db *database.DB, options Options) error {
-	store, err := storage.New(filepath.Join(options.DataDirectory, MediaDirectoryName))
-	if err != nil {
-		return err
-	}
-	screener := link.NewScreener(options.AllowedDomains, options.BlockedDomains)
-	accounts, err := account.NewService(account.Options{
-		DB:               db,
-		Clock:            options.Clock,
-		Logger:           options.Logger,
-		Mail:             options.Mail,
-		SMS:              options.SMS,
-		PublicURL:        options.PublicURL,
-		Limits:           options.Limits,
-		PasswordCost:     options.PasswordCost,
-		DisconnectDevice: func(deviceID string) { app.hub.DisconnectDevice(deviceID) },
-	})
-	app.Services = httpapi.Services{
-		DB:          db,
-		Accounts:    accounts,
-		Contacts:    contact.NewService(db, options.Clock, options.Limits.PhoneLookups),
-		Rooms:       room.NewService(db, options.Clock),
-		Messages:    message.NewService(db, options.Clock, screener, options.Limits.Messages),
-		Important:   important.NewService(db, options.Clock),
-		Attachments: attachment.NewService(db, options.Clock, store, options.Limits.Uploads),
-		Timeline:    timeline.NewService(db),
-	}
-	return err
-}
-
 // startDelivery connects each commit to the sockets and the push gateway.
 func (app *App) startDelivery(options Options) {
 	app.hub = realtime.NewHub(realtime.Options{
@@ -208,6 +174,9 @@ func (app *App) mountRoutes(options Options) error {
 	app.hub.Mount(app.Fiber)
 	if err := httpapi.Mount(app.Fiber, app.Services); err != nil {
 		return err
+	}
+	if options.DesktopDirectory != "" {
+		pages.MountDesktop(app.Fiber, options.DesktopDirectory)
 	}
 	// The pages come last, so that the API's body limit covers their forms.
 	return pages.Mount(app.Fiber, app.Accounts, options.Logger)

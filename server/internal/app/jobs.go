@@ -12,10 +12,13 @@ import (
 // jobInterval is how often due rows are polled. It is real time; Options.Clock decides what is due.
 const jobInterval = 5 * time.Second
 
+// disconnectInterval bounds how long a socket outlives the operator command that revoked it.
+const disconnectInterval = time.Second
+
 // RunDueJobs runs every periodic job once and waits until their notifications have reached the
 // gateway. Call it after advancing a fake clock.
 func (app *App) RunDueJobs(ctx context.Context) error {
-	return errors.Join(app.runPeriodicJobs(ctx), app.FlushNotifications(ctx))
+	return errors.Join(app.Accounts.DisconnectPendingDevices(ctx), app.runPeriodicJobs(ctx), app.FlushNotifications(ctx))
 }
 
 // FlushNotifications waits until the gateway has the notifications of every finished request.
@@ -26,7 +29,12 @@ func (app *App) FlushNotifications(ctx context.Context) error {
 func (app *App) runPeriodicJobs(ctx context.Context) error {
 	app.jobMutex.Lock()
 	defer app.jobMutex.Unlock()
-	return errors.Join(app.Important.SendDueReminders(ctx), app.Attachments.Purge(ctx), app.DB.Scrub(ctx))
+	return errors.Join(
+		app.Important.SendDueReminders(ctx),
+		app.Deletions.PurgeDeletedAccounts(ctx),
+		app.Attachments.Purge(ctx),
+		app.DB.Scrub(ctx),
+	)
 }
 
 // startScheduler returns a running scheduler. The caller must shut it down.
@@ -37,7 +45,8 @@ func (app *App) startScheduler() (gocron.Scheduler, error) {
 	}
 	_, periodicError := scheduler.NewJob(gocron.DurationJob(jobInterval), app.newTask(app.runPeriodicJobs))
 	_, orphanError := scheduler.NewJob(gocron.OneTimeJob(gocron.OneTimeJobStartImmediately()), app.newTask(app.Attachments.RemoveOrphans))
-	if err := errors.Join(periodicError, orphanError); err != nil {
+	_, disconnectError := scheduler.NewJob(gocron.DurationJob(disconnectInterval), app.newTask(app.Accounts.DisconnectPendingDevices))
+	if err := errors.Join(periodicError, disconnectError, orphanError); err != nil {
 		return nil, errors.Join(fmt.Errorf("schedule jobs: %w", err), scheduler.Shutdown())
 	}
 	scheduler.Start()

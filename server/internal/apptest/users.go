@@ -60,6 +60,15 @@ func (server *Server) SignUp(email string) *Client {
 	return client
 }
 
+// CreateUserWithPassword is CreateUser for an account that signs in with Password.
+func (server *Server) CreateUserWithPassword(displayName string) *Client {
+	server.t.Helper()
+	client := server.CreateUser(displayName)
+	require.NoError(server.t, server.Accounts.StartRecovery("127.0.0.1", client.Email))
+	require.NoError(server.t, server.Accounts.ResetPassword(server.t.Context(), server.GetLastToken(), Password))
+	return server.CreateDevice(client)
+}
+
 // SignIn requests a session through the API.
 func (server *Server) SignIn(email, password string) Response {
 	server.t.Helper()

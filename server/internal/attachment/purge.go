@@ -3,6 +3,7 @@ package attachment
 import (
 	"context"
 	"errors"
+	"time"
 
 	"nangan.app/server/internal/database"
 	"nangan.app/server/internal/model"
@@ -12,7 +13,7 @@ import (
 // purgeBatchSize bounds how long one purge transaction holds back other writes.
 const purgeBatchSize = 100
 
-// Purge removes the attachments that have neither a reference nor an unexpired upload.
+// Purge removes the attachments that have no reference, unexpired upload or open report.
 func (service *Service) Purge(ctx context.Context) error {
 	now := model.NewTimestamp(service.clock.Now())
 	for {
@@ -26,6 +27,11 @@ func (service *Service) Purge(ctx context.Context) error {
 			return err
 		}
 	}
+}
+
+// SchedulePurge makes the next purge remove those of attachmentIDs that nothing uses.
+func SchedulePurge(tx *database.Tx, attachmentIDs []string, now time.Time) error {
+	return tx.Model(&model.Attachment{}).Where("id IN ?", attachmentIDs).Update("purge_check_at", model.NewTimestamp(now)).Error
 }
 
 // RemoveOrphans removes the objects without a row, which a crash in an upload or a purge can leave.
@@ -62,6 +68,7 @@ func (service *Service) purgeBatch(ctx context.Context, attachmentIDs []string, 
 		return tx.Raw(`
 			DELETE FROM attachments WHERE id IN ? AND purge_check_at IS NULL AND NOT EXISTS (
 				SELECT 1 FROM attachment_references WHERE attachment_id = attachments.id OR poster_id = attachments.id)
+			AND NOT EXISTS (SELECT 1 FROM report_attachments WHERE attachment_id = attachments.id)
 			RETURNING sha256`, attachmentIDs).Scan(&keys).Error
 	})
 	if err != nil {

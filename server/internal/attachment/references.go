@@ -41,6 +41,25 @@ func BuildReferences(
 	return references, nil
 }
 
+// AddImages makes the images attachmentIDs the references of an owner that has none yet.
+func AddImages(tx *database.Tx, owner Owner, callerID string, attachmentIDs []string, now time.Time) error {
+	references, err := BuildReferences(tx.DB, callerID, attachmentIDs, nil, now)
+	if err != nil {
+		return err
+	}
+	for _, reference := range references {
+		if reference.Kind != api.AttachmentKindImage {
+			return newImageRequiredError(reference.AttachmentID)
+		}
+	}
+	return AddReferences(tx, owner, references)
+}
+
+// MoveReferences gives the references of ownerID to newOwnerID, which is in the same room.
+func MoveReferences(tx *database.Tx, ownerID, newOwnerID string) error {
+	return tx.Model(&model.AttachmentReference{}).Where("owner_id = ?", ownerID).Update("owner_id", newOwnerID).Error
+}
+
 // AddReferences stores the result of BuildReferences for an owner that has no references yet.
 func AddReferences(tx *database.Tx, owner Owner, references []model.AttachmentReference) error {
 	if len(references) == 0 {
@@ -69,7 +88,7 @@ func RemoveReferences(tx *database.Tx, ownerID, callerID string, now time.Time) 
 	if err := tx.Delete(&model.Upload{}, "attachment_id IN ? AND user_id = ?", attachmentIDs, callerID).Error; err != nil {
 		return err
 	}
-	return tx.Model(&model.Attachment{}).Where("id IN ?", attachmentIDs).Update("purge_check_at", model.NewTimestamp(now)).Error
+	return SchedulePurge(tx, attachmentIDs, now)
 }
 
 // ReplacePhoto makes the image attachmentID the owner's only reference, or removes it when
@@ -113,6 +132,16 @@ func LoadByOwner(tx *gorm.DB, ownerIDs []string) (map[string][]api.Attachment, e
 	return attachments, err
 }
 
+// LoadFirstByOwner returns the first attachment of each of ownerIDs that has one.
+func LoadFirstByOwner(tx *gorm.DB, ownerIDs []string) (map[string]*api.Attachment, error) {
+	attachments, err := LoadByOwner(tx, ownerIDs)
+	firstAttachments := make(map[string]*api.Attachment, len(attachments))
+	for ownerID, ofOwner := range attachments {
+		firstAttachments[ownerID] = &ofOwner[0]
+	}
+	return firstAttachments, err
+}
+
 func applyOptions(tx *gorm.DB, callerID string, reference *model.AttachmentReference, options api.AttachmentOptions, now time.Time) error {
 	if options.Name != nil {
 		reference.Name = selectName(*options.Name, reference.Name)
@@ -139,7 +168,11 @@ func requireReadable(tx *gorm.DB, callerID, attachmentID string, now time.Time) 
 func requireImage(tx *gorm.DB, callerID, attachmentID string, now time.Time) error {
 	found, err := requireReadable(tx, callerID, attachmentID, now)
 	if err == nil && found.Kind != api.AttachmentKindImage {
-		return apperror.New(apperror.Invalid, api.ErrorCodeImageRequired, "attachment %s is not an image", attachmentID)
+		return newImageRequiredError(attachmentID)
 	}
 	return err
+}
+
+func newImageRequiredError(attachmentID string) error {
+	return apperror.New(apperror.Invalid, api.ErrorCodeImageRequired, "attachment %s is not an image", attachmentID)
 }

@@ -54,7 +54,7 @@ func AppendAccountChange(tx *database.Tx, userID string) error {
 }
 
 // AppendProfileChange is AppendAccountChange for a public field. It also logs the change for
-// everyone who has the user as a contact or is in a room that the user is or was in.
+// everyone who has the user as a contact, has blocked them, or is in a room that the user is or was in.
 func AppendProfileChange(tx *database.Tx, userID string, changeType api.UserChangeType) error {
 	if err := AppendAccountChange(tx, userID); err != nil {
 		return err
@@ -63,9 +63,11 @@ func AppendProfileChange(tx *database.Tx, userID string, changeType api.UserChan
 	err := tx.Raw(`
 		SELECT owner_id FROM contacts WHERE contact_id = ?
 		UNION
+		SELECT blocker_id FROM blocks WHERE blocked_id = ?
+		UNION
 		SELECT memberships.user_id FROM room_participants JOIN memberships USING (room_id)
 		WHERE room_participants.user_id = ? AND memberships.user_id <> ?`,
-		userID, userID, userID).Scan(&viewerIDs).Error
+		userID, userID, userID, userID).Scan(&viewerIDs).Error
 	if err != nil {
 		return err
 	}

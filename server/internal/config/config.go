@@ -8,6 +8,7 @@ import (
 	"log/slog"
 	"reflect"
 	"strings"
+	"time"
 
 	"github.com/caarlos0/env/v11"
 
@@ -35,6 +36,13 @@ type Config struct {
 
 	PushRelayURL   string `env:"NANGAN_PUSH_RELAY_URL"`
 	PushRelayToken string `env:"NANGAN_PUSH_RELAY_TOKEN"`
+
+	SummarizerURL     string        `env:"NANGAN_SUMMARIZER_URL"`
+	SummarizerModel   string        `env:"NANGAN_SUMMARIZER_MODEL"`
+	SummarizerAPIKey  string        `env:"NANGAN_SUMMARIZER_API_KEY"`
+	SummarizerTimeout time.Duration `env:"NANGAN_SUMMARIZER_TIMEOUT" envDefault:"90s"`
+
+	DesktopDirectory string `env:"NANGAN_DESKTOP_DIRECTORY"`
 
 	AllowedDomains DomainList `env:"NANGAN_LINK_ALLOW_LIST_FILE"`
 	BlockedDomains DomainList `env:"NANGAN_LINK_BLOCK_LIST_FILE"`

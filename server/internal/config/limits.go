@@ -17,6 +17,8 @@ type Limits struct {
 	PhoneLookups            ratelimit.Limit `env:"NANGAN_LIMIT_PHONE_LOOKUPS" envDefault:"100/24h"`
 	Messages                ratelimit.Limit `env:"NANGAN_LIMIT_MESSAGES" envDefault:"1200/1m"`
 	Uploads                 ratelimit.Limit `env:"NANGAN_LIMIT_UPLOADS" envDefault:"1000/1h"`
+	Reports                 ratelimit.Limit `env:"NANGAN_LIMIT_REPORTS" envDefault:"50/24h"`
+	DesktopLinksPerAddress  ratelimit.Limit `env:"NANGAN_LIMIT_DESKTOP_LINKS_PER_ADDRESS" envDefault:"600/1h"`
 }
 
 // LoadLimits reads only the rate limits from environment, for entry points that need no other

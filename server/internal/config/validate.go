@@ -6,9 +6,15 @@ import (
 	netmail "net/mail"
 	"net/netip"
 	"net/url"
+	"os"
+	"path/filepath"
+	"time"
 
 	"nangan.app/server/internal/mail"
 )
+
+// maxSummarizerTimeout is how long the app waits for a summary.
+const maxSummarizerTimeout = 2 * time.Minute
 
 func (config Config) validate() error {
 	causes := []error{
@@ -27,6 +33,21 @@ func (config Config) validate() error {
 	}
 	if config.PushRelayURL != "" {
 		causes = append(causes, validateSecureURL("NANGAN_PUSH_RELAY_URL", config.PushRelayURL))
+	}
+	if (config.SummarizerURL == "") != (config.SummarizerModel == "") {
+		causes = append(causes, errors.New("NANGAN_SUMMARIZER_URL and NANGAN_SUMMARIZER_MODEL must be set together"))
+	}
+	if config.SummarizerURL != "" {
+		causes = append(causes, validateSecureURL("NANGAN_SUMMARIZER_URL", config.SummarizerURL))
+	}
+	if config.SummarizerTimeout <= 0 || config.SummarizerTimeout > maxSummarizerTimeout {
+		causes = append(causes, fmt.Errorf("NANGAN_SUMMARIZER_TIMEOUT is %s, expected a positive duration of at most %s",
+			config.SummarizerTimeout, maxSummarizerTimeout))
+	}
+	if config.DesktopDirectory != "" {
+		if _, err := os.Stat(filepath.Join(config.DesktopDirectory, "index.html")); err != nil {
+			causes = append(causes, fmt.Errorf("NANGAN_DESKTOP_DIRECTORY: %w", err))
+		}
 	}
 	if _, err := netmail.ParseAddress(config.MailFrom); err != nil {
 		causes = append(causes, fmt.Errorf("NANGAN_MAIL_FROM: %w", err))

@@ -14,6 +14,7 @@ import (
 	"nangan.app/server/internal/apperror"
 	"nangan.app/server/internal/changelog"
 	"nangan.app/server/internal/database"
+	"nangan.app/server/internal/membership"
 	"nangan.app/server/internal/model"
 	"nangan.app/server/internal/phone"
 	"nangan.app/server/internal/ratelimit"
@@ -69,16 +70,9 @@ func (service *Service) List(ctx context.Context, callerID string) (api.ContactL
 
 // Add makes userID a contact of the caller and returns their profile. It is idempotent.
 func (service *Service) Add(ctx context.Context, callerID, userID string) (api.Profile, error) {
-	if userID == callerID {
-		return api.Profile{}, apperror.New(apperror.Invalid, api.ErrorCodeUserIsSelf, "userId is the caller")
-	}
 	var user model.User
-	err := service.db.Write(ctx, func(tx *database.Tx) error {
-		err := tx.Scopes(model.OnboardedUsers).Take(&user, "id = ?", userID).Error
-		if errors.Is(err, gorm.ErrRecordNotFound) {
-			return apperror.New(apperror.NotFound, api.ErrorCodeUserNotFound, "user %s does not exist", userID)
-		}
-		if err != nil {
+	err := service.db.Write(ctx, func(tx *database.Tx) (err error) {
+		if user, err = membership.RequireOtherUser(tx.Scopes(model.OnboardedUsers), callerID, userID); err != nil {
 			return err
 		}
 		contact := model.Contact{OwnerID: callerID, ContactID: userID, AddedAt: model.NewTimestamp(service.clock.Now())}

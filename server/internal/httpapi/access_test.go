@@ -41,12 +41,17 @@ func createFixture(t *testing.T) fixture {
 	roomID := admin.CreateGroup(member)
 	attachmentID := admin.Upload("plan.txt", []byte("level 12")).ID
 	admin.SendAttachments(roomID, attachmentID)
+	albumID := admin.CreateAlbum(roomID, "Level 12")
 	return fixture{
 		server: server,
 		roomEntityIDs: map[string]string{
 			"{roomId}":       roomID,
 			"{attachmentId}": attachmentID,
 			"{messageId}":    admin.SendText(roomID, "gate 4821").ID,
+			"{itemId}":       admin.AddChecklistItem(roomID, "Check rebar"),
+			"{noteId}":       admin.CreateNote(roomID, "Mix", "320 ksc").ID,
+			"{albumId}":      albumID,
+			"{photoId}":      admin.AddAlbumPhoto(albumID, admin.UploadImage(1), ""),
 		},
 		otherIDs: map[string]string{"{userId}": member.ID, "{deviceId}": model.NewID()},
 	}

@@ -9,16 +9,27 @@ import (
 
 	"github.com/gofiber/fiber/v2"
 	"github.com/gofiber/fiber/v2/middleware/recover"
+	"github.com/jonboulle/clockwork"
 
 	"nangan.app/server/api"
 	"nangan.app/server/internal/account"
+	"nangan.app/server/internal/album"
+	"nangan.app/server/internal/approval"
 	"nangan.app/server/internal/attachment"
+	"nangan.app/server/internal/block"
+	"nangan.app/server/internal/checklist"
 	"nangan.app/server/internal/contact"
 	"nangan.app/server/internal/database"
+	"nangan.app/server/internal/deletion"
+	"nangan.app/server/internal/handover"
 	"nangan.app/server/internal/important"
 	"nangan.app/server/internal/message"
+	"nangan.app/server/internal/note"
 	"nangan.app/server/internal/notification"
+	"nangan.app/server/internal/report"
 	"nangan.app/server/internal/room"
+	"nangan.app/server/internal/search"
+	"nangan.app/server/internal/summary"
 	"nangan.app/server/internal/timeline"
 )
 
@@ -42,6 +53,19 @@ type Services struct {
 	Important   *important.Service
 	Attachments *attachment.Service
 	Pushes      notification.PushGateway
+	Handovers   *handover.Service
+	Approvals   *approval.Service
+	Checklists  *checklist.Service
+	Notes       *note.Service
+	Albums      *album.Service
+	Search      *search.Service
+	Summaries   *summary.Service
+	Blocks      *block.Service
+	Reports     *report.Service
+	Deletions   *deletion.Service
+	Clock       clockwork.Clock
+	// PublicURL is the base of shared links, without a trailing slash.
+	PublicURL string
 }
 
 // handlers implements StrictServerInterface, with one file for each resource.

@@ -9,11 +9,17 @@ func (handlers *handlers) ListMessages(ctx context.Context, request ListMessages
 
 func (handlers *handlers) SendMessage(ctx context.Context, request SendMessageRequestObject) (SendMessageResponseObject, error) {
 	messageID, err := handlers.Messages.Send(ctx, getCaller(ctx).UserID, request.RoomID, *request.Body)
-	if err != nil {
-		return nil, err
+	response, err := handlers.loadWrittenMessage(ctx, messageID, err)
+	return SendMessage200JSONResponse{response}, err
+}
+
+// loadWrittenMessage returns the message's current state, unless its write failed with writeError.
+func (handlers *handlers) loadWrittenMessage(ctx context.Context, messageID string, writeError error) (MessageJSONResponse, error) {
+	if writeError != nil {
+		return MessageJSONResponse{}, writeError
 	}
 	message, err := handlers.Timeline.GetMessage(ctx, messageID)
-	return SendMessage200JSONResponse{MessageJSONResponse(message)}, err
+	return MessageJSONResponse(message), err
 }
 
 func (handlers *handlers) DeleteMessage(ctx context.Context, request DeleteMessageRequestObject) (DeleteMessageResponseObject, error) {

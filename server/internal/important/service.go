@@ -14,6 +14,7 @@ import (
 	"nangan.app/server/internal/membership"
 	"nangan.app/server/internal/model"
 	"nangan.app/server/internal/notification"
+	"nangan.app/server/internal/task"
 )
 
 // Service marks and confirms important messages.
@@ -50,10 +51,10 @@ func (service *Service) Confirm(ctx context.Context, callerID, messageID string,
 			return err
 		}
 		now := model.NewTimestamp(service.clock.Now())
-		confirmedAt := now
-		if tapTime != nil {
-			// A phone's clock can be wrong.
-			confirmedAt = min(max(model.NewTimestamp(*tapTime), *row.MarkedAt), now)
+		confirmedAt := model.ClampTapTime(tapTime, *row.MarkedAt, now)
+		err = task.Announce(tx, "message_id = ? AND user_id = ? AND type = 'important' AND task_group = 'for_me'", messageID, callerID)
+		if err != nil {
+			return err
 		}
 		result := selectUnconfirmed(tx.DB, messageID).Where("user_id = ?", callerID).
 			Updates(map[string]any{"confirmed_at": confirmedAt, "received_at": now, "remind_at": nil})
@@ -85,6 +86,9 @@ func RequestConfirmations(tx *database.Tx, row model.Message, markerID string, n
 		return err
 	}
 	notification.NotifyUsers(tx, api.NotificationKindImportant, row, recipientIDs, now)
+	if err := task.Announce(tx, "message_id = ? AND type = 'important'", row.ID); err != nil {
+		return err
+	}
 	return changelog.AppendMembershipChanges(tx, row.RoomID, recipientIDs...)
 }
 
@@ -122,7 +126,16 @@ func selectUnconfirmed(tx *gorm.DB, messageID string) *gorm.DB {
 	return tx.Model(&model.ImportantAck{}).Where("message_id = ? AND received_at IS NULL", messageID)
 }
 
+// appendProgressChange also updates the task of those who wait for the confirmations.
 func appendProgressChange(tx *database.Tx, roomID, messageID string) error {
-	_, err := changelog.AppendRoomChange(tx, roomID, api.RoomChangeTypeImportantAck, messageID)
-	return err
+	if _, err := changelog.AppendRoomChange(tx, roomID, api.RoomChangeTypeImportantAck, messageID); err != nil {
+		return err
+	}
+	var waitingIDs []string
+	err := tx.Raw("SELECT user_id FROM messages JOIN memberships USING (room_id) WHERE id = ? AND user_id IN (sender_id, marked_by)",
+		messageID).Scan(&waitingIDs).Error
+	if err != nil {
+		return err
+	}
+	return changelog.AppendUserChanges(tx, waitingIDs, api.UserChangeTypeTaskUpdate, messageID)
 }

@@ -65,6 +65,16 @@ func ListMemberIDs(tx *gorm.DB, roomID string) ([]string, error) {
 	return userIDs, err
 }
 
+// ListViewerIDs returns the IDs of the room's members, less one from whom a block hides the room.
+func ListViewerIDs(tx *gorm.DB, roomID string) ([]string, error) {
+	var userIDs []string
+	err := tx.Raw(`
+		SELECT user_id FROM memberships
+		WHERE room_id = ? AND user_id NOT IN (SELECT user_id FROM hidden_rooms WHERE room_id = ?)`,
+		roomID, roomID).Scan(&userIDs).Error
+	return userIDs, err
+}
+
 // ListMemberships returns the room's memberships, longest-standing first.
 func ListMemberships(tx *gorm.DB, roomID string) ([]model.Membership, error) {
 	var memberships []model.Membership

@@ -7,13 +7,14 @@ import (
 	"gorm.io/gorm/clause"
 
 	"nangan.app/server/api"
-	"nangan.app/server/internal/apperror"
 	"nangan.app/server/internal/attachment"
 	"nangan.app/server/internal/changelog"
 	"nangan.app/server/internal/database"
 	"nangan.app/server/internal/membership"
 	"nangan.app/server/internal/model"
 	"nangan.app/server/internal/notification"
+	"nangan.app/server/internal/summary"
+	"nangan.app/server/internal/task"
 )
 
 // Delete erases a message's content for everyone. Only its sender may call it. It is idempotent.
@@ -23,18 +24,13 @@ func (service *Service) Delete(ctx context.Context, callerID, messageID string) 
 		if err != nil {
 			return err
 		}
-		if row.SenderID != callerID || row.Kind == api.MessageKindSystem {
-			return apperror.New(apperror.Forbidden, api.ErrorCodeSenderRequired, "the caller did not send message %s", messageID)
-		}
-		if row.DeletedForAll {
-			return nil
-		}
-		now := service.clock.Now()
-		if err := eraseContent(tx, row, now); err != nil {
+		if err := RequireSender(row, callerID); err != nil || row.DeletedForAll {
 			return err
 		}
-		notification.WithdrawMessage(tx, row, nil, model.NewTimestamp(now))
-		return announceDeletion(tx, row)
+		if err := eraseMessage(tx, row, service.clock.Now()); err != nil {
+			return err
+		}
+		return refreshRoomViews(tx, row.RoomID)
 	})
 	if err == nil {
 		service.db.RequestScrub()
@@ -49,6 +45,9 @@ func (service *Service) Hide(ctx context.Context, callerID, messageID string) er
 		if err != nil {
 			return err
 		}
+		if err := task.Announce(tx, "message_id = ? AND user_id = ?", messageID, callerID); err != nil {
+			return err
+		}
 		result := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&model.HiddenMessage{MessageID: messageID, UserID: callerID})
 		if result.Error != nil || result.RowsAffected == 0 {
 			return result.Error
@@ -60,6 +59,24 @@ func (service *Service) Hide(ctx context.Context, callerID, messageID string) er
 		}
 		return changelog.AppendMembershipChanges(tx, row.RoomID, callerID)
 	})
+}
+
+// eraseMessage deletes a message for everyone. The caller then calls refreshRoomViews.
+func eraseMessage(tx *database.Tx, row model.Message, now time.Time) error {
+	if err := task.Announce(tx, "message_id = ?", row.ID); err != nil {
+		return err
+	}
+	if err := eraseCard(tx, row, now); err != nil {
+		return err
+	}
+	if err := eraseContent(tx, row, now); err != nil {
+		return err
+	}
+	notification.WithdrawMessage(tx, row, nil, model.NewTimestamp(now))
+	if err := announceTextChange(tx, row, api.RoomChangeTypeMessageDelete); err != nil {
+		return err
+	}
+	return updatePin(tx, row.RoomID, nil, "pinned_message_id = ?", row.ID)
 }
 
 // eraseContent keeps the row's identity, so that a resend of its clientMessageId stores nothing.
@@ -76,10 +93,10 @@ func eraseContent(tx *database.Tx, row model.Message, now time.Time) error {
 	return attachment.RemoveReferences(tx, row.ID, row.SenderID, now)
 }
 
-// announceDeletion logs a change for everything that showed the message: itself, the replies that
-// quote it, the pin, and each member's counts and previews.
-func announceDeletion(tx *database.Tx, row model.Message) error {
-	if _, err := changelog.AppendRoomChange(tx, row.RoomID, api.RoomChangeTypeMessageDelete, row.ID); err != nil {
+// announceTextChange logs a change of the message and of the replies that quote it, and erases the
+// summaries of its previous text.
+func announceTextChange(tx *database.Tx, row model.Message, changeType api.RoomChangeType) error {
+	if _, err := changelog.AppendRoomChange(tx, row.RoomID, changeType, row.ID); err != nil {
 		return err
 	}
 	var replyIDs []string
@@ -91,12 +108,14 @@ func announceDeletion(tx *database.Tx, row model.Message) error {
 			return err
 		}
 	}
-	if err := updatePin(tx, row.RoomID, nil, "pinned_message_id = ?", row.ID); err != nil {
-		return err
-	}
-	memberIDs, err := membership.ListMemberIDs(tx.DB, row.RoomID)
+	return summary.EraseCovering(tx, row)
+}
+
+// refreshRoomViews sends each member their counts and previews of the room.
+func refreshRoomViews(tx *database.Tx, roomID string) error {
+	memberIDs, err := membership.ListViewerIDs(tx.DB, roomID)
 	if err != nil {
 		return err
 	}
-	return changelog.AppendMembershipChanges(tx, row.RoomID, memberIDs...)
+	return changelog.AppendMembershipChanges(tx, roomID, memberIDs...)
 }

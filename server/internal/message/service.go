@@ -38,23 +38,37 @@ func NewService(db *database.DB, clock clockwork.Clock, screener *link.Screener,
 // Send stores a message and returns its ID. Any member may call it. A repeated clientMessageId
 // stores nothing and returns the first message's ID.
 func (service *Service) Send(ctx context.Context, senderID, roomID string, request api.SendMessageRequest) (string, error) {
+	// Scanning is linear in the text's length, so it stays outside the transaction.
+	spans := service.screener.Scan(request.Text)
+	return service.WriteOnce(ctx, senderID, roomID, request.ClientMessageID,
+		func(tx *database.Tx, sender model.Membership, now time.Time) (string, error) {
+			return storeMessage(tx, sender, request, spans, now)
+		})
+}
+
+// WriteOnce runs store, which appends one message and returns its ID, if senderID may write to the
+// room. A repeated clientMessageID returns the first message's ID instead.
+func (service *Service) WriteOnce(
+	ctx context.Context, senderID, roomID, clientMessageID string,
+	store func(tx *database.Tx, sender model.Membership, now time.Time) (string, error),
+) (string, error) {
 	if err := service.sendLimiter.Acquire(senderID); err != nil {
 		return "", err
 	}
-	// Scanning is linear in the text's length, so it stays outside the transaction.
-	spans := service.screener.Scan(request.Text)
 	var messageID string
 	err := service.db.Write(ctx, func(tx *database.Tx) error {
 		sender, err := membership.RequireMember(tx.DB, roomID, senderID)
 		if err != nil {
 			return err
 		}
-		messageID, err = findSentMessageID(tx.DB, senderID, roomID, request.ClientMessageID)
+		messageID, err = findSentMessageID(tx.DB, senderID, roomID, clientMessageID)
 		if !errors.Is(err, gorm.ErrRecordNotFound) {
 			return err
 		}
-		messageID, err = storeMessage(tx, sender, request, spans, service.clock.Now())
-		return err
+		if messageID, err = store(tx, sender, service.clock.Now()); err != nil {
+			return err
+		}
+		return enforceDirectRoomRules(tx, sender, messageID)
 	})
 	return messageID, err
 }

@@ -22,8 +22,10 @@ type Message struct {
 	MarkedBy      *string
 	MarkedAt      *Timestamp
 	DeletedForAll bool
-	System        *api.SystemEvent `gorm:"serializer:json"`
-	CreatedAt     Timestamp
+	// IsCard is true for a handover or an approval, also after its deletion.
+	IsCard    bool
+	System    *api.SystemEvent `gorm:"serializer:json"`
+	CreatedAt Timestamp
 }
 
 // MentionEveryone is the user ID of a mention of all members.

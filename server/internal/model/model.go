@@ -24,3 +24,20 @@ func (timestamp Timestamp) Time() time.Time {
 func NewID() string {
 	return uuid.Must(uuid.NewV7()).String()
 }
+
+// FormatOptionalTime returns timestamp in UTC, or nil for nil.
+func FormatOptionalTime(timestamp *Timestamp) *time.Time {
+	if timestamp == nil {
+		return nil
+	}
+	return new(timestamp.Time())
+}
+
+// ClampTapTime returns tapTime limited to the range from earliest to now, because a phone's clock
+// can be wrong. It returns now when tapTime is nil.
+func ClampTapTime(tapTime *time.Time, earliest, now Timestamp) Timestamp {
+	if tapTime == nil {
+		return now
+	}
+	return min(max(NewTimestamp(*tapTime), earliest), now)
+}

@@ -18,8 +18,14 @@ type Room struct {
 	DirectKey       *string
 	PhotoID         *string
 	PinnedMessageID *string
+	InviteCode      *string
 	CreatedBy       string
 	CreatedAt       Timestamp
+}
+
+// BuildDirectKey returns the DirectKey of two users' direct room.
+func BuildDirectKey(userID, otherID string) string {
+	return min(userID, otherID) + ":" + max(userID, otherID)
 }
 
 // Membership is a user's current access to a room, with their settings for it.

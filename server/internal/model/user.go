@@ -13,9 +13,16 @@ type User struct {
 	AvatarID      *string
 	Status        api.UserStatus
 	Language      api.Language
-	Version       int64
-	CreatedAt     Timestamp
+	ContactCode   *string
+	IsSuspended   bool
+	// IsDeleted marks a row that only gives the account's remaining entries an author.
+	IsDeleted bool
+	Version   int64
+	CreatedAt Timestamp
 }
+
+// DeletedUserNames holds what the server writes in place of a deleted user's empty name.
+var DeletedUserNames = map[api.Language]string{api.LanguageEn: "Deleted user", api.LanguageTh: "ผู้ใช้ที่ลบบัญชีแล้ว"}
 
 // IsOnboarded reports whether the user has a phone and a name. A phone implies a verified email.
 func (user User) IsOnboarded() bool {
@@ -45,6 +52,7 @@ func (user User) ToProfile() api.Profile {
 		DisplayName: user.DisplayName,
 		AvatarID:    user.AvatarID,
 		Status:      user.Status,
+		Deleted:     user.IsDeleted,
 		Version:     user.Version,
 	}
 }

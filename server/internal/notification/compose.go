@@ -19,11 +19,18 @@ type recipient struct {
 	userID   string
 	language api.Language
 	isMuted  bool
-	isHidden bool
+	// isHidden is true when the recipient has hidden the message, or a block hides its room.
+	isHidden         bool
+	hasBlockedSender bool
 }
 
 func bypassesMute(kind api.NotificationKind) bool {
 	return kind != api.NotificationKindMessage
+}
+
+// bypassesBlock is true for the notifications of an important message.
+func bypassesBlock(kind api.NotificationKind) bool {
+	return kind == api.NotificationKindImportant || kind == api.NotificationKindReminder || kind == api.NotificationKindUnconfirmed
 }
 
 // composeDeliveries returns the payload for each recipient whom notice should reach.
@@ -56,7 +63,8 @@ func composeDeliveries(tx *gorm.DB, notice model.Notice) ([]delivery, error) {
 			key.kind = api.NotificationKindMention
 		}
 		isOwnMessage := notice.UserIDs == nil && recipient.userID == subject.SenderID
-		if isOwnMessage || recipient.isHidden || recipient.isMuted && !bypassesMute(key.kind) {
+		isBlocked := recipient.hasBlockedSender && !bypassesBlock(key.kind)
+		if isOwnMessage || isBlocked || recipient.isHidden || recipient.isMuted && !bypassesMute(key.kind) {
 			continue
 		}
 		payload, isBuilt := payloads[key]
@@ -90,8 +98,11 @@ func buildPayload(notice model.Notice, kind api.NotificationKind, seq int64) api
 // loadRecipients scans its rows without reflection, because it runs for every message.
 func loadRecipients(tx *gorm.DB, notice model.Notice) ([]recipient, error) {
 	query := tx.Table("memberships").Joins("JOIN users ON users.id = memberships.user_id").
-		Select("users.id, language, muted, EXISTS (SELECT 1 FROM hidden_messages WHERE message_id = ? AND user_id = users.id)",
-			notice.MessageID).
+		Select(`users.id, language, muted,
+			users.id IN (SELECT user_id FROM hidden_messages WHERE message_id = ?
+				UNION ALL SELECT user_id FROM hidden_rooms WHERE room_id = ?),
+			users.id IN (SELECT blocker_id FROM blocks JOIN messages ON blocked_id = sender_id WHERE messages.id = ?)`,
+			notice.MessageID, notice.RoomID, notice.MessageID).
 		Where("room_id = ?", notice.RoomID)
 	if notice.UserIDs != nil {
 		query = query.Where("memberships.user_id IN ?", notice.UserIDs)
@@ -104,7 +115,7 @@ func loadRecipients(tx *gorm.DB, notice model.Notice) ([]recipient, error) {
 	var recipients []recipient
 	for rows.Next() {
 		var next recipient
-		if err := rows.Scan(&next.userID, (*string)(&next.language), &next.isMuted, &next.isHidden); err != nil {
+		if err := rows.Scan(&next.userID, (*string)(&next.language), &next.isMuted, &next.isHidden, &next.hasBlockedSender); err != nil {
 			return nil, err
 		}
 		recipients = append(recipients, next)

@@ -44,6 +44,21 @@ func NotifyUsers(tx *database.Tx, kind api.NotificationKind, row model.Message, 
 	}
 }
 
+// NotifyTask tells userIDs what actorID did with a card. template names the actor as {names}.
+func NotifyTask(tx *database.Tx, row model.Message, userIDs []string, template model.NoticeTemplate, actorID string, now time.Time) {
+	if len(userIDs) > 0 {
+		Notify(tx, model.Notice{
+			Kind:         api.NotificationKindTask,
+			RoomID:       row.RoomID,
+			MessageID:    row.ID,
+			UserIDs:      userIDs,
+			Template:     template,
+			NamedUserIDs: []string{actorID},
+			CreatedAt:    model.NewTimestamp(now),
+		})
+	}
+}
+
 // WithdrawMessage removes a message's notifications for userIDs, or for all members when it is nil.
 func WithdrawMessage(tx *database.Tx, row model.Message, userIDs []string, now model.Timestamp) {
 	Notify(tx, model.Notice{

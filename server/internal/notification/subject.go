@@ -52,6 +52,10 @@ func loadSubject(tx *gorm.DB, notice model.Notice) (subject, error) {
 	return loaded, err
 }
 
+func (subject subject) getName(userID string, language api.Language) string {
+	return cmp.Or(subject.namesByUserID[userID], model.DeletedUserNames[language])
+}
+
 func (subject subject) getTitle() string {
 	if subject.roomName != nil {
 		return *subject.roomName
@@ -85,7 +89,7 @@ func (subject subject) formatPreview(language api.Language) string {
 	var preview strings.Builder
 	end := 0
 	for _, mention := range mentions {
-		name := subject.namesByUserID[mention.UserID]
+		name := subject.getName(mention.UserID, language)
 		if mention.UserID == model.MentionEveryone {
 			name = everyoneLabel[language]
 		}
@@ -98,7 +102,7 @@ func (subject subject) formatPreview(language api.Language) string {
 func (subject subject) formatNames(userIDs []string, language api.Language) string {
 	var names []string
 	for _, userID := range userIDs {
-		names = append(names, subject.namesByUserID[userID])
+		names = append(names, subject.getName(userID, language))
 	}
 	slices.Sort(names)
 	if len(names) <= maxNameCount {

@@ -1,5 +1,5 @@
-// Package pages serves the HTML pages that mailed links open. A GET never consumes a token,
-// because mail scanners follow links.
+// Package pages serves the computer client and the HTML pages that links open. A GET never
+// consumes a token, because mail scanners follow links.
 package pages
 
 import (
@@ -14,6 +14,7 @@ import (
 	"nangan.app/server/internal/account"
 	"nangan.app/server/internal/apperror"
 	"nangan.app/server/internal/model"
+	"nangan.app/server/internal/sharecode"
 )
 
 const fontMaxAgeSeconds = 30 * 24 * 60 * 60
@@ -24,7 +25,7 @@ type handlers struct {
 	passwordSchema *openapi3.Schema
 }
 
-// Mount registers the verification and reset pages. Each form posts to its own URL.
+// Mount registers the verification, reset and shared-code pages. Each form posts to its own URL.
 func Mount(router fiber.Router, accounts *account.Service, logger *slog.Logger) error {
 	contract, err := api.LoadContract()
 	if err != nil {
@@ -35,6 +36,7 @@ func Mount(router fiber.Router, accounts *account.Service, logger *slog.Logger) 
 	router.Post(account.VerifyEmailPath, handlers.verifyEmail)
 	router.Get(account.ResetPasswordPath, handlers.showResetForm)
 	router.Post(account.ResetPasswordPath, handlers.resetPassword)
+	router.Get(sharecode.PagePath+"/:kind/:code", showOpenPage)
 	router.Use("/fonts", filesystem.New(filesystem.Config{
 		Root:       http.FS(fontFiles),
 		PathPrefix: "fonts",

@@ -1,6 +1,7 @@
 package pages
 
 import (
+	"cmp"
 	"crypto/sha256"
 	"embed"
 	"encoding/base64"
@@ -33,6 +34,8 @@ const (
 	stateResetForm     state = "reset_form"
 	stateResetDone     state = "reset_done"
 	stateResetExpired  state = "reset_expired"
+	stateOpenInvite    state = "open_invite"
+	stateOpenContact   state = "open_contact"
 	stateFailed        state = "failed"
 )
 
@@ -48,6 +51,10 @@ type view struct {
 	State        state
 	Email        string
 	PasswordForm *passwordForm
+	// AppURL is the link that the page's button opens in the app.
+	AppURL template.URL
+	// Language applies when the URL names none.
+	Language api.Language
 }
 
 type passwordForm struct {
@@ -66,7 +73,7 @@ func renderPage(c *fiber.Ctx, status int, page view) error {
 	c.Set(fiber.HeaderXContentTypeOptions, "nosniff")
 	c.Status(status).Type("html", "utf-8")
 
-	language := resolveLanguage(c)
+	language := resolveLanguage(c, page.Language)
 	return pageTemplate.Execute(c, map[string]any{
 		"View":       page,
 		"Language":   language,
@@ -77,11 +84,11 @@ func renderPage(c *fiber.Ctx, status int, page view) error {
 }
 
 // resolveLanguage reads the link's language, which is known even when its token has expired.
-func resolveLanguage(c *fiber.Ctx) api.Language {
+func resolveLanguage(c *fiber.Ctx, preferred api.Language) api.Language {
 	if language := api.Language(c.Query("lang")); language.Valid() {
 		return language
 	}
-	return api.LanguageTh
+	return cmp.Or(preferred, api.LanguageTh)
 }
 
 // buildContentSecurityPolicy allows only the embedded stylesheet and fonts, and the page's form.

@@ -110,7 +110,7 @@ func loadRoomEmissions(tx *gorm.DB, entries []model.RoomChange) ([]emission, err
 	var emissions []emission
 	for _, change := range changes {
 		if _, isLoaded := memberIDsByRoom[change.RoomID]; !isLoaded {
-			if memberIDsByRoom[change.RoomID], err = membership.ListMemberIDs(tx, change.RoomID); err != nil {
+			if memberIDsByRoom[change.RoomID], err = membership.ListViewerIDs(tx, change.RoomID); err != nil {
 				return nil, err
 			}
 		}

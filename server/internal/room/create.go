@@ -8,6 +8,7 @@ import (
 
 	"nangan.app/server/api"
 	"nangan.app/server/internal/apperror"
+	"nangan.app/server/internal/block"
 	"nangan.app/server/internal/database"
 	"nangan.app/server/internal/message"
 	"nangan.app/server/internal/model"
@@ -41,13 +42,17 @@ func (service *Service) createGroup(ctx context.Context, callerID, typedName str
 		CreatedAt: model.NewTimestamp(now),
 	}
 	return room.ID, service.db.Write(ctx, func(tx *database.Tx) error {
+		invitedIDs, err := selectInvitableIDs(tx.DB, callerID, otherIDs)
+		if err != nil {
+			return err
+		}
 		if err := tx.Create(&room).Error; err != nil {
 			return err
 		}
 		if err := insertMembers(tx, room.ID, []string{callerID}, api.RoleAdmin, now); err != nil {
 			return err
 		}
-		if err := insertMembers(tx, room.ID, otherIDs, api.RoleMember, now); err != nil {
+		if err := insertMembers(tx, room.ID, invitedIDs, api.RoleMember, now); err != nil {
 			return err
 		}
 		event := api.SystemEvent{Code: api.SystemEventCodeGroupCreated, Name: &name}
@@ -56,9 +61,12 @@ func (service *Service) createGroup(ctx context.Context, callerID, typedName str
 }
 
 func (service *Service) findOrCreateDirectRoom(ctx context.Context, callerID, peerID string) (string, error) {
-	directKey := min(callerID, peerID) + ":" + max(callerID, peerID)
+	directKey := model.BuildDirectKey(callerID, peerID)
 	var room model.Room
 	err := service.db.Write(ctx, func(tx *database.Tx) error {
+		if err := block.RequireNoneBlocked(tx.DB, callerID, peerID); err != nil {
+			return err
+		}
 		if err := tx.Take(&room, "direct_key = ?", directKey).Error; !errors.Is(err, gorm.ErrRecordNotFound) {
 			return err
 		}

@@ -10,10 +10,12 @@ import (
 
 	"nangan.app/server/api"
 	"nangan.app/server/internal/apperror"
+	"nangan.app/server/internal/block"
 	"nangan.app/server/internal/changelog"
 	"nangan.app/server/internal/database"
 	"nangan.app/server/internal/membership"
 	"nangan.app/server/internal/model"
+	"nangan.app/server/internal/task"
 )
 
 const maxMemberCount = 200
@@ -28,17 +30,35 @@ func (service *Service) AddMembers(ctx context.Context, callerID, roomID string,
 		if err != nil {
 			return err
 		}
-		newIDs := subtractIDs(userIDs, memberIDs)
-		if len(newIDs) == 0 {
-			return nil
-		}
-		now := service.clock.Now()
-		if err := insertMembers(tx, roomID, newIDs, api.RoleMember, now); err != nil {
+		newIDs, err := selectInvitableIDs(tx.DB, callerID, subtractIDs(userIDs, memberIDs))
+		if err != nil || len(newIDs) == 0 {
 			return err
 		}
 		event := api.SystemEvent{Code: api.SystemEventCodeMembersAdded, UserIDs: newIDs}
-		return announceMemberChange(tx, roomID, callerID, event, now)
+		return admitMembers(tx, roomID, callerID, event, service.clock.Now())
 	})
+}
+
+// selectInvitableIDs refuses users whom the caller has blocked, and silently drops those who have
+// blocked the caller.
+func selectInvitableIDs(tx *gorm.DB, callerID string, userIDs []string) ([]string, error) {
+	if err := block.RequireNoneBlocked(tx, callerID, userIDs...); err != nil {
+		return nil, err
+	}
+	blockerIDs, err := block.ListBlockerIDs(tx, callerID)
+	return subtractIDs(userIDs, blockerIDs), err
+}
+
+// admitMembers adds the users of event to an existing group.
+func admitMembers(tx *database.Tx, roomID, actorID string, event api.SystemEvent, now time.Time) error {
+	if err := insertMembers(tx, roomID, event.UserIDs, api.RoleMember, now); err != nil {
+		return err
+	}
+	// A returning member waits again for what they sent before leaving.
+	if err := task.Announce(tx, "room_id = ? AND user_id IN ?", roomID, event.UserIDs); err != nil {
+		return err
+	}
+	return announceMemberChange(tx, roomID, actorID, event, now)
 }
 
 // insertMembers adds users who are not members yet. The existing history starts as read for them.

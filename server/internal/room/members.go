@@ -12,7 +12,6 @@ import (
 	"nangan.app/server/internal/apperror"
 	"nangan.app/server/internal/changelog"
 	"nangan.app/server/internal/database"
-	"nangan.app/server/internal/important"
 	"nangan.app/server/internal/membership"
 	"nangan.app/server/internal/model"
 )
@@ -24,22 +23,7 @@ func (service *Service) RemoveMember(ctx context.Context, callerID, roomID, user
 		if err != nil {
 			return err
 		}
-		result := tx.Delete(&model.Membership{}, "room_id = ? AND user_id = ?", roomID, userID)
-		if result.Error != nil || result.RowsAffected == 0 {
-			return result.Error
-		}
-		if err := important.RemoveRecipient(tx, roomID, userID); err != nil {
-			return err
-		}
-		if err := changelog.AppendMembershipChanges(tx, roomID, userID); err != nil {
-			return err
-		}
-		now := service.clock.Now()
-		event := api.SystemEvent{Code: code, UserIDs: []string{userID}}
-		if err := announceMemberChange(tx, roomID, callerID, event, now); err != nil {
-			return err
-		}
-		return ensureAdmin(tx, roomID, callerID, now)
+		return removeMember(tx, roomID, callerID, userID, code, service.clock.Now())
 	})
 }
 

@@ -34,6 +34,14 @@ func NormalizeName(field, name string) (string, error) {
 	return normalized, RequireText(field, normalized)
 }
 
+// TrimOptional returns text without surrounding spaces, or nil when it is blank.
+func TrimOptional(text string) *string {
+	if IsBlank(text) {
+		return nil
+	}
+	return new(strings.TrimSpace(text))
+}
+
 // IsUTF16Boundary reports whether index lies between two code points of units, or at either end.
 func IsUTF16Boundary(units []uint16, index int) bool {
 	const firstLowSurrogate, lastLowSurrogate = 0xDC00, 0xDFFF

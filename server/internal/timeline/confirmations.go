@@ -6,7 +6,6 @@ import (
 	"gorm.io/gorm"
 
 	"nangan.app/server/api"
-	"nangan.app/server/internal/changelog"
 	"nangan.app/server/internal/database"
 	"nangan.app/server/internal/membership"
 	"nangan.app/server/internal/model"
@@ -22,25 +21,28 @@ func (service *Service) ListConfirmations(ctx context.Context, callerID, message
 		if err != nil {
 			return list, err
 		}
-		var acks []model.ImportantAck
-		if err := tx.Order("confirmed_at NULLS FIRST, user_id").Find(&acks, "message_id = ?", messageID).Error; err != nil {
-			return list, err
-		}
-		list.Confirmations = make([]api.Confirmation, len(acks))
-		userIDs := make([]string, len(acks))
-		for index, ack := range acks {
-			confirmation := api.Confirmation{UserID: ack.UserID, ReminderCount: ack.ReminderCount}
-			if ack.ReceivedAt != nil {
-				confirmation.ConfirmedAt, confirmation.ReceivedAt = new(ack.ConfirmedAt.Time()), new(ack.ReceivedAt.Time())
-			}
-			list.Confirmations[index], userIDs[index] = confirmation, ack.UserID
-		}
-		if list.Users, err = loadProfileList(tx, userIDs); err != nil {
-			return list, err
-		}
-		list.Seq, err = changelog.GetRoomSeq(tx, row.RoomID)
-		return list, err
+		return loadConfirmations(tx, row.RoomID, messageID)
 	})
+}
+
+func loadConfirmations(tx *gorm.DB, roomID, messageID string) (list api.ConfirmationList, err error) {
+	var acks []model.ImportantAck
+	if err := tx.Order("confirmed_at NULLS FIRST, user_id").Find(&acks, "message_id = ?", messageID).Error; err != nil {
+		return list, err
+	}
+	list.Confirmations = make([]api.Confirmation, len(acks))
+	userIDs := make([]string, len(acks))
+	for index, ack := range acks {
+		userIDs[index] = ack.UserID
+		list.Confirmations[index] = api.Confirmation{
+			UserID:        ack.UserID,
+			ConfirmedAt:   model.FormatOptionalTime(ack.ConfirmedAt),
+			ReceivedAt:    model.FormatOptionalTime(ack.ReceivedAt),
+			ReminderCount: ack.ReminderCount,
+		}
+	}
+	list.Seq, list.Users, err = loadSeqAndProfiles(tx, roomID, userIDs)
+	return list, err
 }
 
 // loadProgress has no entry for a message without recipients, whose progress is the zero value.

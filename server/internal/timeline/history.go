@@ -10,6 +10,7 @@ import (
 	"nangan.app/server/api"
 	"nangan.app/server/internal/apperror"
 	"nangan.app/server/internal/changelog"
+	"nangan.app/server/internal/membership"
 	"nangan.app/server/internal/model"
 )
 
@@ -66,7 +67,7 @@ func buildOlderRange(beforeSeq *int64, limit *int) pageRange {
 }
 
 func (service *Service) readPage(ctx context.Context, callerID, roomID, condition string, span pageRange) (api.MessagePage, error) {
-	return readRoom(ctx, service.db, callerID, roomID, func(tx *gorm.DB) (page api.MessagePage, err error) {
+	return membership.ReadRoom(ctx, service.db, callerID, roomID, func(tx *gorm.DB) (page api.MessagePage, err error) {
 		query := tx.Where("room_id = ?", roomID).Where(condition).Scopes(model.VisibleMessages(callerID)).Session(&gorm.Session{})
 		var rows, newerRows []model.Message
 		rows, page.HasMore, err = findPage[model.Message](query.Where("seq < ?", span.pivotSeq).Order("seq DESC"), span.olderCount)

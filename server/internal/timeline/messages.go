@@ -6,7 +6,9 @@ import (
 	"gorm.io/gorm"
 
 	"nangan.app/server/api"
+	"nangan.app/server/internal/approval"
 	"nangan.app/server/internal/attachment"
+	"nangan.app/server/internal/handover"
 	"nangan.app/server/internal/model"
 )
 
@@ -54,6 +56,10 @@ func presentMessages(tx *gorm.DB, rows []model.Message) ([]api.Message, error) {
 	if err != nil {
 		return nil, err
 	}
+	handovers, approvals, err := loadCards(tx, rows)
+	if err != nil {
+		return nil, err
+	}
 	messages := make([]api.Message, len(rows))
 	for index, row := range rows {
 		messages[index] = api.Message{
@@ -67,6 +73,8 @@ func presentMessages(tx *gorm.DB, rows []model.Message) ([]api.Message, error) {
 			Mentions:        row.Mentions,
 			Links:           append([]api.Link{}, row.Links...),
 			Attachments:     attachments[row.ID],
+			Handover:        handovers[row.ID],
+			Approval:        approvals[row.ID],
 			DeletedForAll:   row.DeletedForAll,
 			System:          row.System,
 			CreatedAt:       row.CreatedAt.Time(),
@@ -86,6 +94,10 @@ func loadPreviewsByID(tx *gorm.DB, messageIDs []string) (map[string]*api.Message
 	if err != nil {
 		return nil, err
 	}
+	return presentPreviews(tx, rows)
+}
+
+func presentPreviews(tx *gorm.DB, rows []model.Message) (map[string]*api.MessagePreview, error) {
 	attachments, err := loadAttachments(tx, rows)
 	previews := make(map[string]*api.MessagePreview, len(rows))
 	for _, row := range rows {
@@ -109,11 +121,26 @@ func loadPreviewsByID(tx *gorm.DB, messageIDs []string) (map[string]*api.Message
 func loadAttachments(tx *gorm.DB, rows []model.Message) (map[string][]api.Attachment, error) {
 	var ownerIDs []string
 	for _, row := range rows {
-		if row.Kind == api.MessageKindMedia || row.Kind == api.MessageKindFile {
+		if row.Kind == api.MessageKindMedia || row.Kind == api.MessageKindFile || row.IsCard {
 			ownerIDs = append(ownerIDs, row.ID)
 		}
 	}
 	return attachment.LoadByOwner(tx, ownerIDs)
+}
+
+func loadCards(tx *gorm.DB, rows []model.Message) (map[string]*api.Handover, map[string]*api.Approval, error) {
+	messageIDsByKind := map[api.MessageKind][]string{}
+	for _, row := range rows {
+		if row.IsCard {
+			messageIDsByKind[row.Kind] = append(messageIDsByKind[row.Kind], row.ID)
+		}
+	}
+	handovers, err := handover.Load(tx, messageIDsByKind[api.MessageKindHandover])
+	if err != nil {
+		return nil, nil, err
+	}
+	approvals, err := approval.Load(tx, messageIDsByKind[api.MessageKindApproval])
+	return handovers, approvals, err
 }
 
 // listReferencedUserIDs returns the users whose names are needed to show message, which may be nil.
@@ -122,7 +149,8 @@ func listReferencedUserIDs(message *api.Message) []string {
 		return nil
 	}
 	userIDs := slices.Concat([]string{message.SenderID},
-		model.ListMentionedUserIDs(message.Mentions), listPreviewUserIDs(message.ReplyTo))
+		model.ListMentionedUserIDs(message.Mentions), listPreviewUserIDs(message.ReplyTo),
+		handover.ListUserIDs(message.Handover), approval.ListUserIDs(message.Approval))
 	if message.System != nil {
 		userIDs = append(userIDs, message.System.UserIDs...)
 	}

@@ -6,6 +6,7 @@ import (
 	"gorm.io/gorm"
 
 	"nangan.app/server/api"
+	"nangan.app/server/internal/changelog"
 	"nangan.app/server/internal/model"
 )
 
@@ -29,6 +30,16 @@ func loadUsers(tx *gorm.DB, userIDs []string) (usersByID, error) {
 func loadProfileList(tx *gorm.DB, userIDs []string) ([]api.Profile, error) {
 	users, err := loadUsers(tx, userIDs)
 	return users.selectProfiles(userIDs), err
+}
+
+// loadSeqAndProfiles returns the two fields that every snapshot of a room's collection has.
+func loadSeqAndProfiles(tx *gorm.DB, roomID string, userIDs []string) (int64, []api.Profile, error) {
+	profiles, err := loadProfileList(tx, userIDs)
+	if err != nil {
+		return 0, nil, err
+	}
+	seq, err := changelog.GetRoomSeq(tx, roomID)
+	return seq, profiles, err
 }
 
 // selectProfiles returns one profile for each distinct element of userIDs, ordered by ID.

@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"nangan.app/server/api"
+	"nangan.app/server/internal/checklist"
 	"nangan.app/server/internal/model"
 )
 
@@ -35,13 +36,20 @@ func LoadRoomChanges(tx *gorm.DB, entries []model.RoomChange) ([]api.RoomChange,
 
 // roomChangeLoaders holds, for each type, the function that fills in the state of such changes.
 var roomChangeLoaders = map[api.RoomChangeType]func(*gorm.DB, []*api.RoomChange) error{
-	api.RoomChangeTypeMessageNew:    attachMessages,
-	api.RoomChangeTypeMessageUpdate: attachMessages,
-	api.RoomChangeTypeMessageDelete: attachMessages,
-	api.RoomChangeTypeImportantAck:  attachProgress,
-	api.RoomChangeTypePinSet:        attachPins,
-	api.RoomChangeTypeRoomUpdate:    attachRoomDetails,
-	api.RoomChangeTypeMemberUpdate:  attachMembers,
+	api.RoomChangeTypeMessageNew:       attachMessages,
+	api.RoomChangeTypeMessageUpdate:    attachMessages,
+	api.RoomChangeTypeMessageDelete:    attachMessages,
+	api.RoomChangeTypeImportantAck:     attachProgress,
+	api.RoomChangeTypePinSet:           attachPins,
+	api.RoomChangeTypeRoomUpdate:       attachRoomDetails,
+	api.RoomChangeTypeMemberUpdate:     attachMembers,
+	api.RoomChangeTypeHandoverUpdate:   attachMessages,
+	api.RoomChangeTypeApprovalDecision: attachMessages,
+	api.RoomChangeTypeChecklistToggle:  attachChecklistItems,
+	api.RoomChangeTypeChecklistItem:    attachChecklistItems,
+	api.RoomChangeTypeChecklistUpdate:  attachChecklists,
+	api.RoomChangeTypeNoteUpdate:       attachNotes,
+	api.RoomChangeTypeAlbumUpdate:      attachAlbums,
 }
 
 func attachMessages(tx *gorm.DB, changes []*api.RoomChange) error {
@@ -115,8 +123,17 @@ func attachUsers(tx *gorm.DB, changes []api.RoomChange) error {
 
 func listChangeUserIDs(change api.RoomChange) []string {
 	userIDs := append(listReferencedUserIDs(change.Message), listPreviewUserIDs(change.PinnedMessage)...)
-	if change.Member != nil {
+	switch {
+	case change.Member != nil:
 		userIDs = append(userIDs, change.Member.UserID)
+	case change.ChecklistItem != nil:
+		userIDs = append(userIDs, checklist.ListUserIDs(*change.ChecklistItem)...)
+	case change.Checklist != nil:
+		userIDs = append(userIDs, checklist.ListUserIDs(change.Checklist.Items...)...)
+	case change.Note != nil:
+		userIDs = append(userIDs, change.Note.AuthorID)
+	case change.Album != nil:
+		userIDs = append(userIDs, change.Album.AuthorID)
 	}
 	return userIDs
 }

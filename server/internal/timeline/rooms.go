@@ -47,10 +47,12 @@ const roomRowJoins = `
 		(SELECT id FROM messages WHERE room_id = rooms.id AND ` + isVisibleToViewer + ` ORDER BY seq DESC LIMIT 1)`
 
 // loadRooms returns those of roomIDs that viewerID is a member of, or all their rooms when roomIDs
-// is nil, most recent activity first.
+// is nil, most recent activity first. It leaves out the direct rooms of users whom they have blocked.
 func loadRooms(tx *gorm.DB, viewerID string, roomIDs []string) ([]api.Room, error) {
 	query := tx.Table("memberships AS viewer").Joins(roomRowJoins).
-		Select(roomRowColumns).Where("viewer.user_id = ?", viewerID).Order("last_activity_at DESC, rooms.id DESC")
+		Select(roomRowColumns).Where("viewer.user_id = ?", viewerID).
+		Where("viewer.room_id NOT IN (SELECT room_id FROM hidden_rooms WHERE user_id = ?)", viewerID).
+		Order("last_activity_at DESC, rooms.id DESC")
 	if roomIDs != nil {
 		query = query.Where("viewer.room_id IN ?", roomIDs)
 	}

@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"nangan.app/server/api"
+	"nangan.app/server/internal/apperror"
 	"nangan.app/server/internal/changelog"
 	"nangan.app/server/internal/database"
 	"nangan.app/server/internal/membership"
@@ -39,10 +40,13 @@ func (service *Service) ListRooms(ctx context.Context, callerID string) (api.Roo
 
 // GetRoom returns one room as the caller sees it.
 func (service *Service) GetRoom(ctx context.Context, callerID, roomID string) (api.Room, error) {
-	return readRoom(ctx, service.db, callerID, roomID, func(tx *gorm.DB) (api.Room, error) {
+	return membership.ReadRoom(ctx, service.db, callerID, roomID, func(tx *gorm.DB) (api.Room, error) {
 		rooms, err := loadRooms(tx, callerID, []string{roomID})
 		if err != nil {
 			return api.Room{}, err
+		}
+		if len(rooms) == 0 {
+			return api.Room{}, apperror.New(apperror.NotFound, api.ErrorCodeRoomNotFound, "a block hides room %s from the caller", roomID)
 		}
 		return rooms[0], nil
 	})
@@ -50,7 +54,7 @@ func (service *Service) GetRoom(ctx context.Context, callerID, roomID string) (a
 
 // ListMembers returns the room's members, longest-standing first.
 func (service *Service) ListMembers(ctx context.Context, callerID, roomID string) (api.MemberList, error) {
-	return readRoom(ctx, service.db, callerID, roomID, func(tx *gorm.DB) (list api.MemberList, err error) {
+	return membership.ReadRoom(ctx, service.db, callerID, roomID, func(tx *gorm.DB) (list api.MemberList, err error) {
 		memberships, err := membership.ListMemberships(tx, roomID)
 		if err != nil {
 			return list, err
@@ -81,7 +85,7 @@ func (service *Service) GetMessage(ctx context.Context, messageID string) (api.M
 
 // ListRoomChanges returns one page of the room's changes after afterSeq.
 func (service *Service) ListRoomChanges(ctx context.Context, callerID, roomID string, afterSeq int64) (api.RoomChangePage, error) {
-	return readRoom(ctx, service.db, callerID, roomID, func(tx *gorm.DB) (api.RoomChangePage, error) {
+	return membership.ReadRoom(ctx, service.db, callerID, roomID, func(tx *gorm.DB) (api.RoomChangePage, error) {
 		query := tx.Where("room_id = ? AND seq > ?", roomID, afterSeq).Order("seq")
 		entries, hasMore, err := findPage[model.RoomChange](query, changePageSize)
 		if err != nil {
@@ -105,16 +109,6 @@ func (service *Service) ListUserChanges(ctx context.Context, callerID string, af
 		}
 		changes, err := LoadUserChanges(tx, callerID, entries)
 		return api.UserChangePage{Changes: changes, HasMore: hasMore}, err
-	})
-}
-
-// readRoom runs load on a snapshot in which the caller is a member of the room.
-func readRoom[T any](ctx context.Context, db *database.DB, callerID, roomID string, load func(tx *gorm.DB) (T, error)) (T, error) {
-	return database.Read(ctx, db, func(tx *gorm.DB) (result T, err error) {
-		if _, err := membership.RequireMember(tx, roomID, callerID); err != nil {
-			return result, err
-		}
-		return load(tx)
 	})
 }
 

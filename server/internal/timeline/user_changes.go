@@ -6,6 +6,7 @@ import (
 	"gorm.io/gorm"
 
 	"nangan.app/server/api"
+	"nangan.app/server/internal/block"
 	"nangan.app/server/internal/model"
 )
 
@@ -50,6 +51,8 @@ var userChangeLoaders = map[api.UserChangeType]func(*gorm.DB, userChangeGroup) e
 	api.UserChangeTypeMembershipUpdate: attachRooms,
 	api.UserChangeTypePresenceStatus:   attachProfiles,
 	api.UserChangeTypeMessageHide:      attachMessageRoomIDs,
+	api.UserChangeTypeTaskUpdate:       attachTasks,
+	api.UserChangeTypeBlockUpdate:      attachBlockedProfiles,
 }
 
 func attachAccount(tx *gorm.DB, group userChangeGroup) error {
@@ -78,6 +81,13 @@ func attachContacts(tx *gorm.DB, group userChangeGroup) error {
 		return err
 	}
 	group.entityIDs = contactIDs
+	return attachProfiles(tx, group)
+}
+
+func attachBlockedProfiles(tx *gorm.DB, group userChangeGroup) (err error) {
+	if group.entityIDs, err = block.FilterBlockedIDs(tx, group.userID, group.entityIDs); err != nil {
+		return err
+	}
 	return attachProfiles(tx, group)
 }
 

@@ -1,0 +1,121 @@
+package album
+
+import (
+	"context"
+	"slices"
+	"strings"
+	"time"
+
+	"gorm.io/gorm/clause"
+
+	"nangan.app/server/api"
+	"nangan.app/server/internal/apperror"
+	"nangan.app/server/internal/attachment"
+	"nangan.app/server/internal/database"
+	"nangan.app/server/internal/membership"
+	"nangan.app/server/internal/model"
+	"nangan.app/server/internal/textsearch"
+)
+
+const maxPhotoCount = 1000
+
+// AddPhotos appends the images that the album does not have yet. Any member may call it.
+func (service *Service) AddPhotos(ctx context.Context, callerID, albumID string, photos []api.NewAlbumPhoto) error {
+	return service.db.Write(ctx, func(tx *database.Tx) error {
+		row, err := RequireAlbum(tx.DB, albumID, callerID)
+		if err != nil {
+			return err
+		}
+		var attachmentIDs []string
+		if err := tx.Model(&model.AlbumPhoto{}).Where("album_id = ?", albumID).Pluck("attachment_id", &attachmentIDs).Error; err != nil {
+			return err
+		}
+		now := service.clock.Now()
+		for _, photo := range photos {
+			if slices.Contains(attachmentIDs, photo.AttachmentID) {
+				continue
+			}
+			if len(attachmentIDs) >= maxPhotoCount {
+				return apperror.New(apperror.Conflict, api.ErrorCodeAlbumFull, "an album holds at most %d photos", maxPhotoCount)
+			}
+			if err := insertPhoto(tx, row, callerID, photo, now); err != nil {
+				return err
+			}
+			attachmentIDs = append(attachmentIDs, photo.AttachmentID)
+		}
+		return saveAlbum(tx, &row, now)
+	})
+}
+
+// SetCaption replaces a photo's caption. Its author, the album's and the room's admins may call it.
+func (service *Service) SetCaption(ctx context.Context, callerID, photoID, caption string) error {
+	return service.writePhoto(ctx, callerID, photoID, func(tx *database.Tx, photo model.AlbumPhoto, now time.Time) error {
+		applyCaption(&photo, caption, now)
+		return tx.Save(&photo).Error
+	})
+}
+
+// DeletePhoto removes a photo. Its author, the album's and the room's admins may call it.
+func (service *Service) DeletePhoto(ctx context.Context, callerID, photoID string) error {
+	return service.writePhoto(ctx, callerID, photoID, func(tx *database.Tx, _ model.AlbumPhoto, now time.Time) error {
+		return deletePhotos(tx, now, "id = ?", photoID)
+	})
+}
+
+// writePhoto runs write if the caller may edit the photo, and logs the change of its album.
+func (service *Service) writePhoto(
+	ctx context.Context, callerID, photoID string, write func(*database.Tx, model.AlbumPhoto, time.Time) error,
+) error {
+	return service.db.Write(ctx, func(tx *database.Tx) error {
+		photo, err := membership.RequireEntity[model.AlbumPhoto](tx.DB, photoID, callerID, api.ErrorCodePhotoNotFound)
+		if err != nil {
+			return err
+		}
+		row, err := RequireAlbum(tx.DB, photo.AlbumID, callerID)
+		if err != nil {
+			return err
+		}
+		if err := membership.RequireAuthorOrAdmin(tx.DB, row.RoomID, callerID, photo.AuthorID, row.AuthorID); err != nil {
+			return err
+		}
+		now := service.clock.Now()
+		if err := write(tx, photo, now); err != nil {
+			return err
+		}
+		return saveAlbum(tx, &row, now)
+	})
+}
+
+func insertPhoto(tx *database.Tx, row model.Album, authorID string, request api.NewAlbumPhoto, now time.Time) error {
+	photo := model.AlbumPhoto{
+		ID:           model.NewID(),
+		AlbumID:      row.ID,
+		RoomID:       row.RoomID,
+		AuthorID:     authorID,
+		AttachmentID: request.AttachmentID,
+		CreatedAt:    model.NewTimestamp(now),
+	}
+	applyCaption(&photo, request.Caption, now)
+	if err := attachment.AddImages(tx, attachment.Owner{ID: photo.ID, RoomID: &row.RoomID}, authorID, []string{photo.AttachmentID}, now); err != nil {
+		return err
+	}
+	return tx.Create(&photo).Error
+}
+
+func applyCaption(photo *model.AlbumPhoto, caption string, now time.Time) {
+	photo.Caption = strings.TrimSpace(caption)
+	photo.SearchText, photo.UpdatedAt = textsearch.Normalize(photo.Caption), model.NewTimestamp(now)
+}
+
+func deletePhotos(tx *database.Tx, now time.Time, condition, argument string) error {
+	var photos []model.AlbumPhoto
+	if err := tx.Clauses(clause.Returning{}).Delete(&photos, condition, argument).Error; err != nil {
+		return err
+	}
+	for _, photo := range photos {
+		if err := attachment.RemoveReferences(tx, photo.ID, photo.AuthorID, now); err != nil {
+			return err
+		}
+	}
+	return nil
+}

@@ -1,0 +1,51 @@
+package summary
+
+import (
+	"time"
+
+	"gorm.io/gorm"
+
+	"nangan.app/server/api"
+	"nangan.app/server/internal/apperror"
+	"nangan.app/server/internal/database"
+	"nangan.app/server/internal/model"
+)
+
+const (
+	maxRequestCount = 10
+	quotaWindow     = 24 * time.Hour
+	// reservationLifetime frees the quota of a request that a crash interrupted.
+	reservationLifetime = 5 * time.Minute
+)
+
+type quota struct {
+	remainingCount int
+	// retryAfter is the time until the oldest request stops counting.
+	retryAfter time.Duration
+}
+
+func loadQuota(tx *gorm.DB, userID string, now time.Time) (quota, error) {
+	var usage struct {
+		RequestCount int
+		QuotaUntil   model.Timestamp
+	}
+	err := tx.Raw("SELECT COUNT(*) AS request_count, MIN(quota_until) AS quota_until FROM summaries WHERE requested_by = ? AND quota_until > ?",
+		userID, model.NewTimestamp(now)).Scan(&usage).Error
+	return quota{remainingCount: max(maxRequestCount-usage.RequestCount, 0), retryAfter: usage.QuotaUntil.Time().Sub(now)}, err
+}
+
+// reserveQuota stores row as a running request, and returns how many requests remain after it.
+func reserveQuota(tx *database.Tx, row *model.Summary, now time.Time) (int, error) {
+	allowance, err := loadQuota(tx.DB, row.RequestedBy, now)
+	if err != nil {
+		return 0, err
+	}
+	if allowance.remainingCount == 0 {
+		quotaError := apperror.New(apperror.RateLimited, api.ErrorCodeSummaryQuotaExceeded,
+			"the caller has made %d requests in %s", maxRequestCount, quotaWindow)
+		quotaError.RetryAfter = allowance.retryAfter
+		return 0, quotaError
+	}
+	row.CreatedAt, row.QuotaUntil = model.NewTimestamp(now), model.NewTimestamp(now.Add(reservationLifetime))
+	return allowance.remainingCount - 1, tx.Create(row).Error
+}
