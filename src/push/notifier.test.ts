@@ -40,6 +40,16 @@ test('an id is shown once, also across a restart', async () => {
   expect(notifications.history).toMatchObject([{ channel: 'important', hasConfirmAction: true }]);
 });
 
+test('a task alerts on the important channel, without a Confirm action', async () => {
+  const { notifications, notify } = await startApp();
+
+  await notify(createNotification({ kind: 'task' }));
+
+  expect(notifications.displayed).toMatchObject([
+    { channel: 'important', hasConfirmAction: false },
+  ]);
+});
+
 test('the open room notifies only in the background', async () => {
   const { app, notify, getDisplayedSeqs } = await startApp();
   app.services.store.dispatch(roomOpened('r1'));

@@ -20,6 +20,7 @@ const BUILD_TIMEOUT_MS = 600_000;
 const PROPERTY_TIMEOUT_MS = 180_000;
 /** The seeded account of each device. The first user has two devices. */
 const ACCOUNT_INDEXES = [0, 0, 1, 2];
+const DELETED_ACCOUNT_INDEX = 3;
 /** More than one page, so that devices hold partial histories. */
 const INITIAL_MESSAGE_COUNT = 55;
 
@@ -270,4 +271,24 @@ test.each([
 
   await waitUntil(() => expect(device.services.store.getState().session.wasRevoked).toBe(true));
   expect(await dumpDevice(device)).not.toContain(device.userId);
+});
+
+test("a deleted account's name leaves the devices of others", async () => {
+  await startDevices();
+  const reader = getItem(devices, 0);
+  const peer = await startSimulatedDevice(
+    server.serverUrl,
+    await server.signIn(DELETED_ACCOUNT_INDEX)
+  );
+  devices.push(peer);
+  await reader.directApi.rooms.create({ type: 'direct', memberIds: [peer.userId] });
+  await waitUntil(() => expectCacheToMatchServer(reader));
+
+  await peer.services.session.deleteAccount({ confirmation: 'DELETE' });
+
+  await waitUntil(() => expectCacheToMatchServer(reader));
+  expect(reader.services.cache.getProfiles()[peer.userId]).toMatchObject({
+    deleted: true,
+    displayName: '',
+  });
 });

@@ -31,7 +31,7 @@ export function useAlbum(
       cache.addProfiles(users);
       return detail;
     },
-    { gcTime: Infinity, structuralSharing: true }
+    { gcTime: Infinity, staleTime: Infinity, structuralSharing: true }
   );
   const listedVersion = getListedVersion(useAlbums(roomId).data, albumId);
   useRefetchWhenOutdated(query.data?.album.version, listedVersion, query.refetch);

@@ -24,6 +24,7 @@ export function useNotes(roomId: string): CachedQuery<NoteSummary[]> {
 export function useNote(roomId: string, noteId: string): CachedQuery<Note> {
   const query = useFetchedQuery(getNoteKey(noteId), ({ api }) => api.notes.get(noteId), {
     gcTime: Infinity,
+    staleTime: Infinity,
   });
   const listedVersion = getListedVersion(useNotes(roomId).data, noteId);
   useRefetchWhenOutdated(query.data?.version, listedVersion, query.refetch);
