@@ -1,11 +1,14 @@
-// Starts the dev server, Metro and the browser preview. When one of them exits, the others stop.
+// Starts the dev server, Metro, the browser preview and the build of the computer client. When one
+// of them exits, the others stop.
 import concurrently from 'concurrently';
-import { readFileSync } from 'node:fs';
+import { mkdirSync, readFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const SERVER_ADDRESS = '127.0.0.1:8080';
 const SERVER_URL = `http://${SERVER_ADDRESS}`;
 const PREVIEW_URL = 'http://127.0.0.1:5173';
+const DESKTOP_URL = `${SERVER_URL}/app/`;
+const DESKTOP_DIRECTORY = 'build/desktop';
 const METRO_URL = 'http://localhost:8081';
 const POLL_INTERVAL_MS = 500;
 
@@ -21,7 +24,7 @@ async function waitUntilReady(url) {
 }
 
 async function printSummaryWhenReady() {
-  await Promise.all([`${SERVER_URL}/healthz`, PREVIEW_URL].map(waitUntilReady));
+  await Promise.all([`${SERVER_URL}/healthz`, PREVIEW_URL, DESKTOP_URL].map(waitUntilReady));
   const accounts = JSON.parse(readFileSync('server/dev/accounts.json', 'utf8'));
   const loginLines = accounts.map(
     ({ email, password, phone, displayName }) =>
@@ -31,6 +34,7 @@ async function printSummaryWhenReady() {
 Nangan is running. Press Ctrl-C to stop.
 
   Preview        ${PREVIEW_URL}  (each tab is a separate phone)
+  Computer       ${DESKTOP_URL}  (paste a screenshot of its code into the preview's scanner)
   Mail and SMS   ${SERVER_URL}/dev/inbox
   Server         ${SERVER_URL}
   Metro          ${METRO_URL}
@@ -40,11 +44,15 @@ ${loginLines.join('\n')}
 `);
 }
 
+const serverArgs = `-addr ${SERVER_ADDRESS} -data-dir data -desktop-dir ../${DESKTOP_DIRECTORY}`;
+mkdirSync(DESKTOP_DIRECTORY, { recursive: true });
+
 const { result } = concurrently(
   [
-    { name: 'server', command: `go -C server run ./dev -addr ${SERVER_ADDRESS} -data-dir data` },
+    { name: 'server', command: `go -C server run ./dev ${serverArgs}` },
     { name: 'metro', command: 'react-native start --no-interactive' },
     { name: 'preview', command: 'npm run --silent preview' },
+    { name: 'desktop', command: 'npm run --silent build:desktop -- --watch --logLevel warn' },
   ],
   { killOthersOn: ['success', 'failure'], prefixColors: 'auto', padPrefix: true }
 );
