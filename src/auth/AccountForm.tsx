@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '../components/Button';
+import { Button, type ButtonVariant } from '../components/Button';
 import { FieldError } from '../components/FieldError';
 import { FormLayout } from '../components/FormLayout';
 import { Screen } from '../components/Screen';
@@ -13,6 +13,7 @@ interface AccountFormProps {
   onBack?: () => void;
   headerAction?: ReactNode;
   submitLabel: string;
+  submitVariant?: ButtonVariant;
   submission: FormSubmit;
   children: ReactNode;
 }
@@ -23,6 +24,7 @@ export function AccountForm({
   onBack,
   headerAction,
   submitLabel,
+  submitVariant,
   submission,
   children,
 }: AccountFormProps) {
@@ -36,6 +38,7 @@ export function AccountForm({
             <FieldError message={submission.formError} />
             <Button
               label={submitLabel}
+              variant={submitVariant}
               loading={submission.isSubmitting}
               onPress={submission.submit}
             />

@@ -1,10 +1,8 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { LIMITS } from '../api/limits';
-import { FormTextField } from '../components/FormTextField';
 import { EmailField } from './EmailField';
-import { validateNewPassword, validatePassword } from './validation';
+import { PasswordField } from './PasswordField';
 
 export interface Credentials {
   email: string;
@@ -17,9 +15,8 @@ interface CredentialFieldsProps {
   onSubmit: () => void;
 }
 
-export function CredentialFields({ form, isNewPassword = false, onSubmit }: CredentialFieldsProps) {
+export function CredentialFields({ form, isNewPassword, onSubmit }: CredentialFieldsProps) {
   const { t } = useTranslation();
-  const validate = isNewPassword ? validateNewPassword : validatePassword;
   return (
     <>
       <EmailField
@@ -29,21 +26,11 @@ export function CredentialFields({ form, isNewPassword = false, onSubmit }: Cred
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <FormTextField
+      <PasswordField
         control={form.control}
         name="password"
-        rules={{ validate: password => validate(password, t) }}
         label={t('auth.password')}
-        hint={
-          isNewPassword
-            ? t('auth.signUp.passwordHint', { limit: LIMITS.passwordMinLength })
-            : undefined
-        }
-        secureTextEntry
-        autoComplete={isNewPassword ? 'new-password' : 'current-password'}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="done"
+        isNewPassword={isNewPassword}
         onSubmitEditing={onSubmit}
       />
     </>

@@ -5,7 +5,7 @@ import { countCodePoints, LIMITS } from '../api/limits';
 // Each function returns a translated error, or undefined for a valid value. The server checks the
 // same limits and also the format of the email.
 
-function validateMaxLength(text: string, limit: number, t: TFunction): string | undefined {
+export function validateMaxLength(text: string, limit: number, t: TFunction): string | undefined {
   return countCodePoints(text) > limit ? t('errors.maxLength', { limit }) : undefined;
 }
 

@@ -2,13 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Room } from '../api/types';
 import { EmptyState } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
 import { ListSkeleton } from '../components/ListSkeleton';
 import { filterByName } from '../contacts/nameSearch';
+import { useScanAction } from '../scanner/useScanAction';
 import { ChatListRow } from './ChatListRow';
+import { ChatListSheet } from './ChatListSheet';
 import { getRoomTitle } from './roomTitle';
 import { useListedRooms } from './useListedRooms';
 import { useRoomNavigation } from './useRoomNavigation';
@@ -24,6 +28,8 @@ export function ChatList({ query }: ChatListProps) {
   const { openRoom } = useRoomNavigation();
   const userNames = useUserNames();
   const { data: rooms, error, refetch } = useListedRooms();
+  const scanAction = useScanAction();
+  const [sheetRoom, setSheetRoom] = useState<Room>();
 
   if (error) return <ErrorState error={error} onRetry={refetch} />;
   if (!rooms) return <ListSkeleton />;
@@ -34,6 +40,7 @@ export function ChatList({ query }: ChatListProps) {
         title={t('chat.list.emptyTitle')}
         message={t('chat.list.emptyMessage')}
         action={{ label: t('chat.list.start'), onPress: () => navigation.navigate('NewChat') }}
+        secondaryAction={scanAction}
       />
     );
   }
@@ -50,14 +57,19 @@ export function ChatList({ query }: ChatListProps) {
     );
   }
   return (
-    <FlashList
-      data={matchingRooms}
-      keyExtractor={room => room.id}
-      renderItem={({ item }) => <ChatListRow room={item} onPress={openRoom} />}
-      // Otherwise a room that moves to the top is inserted above the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-    />
+    <>
+      <FlashList
+        data={matchingRooms}
+        keyExtractor={room => room.id}
+        renderItem={({ item }) => (
+          <ChatListRow room={item} onPress={openRoom} onLongPress={setSheetRoom} />
+        )}
+        // Otherwise a room that moves to the top is inserted above the viewport.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      />
+      <ChatListSheet room={sheetRoom} onClose={() => setSheetRoom(undefined)} />
+    </>
   );
 }

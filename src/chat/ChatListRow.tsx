@@ -11,9 +11,12 @@ import { Badge } from '../components/Badge';
 import { Icon } from '../components/Icon';
 import { Text, type TextProps } from '../components/Text';
 import { formatListTime } from '../i18n/dateFormats';
+import { useNativeModules } from '../native/NativeModulesContext';
 import { useQueuedMessages } from '../outbox/useOutbox';
 import { useDraft } from '../rooms/useDraft';
+import { getPreviewSenderId } from '../safety/previewSender';
 import { createThemedStyles, radii, sizes, spacing } from '../theme';
+import { useIsBlocked } from '../users/useBlocks';
 import { RoomAvatar } from './RoomAvatar';
 import { getRoomPreview, type RoomPreview } from './roomPreview';
 import { getRoomTitle } from './roomTitle';
@@ -31,11 +34,17 @@ const PREFIX_STYLES: Record<RoomPreview['state'], Pick<TextProps, 'color' | 'wei
 interface ChatListRowProps {
   room: Room;
   onPress: (roomId: string) => void;
+  onLongPress: (room: Room) => void;
 }
 
-export const ChatListRow = memo(function ChatListRow({ room, onPress }: ChatListRowProps) {
+export const ChatListRow = memo(function ChatListRow({
+  room,
+  onPress,
+  onLongPress,
+}: ChatListRowProps) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { haptics, shortcuts } = useNativeModules();
   const userNames = useUserNames();
   const today = useToday();
   const [draft] = useDraft(room.id);
@@ -43,6 +52,8 @@ export const ChatListRow = memo(function ChatListRow({ room, onPress }: ChatList
 
   const title = getRoomTitle(room, userNames);
   const preview = getRoomPreview({ room, draft: draft.text, queuedMessages }, userNames, t);
+  const isSenderBlocked = useIsBlocked(getPreviewSenderId(room, preview.state));
+  const previewText = isSenderBlocked ? t('safety.collapsed.message') : preview.text;
   const time = formatListTime(new Date(room.lastActivityAt), today, t);
   const peerStatus = room.peerId && userNames.profiles[room.peerId]?.status;
   const labelParts = [
@@ -52,16 +63,25 @@ export const ChatListRow = memo(function ChatListRow({ room, onPress }: ChatList
     room.pinnedMessage && t('chat.list.pinned'),
     room.muted && t('chat.list.muted'),
     preview.state === 'queued' && t('chat.message.queued'),
-    preview.prefix ? `${preview.prefix} ${preview.text}` : preview.text,
+    preview.prefix ? `${preview.prefix} ${previewText}` : previewText,
     time,
     peerStatus && t(`status.options.${peerStatus}`),
   ];
+
+  function openActions() {
+    haptics.trigger('longPress');
+    onLongPress(room);
+  }
 
   return (
     <Pressable
       role="button"
       aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={() => onPress(room.id)}
+      onLongPress={openActions}
+      accessibilityActions={[{ name: 'longpress', label: t('safety.blockOrReport') }]}
+      onAccessibilityAction={openActions}
+      {...shortcuts.bindSecondaryClick(openActions)}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       <RoomAvatar room={room} title={title} />
@@ -94,7 +114,7 @@ export const ChatListRow = memo(function ChatListRow({ room, onPress }: ChatList
                 {preview.prefix}{' '}
               </Text>
             )}
-            {preview.text}
+            {previewText}
           </Text>
           {room.hasUnreadMention && (
             <View style={styles.mention}>

@@ -3,6 +3,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Reply from 'lucide-react-native/icons/reply';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Siren from 'lucide-react-native/icons/siren';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
@@ -26,6 +27,7 @@ const ACTION_ROWS: Record<MessageAction, Pick<ListRowProps, 'icon' | 'destructiv
   markImportant: { icon: Siren },
   deleteForMe: { icon: EyeOff, destructive: true },
   deleteForEveryone: { icon: Trash, destructive: true },
+  blockOrReport: { icon: ShieldAlert, destructive: true },
 };
 
 interface MessageActionSheetProps {
@@ -41,7 +43,7 @@ export function MessageActionSheet({ room, message, onReply, onClose }: MessageA
   const styles = useStyles();
   const { t } = useTranslation();
   const currentUserId = useCurrentUser().id;
-  const { commands, confirmationDialog } = useMessageCommands(room, onReply);
+  const { commands, confirmationDialog, safetySheet } = useMessageCommands(room, onReply);
   return (
     <>
       {message && (
@@ -53,13 +55,16 @@ export function MessageActionSheet({ room, message, onReply, onClose }: MessageA
             <SheetAction
               key={action}
               {...ACTION_ROWS[action]}
-              title={t(`chat.actions.${action}`)}
+              title={t(
+                action === 'blockOrReport' ? 'safety.blockOrReport' : `chat.actions.${action}`
+              )}
               onPress={() => commands[action](message)}
             />
           ))}
         </Sheet>
       )}
       {confirmationDialog}
+      {safetySheet}
     </>
   );
 }

@@ -4,12 +4,14 @@ import { Pressable, View } from 'react-native';
 
 import { Text } from '../components/Text';
 import { Avatar } from '../media/Avatar';
+import { CollapsedMessage } from '../safety/CollapsedMessage';
 import { useCurrentUser } from '../session/useSession';
 import { createThemedStyles, opacities, spacing } from '../theme';
+import { useIsBlocked } from '../users/useBlocks';
 import { useProfile } from '../users/useProfiles';
 import { MessageBubble } from './MessageBubble';
 import { RefusalNotice } from './RefusalNotice';
-import { isQueued, type TimelineMessage } from './timelineRows';
+import { isImportant, isQueued, type TimelineMessage } from './timelineRows';
 
 const AVATAR_SIZE = 32;
 
@@ -36,6 +38,8 @@ export const MessageRow = memo(function MessageRow({
   const sender = useProfile(senderId);
   const senderName = sender?.displayName ?? t('chat.unknownUser');
   const showsSender = !isOwn && onSenderPress !== undefined;
+  const isSenderBlocked = useIsBlocked(senderId);
+  const bubble = <MessageBubble message={message} isOwn={isOwn} />;
 
   return (
     <View
@@ -64,7 +68,13 @@ export const MessageRow = memo(function MessageRow({
             {senderName}
           </Text>
         )}
-        <MessageBubble message={message} isOwn={isOwn} />
+        {isSenderBlocked ? (
+          <CollapsedMessage key={message.id} isImportant={isImportant(message)}>
+            {bubble}
+          </CollapsedMessage>
+        ) : (
+          bubble
+        )}
         {isQueued(message) && message.errorCode && (
           <RefusalNotice entryId={message.id} errorCode={message.errorCode} />
         )}

@@ -6,8 +6,13 @@ const memberRoom = createRoom({ role: 'member', memberCount: 5 });
 const adminRoom = createRoom({ role: 'admin', memberCount: 5 });
 const message = createMessage();
 
-test('a member can reply to, copy and hide the message of another', () => {
-  expect(listMessageActions(message, memberRoom, 'me')).toEqual(['reply', 'copy', 'deleteForMe']);
+test('a member can reply to, copy, hide and report the message of another', () => {
+  expect(listMessageActions(message, memberRoom, 'me')).toEqual([
+    'reply',
+    'copy',
+    'deleteForMe',
+    'blockOrReport',
+  ]);
 });
 
 test('a sender can also mark and delete for everyone', () => {
@@ -27,6 +32,7 @@ test('an admin can pin and mark the message of another, but not delete it for ev
     'pin',
     'markImportant',
     'deleteForMe',
+    'blockOrReport',
   ]);
 });
 

@@ -1,7 +1,14 @@
 import type { Message, Room } from '../api/types';
 
 export type MessageAction =
-  'reply' | 'copy' | 'pin' | 'unpin' | 'markImportant' | 'deleteForMe' | 'deleteForEveryone';
+  | 'reply'
+  | 'copy'
+  | 'pin'
+  | 'unpin'
+  | 'markImportant'
+  | 'deleteForMe'
+  | 'deleteForEveryone'
+  | 'blockOrReport';
 
 /** Reports whether the user may mark `message` important and restart its reminders. */
 export function canManageImportance(message: Message, room: Room, userId: string): boolean {
@@ -21,7 +28,7 @@ export function listMessageActions(message: Message, room: Room, userId: string)
     room.role === 'admin' && (room.pinnedMessage?.id === message.id ? 'unpin' : 'pin'),
     canMark && !message.importance && 'markImportant',
     'deleteForMe',
-    isOwn && 'deleteForEveryone',
+    isOwn ? 'deleteForEveryone' : 'blockOrReport',
   ];
   return actions.filter(action => action !== false);
 }

@@ -10,13 +10,14 @@ import {
   usePinMessage,
   useUnpinMessage,
 } from '../rooms/useMessageMutations';
+import { useSafetySheet } from '../safety/useSafetySheet';
 import type { MessageAction } from './messageActions';
 import { resolveMentions } from './previewText';
 import { useConfirmation } from './useConfirmation';
 import { useErrorToast } from './useErrorToast';
 import { useUserNames } from './useUserNames';
 
-/** Returns what each action of the sheet does. The caller renders `confirmationDialog`. */
+/** Returns what each action of the sheet does. The caller renders both returned elements. */
 export function useMessageCommands(room: Room, onReply: (message: Message) => void) {
   const { t } = useTranslation();
   const { clipboard } = useNativeModules();
@@ -24,6 +25,7 @@ export function useMessageCommands(room: Room, onReply: (message: Message) => vo
   const showToast = useToast();
   const showError = useErrorToast();
   const { requestConfirmation, confirmationDialog } = useConfirmation();
+  const { openSafetySheet, safetySheet } = useSafetySheet();
   const pinning = usePinMessage(room.id);
   const unpinning = useUnpinMessage(room.id);
   const marking = useMarkImportant(room.id);
@@ -69,14 +71,17 @@ export function useMessageCommands(room: Room, onReply: (message: Message) => vo
         destructive: true,
         onConfirm: () => hiding.mutateAsync(id),
       }),
-    deleteForEveryone: ({ id }) =>
+    deleteForEveryone: ({ id, approval }) =>
       requestConfirmation({
         title: t('chat.deletion.forEveryoneTitle'),
-        message: t('chat.deletion.forEveryoneMessage'),
+        message: t(
+          approval?.decisions.length ? 'approvals.deletionNote' : 'chat.deletion.forEveryoneMessage'
+        ),
         confirmLabel: t('common.delete'),
         destructive: true,
         onConfirm: () => deletion.mutateAsync(id),
       }),
+    blockOrReport: ({ id, senderId }) => openSafetySheet({ userId: senderId, messageId: id }),
   };
-  return { commands, confirmationDialog };
+  return { commands, confirmationDialog, safetySheet };
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -11,10 +11,12 @@ import { EmptyState } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
 import { ListSkeleton } from '../components/ListSkeleton';
 import { SearchField } from '../components/SearchField';
+import { useScanAction } from '../scanner/useScanAction';
 import { spacing } from '../theme';
 import { useContacts } from '../users/useContacts';
 import { filterByName } from './nameSearch';
 import { PERSON_AVATAR_SIZE } from './PersonRow';
+import { useSortedProfiles } from './useSortedProfiles';
 
 interface ContactListProps {
   /** Shown above the contacts while the search field is empty. */
@@ -24,15 +26,13 @@ interface ContactListProps {
 
 /** The user's contacts in alphabetical order, with a search field and every loading state. */
 export function ContactList({ header, renderContact }: ContactListProps) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
   const { data: contacts, error, refetch } = useContacts();
+  const sortedContacts = useSortedProfiles(contacts);
+  const scanAction = useScanAction();
 
-  const sortedContacts = useMemo(() => {
-    const collator = new Intl.Collator(i18n.language);
-    return [...(contacts ?? [])].sort((a, b) => collator.compare(a.displayName, b.displayName));
-  }, [contacts, i18n.language]);
   const matchingContacts = filterByName(sortedContacts, query, contact => contact.displayName);
   const addAction = { label: t('contacts.add'), onPress: () => navigation.navigate('AddContact') };
 
@@ -45,6 +45,7 @@ export function ContactList({ header, renderContact }: ContactListProps) {
         title={t('contacts.emptyTitle')}
         message={t('contacts.emptyMessage')}
         action={addAction}
+        secondaryAction={scanAction}
       />
     );
   }

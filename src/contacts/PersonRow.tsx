@@ -30,7 +30,7 @@ export function PersonRow({
           id={userId}
           name={name}
           photoId={profile?.avatarId}
-          status={showsStatus ? profile?.status : undefined}
+          status={showsStatus && !profile?.deleted ? profile?.status : undefined}
           size={avatarSize}
         />
       }

@@ -1,4 +1,5 @@
 import MessageSquare from 'lucide-react-native/icons/message-square';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactNode } from 'react';
@@ -6,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDirectChat } from '../chat/useDirectChat';
 import { Sheet, SheetAction } from '../components/Sheet';
+import { useSafetySheet } from '../safety/useSafetySheet';
 import { useProfile } from '../users/useProfiles';
 import { ProfileSummary } from './ProfileSummary';
 import { useContactActions } from './useContactActions';
@@ -26,24 +28,28 @@ export function ProfileSheet({ userId, onClose, children }: ProfileSheetProps) {
   const isContact = useIsContact(userId);
   const { openDirectChat } = useDirectChat();
   const { addContact, confirmRemoval, confirmationDialog } = useContactActions();
+  const { openSafetySheet, safetySheet } = useSafetySheet();
 
   return (
     <>
       {profile && (
         <Sheet visible onClose={onClose}>
           <ProfileSummary profile={profile} />
-          <SheetAction
-            icon={MessageSquare}
-            title={t('contacts.profile.message')}
-            onPress={() => openDirectChat(profile.id)}
-          />
-          {isContact ? (
+          {!profile.deleted && (
+            <SheetAction
+              icon={MessageSquare}
+              title={t('contacts.profile.message')}
+              onPress={() => openDirectChat(profile.id)}
+            />
+          )}
+          {isContact && (
             <SheetAction
               icon={UserRoundMinus}
               title={t('contacts.profile.remove')}
               onPress={() => confirmRemoval(profile)}
             />
-          ) : (
+          )}
+          {!isContact && !profile.deleted && (
             <SheetAction
               icon={UserRoundPlus}
               title={t('contacts.profile.add')}
@@ -51,9 +57,18 @@ export function ProfileSheet({ userId, onClose, children }: ProfileSheetProps) {
             />
           )}
           {children}
+          {!profile.deleted && (
+            <SheetAction
+              destructive
+              icon={ShieldAlert}
+              title={t('safety.blockOrReport')}
+              onPress={() => openSafetySheet({ userId: profile.id })}
+            />
+          )}
         </Sheet>
       )}
       {confirmationDialog}
+      {safetySheet}
     </>
   );
 }

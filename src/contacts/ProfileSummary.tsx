@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Profile } from '../api/types';
 import { Avatar } from '../media/Avatar';
+import { useIsBlocked } from '../users/useBlocks';
 import { IdentitySummary, SUMMARY_AVATAR_SIZE } from './IdentitySummary';
 import { useIsContact } from './useIsContact';
 
@@ -10,9 +11,11 @@ interface ProfileSummaryProps {
 }
 
 export function ProfileSummary({ profile }: ProfileSummaryProps) {
-  const { id, displayName, avatarId, status } = profile;
+  const { id, displayName, avatarId, deleted } = profile;
+  const status = deleted ? undefined : profile.status;
   const { t } = useTranslation();
   const isContact = useIsContact(id);
+  const isBlocked = useIsBlocked(id);
   const caption = t(isContact ? 'contacts.profile.isContact' : 'contacts.profile.isNotContact');
   return (
     <IdentitySummary
@@ -27,8 +30,8 @@ export function ProfileSummary({ profile }: ProfileSummaryProps) {
         />
       }
       name={displayName}
-      status={t(`status.options.${status}`)}
-      caption={isContact === undefined ? undefined : caption}
+      status={isBlocked ? t('safety.isBlocked') : status && t(`status.options.${status}`)}
+      caption={isContact === undefined || deleted ? undefined : caption}
     />
   );
 }

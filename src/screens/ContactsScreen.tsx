@@ -10,10 +10,12 @@ import { ConnectionBanners } from '../connection/ConnectionBanners';
 import { ContactList } from '../contacts/ContactList';
 import { PersonRow } from '../contacts/PersonRow';
 import { ProfileSheet } from '../contacts/ProfileSheet';
+import { useScanAction } from '../scanner/useScanAction';
 
 export function ContactsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const scanAction = useScanAction();
   const [profileUserId, setProfileUserId] = useState<string>();
   return (
     <Screen insetBottom={false}>
@@ -21,12 +23,15 @@ export function ContactsScreen() {
         large
         title={t('common.tabs.contacts')}
         actions={
-          <IconButton
-            icon={UserRoundPlus}
-            variant="soft"
-            label={t('contacts.add')}
-            onPress={() => navigation.navigate('AddContact')}
-          />
+          <>
+            {scanAction && <IconButton {...scanAction} />}
+            <IconButton
+              icon={UserRoundPlus}
+              variant="soft"
+              label={t('contacts.add')}
+              onPress={() => navigation.navigate('AddContact')}
+            />
+          </>
         }
       />
       <ConnectionBanners />

@@ -1,4 +1,4 @@
-import Pencil from 'lucide-react-native/icons/pencil';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,10 +12,10 @@ import { StatusPicker } from '../status/StatusPicker';
 import { spacing } from '../theme';
 
 interface ProfileCardProps {
-  onEditName: () => void;
+  onShowCode: () => void;
 }
 
-export function ProfileCard({ onEditName }: ProfileCardProps) {
+export function ProfileCard({ onShowCode }: ProfileCardProps) {
   const { t } = useTranslation();
   const { displayName, phone, email } = useCurrentUser();
   return (
@@ -34,10 +34,10 @@ export function ProfileCard({ onEditName }: ProfileCardProps) {
           </Text>
         </View>
         <IconButton
-          icon={Pencil}
+          icon={QrCode}
           variant="soft"
-          label={t('settings.editName')}
-          onPress={onEditName}
+          label={t('invites.personal.title')}
+          onPress={onShowCode}
         />
       </View>
       <StatusPicker />

@@ -70,6 +70,7 @@ export async function startServices(options: ServicesOptions) {
     queryClient,
     cache,
     session,
+    serverUrl: options.serverUrl,
     handleForeground() {
       store.dispatch(foregroundChanged(true));
       session.reconnect();

@@ -2,7 +2,7 @@ export const contacts = {
   search: 'Search contacts',
   add: 'Add contact',
   emptyTitle: 'No contacts yet',
-  emptyMessage: 'Add a workmate with the phone number they use on Nangan.',
+  emptyMessage: 'Add a workmate by phone number, or scan their QR code.',
   noResultsTitle: 'No contacts found',
   noResultsMessage: 'Check the spelling, or add them by phone number.',
   lookUp: {

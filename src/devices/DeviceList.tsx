@@ -1,0 +1,67 @@
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import { useTranslation } from 'react-i18next';
+
+import type { Device } from '../api/types';
+import { useConfirmation } from '../chat/useConfirmation';
+import { Card } from '../components/Card';
+import { IconCircle } from '../components/IconCircle';
+import { SectionLabel } from '../components/SectionLabel';
+import { Text } from '../components/Text';
+import { useToast } from '../components/Toast';
+import { IdentitySummary, SUMMARY_AVATAR_SIZE } from '../contacts/IdentitySummary';
+import { useRevokeDevice } from '../session/useDevices';
+import { DeviceRow } from './DeviceRow';
+
+interface DeviceListProps {
+  devices: Device[];
+}
+
+export function DeviceList({ devices }: DeviceListProps) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const revocation = useRevokeDevice();
+  const { requestConfirmation, confirmationDialog } = useConfirmation();
+  const otherDevices = devices.filter(device => !device.current);
+
+  function confirmSignOut({ id, name }: Device) {
+    requestConfirmation({
+      title: t('devices.signOut.title', { name }),
+      message: t('devices.signOut.message'),
+      confirmLabel: t('devices.signOut.confirm'),
+      destructive: true,
+      async onConfirm() {
+        await revocation.mutateAsync(id);
+        showToast(t('devices.signOut.done', { name }));
+      },
+    });
+  }
+
+  function renderRow(device: Device) {
+    return <DeviceRow key={device.id} device={device} onSignOut={confirmSignOut} />;
+  }
+
+  return (
+    <>
+      <SectionLabel>{t('devices.current')}</SectionLabel>
+      <Card divided>{devices.filter(device => device.current).map(renderRow)}</Card>
+      <SectionLabel>{t('devices.others')}</SectionLabel>
+      {otherDevices.length === 0 ? (
+        <Card>
+          <IdentitySummary
+            avatar={<IconCircle icon={MonitorSmartphone} size={SUMMARY_AVATAR_SIZE} />}
+            name={t('devices.emptyTitle')}
+            caption={t('devices.emptyMessage')}
+          />
+        </Card>
+      ) : (
+        <>
+          <Card divided>{otherDevices.map(renderRow)}</Card>
+          <Text variant="secondary" color="textMuted">
+            {t('devices.hint')}
+          </Text>
+        </>
+      )}
+      {confirmationDialog}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+export const safety = {
+  blockOrReport: 'Block or report',
+  blockOrReportMember: 'Block or report a member',
+  isBlocked: 'Blocked',
+  deletedPeer: 'This account was deleted. You can still read the chat, but you can’t reply.',
+  block: {
+    action: 'Block',
+    detail: 'Stop their messages, calls and invites',
+    title: 'Block {{name}}?',
+    message:
+      'Your chat with them is hidden, and their messages in groups are collapsed. They won’t be told. Their important messages and work for you still show in Tasks.',
+    done: '{{name}} is blocked',
+  },
+  unblock: {
+    action: 'Unblock',
+    detail: 'Get their messages and calls again',
+    title: 'Unblock {{name}}?',
+    message: 'Your chat comes back, and they can message and call you again.',
+    done: '{{name}} is unblocked',
+  },
+  blockedUsers: {
+    title: 'Blocked users',
+    emptyTitle: 'You haven’t blocked anyone',
+    emptyMessage: 'To block someone, open their profile or press and hold their message.',
+  },
+  collapsed: {
+    message: 'Message from a blocked user',
+    important: 'Important message from a blocked user',
+    show: 'Show',
+    hide: 'Hide message',
+  },
+  report: {
+    action: 'Report',
+    detail: 'Tell the administrator about this person',
+    messageDetail: 'Send this message to the administrator',
+    privacy: 'They won’t know who reported them.',
+    messagePrivacy: 'A copy of the message is included. They won’t know who reported them.',
+    reason: 'What’s the problem?',
+    reasonRequired: 'Choose a reason.',
+    reasons: {
+      spam: { title: 'Spam', detail: 'Adverts or repeated messages' },
+      abuse: { title: 'Abuse', detail: 'Threats, bullying or harassment' },
+      scam: { title: 'Scam', detail: 'Asks for money or passwords' },
+      other: { title: 'Something else', detail: 'Describe it in the note' },
+    },
+    note: 'Note (optional)',
+    submit: 'Send report',
+    sent: 'Report sent to the administrator',
+  },
+};

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import type { InvitePreview } from '../api/types';
+import { Card } from '../components/Card';
+import { ListRow } from '../components/ListRow';
+import { SectionLabel } from '../components/SectionLabel';
+import { Text } from '../components/Text';
+import { IdentitySummary, SUMMARY_AVATAR_SIZE } from '../contacts/IdentitySummary';
+import { PERSON_AVATAR_SIZE } from '../contacts/PersonRow';
+import { Avatar } from '../media/Avatar';
+
+interface InviteSummaryProps {
+  invite: InvitePreview;
+}
+
+export function InviteSummary({ invite }: InviteSummaryProps) {
+  const { roomId, name, memberCount, admins, isMember } = invite;
+  const { t } = useTranslation();
+  return (
+    <>
+      <Card>
+        <IdentitySummary
+          avatar={<Avatar id={roomId} name={name} kind="group" size={SUMMARY_AVATAR_SIZE} />}
+          name={name}
+          caption={t('invites.join.memberCount', { count: memberCount })}
+        />
+      </Card>
+      <SectionLabel>{t('invites.join.admins')}</SectionLabel>
+      <Card divided>
+        {admins.map(({ id, displayName, avatarId }) => (
+          <ListRow
+            key={id}
+            title={displayName}
+            leading={
+              <Avatar id={id} name={displayName} photoId={avatarId} size={PERSON_AVATAR_SIZE} />
+            }
+          />
+        ))}
+      </Card>
+      <Text variant="secondary" color="textMuted">
+        {t(isMember ? 'invites.join.isMember' : 'invites.join.hint')}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../components/Button';
+import { ErrorState } from '../components/ErrorState';
+import { FormLayout } from '../components/FormLayout';
+import { ListSkeleton } from '../components/ListSkeleton';
+import { Screen } from '../components/Screen';
+import { ScreenHeader } from '../components/ScreenHeader';
+import { ConnectionBanners } from '../connection/ConnectionBanners';
+import { PERSON_AVATAR_SIZE } from '../contacts/PersonRow';
+import { DeviceList } from '../devices/DeviceList';
+import type { RootScreenProps } from '../navigation/routes';
+import { useScanAction } from '../scanner/useScanAction';
+import { useDevices } from '../session/useDevices';
+
+export function DevicesScreen({ navigation }: RootScreenProps<'Devices'>) {
+  const { t } = useTranslation();
+  const { data: devices, error, refetch } = useDevices();
+  const linkAction = useScanAction('desktop');
+  return (
+    <Screen>
+      <ScreenHeader title={t('devices.title')} onBack={navigation.goBack} />
+      <ConnectionBanners />
+      {error && <ErrorState error={error} onRetry={refetch} />}
+      {!error && !devices && <ListSkeleton avatarSize={PERSON_AVATAR_SIZE} />}
+      {devices && (
+        <FormLayout footer={linkAction && <Button {...linkAction} />}>
+          <DeviceList devices={devices} />
+        </FormLayout>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { RoomAvatar } from '../chat/RoomAvatar';
+import { Screen } from '../components/Screen';
+import { ScreenHeader } from '../components/ScreenHeader';
+import { ConnectionBanners } from '../connection/ConnectionBanners';
+import { PERSON_AVATAR_SIZE } from '../contacts/PersonRow';
+import { ShareCodeView } from '../invites/ShareCodeView';
+import type { RootScreenProps } from '../navigation/routes';
+import { useInvite, useResetInvite } from '../rooms/useInvite';
+import { useRoom } from '../rooms/useRooms';
+
+export function GroupInviteScreen({ navigation, route }: RootScreenProps<'GroupInvite'>) {
+  const { roomId } = route.params;
+  const { t } = useTranslation();
+  const { data: room, error: roomError } = useRoom(roomId);
+  const invite = useInvite(roomId);
+  const reset = useResetInvite(roomId);
+  const name = room?.name ?? '';
+  return (
+    <Screen>
+      <ScreenHeader title={t('invites.group.title')} onBack={navigation.goBack} />
+      <ConnectionBanners />
+      <ShareCodeView
+        kind="group"
+        name={name}
+        avatar={room && <RoomAvatar room={room} title={name} size={PERSON_AVATAR_SIZE} />}
+        query={{ ...invite, error: roomError ?? invite.error }}
+        onReset={reset.mutateAsync}
+      />
+    </Screen>
+  );
+}
