@@ -51,10 +51,6 @@ func signIn(client *apptest.Client, login testLogin) api.User {
 	return session.User
 }
 
-func fetchJSON[T any](client *apptest.Client, path string) T {
-	return apptest.Decode[T](client.Request(http.MethodGet, path, nil))
-}
-
 func TestEveryListedLoginIsReadyWithTheOthersAsContacts(t *testing.T) {
 	client, _ := startDevServer(t, t.TempDir())
 	logins := loadLogins(t)
@@ -64,7 +60,7 @@ func TestEveryListedLoginIsReadyWithTheOthersAsContacts(t *testing.T) {
 
 		require.Equal(t, login.Phone, *user.Phone)
 		require.Equal(t, login.DisplayName, user.DisplayName)
-		require.Len(t, fetchJSON[api.ContactList](client, "/contacts").Contacts, len(logins)-1)
+		require.Len(t, apptest.Fetch[api.ContactList](client, "/contacts").Contacts, len(logins)-1)
 	}
 }
 
@@ -73,17 +69,41 @@ func TestTheFirstLoginHasChatsAndTheLastHasNone(t *testing.T) {
 	logins := loadLogins(t)
 
 	signIn(client, logins[0])
-	require.Equal(t, 4, fetchJSON[api.RoomList](client, "/rooms").Rooms[0].UnreadCount)
+	require.Equal(t, 4, apptest.Fetch[api.RoomList](client, "/rooms").Rooms[0].UnreadCount)
 	signIn(client, logins[len(logins)-1])
-	require.Empty(t, fetchJSON[api.RoomList](client, "/rooms").Rooms)
+	require.Empty(t, apptest.Fetch[api.RoomList](client, "/rooms").Rooms)
+}
+
+func TestTheFirstLoginHasEveryTypeOfTask(t *testing.T) {
+	client, _ := startDevServer(t, t.TempDir())
+	signIn(client, loadLogins(t)[0])
+
+	var descriptions []string
+	for _, entry := range client.ListTasks() {
+		descriptions = append(descriptions, string(entry.Group)+" "+string(entry.Type))
+	}
+
+	require.ElementsMatch(t, []string{"for_me important", "for_me handover", "for_me approval", "waiting handover", "waiting approval"}, descriptions)
+}
+
+func TestTheSummarizerCanBeSwitchedToFailing(t *testing.T) {
+	client, _ := startDevServer(t, t.TempDir())
+	signIn(client, loadLogins(t)[0])
+	path := "/rooms/" + apptest.Fetch[api.RoomList](client, "/rooms").Rooms[0].ID + "/summary"
+	client.Request(http.MethodPost, path, api.SummaryRequest{Range: api.SummaryRangeLast100}).RequireOK()
+
+	client.Request(http.MethodPost, "/dev/summarizer", map[string]string{"mode": "failing"}).RequireOK()
+
+	client.Request(http.MethodPost, path, api.SummaryRequest{Range: api.SummaryRangeLast100}).
+		RequireError(http.StatusServiceUnavailable, api.ErrorCodeSummaryFailed)
 }
 
 func TestSeededPhotoDownloads(t *testing.T) {
 	client, _ := startDevServer(t, t.TempDir())
 	signIn(client, loadLogins(t)[0])
-	roomID := fetchJSON[api.RoomList](client, "/rooms").Rooms[0].ID
+	roomID := apptest.Fetch[api.RoomList](client, "/rooms").Rooms[0].ID
 
-	page := fetchJSON[api.MessagePage](client, "/rooms/"+roomID+"/media?category=visual")
+	page := apptest.Fetch[api.MessagePage](client, "/rooms/"+roomID+"/media?category=visual")
 
 	client.Download(page.Messages[0].Attachments[0].ID).RequireOK()
 }
@@ -93,7 +113,7 @@ func TestAdvancingTheClockRecordsDueReminders(t *testing.T) {
 
 	client.Request(http.MethodPost, "/dev/clock/advance", map[string]int{"seconds": 15 * 60}).RequireOK()
 
-	pushes := fetchJSON[inbox.Contents](client, "/dev/inbox.json").Pushes
+	pushes := apptest.Fetch[inbox.Contents](client, "/dev/inbox.json").Pushes
 	require.Len(t, pushes, 3)
 	require.Equal(t, api.NotificationKindReminder, pushes[0].Kind)
 }
@@ -117,7 +137,7 @@ func TestTheInboxDecodesThaiMailThatArrivesBySMTP(t *testing.T) {
 
 	client.Request(http.MethodPost, "/auth/signup", request).RequireOK()
 
-	mails := fetchJSON[inbox.Contents](client, "/dev/inbox.json").Mails
+	mails := apptest.Fetch[inbox.Contents](client, "/dev/inbox.json").Mails
 	require.Len(t, mails, 1)
 	require.Equal(t, "ยืนยันอีเมลสำหรับ Nangan", mails[0].Subject)
 	require.True(t, strings.HasPrefix(mails[0].Text, "ยินดีต้อนรับสู่ Nangan\n"))
@@ -131,7 +151,7 @@ func TestTheInboxPageShowsAnSMSCode(t *testing.T) {
 
 	client.Request(http.MethodPost, "/me/phone", api.ChangePhoneRequest{Phone: "0612345678", Password: login.Password}).RequireOK()
 
-	code := fetchJSON[inbox.Contents](client, "/dev/inbox.json").SMS[0].Code
+	code := apptest.Fetch[inbox.Contents](client, "/dev/inbox.json").SMS[0].Code
 	require.Len(t, code, 6)
 	require.Contains(t, string(client.Request(http.MethodGet, "/dev/inbox", nil).Body), code)
 }

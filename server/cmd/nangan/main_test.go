@@ -53,7 +53,7 @@ func TestTheLogIsJSONWithoutSecrets(t *testing.T) {
 	client.Request(http.MethodGet, "/reset-password?token=secret-token", nil)
 	client.Request(http.MethodPost, "/auth/login",
 		api.SignInRequest{Email: "secret@nangan.test", Password: "secret-password", DeviceName: "Phone", Platform: "ios"})
-	client.Request(http.MethodPost, "/auth/phone/start", api.PhoneNumber{Phone: "0612345678"}).
+	client.Request(http.MethodPost, "/me/phone", api.ChangePhoneRequest{Phone: "0612345678", Password: apptest.Password}).
 		RequireError(http.StatusServiceUnavailable, api.ErrorCodeSMSUnavailable)
 
 	log, _ := process.stop(t, syscall.SIGTERM)

@@ -88,7 +88,7 @@ func prepareData(t *testing.T) (dataDirectory, token, roomID string) {
 	// The subtest's end closes the database.
 	require.True(t, t.Run("prepare data", func(t *testing.T) {
 		server := apptest.Start(t, func(options *app.Options) { options.DataDirectory = dataDirectory })
-		member := server.CreateUser("Lek")
+		member := server.CreateUserWithPassword("Lek")
 		token, roomID = member.Token, member.CreateDirectRoom(server.CreateUser("Pim"))
 	}))
 	return dataDirectory, token, roomID

@@ -7,6 +7,7 @@ import (
 
 	"nangan.app/server/api"
 	"nangan.app/server/internal/apptest"
+	"nangan.app/server/internal/model"
 )
 
 const (
@@ -61,6 +62,11 @@ func requestResetToken(server *apptest.Server, email string) string {
 func requestSMSCode(server *apptest.Server, client *apptest.Client, phone string) string {
 	startPhoneLink(client, phone).RequireOK()
 	return server.GetLastSMSCode()
+}
+
+// signUpAnother is signUpVerified with an unused email.
+func signUpAnother(server *apptest.Server) *apptest.Client {
+	return signUpVerified(server, model.NewID()+"@nangan.test")
 }
 
 func signUpVerified(server *apptest.Server, email string) *apptest.Client {

@@ -117,9 +117,10 @@ func TestOnlyOneOfTwoAccountsConfirmingANumberAtOnceGetsIt(t *testing.T) {
 
 func TestChangingTheNumberFreesThePreviousOne(t *testing.T) {
 	server := apptest.Start(t)
-	client := server.CreateUser("Lek")
+	client := server.CreateUserWithPassword("Lek")
+	client.Request(http.MethodPost, "/me/phone", api.ChangePhoneRequest{Phone: testPhone, Password: apptest.Password}).RequireOK()
 
-	confirmPhoneLink(client, requestSMSCode(server, client, testPhone)).RequireOK()
+	confirmPhoneLink(client, server.GetLastSMSCode()).RequireOK()
 
-	startPhoneLink(server.CreateUser("Pim"), client.Phone).RequireOK()
+	startPhoneLink(signUpAnother(server), client.Phone).RequireOK()
 }

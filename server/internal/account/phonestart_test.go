@@ -71,7 +71,7 @@ func TestPhoneLinkLimitsChecksForTakenNumbers(t *testing.T) {
 
 func TestAnAccountGetsOneSMSPerMinute(t *testing.T) {
 	server := apptest.Start(t)
-	client := server.CreateUser("Lek")
+	client := signUpAnother(server)
 	startPhoneLink(client, testPhone).RequireOK()
 
 	startPhoneLink(client, "0612345678").RequireError(http.StatusTooManyRequests, api.ErrorCodeRateLimited)
@@ -79,14 +79,14 @@ func TestAnAccountGetsOneSMSPerMinute(t *testing.T) {
 
 func TestANumberGetsOneSMSPerMinute(t *testing.T) {
 	server := apptest.Start(t)
-	startPhoneLink(server.CreateUser("Lek"), testPhone).RequireOK()
+	startPhoneLink(signUpAnother(server), testPhone).RequireOK()
 
-	startPhoneLink(server.CreateUser("Pim"), testPhone).RequireError(http.StatusTooManyRequests, api.ErrorCodeRateLimited)
+	startPhoneLink(signUpAnother(server), testPhone).RequireError(http.StatusTooManyRequests, api.ErrorCodeRateLimited)
 }
 
 func TestAnAccountGetsFiveSMSPerHour(t *testing.T) {
 	server := apptest.Start(t)
-	client := server.CreateUser("Lek")
+	client := signUpAnother(server)
 	for index := range 5 {
 		startPhoneLink(client, fmt.Sprintf("061234567%d", index)).RequireOK()
 		server.Clock.Advance(time.Minute)
@@ -100,16 +100,16 @@ func TestAnAccountGetsFiveSMSPerHour(t *testing.T) {
 func TestANumberGetsFiveSMSPerHour(t *testing.T) {
 	server := apptest.Start(t)
 	for range 5 {
-		startPhoneLink(server.CreateUser("Lek"), testPhone).RequireOK()
+		startPhoneLink(signUpAnother(server), testPhone).RequireOK()
 		server.Clock.Advance(time.Minute)
 	}
 
-	startPhoneLink(server.CreateUser("Pim"), testPhone).RequireError(http.StatusTooManyRequests, api.ErrorCodeRateLimited)
+	startPhoneLink(signUpAnother(server), testPhone).RequireError(http.StatusTooManyRequests, api.ErrorCodeRateLimited)
 }
 
 func TestAFailedSMSUsesNoQuota(t *testing.T) {
 	server := apptest.Start(t)
-	client := server.CreateUser("Lek")
+	client := signUpAnother(server)
 	server.SMS.SetError(errProviderDown)
 	for range 6 {
 		startPhoneLink(client, testPhone).RequireError(http.StatusServiceUnavailable, api.ErrorCodeSMSUnavailable)
@@ -122,7 +122,7 @@ func TestAFailedSMSUsesNoQuota(t *testing.T) {
 
 func TestAFailedSMSLeavesThePreviousCodeValid(t *testing.T) {
 	server := apptest.Start(t)
-	client := server.CreateUser("Lek")
+	client := signUpAnother(server)
 	code := requestSMSCode(server, client, testPhone)
 	server.Clock.Advance(time.Minute)
 	server.SMS.SetError(errProviderDown)

@@ -1,0 +1,50 @@
+package album_test
+
+import (
+	"net/http"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/require"
+
+	"nangan.app/server/api"
+	"nangan.app/server/internal/apptest"
+)
+
+func TestAddingAPhotoAgainKeepsOne(t *testing.T) {
+	crew := apptest.StartCrew(t)
+	albumID, imageID := crew.Lek.CreateAlbum(crew.RoomID, "Rebar"), crew.Mali.UploadImage(1)
+
+	crew.Mali.AddAlbumPhoto(albumID, imageID, "")
+	crew.Mali.AddAlbumPhoto(albumID, imageID, "")
+
+	listed := apptest.Fetch[api.AlbumList](crew.Pim, "/rooms/"+crew.RoomID+"/albums").Albums[0]
+	require.Equal(t, 1, listed.PhotoCount)
+	require.Equal(t, imageID, listed.Cover.ID)
+}
+
+func TestAnotherMemberCannotChangeAnAlbumOrItsPhotos(t *testing.T) {
+	crew := apptest.StartCrew(t)
+	albumID := crew.Lek.CreateAlbum(crew.RoomID, "Rebar")
+	photoPath := "/album-photos/" + crew.Lek.AddAlbumPhoto(albumID, crew.Lek.UploadImage(1), "")
+
+	for _, response := range []apptest.Response{
+		crew.Mali.Request(http.MethodPatch, "/albums/"+albumID, api.AlbumRequest{Name: "Mine"}),
+		crew.Mali.Request(http.MethodDelete, "/albums/"+albumID, nil),
+		crew.Mali.Request(http.MethodPatch, photoPath, api.CaptionRequest{Caption: "Mine"}),
+		crew.Mali.Request(http.MethodDelete, photoPath, nil),
+	} {
+		response.RequireError(http.StatusForbidden, api.ErrorCodeAuthorRequired)
+	}
+}
+
+func TestDeletingAnAlbumRemovesItsFiles(t *testing.T) {
+	crew := apptest.StartCrew(t)
+	albumID := crew.Lek.CreateAlbum(crew.RoomID, "Rebar")
+	crew.Mali.AddAlbumPhoto(albumID, crew.Mali.UploadImage(1), "")
+
+	crew.Pim.Request(http.MethodDelete, "/albums/"+albumID, nil).RequireOK()
+	crew.AdvanceClock(time.Minute)
+
+	require.Zero(t, crew.CountMediaFiles())
+}
