@@ -28,7 +28,7 @@ const passwordCost = 12
 func main() {
 	if len(os.Args) > 1 {
 		if err := runCommand(os.Getenv("NANGAN_DATA_DIRECTORY"), os.Args[1:], os.Stdout); err != nil {
-			fmt.Fprintln(os.Stderr, err)
+			printCommandError(err)
 			os.Exit(1)
 		}
 		return

@@ -25,7 +25,7 @@ const Usage = `Usage:
 USER is an ID, an email or a phone number.`
 
 // ErrUsage is returned for an unknown command or a wrong number of arguments.
-var ErrUsage = errors.New(Usage)
+var ErrUsage = errors.New("unknown command or wrong number of arguments")
 
 // Run executes the command in arguments on db and writes its result to output.
 func Run(ctx context.Context, db *database.DB, now time.Time, arguments []string, output io.Writer) error {
