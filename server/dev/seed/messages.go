@@ -12,6 +12,7 @@ import (
 	"unicode/utf16"
 
 	"nangan.app/server/api"
+	"nangan.app/server/internal/apperror"
 	"nangan.app/server/internal/attachment"
 	"nangan.app/server/internal/model"
 )
@@ -121,16 +122,23 @@ func (seeder *seeder) uploadFiles(ctx context.Context, uploader string, photoCou
 	}
 	var attachmentIDs []string
 	for _, file := range files {
-		stored, err := seeder.Attachments.Store(ctx, seeder.userIDs[uploader], attachment.Upload{
-			Digest:   fmt.Sprintf("%x", sha256.Sum256(file.content)),
-			Name:     file.name,
-			Content:  bytes.NewReader(file.content),
-			MaxBytes: attachment.MaxFileBytes,
-		})
+		stored, err := seeder.uploadFile(ctx, seeder.userIDs[uploader], file)
 		if err != nil {
 			return nil, err
 		}
 		attachmentIDs = append(attachmentIDs, stored.ID)
 	}
 	return attachmentIDs, nil
+}
+
+// uploadFile sends the bytes only when the uploader cannot read them yet, which saves decoding them again.
+func (seeder *seeder) uploadFile(ctx context.Context, uploaderID string, file seedFile) (api.Attachment, error) {
+	digest := fmt.Sprintf("%x", sha256.Sum256(file.content))
+	stored, err := seeder.Attachments.FindByHash(ctx, uploaderID, digest)
+	if apperror.GetCode(err) != api.ErrorCodeAttachmentNotFound {
+		return stored, err
+	}
+	return seeder.Attachments.Store(ctx, uploaderID, attachment.Upload{
+		Digest: digest, Name: file.name, Content: bytes.NewReader(file.content), MaxBytes: attachment.MaxFileBytes,
+	})
 }
