@@ -19,6 +19,7 @@ import { getTextbox, pressButton } from './signUp';
 export const UPLOAD_PATTERN = '**/attachments';
 export const DOWNLOAD_PATTERN = '**/attachments/*';
 export const OVERSIZED_BYTE_COUNT = 100 * 1024 * 1024 + 1;
+const GESTURE_STEP_COUNT = 12;
 
 export async function countStoredObjects(server: DevServer): Promise<number> {
   return (await readdir(path.join(server.dataDirectory, 'media/objects'))).length;
@@ -33,7 +34,11 @@ export function createPhotos(page: Page, count: number): Promise<TestFile[]> {
   );
 }
 
-async function uploadFile(server: DevServer, sender: ApiSession, { name, buffer }: TestFile) {
+export async function uploadFile(
+  server: DevServer,
+  sender: ApiSession,
+  { name, buffer }: TestFile
+) {
   const body = new FormData();
   body.append('sha256', createHash('sha256').update(buffer).digest('hex'));
   body.append('name', name);
@@ -129,6 +134,22 @@ export async function waitForImage(container: Locator, minWidth = 1) {
   await expect
     .poll(() => image.evaluate((element: HTMLImageElement) => element.naturalWidth))
     .toBeGreaterThanOrEqual(minWidth);
+}
+
+/** Moves each finger horizontally, from its first x coordinate to its second. */
+export async function dragFingers(page: Page, fingers: [number, number][]) {
+  const session = await page.context().newCDPSession(page);
+  for (let step = 0; step <= GESTURE_STEP_COUNT; step++) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: fingers.map(([start, end], id) => ({
+        id,
+        x: start + ((end - start) * step) / GESTURE_STEP_COUNT,
+        y: 420,
+      })),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 /** Routes file transfers only. The preview makes them with XHR, and other requests with fetch. */

@@ -97,7 +97,7 @@ export function Composer({ ref, room, onSend }: ComposerProps) {
       <View style={styles.composer}>
         {excess > 0 && <FieldError message={t('chat.composer.tooLong', { excess, limit })} />}
         <View style={styles.controls}>
-          <AttachButton onPick={pickMedia} onImportant={startImportantMessage} />
+          <AttachButton roomId={room.id} onPick={pickMedia} onImportant={startImportantMessage} />
           <View style={styles.field}>
             <TextInput
               {...inputProps}

@@ -1,15 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
 import MessageSquare from 'lucide-react-native/icons/message-square';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import type { Room } from '../api/types';
+import { Banner } from '../components/Banner';
 import { EmptyState } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
 import { ProfileSheet } from '../contacts/ProfileSheet';
 import { useOpenRoom } from '../push/useOpenRoom';
+import { useProfile } from '../users/useProfiles';
 import { Composer, type ComposerHandle } from './Composer';
 import { MessageInteractions } from './MessageInteractions';
 import { MessageList } from './MessageList';
@@ -31,6 +34,7 @@ export function Conversation({ room, initialSeq }: ConversationProps) {
   const { t } = useTranslation();
   const composerRef = useRef<ComposerHandle>(null);
   const [profileUserId, setProfileUserId] = useState<string>();
+  const isPeerDeleted = useProfile(room.peerId)?.deleted;
   const timeline = useTimeline(room);
   const position = useListPosition(timeline, initialSeq);
   useReadMarking(room, timeline.data);
@@ -73,7 +77,11 @@ export function Conversation({ room, initialSeq }: ConversationProps) {
         {renderMessages()}
         {!timeline.data && <QueuedMessageList roomId={room.id} />}
       </MessageInteractions>
-      <Composer ref={composerRef} room={room} onSend={position.showLatest} />
+      {isPeerDeleted ? (
+        <Banner tone="neutral" icon={UserRoundX} message={t('safety.deletedPeer')} />
+      ) : (
+        <Composer ref={composerRef} room={room} onSend={position.showLatest} />
+      )}
       <ProfileSheet userId={profileUserId} onClose={() => setProfileUserId(undefined)} />
     </KeyboardAvoidingView>
   );

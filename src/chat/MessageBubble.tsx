@@ -1,5 +1,6 @@
 import { Pressable } from 'react-native';
 
+import { MessageCard } from '../cards/MessageCard';
 import { ImportantContent } from '../important/ImportantContent';
 import { useAttachmentWidth } from '../media/MessageAttachments';
 import { useNativeModules } from '../native/NativeModulesContext';
@@ -11,6 +12,7 @@ import { hasAttachments, isImportant, isQueued, type TimelineMessage } from './t
 
 const TAIL_RADIUS = 4;
 const BORDER_WIDTH = 1;
+const CARD_MAX_WIDTH = 400;
 const LONG_PRESS_DELAY_MS = 350;
 /** Keeps a touch that starts a scroll from dimming the bubble. */
 const PRESS_DELAY_MS = 100;
@@ -27,6 +29,18 @@ export function MessageBubble({ message, isOwn }: MessageBubbleProps) {
   const attachmentWidth = useAttachmentWidth();
   const openActions = isQueued(message) ? undefined : () => handlers?.openActions(message.id);
   const status = <MessageStatus message={message} onOpenActions={openActions} />;
+  const isCard = Boolean(message.handover ?? message.approval);
+
+  function renderContent() {
+    if (isCard) return <MessageCard message={message} status={status} onLongPress={openActions} />;
+    if (!isImportant(message))
+      return <MessageBody message={message} status={status} onLongPress={openActions} />;
+    return (
+      <ImportantContent message={message} status={status}>
+        <MessageBody message={message} onLongPress={openActions} />
+      </ImportantContent>
+    );
+  }
 
   return (
     // The links and buttons inside must stay reachable for screen readers.
@@ -39,20 +53,16 @@ export function MessageBubble({ message, isOwn }: MessageBubbleProps) {
       style={({ pressed }) => [
         styles.bubble,
         isOwn ? styles.own : styles.incoming,
+        isCard && styles.card,
         isImportant(message) && styles.important,
-        hasAttachments(message) && {
-          width: attachmentWidth + 2 * (ATTACHMENT_INSET + BORDER_WIDTH),
-        },
+        !isCard &&
+          hasAttachments(message) && {
+            width: attachmentWidth + 2 * (ATTACHMENT_INSET + BORDER_WIDTH),
+          },
         pressed && openActions && styles.pressed,
       ]}
     >
-      {isImportant(message) ? (
-        <ImportantContent message={message} status={status}>
-          <MessageBody message={message} onLongPress={openActions} />
-        </ImportantContent>
-      ) : (
-        <MessageBody message={message} status={status} onLongPress={openActions} />
-      )}
+      {renderContent()}
     </Pressable>
   );
 }
@@ -68,6 +78,12 @@ const useStyles = createThemedStyles(({ colors, scheme }) => ({
     borderTopLeftRadius: TAIL_RADIUS,
     borderColor: scheme === 'dark' ? colors.surfaceRaised : colors.border,
     backgroundColor: scheme === 'dark' ? colors.surfaceRaised : colors.surface,
+  },
+  card: {
+    width: '100%',
+    maxWidth: CARD_MAX_WIDTH,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
   },
   important: { width: '100%', borderColor: colors.warning, backgroundColor: colors.surface },
   pressed: { opacity: 0.85 },

@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
 import type { MessagePreview } from '../api/types';
+import { Text } from '../components/Text';
 import { createThemedStyles, opacities, sizes, spacing } from '../theme';
+import { useIsBlocked } from '../users/useBlocks';
 import { MessageExcerpt } from './MessageExcerpt';
 import { useMessageHandlers } from './MessageHandlers';
 import { getPreviewText } from './previewText';
@@ -19,18 +21,25 @@ export function MessageQuote({ preview, onLongPress }: MessageQuoteProps) {
   const { t } = useTranslation();
   const userNames = useUserNames();
   const handlers = useMessageHandlers();
+  const isBlocked = useIsBlocked(preview.senderId);
   return (
     <Pressable
       role="button"
       aria-label={t('chat.reply.quote', {
         name: userNames.getName(preview.senderId),
-        text: getPreviewText(preview, userNames, t),
+        text: isBlocked ? t('safety.collapsed.message') : getPreviewText(preview, userNames, t),
       })}
       onPress={() => handlers?.jumpToMessage(preview.seq)}
       onLongPress={onLongPress}
       style={({ pressed }) => [styles.quote, pressed && styles.pressed]}
     >
-      <MessageExcerpt preview={preview} lineCount={2} />
+      {isBlocked ? (
+        <Text variant="secondary" color="textMuted">
+          {t('safety.collapsed.message')}
+        </Text>
+      ) : (
+        <MessageExcerpt preview={preview} lineCount={2} />
+      )}
     </Pressable>
   );
 }

@@ -1,35 +1,28 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ApiErrorCode } from '../api/errors';
+import { useCardEditing } from '../cards/useCardEditing';
 import { Button } from '../components/Button';
 import { Text } from '../components/Text';
 import { translateErrorCode } from '../i18n/errors';
 import { useOutbox } from '../outbox/useOutbox';
-import { useConfirmation } from './useConfirmation';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 interface RefusalNoticeProps {
   entryId: string;
   errorCode: ApiErrorCode;
 }
 
-/** Why the server refused an outbox entry, with Retry and Delete. */
+/** Why the server refused an outbox entry, with Retry and Delete, and Edit for a card. */
 export function RefusalNotice({ entryId, errorCode }: RefusalNoticeProps) {
   const { t } = useTranslation();
-  const { retryEntry, discardEntry } = useOutbox();
-  const { requestConfirmation, confirmationDialog } = useConfirmation();
-
-  function confirmDiscard() {
-    requestConfirmation({
-      title: t('chat.message.deleteTitle'),
-      message: t('chat.message.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      destructive: true,
-      onConfirm: () => discardEntry(entryId),
-    });
-  }
+  const { retryEntry } = useOutbox();
+  const { confirmDiscard, confirmationDialog } = useDiscardConfirmation(entryId);
+  const editCard = useCardEditing(entryId);
 
   return (
     <>
@@ -38,6 +31,9 @@ export function RefusalNotice({ entryId, errorCode }: RefusalNoticeProps) {
       </Text>
       <View style={styles.actions}>
         <Button variant="text" icon={Trash} label={t('common.delete')} onPress={confirmDiscard} />
+        {editCard && (
+          <Button variant="text" icon={Pencil} label={t('cards.edit')} onPress={editCard} />
+        )}
         <Button
           variant="text"
           icon={RotateCw}

@@ -16,7 +16,7 @@ export function RoomAvatar({ room, title, size }: RoomAvatarProps) {
       name={title}
       kind={room.type === 'group' ? 'group' : 'person'}
       photoId={room.photoId ?? peer?.avatarId}
-      status={peer?.status}
+      status={peer?.deleted ? undefined : peer?.status}
       size={size}
     />
   );

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 
 import type { Room } from '../api/types';
@@ -20,7 +21,8 @@ export function RoomHeader({ room }: RoomHeaderProps) {
   if (!room) return <ScreenHeader title={t('chat.room.title')} onBack={navigation.goBack} />;
 
   const title = getRoomTitle(room, userNames);
-  const peerStatus = room.peerId && userNames.profiles[room.peerId]?.status;
+  const peer = room.peerId ? userNames.profiles[room.peerId] : undefined;
+  const peerStatus = peer?.deleted ? undefined : peer?.status;
   const subtitle =
     room.type === 'group'
       ? t('groups.memberCount', { count: room.memberCount })
@@ -32,11 +34,18 @@ export function RoomHeader({ room }: RoomHeaderProps) {
       onBack={navigation.goBack}
       leading={<RoomAvatar room={room} title={title} size={40} />}
       actions={
-        <IconButton
-          icon={EllipsisVertical}
-          label={t('chat.room.info')}
-          onPress={() => navigation.navigate('RoomInfo', { roomId: room.id })}
-        />
+        <>
+          <IconButton
+            icon={Sparkles}
+            label={t('cards.summarize')}
+            onPress={() => navigation.navigate('Summary', { roomId: room.id })}
+          />
+          <IconButton
+            icon={EllipsisVertical}
+            label={t('chat.room.info')}
+            onPress={() => navigation.navigate('RoomInfo', { roomId: room.id })}
+          />
+        </>
       }
     />
   );

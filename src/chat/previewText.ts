@@ -33,6 +33,13 @@ function summarizeAttachments(message: TimelineMessage | MessagePreview, t: TFun
   return getAttachmentSummary(files[0], files.length, t);
 }
 
+function getCardType(message: TimelineMessage | MessagePreview) {
+  if ('seq' in message)
+    return message.kind === 'handover' || message.kind === 'approval' ? message.kind : undefined;
+  if (message.handover) return 'handover';
+  return message.approval ? 'approval' : undefined;
+}
+
 /** Returns one line that stands for a message in the chat list, a quote, the pin or a sheet. */
 export function getPreviewText(
   message: TimelineMessage | MessagePreview,
@@ -41,5 +48,7 @@ export function getPreviewText(
 ): string {
   if ('deletedForAll' in message && message.deletedForAll) return t('chat.message.deleted');
   const text = formatSingleLine(resolveMentions(message, userNames, t));
+  const cardType = getCardType(message);
+  if (cardType) return `${t(`cards.types.${cardType}`)}: ${text}`;
   return text || summarizeAttachments(message, t);
 }

@@ -13,10 +13,18 @@ interface EmptyStateProps {
   message?: string;
   tone?: Tone;
   action?: { label: string; onPress: () => void };
+  secondaryAction?: { label: string; icon?: LucideIcon; onPress: () => void };
 }
 
 /** Fills the remaining space of a screen. */
-export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps) {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone,
+  action,
+  secondaryAction,
+}: EmptyStateProps) {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <IconCircle icon={icon} size={120} tone={tone} />
@@ -29,6 +37,13 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
         </Text>
       ) : null}
       {action && <Button {...action} style={styles.action} />}
+      {secondaryAction && (
+        <Button
+          variant="secondary"
+          {...secondaryAction}
+          style={[styles.action, styles.secondaryAction]}
+        />
+      )}
     </ScrollView>
   );
 }
@@ -44,4 +59,5 @@ const styles = StyleSheet.create({
   title: { marginTop: spacing.lg },
   message: { maxWidth: 300 },
   action: { width: '100%', maxWidth: 300, marginTop: spacing.lg },
+  secondaryAction: { marginTop: spacing.xs },
 });

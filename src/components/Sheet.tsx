@@ -7,7 +7,7 @@ import {
   type ComponentRef,
   type ReactNode,
 } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import RawBottomSheet from 'react-native-raw-bottom-sheet';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,6 +26,8 @@ interface SheetProps {
   /** Called after the sheet has closed by a drag, the backdrop, Android Back or a `SheetAction`. */
   onClose: () => void;
   title?: string;
+  /** Stays in view below the content. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -34,7 +36,7 @@ export function Sheet({ visible, ...sheetProps }: SheetProps) {
   return visible ? <OpenSheet {...sheetProps} /> : null;
 }
 
-function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'visible'>) {
+function OpenSheet({ onClose, title, footer, children }: Omit<SheetProps, 'visible'>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
@@ -42,7 +44,12 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'visible'>) {
   const sheetRef = useRef<ComponentRef<typeof RawBottomSheet>>(null);
   const pendingActionRef = useRef<() => void>(undefined);
   const [contentHeight, setContentHeight] = useState(0);
-  const height = Math.min(contentHeight + HANDLE_HEIGHT, windowHeight * MAX_HEIGHT_RATIO);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomPadding = { paddingBottom: insets.bottom + spacing.lg };
+  const height = Math.min(
+    contentHeight + footerHeight + HANDLE_HEIGHT,
+    windowHeight * MAX_HEIGHT_RATIO
+  );
 
   // The library animates to a fixed `height`, so `open` runs again once the content is measured.
   useEffect(() => sheetRef.current?.open(), [height]);
@@ -75,18 +82,28 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'visible'>) {
         draggableIcon: styles.handle,
       }}
     >
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
-        onContentSizeChange={(_width, measuredHeight) => setContentHeight(measuredHeight)}
-      >
-        {title ? (
-          <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
-            {title}
-          </Text>
+      <CloseSheetContext value={closeSheet}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={footer ? undefined : bottomPadding}
+          onContentSizeChange={(_width, measuredHeight) => setContentHeight(measuredHeight)}
+        >
+          {title ? (
+            <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+          ) : null}
+          {children}
+        </ScrollView>
+        {footer ? (
+          <View
+            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+            style={bottomPadding}
+          >
+            {footer}
+          </View>
         ) : null}
-        <CloseSheetContext value={closeSheet}>{children}</CloseSheetContext>
-      </ScrollView>
+      </CloseSheetContext>
     </RawBottomSheet>
   );
 }

@@ -39,6 +39,16 @@ export function formatDate(date: Date, t: TFunction): string {
   return t('dates.date', getDateParts(date, t));
 }
 
+/** `2 Jan` */
+export function formatDayAndMonth(date: Date, t: TFunction): string {
+  return t('dates.dayAndMonth', getDateParts(date, t));
+}
+
+/** `Fri` */
+export function formatWeekday(date: Date, t: TFunction): string {
+  return t(`dates.weekdays.${String(date.getDay()) as WeekdayIndex}`);
+}
+
 /** `10 Jan 2027 00:30` */
 export function formatDateTime(date: Date, t: TFunction): string {
   return `${formatDate(date, t)} ${formatTime(date)}`;
@@ -57,8 +67,7 @@ export function formatListTime(date: Date, now: Date, t: TFunction): string {
   const ageDays = getDayNumber(now) - getDayNumber(date);
   if (ageDays <= 0) return formatTime(date);
   if (ageDays === 1) return t('dates.yesterday');
-  if (ageDays < DAYS_PER_WEEK) return t(`dates.weekdays.${String(date.getDay()) as WeekdayIndex}`);
-  if (date.getFullYear() === now.getFullYear())
-    return t('dates.dayAndMonth', getDateParts(date, t));
+  if (ageDays < DAYS_PER_WEEK) return formatWeekday(date, t);
+  if (date.getFullYear() === now.getFullYear()) return formatDayAndMonth(date, t);
   return formatDate(date, t);
 }

@@ -5,10 +5,12 @@ import { Sheet } from '../components/Sheet';
 import { spacing } from '../theme';
 import { ConfirmationList } from './ConfirmationList';
 import { ConfirmationMeter } from './ConfirmationMeter';
+import type { Importance } from './importance';
 
 interface ConfirmationsSheetProps {
   /** `undefined` while the sheet is closed. */
-  message: Message | undefined;
+  message:
+    (Pick<Message, 'id' | 'roomId'> & { importance?: Pick<Importance, 'progress'> }) | undefined;
   onClose: () => void;
 }
 

@@ -10,7 +10,7 @@ import { useRestartReminders } from '../rooms/useMessageMutations';
 import type { ConfirmationProgress } from './importance';
 
 interface ReminderRestartProps {
-  message: Message;
+  message: Pick<Message, 'id' | 'roomId'>;
   progress: ConfirmationProgress;
 }
 

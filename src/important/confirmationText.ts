@@ -3,8 +3,20 @@ import type { TFunction } from 'i18next';
 import type { Confirmation } from '../api/types';
 import { formatDateTime } from '../i18n/dateFormats';
 
-/** A confirmation that took this long to reach the server was made without signal. */
+/** A tap that took this long to reach the server was made without signal. */
 const LATE_ARRIVAL_MS = 60_000;
+
+/** Returns the time of a tap, followed by the time of its arrival if that was late. */
+export function describeTapTime(
+  tappedAt: string,
+  receivedAt: string | undefined,
+  t: TFunction
+): string {
+  const time = formatDateTime(new Date(tappedAt), t);
+  if (!receivedAt || Date.parse(receivedAt) - Date.parse(tappedAt) < LATE_ARRIVAL_MS) return time;
+  const arrivalTime = formatDateTime(new Date(receivedAt), t);
+  return `${time}\n${t('important.list.arrived', { time: arrivalTime })}`;
+}
 
 /** Returns when a recipient confirmed, or how often they have been reminded. */
 export function describeConfirmation(confirmation: Confirmation, t: TFunction): string {
@@ -14,10 +26,5 @@ export function describeConfirmation(confirmation: Confirmation, t: TFunction): 
       ? t('important.list.reminderCount', { count: reminderCount })
       : t('important.list.notReminded');
   }
-  const time = formatDateTime(new Date(confirmedAt), t);
-  if (!receivedAt || Date.parse(receivedAt) - Date.parse(confirmedAt) < LATE_ARRIVAL_MS) {
-    return time;
-  }
-  const arrivalTime = formatDateTime(new Date(receivedAt), t);
-  return `${time}\n${t('important.list.arrived', { time: arrivalTime })}`;
+  return describeTapTime(confirmedAt, receivedAt, t);
 }

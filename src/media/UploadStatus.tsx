@@ -12,10 +12,12 @@ import { ProgressBar } from './ProgressBar';
 
 interface UploadStatusProps {
   entryId: string;
+  /** Replaces discarding the entry at once. */
+  onCancel?: () => void;
 }
 
 /** The upload progress of an outbox entry, with the button that cancels it. */
-export function UploadStatus({ entryId }: UploadStatusProps) {
+export function UploadStatus({ entryId, onCancel }: UploadStatusProps) {
   const { t } = useTranslation();
   const progress = useUploadProgress(entryId);
   const { discardEntry } = useOutbox();
@@ -29,7 +31,11 @@ export function UploadStatus({ entryId }: UploadStatusProps) {
         </Text>
         <ProgressBar label={t('media.upload.label')} progress={progress ?? 0} />
       </View>
-      <IconButton icon={X} label={t('media.upload.cancel')} onPress={() => discardEntry(entryId)} />
+      <IconButton
+        icon={X}
+        label={t('media.upload.cancel')}
+        onPress={onCancel ?? (() => discardEntry(entryId))}
+      />
     </View>
   );
 }

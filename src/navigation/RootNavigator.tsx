@@ -16,9 +16,12 @@ import { useTheme } from '../theme';
 import { renderChatRoutes } from './chatRoutes';
 import { renderMediaRoutes } from './mediaRoutes';
 import { createNavigationTheme } from './navigationTheme';
+import { renderRoomToolRoutes } from './roomToolRoutes';
 import { Stack } from './routes';
+import { renderSafetyRoutes } from './safetyRoutes';
 import { TabNavigator } from './TabNavigator';
 import { useAccountStage, type AccountStage } from './useAccountStage';
+import { renderWorkRoutes } from './workRoutes';
 
 /** `navigationKey` closes these screens when a session starts or ends. */
 function renderRecoveryRoutes(navigationKey: string): ReactNode {
@@ -63,6 +66,9 @@ function renderRoutes(stage: AccountStage): ReactNode {
           <Stack.Screen name="EditName" component={EditNameScreen} />
           {renderChatRoutes(Stack)}
           {renderMediaRoutes(Stack)}
+          {renderWorkRoutes(Stack)}
+          {renderRoomToolRoutes(Stack)}
+          {renderSafetyRoutes(Stack)}
         </>
       );
   }

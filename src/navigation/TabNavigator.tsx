@@ -3,6 +3,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Settings from 'lucide-react-native/icons/settings';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -13,15 +14,20 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRoomNavigation } from '../chat/useRoomNavigation';
 import { Icon } from '../components/Icon';
 import { useNotificationTarget } from '../push/useNotificationTarget';
+import { useLinkNavigation } from '../scanner/useLinkNavigation';
 import { ChatListScreen } from '../screens/ChatListScreen';
 import { ContactsScreen } from '../screens/ContactsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { TasksScreen } from '../screens/TasksScreen';
 import { useShareNavigation } from '../sharing/useShareNavigation';
 import { createThemedStyles, fontFamilies, radii, typography, useTheme } from '../theme';
+import { useTaskBadgeCount } from '../work/useTasks';
 import type { TabParams } from './routes';
 
 /** The height of the tab bar without its label and the bottom inset. */
 const ICON_AREA_HEIGHT = 48;
+
+const MAX_BADGE_COUNT = 99;
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -31,12 +37,14 @@ export function TabNavigator() {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const taskCount = useTaskBadgeCount();
   const height = ICON_AREA_HEIGHT + typography.caption.lineHeight * fontScale + insets.bottom;
 
   // The tabs stay mounted below every signed-in screen, so they route what arrives from the system.
   const { openRoom } = useRoomNavigation();
   useNotificationTarget(({ roomId, seq }) => openRoom(roomId, seq));
   useShareNavigation();
+  useLinkNavigation();
 
   function createTabOptions(title: string, icon: LucideIcon): BottomTabNavigationOptions {
     return {
@@ -69,6 +77,18 @@ export function TabNavigator() {
         options={createTabOptions(t('common.tabs.chats'), MessageSquare)}
       />
       <Tabs.Screen
+        name="Tasks"
+        component={TasksScreen}
+        options={{
+          ...createTabOptions(t('common.tabs.tasks'), ListChecks),
+          ...(taskCount > 0 && {
+            tabBarBadge: taskCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : taskCount,
+            tabBarBadgeStyle: styles.badge,
+            tabBarAccessibilityLabel: t('tasks.tabLabel', { taskCount }),
+          }),
+        }}
+      />
+      <Tabs.Screen
         name="Contacts"
         component={ContactsScreen}
         options={createTabOptions(t('common.tabs.contacts'), UsersRound)}
@@ -91,6 +111,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
+  },
+  badge: {
+    end: 4,
+    color: colors.onAccent,
+    fontSize: typography.caption.fontSize,
+    fontFamily: fontFamilies.bold,
+    fontWeight: 'normal',
   },
   activePill: { backgroundColor: colors.accentSoft },
   label: { ...typography.caption, fontFamily: fontFamilies.semiBold, fontWeight: 'normal' },

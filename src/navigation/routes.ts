@@ -6,9 +6,13 @@ import {
 
 import type { ChatRouteParams } from './chatRoutes';
 import type { MediaRouteParams } from './mediaRoutes';
+import type { RoomToolRouteParams } from './roomToolRoutes';
+import type { SafetyRouteParams } from './safetyRoutes';
+import type { WorkRouteParams } from './workRoutes';
 
 export type TabParams = {
   Chats: undefined;
+  Tasks: undefined;
   Contacts: undefined;
   Settings: undefined;
 };
@@ -27,7 +31,12 @@ type AccountRouteParams = {
   EditName: undefined;
 };
 
-export type RootStackParams = AccountRouteParams & ChatRouteParams & MediaRouteParams;
+export type RootStackParams = AccountRouteParams &
+  ChatRouteParams &
+  MediaRouteParams &
+  WorkRouteParams &
+  RoomToolRouteParams &
+  SafetyRouteParams;
 
 export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<
   RootStackParams,

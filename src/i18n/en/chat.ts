@@ -4,7 +4,7 @@ export const chat = {
   list: {
     search: 'Search chats',
     emptyTitle: 'No chats yet',
-    emptyMessage: 'Add a workmate by phone number, then say hello.',
+    emptyMessage: 'Add a workmate by phone number, or scan your crew’s group code.',
     start: 'Start a chat',
     noResultsTitle: 'No chats found',
     noResultsMessage: 'Check the spelling, or try part of the name.',

@@ -17,5 +17,5 @@ export const common = {
   storageFailure: 'Phone storage is full. Unsent messages may be lost if you close the app.',
   discardTitle: 'Discard your changes?',
   discard: 'Discard',
-  tabs: { chats: 'Chats', contacts: 'Contacts', settings: 'Settings' },
+  tabs: { chats: 'Chats', tasks: 'Tasks', contacts: 'Contacts', settings: 'Settings' },
 };

@@ -1,5 +1,6 @@
 export const dates = {
   today: 'Today',
+  tomorrow: 'Tomorrow',
   yesterday: 'Yesterday',
   months: {
     '0': 'Jan',

@@ -7,7 +7,7 @@ export const chat: Translation<typeof english> = {
   list: {
     search: 'ค้นหาแชท',
     emptyTitle: 'ยังไม่มีแชท',
-    emptyMessage: 'เพิ่มเพื่อนร่วมงานด้วยเบอร์โทร แล้วทักไปได้เลย',
+    emptyMessage: 'เพิ่มเพื่อนร่วมงานด้วยเบอร์โทร หรือสแกนโค้ดกลุ่มของทีม',
     start: 'เริ่มแชท',
     noResultsTitle: 'ไม่พบแชท',
     noResultsMessage: 'ลองตรวจตัวสะกด หรือพิมพ์แค่บางส่วนของชื่อ',

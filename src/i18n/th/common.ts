@@ -19,5 +19,5 @@ export const common: Translation<typeof english> = {
   storageFailure: 'พื้นที่ในเครื่องเต็ม ข้อความที่ยังไม่ได้ส่งอาจหายหากปิดแอป',
   discardTitle: 'ทิ้งการแก้ไขใช่ไหม',
   discard: 'ทิ้งการแก้ไข',
-  tabs: { chats: 'แชท', contacts: 'รายชื่อ', settings: 'ตั้งค่า' },
+  tabs: { chats: 'แชท', tasks: 'งาน', contacts: 'รายชื่อ', settings: 'ตั้งค่า' },
 };

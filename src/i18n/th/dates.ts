@@ -3,6 +3,7 @@ import type { Translation } from '../translation';
 
 export const dates: Translation<typeof english> = {
   today: 'วันนี้',
+  tomorrow: 'พรุ่งนี้',
   yesterday: 'เมื่อวาน',
   months: {
     '0': 'ม.ค.',

@@ -1,0 +1,13 @@
+import { useDiscardConfirmation } from '../chat/useDiscardConfirmation';
+import { UploadStatus } from '../media/UploadStatus';
+
+/** Cancelling asks first, because it also deletes what was typed in the card's form. */
+export function CardUploadStatus({ entryId }: { entryId: string }) {
+  const { confirmDiscard, confirmationDialog } = useDiscardConfirmation(entryId);
+  return (
+    <>
+      <UploadStatus entryId={entryId} onCancel={confirmDiscard} />
+      {confirmationDialog}
+    </>
+  );
+}

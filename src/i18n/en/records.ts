@@ -1,0 +1,17 @@
+export const records = {
+  title: 'Records',
+  type: 'Type',
+  state: 'State',
+  allTypes: 'All types',
+  allStates: 'All states',
+  emptyTitle: 'No records yet',
+  emptyMessage: 'Handovers, approvals, important messages and finished checklists are kept here.',
+  noMatch: 'No records match',
+  clearFilters: 'Clear filters',
+  checklistTitle: '{{doneCount}} of {{itemCount}} done',
+  notTicked: 'Not ticked',
+  showInChat: 'Show in chat',
+  messageDeleted: 'The message was deleted. Its decisions are kept.',
+  export: 'Export CSV',
+  fileName: 'Records {{room}} {{date}}',
+};

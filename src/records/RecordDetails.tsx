@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { WorkRecord } from '../api/types';
+import { ApprovalLog } from '../approvals/ApprovalLog';
+import { CardAttachments } from '../cards/CardAttachments';
+import { CardText } from '../cards/CardText';
+import { useRoomNavigation } from '../chat/useRoomNavigation';
+import { Button } from '../components/Button';
+import { Text } from '../components/Text';
+import { HandoverFacts } from '../handovers/HandoverFacts';
+import { HandoverHistory } from '../handovers/HandoverHistory';
+import { ConfirmationList } from '../important/ConfirmationList';
+import { spacing } from '../theme';
+import { ChecklistRunLog } from './ChecklistRunLog';
+
+export function RecordDetails({
+  record: { type, message, approval, checklistRun },
+}: {
+  record: WorkRecord;
+}) {
+  const { t } = useTranslation();
+  const { openRoom } = useRoomNavigation();
+  const handover = type === 'handover' ? message?.handover : undefined;
+  if (checklistRun) return <ChecklistRunLog items={checklistRun.items} />;
+  return (
+    <>
+      <CardText text={handover?.details ?? approval?.description ?? ''} />
+      <CardAttachments items={message?.attachments} />
+      {handover && <HandoverFacts handover={handover} />}
+      {handover && <HandoverHistory steps={handover.steps} />}
+      {approval && <ApprovalLog approval={approval} />}
+      {type === 'important' && message && (
+        <View style={styles.fullWidth}>
+          <ConfirmationList roomId={message.roomId} messageId={message.id} />
+        </View>
+      )}
+      {message ? (
+        <Button
+          variant="secondary"
+          label={t('records.showInChat')}
+          onPress={() => openRoom(message.roomId, message.seq)}
+        />
+      ) : (
+        <Text variant="secondary" color="textMuted">
+          {t('records.messageDeleted')}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fullWidth: { marginHorizontal: -spacing.lg, marginTop: -spacing.md },
+});
