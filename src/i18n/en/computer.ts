@@ -11,7 +11,7 @@ export const computer = {
   expiresIn: 'Expires in {{time}}',
   expired: 'This code has expired',
   refresh: 'Get a new code',
-  sessionRevoked: 'This computer was signed out and its chats were removed. Scan to sign in again.',
+  sessionRevoked: 'This computer was signed out. Scan the code to sign in again.',
   otherTab: {
     title: 'Nangan is open in another tab',
     message: 'It works in one tab at a time. Your chats and drafts come with you.',
