@@ -4,6 +4,7 @@ import { getVisibleText, goBack, openRoom, restartOnceStored } from './flows/cha
 import {
   createPhotos,
   DOWNLOAD_PATTERN,
+  dragFingers,
   failTransfers,
   getTile,
   openRoomSection,
@@ -17,26 +18,9 @@ import { pressButton } from './flows/signUp';
 import { createTestFile, expect } from './support';
 
 const PHOTO_WIDTH = 1200;
-const GESTURE_STEP_COUNT = 12;
 
 function getPhoto(page: Page, position: number) {
   return page.getByRole('img', { name: `site-${position}.jpg` });
-}
-
-/** Moves each finger horizontally, from its first x coordinate to its second. */
-async function dragFingers(page: Page, fingers: [number, number][]) {
-  const session = await page.context().newCDPSession(page);
-  for (let step = 0; step <= GESTURE_STEP_COUNT; step++) {
-    await session.send('Input.dispatchTouchEvent', {
-      type: step === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: fingers.map(([start, end], id) => ({
-        id,
-        x: start + ((end - start) * step) / GESTURE_STEP_COUNT,
-        y: 420,
-      })),
-    });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 test.describe('with two photos open', () => {

@@ -88,10 +88,18 @@ export class DevServer {
   }
 
   async advanceClock(seconds: number): Promise<void> {
-    await this.sendRequest('/dev/clock/advance', {
+    await this.postJson('/dev/clock/advance', { seconds });
+  }
+
+  async setSummarizerMode(mode: 'working' | 'slow' | 'failing' | 'timeout'): Promise<void> {
+    await this.postJson('/dev/summarizer', { mode });
+  }
+
+  private postJson(path: string, body: object): Promise<Response> {
+    return this.sendRequest(path, {
       method: 'POST',
       headers: { 'Content-Type': 'application/json' },
-      body: JSON.stringify({ seconds }),
+      body: JSON.stringify(body),
     });
   }
 

@@ -35,7 +35,7 @@ export function MessageBody({ message, status, onLongPress }: MessageBodyProps) 
           {isQueued(message) ? (
             <QueuedAttachments message={message} />
           ) : (
-            <MessageAttachments attachments={message.attachments} onLongPress={onLongPress} />
+            <MessageAttachments message={message} onLongPress={onLongPress} />
           )}
         </View>
       )}

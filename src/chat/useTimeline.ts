@@ -1,9 +1,10 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import type { Room } from '../api/types';
 import { useMessages } from '../rooms/useMessages';
 import { useCurrentUser } from '../session/useSession';
-import { buildTimelineRows, type UnreadMarker } from './timelineRows';
+import { useUnreadMarker } from '../summary/useUnreadMarker';
+import { buildTimelineRows } from './timelineRows';
 
 /** Opening a room fetches earlier pages for its first unread message up to this many messages. */
 const MAX_PRELOADED_MESSAGE_COUNT = 500;
@@ -16,10 +17,7 @@ export function useTimeline(room: Room) {
   const history = useMessages(room.id);
   const { data: messages, queuedMessages, hasOlder, isLoadingOlder, olderError } = history;
   const { hasNewer, loadOlder } = history;
-  const [unreadMarker] = useState<UnreadMarker>({
-    lastReadSeq: room.lastReadSeq,
-    unreadCount: room.unreadCount,
-  });
+  const unreadMarker = useUnreadMarker(room);
 
   const hasUnread = unreadMarker.unreadCount > 0;
   const oldestSeq = messages?.[0]?.seq ?? 0;

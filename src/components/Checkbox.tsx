@@ -6,13 +6,14 @@ import { Icon } from './Icon';
 
 interface CheckboxProps {
   checked: boolean;
+  color?: 'accent' | 'success';
 }
 
 /** The indicator only. The row around it is the touch target and has `role="checkbox"`. */
-export function Checkbox({ checked }: CheckboxProps) {
+export function Checkbox({ checked, color = 'accent' }: CheckboxProps) {
   const styles = useStyles();
   return (
-    <View aria-hidden style={[styles.box, checked && styles.checked]}>
+    <View aria-hidden style={[styles.box, checked && styles[color]]}>
       {checked && <Icon icon={Check} color="onAccent" size={18} strokeWidth={3} />}
     </View>
   );
@@ -28,5 +29,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.textMuted,
     borderRadius: 8,
   },
-  checked: { borderColor: colors.accent, backgroundColor: colors.accent },
+  accent: { borderColor: colors.accent, backgroundColor: colors.accent },
+  success: { borderColor: colors.success, backgroundColor: colors.success },
 }));

@@ -7,14 +7,20 @@ import { useUnsentCount } from '../outbox/useOutbox';
 import { useIsOffline } from '../realtime/useIsOffline';
 import { useHasStorageFailure } from '../state/useStorageFailure';
 
+export interface ConnectionBannersProps {
+  /** Replaces the offline text that counts the outbox's entries as messages. */
+  describeUnsent?: (count: number) => string;
+}
+
 /** The offline and storage-failure strips, placed below a screen's header. */
-export function ConnectionBanners() {
+export function ConnectionBanners({ describeUnsent }: ConnectionBannersProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const hasStorageFailure = useHasStorageFailure();
   const unsentCount = useUnsentCount();
-  const offlineMessage =
-    unsentCount > 0 ? t('common.offlineWithUnsent', { count: unsentCount }) : t('common.offline');
+  const unsentMessage =
+    describeUnsent?.(unsentCount) ?? t('common.offlineWithUnsent', { count: unsentCount });
+  const offlineMessage = unsentCount > 0 ? unsentMessage : t('common.offline');
   return (
     <>
       {isOffline && <Banner icon={WifiOff} message={offlineMessage} />}

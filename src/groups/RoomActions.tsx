@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,6 +16,7 @@ import { Card } from '../components/Card';
 import { ListRow } from '../components/ListRow';
 import { SwitchRow } from '../components/SwitchRow';
 import { useLeaveRoom, useSetRoomMuted } from '../rooms/useRoomMutations';
+import { useSafetySheet } from '../safety/useSafetySheet';
 import { spacing } from '../theme';
 import { canManageGroup, getLeaveMessageKey } from './membership';
 
@@ -30,7 +33,8 @@ export function RoomActions({ room, members }: RoomActionsProps) {
   const setMuted = useSetRoomMuted(room.id);
   const leaveRoom = useLeaveRoom(room.id);
   const { requestConfirmation, confirmationDialog } = useConfirmation();
-  const { id: roomId, name = '' } = room;
+  const { openSafetySheet, safetySheet } = useSafetySheet();
+  const { id: roomId, name = '', peerId } = room;
 
   function confirmLeaving() {
     requestConfirmation({
@@ -62,6 +66,14 @@ export function RoomActions({ room, members }: RoomActionsProps) {
         {canManageGroup(room) && (
           <ListRow
             chevron
+            icon={QrCode}
+            title={t('invites.group.title')}
+            onPress={() => navigation.navigate('GroupInvite', { roomId })}
+          />
+        )}
+        {canManageGroup(room) && (
+          <ListRow
+            chevron
             icon={Pencil}
             title={t('groups.name.rename')}
             onPress={() => navigation.navigate('RenameGroup', { roomId, name })}
@@ -75,7 +87,16 @@ export function RoomActions({ room, members }: RoomActionsProps) {
             onPress={confirmLeaving}
           />
         )}
+        {peerId && (
+          <ListRow
+            destructive
+            icon={ShieldAlert}
+            title={t('safety.blockOrReport')}
+            onPress={() => openSafetySheet({ userId: peerId })}
+          />
+        )}
       </Card>
+      {safetySheet}
       {confirmationDialog}
     </>
   );

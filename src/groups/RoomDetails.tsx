@@ -17,6 +17,7 @@ import { MemberSheet } from './MemberSheet';
 import { sortMembers } from './membership';
 import { RoomActions } from './RoomActions';
 import { RoomPhoto } from './RoomPhoto';
+import { RoomTools } from './RoomTools';
 
 interface RoomDetailsProps {
   room: Room;
@@ -58,6 +59,7 @@ export function RoomDetails({ room }: RoomDetailsProps) {
               name={title}
               caption={isGroup ? t('groups.memberCount', { count: room.memberCount }) : undefined}
             />
+            <RoomTools roomId={room.id} />
             <RoomActions room={room} members={members} />
             <SectionLabel style={styles.label}>{t('groups.members')}</SectionLabel>
           </>

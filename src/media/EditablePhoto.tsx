@@ -1,6 +1,5 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import Camera from 'lucide-react-native/icons/camera';
-import ImageIcon from 'lucide-react-native/icons/image';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +11,7 @@ import { Icon } from '../components/Icon';
 import { Sheet, SheetAction } from '../components/Sheet';
 import type { PickedFile } from '../native/mediaPicker';
 import { createThemedStyles, opacities, radii, sizes, useTheme } from '../theme';
+import { PhotoSourceActions } from './PhotoSourceActions';
 import { useMediaPicker } from './useMediaPicker';
 
 interface EditablePhotoProps {
@@ -60,16 +60,7 @@ export function EditablePhoto({ label, hasPhoto, mutation, children }: EditableP
         </View>
       </Pressable>
       <Sheet visible={isSheetVisible} title={label} onClose={() => setIsSheetVisible(false)}>
-        <SheetAction
-          icon={Camera}
-          title={t('media.sources.takePhoto')}
-          onPress={() => pickMedia('photoCamera')}
-        />
-        <SheetAction
-          icon={ImageIcon}
-          title={t('media.sources.chooseFromGallery')}
-          onPress={() => pickMedia('gallery')}
-        />
+        <PhotoSourceActions onPick={pickMedia} />
         {hasPhoto && (
           <SheetAction
             destructive

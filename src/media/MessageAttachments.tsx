@@ -1,14 +1,14 @@
 import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import type { Attachment } from '../api/types';
+import type { Message } from '../api/types';
 import type { QueuedMessage } from '../outbox/entries';
 import { FileCard } from './FileCard';
 import { FileSummary } from './FileSummary';
 import { MediaGrid } from './MediaGrid';
 import { isVisual } from './mediaItem';
 import { UploadStatus } from './UploadStatus';
-import { useMediaViewer } from './useMediaViewer';
+import { getMessageDetails, useMediaViewer } from './useMediaViewer';
 
 const MAX_WIDTH = 280;
 /** The sender's avatar, the row's margins and the bubble's padding. */
@@ -19,11 +19,12 @@ export function useAttachmentWidth(): number {
 }
 
 interface MessageAttachmentsProps {
-  attachments?: Attachment[];
+  message: Message;
   onLongPress?: () => void;
 }
 
-export function MessageAttachments({ attachments = [], onLongPress }: MessageAttachmentsProps) {
+export function MessageAttachments({ message, onLongPress }: MessageAttachmentsProps) {
+  const { attachments = [] } = message;
   const width = useAttachmentWidth();
   const openViewer = useMediaViewer();
   if (attachments.length === 0) return null;
@@ -35,7 +36,13 @@ export function MessageAttachments({ attachments = [], onLongPress }: MessageAtt
       <MediaGrid
         items={visuals}
         width={width}
-        onItemPress={index => openViewer(visuals, index)}
+        onItemPress={index =>
+          openViewer(
+            visuals,
+            index,
+            visuals.map(() => getMessageDetails(message))
+          )
+        }
         onLongPress={onLongPress}
       />
       {files.map((file, index) => (

@@ -1,16 +1,19 @@
 import { View } from 'react-native';
 
-import { createThemedStyles, radii } from '../theme';
+import { createThemedStyles, radii, useTheme, type ColorName } from '../theme';
 import { convertToPercent } from './formats';
 
 interface ProgressBarProps {
   label: string;
   /** From 0 to 1. */
   progress: number;
+  color?: ColorName;
+  height?: number;
 }
 
-export function ProgressBar({ label, progress }: ProgressBarProps) {
+export function ProgressBar({ label, progress, color = 'accent', height = 4 }: ProgressBarProps) {
   const styles = useStyles();
+  const { colors } = useTheme();
   const percent = convertToPercent(progress);
   return (
     <View
@@ -20,19 +23,18 @@ export function ProgressBar({ label, progress }: ProgressBarProps) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={styles.track}
+      style={[styles.track, { height }]}
     >
-      <View style={[styles.fill, { width: `${percent}%` }]} />
+      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[color] }]} />
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   track: {
-    height: 4,
     overflow: 'hidden',
     borderRadius: radii.pill,
     backgroundColor: colors.track,
   },
-  fill: { flex: 1, borderRadius: radii.pill, backgroundColor: colors.accent },
+  fill: { flex: 1, borderRadius: radii.pill },
 }));

@@ -1,5 +1,7 @@
 import type { Attachment } from '../api/types';
+import type { ViewerDetails } from '../media/useMediaViewer';
 import type { PickedFile } from '../native/mediaPicker';
+import type { SafetyTarget } from '../safety/safetyTarget';
 import { MediaViewerScreen } from '../screens/MediaViewerScreen';
 import { SendMediaScreen } from '../screens/SendMediaScreen';
 import { ShareScreen } from '../screens/ShareScreen';
@@ -9,8 +11,9 @@ import type { RootStack } from './routes';
 
 export type MediaRouteParams = {
   SendMedia: { roomId: string; files: PickedFile[]; important?: boolean };
-  MediaViewer: { attachments: Attachment[]; initialIndex: number };
-  Video: { attachment: Attachment };
+  /** `details` is parallel to `attachments`. */
+  MediaViewer: { attachments: Attachment[]; initialIndex: number; details?: ViewerDetails[] };
+  Video: { attachment: Attachment; source?: SafetyTarget };
   Share: { share: IncomingShare };
 };
 

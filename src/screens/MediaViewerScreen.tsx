@@ -4,6 +4,7 @@ import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
 import { MeasuredView } from '../media/MeasuredView';
 import { getAttachmentSummary } from '../media/attachmentSummary';
+import { ViewerCaption } from '../media/viewer/ViewerCaption';
 import { ViewerFrame } from '../media/viewer/ViewerFrame';
 import { ViewerOverlay } from '../media/viewer/ViewerOverlay';
 import { ViewerPage } from '../media/viewer/ViewerPage';
@@ -15,7 +16,7 @@ import { spacing } from '../theme';
 const MOUNTED_PAGE_COUNT = 3;
 
 export function MediaViewerScreen({ navigation, route }: RootScreenProps<'MediaViewer'>) {
-  const { attachments, initialIndex } = route.params;
+  const { attachments, initialIndex, details = [] } = route.params;
   const { t } = useTranslation();
   const galleryRef = useRef<GalleryRefType>(null);
   const [index, setIndex] = useState(initialIndex);
@@ -23,7 +24,11 @@ export function MediaViewerScreen({ navigation, route }: RootScreenProps<'MediaV
   if (!attachment) return null;
 
   return (
-    <ViewerFrame title={getAttachmentSummary(attachment, 1, t)} attachment={attachment}>
+    <ViewerFrame
+      title={getAttachmentSummary(attachment, 1, t)}
+      attachment={attachment}
+      source={details[index]?.source}
+    >
       <MeasuredView>
         {size => (
           <>
@@ -42,6 +47,9 @@ export function MediaViewerScreen({ navigation, route }: RootScreenProps<'MediaV
           </>
         )}
       </MeasuredView>
+      {details.some(({ caption }) => caption) && (
+        <ViewerCaption key={index} caption={details[index]?.caption} />
+      )}
       {attachments.length > 1 && (
         <ViewerPager
           index={index}

@@ -3,6 +3,7 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { formDraftsSlice } from '../cards/formDraftsSlice';
 import { outboxSlice } from '../outbox/outboxSlice';
 import { pushSlice } from '../push/pushSlice';
+import { unreadMarkersSlice } from '../summary/unreadMarkersSlice';
 import { transfersSlice } from '../transfers/transfersSlice';
 import { deviceSlice } from './deviceSlice';
 import { draftsSlice } from './draftsSlice';
@@ -17,7 +18,8 @@ const reducer = combineSlices(
   preferencesSlice,
   pushSlice,
   sessionSlice,
-  transfersSlice
+  transfersSlice,
+  unreadMarkersSlice
 );
 
 export function createStore() {

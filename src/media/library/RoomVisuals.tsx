@@ -8,7 +8,7 @@ import { useRoomMedia } from '../../rooms/useRoomMedia';
 import { radii } from '../../theme';
 import { isVisual } from '../mediaItem';
 import { MediaTile } from '../MediaTile';
-import { useMediaViewer } from '../useMediaViewer';
+import { getMessageDetails, useMediaViewer } from '../useMediaViewer';
 import { listLibraryEntries } from './libraryEntries';
 import { LIBRARY_PADDING, LibraryList } from './LibraryList';
 
@@ -56,7 +56,13 @@ export function RoomVisuals({ roomId }: { roomId: string }) {
             itemCount={entries.length}
             width={tileSize}
             height={tileSize}
-            onPress={() => openViewer(attachments, index)}
+            onPress={() =>
+              openViewer(
+                attachments,
+                index,
+                entries.map(({ message }) => getMessageDetails(message))
+              )
+            }
           />
         </View>
       )}

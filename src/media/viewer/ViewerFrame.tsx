@@ -8,6 +8,8 @@ import type { Attachment } from '../../api/types';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { SafetyButton } from '../../safety/SafetyButton';
+import type { SafetyTarget } from '../../safety/safetyTarget';
 import { ThemeProvider } from '../../theme';
 import { useAttachmentExport } from '../useAttachmentExport';
 
@@ -15,11 +17,12 @@ interface ViewerFrameProps {
   title: string;
   /** The attachment on display, which Share exports. */
   attachment: Attachment;
+  source?: SafetyTarget;
   children: ReactNode;
 }
 
 /** A full-screen frame that is dark in both themes. */
-export function ViewerFrame({ title, attachment, children }: ViewerFrameProps) {
+export function ViewerFrame({ title, attachment, source, children }: ViewerFrameProps) {
   const navigation = useNavigation();
   return (
     <ThemeProvider preference="dark">
@@ -28,7 +31,12 @@ export function ViewerFrame({ title, attachment, children }: ViewerFrameProps) {
         <ScreenHeader
           title={title}
           onBack={navigation.goBack}
-          actions={<ShareButton key={attachment.id} attachment={attachment} />}
+          actions={
+            <>
+              {source && <SafetyButton {...source} />}
+              <ShareButton key={attachment.id} attachment={attachment} />
+            </>
+          }
         />
         {children}
       </Screen>

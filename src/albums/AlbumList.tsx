@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import Images from 'lucide-react-native/icons/images';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../components/EmptyState';
+import { ContentFallback } from '../groups/ContentFallback';
+import { FooterButton } from '../groups/FooterButton';
+import { useAlbums } from '../work/useAlbums';
+import { AlbumTile } from './AlbumTile';
+import { TileGrid } from './TileGrid';
+
+export function AlbumList({ roomId }: { roomId: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = useAlbums(roomId);
+  if (!query.data) return <ContentFallback query={query} />;
+  return (
+    <>
+      {query.data.length === 0 ? (
+        <EmptyState
+          icon={Images}
+          title={t('albums.empty.title')}
+          message={t('albums.empty.message')}
+        />
+      ) : (
+        <TileGrid
+          items={query.data}
+          renderTile={(album, _index, tileSize) => (
+            <AlbumTile
+              album={album}
+              size={tileSize}
+              onPress={() => navigation.navigate('Album', { roomId, albumId: album.id })}
+            />
+          )}
+        />
+      )}
+      <FooterButton
+        icon={Plus}
+        label={t('albums.create')}
+        onPress={() => navigation.navigate('AlbumName', { roomId })}
+      />
+    </>
+  );
+}

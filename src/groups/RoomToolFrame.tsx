@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { getRoomTitle } from '../chat/roomTitle';
+import { useUserNames } from '../chat/useUserNames';
+import { Screen } from '../components/Screen';
+import { ScreenHeader } from '../components/ScreenHeader';
+import { ConnectionBanners, type ConnectionBannersProps } from '../connection/ConnectionBanners';
+import { useRoom } from '../rooms/useRooms';
+
+interface RoomToolFrameProps extends ConnectionBannersProps {
+  roomId: string;
+  title: string;
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** A screen that belongs to a room, with the room's name below its title. */
+export function RoomToolFrame({
+  roomId,
+  title,
+  actions,
+  describeUnsent,
+  children,
+}: RoomToolFrameProps) {
+  const navigation = useNavigation();
+  const userNames = useUserNames();
+  const { data: room } = useRoom(roomId);
+  return (
+    <Screen>
+      <ScreenHeader
+        title={title}
+        subtitle={room && getRoomTitle(room, userNames)}
+        actions={actions}
+        onBack={navigation.goBack}
+      />
+      <ConnectionBanners describeUnsent={describeUnsent} />
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { useRoom } from '../rooms/useRooms';
+import { useCurrentUser } from '../session/useSession';
+
+/** Returns a function that tells whether the user is an admin of the room or one of `authorIds`. */
+export function useEditPermission(roomId: string): (...authorIds: string[]) => boolean {
+  const userId = useCurrentUser().id;
+  const isAdmin = useRoom(roomId).data?.role === 'admin';
+  return (...authorIds) => isAdmin || authorIds.includes(userId);
+}

@@ -1,0 +1,36 @@
+export const albums = {
+  title: 'Album',
+  create: 'New album',
+  rename: 'Rename album',
+  options: 'Album options',
+  photoCount_one: '{{count}} photo',
+  photoCount_other: '{{count}} photos',
+  empty: { title: 'No albums yet', message: 'Collect site photos by floor, day or job.' },
+  name: {
+    label: 'Album name',
+    hint: 'For example, the floor or the job.',
+    required: 'Enter an album name.',
+    create: 'Create album',
+  },
+  delete: {
+    action: 'Delete album',
+    title: 'Delete this album?',
+    message: '“{{name}}” and its photos are deleted for everyone.',
+  },
+  photos: {
+    add: 'Add photos',
+    submit: 'Add to album',
+    emptyTitle: 'No photos yet',
+    emptyMessage: 'Anyone in this chat can add photos.',
+    options: 'Options for photo {{position}}',
+    removeTitle: 'Remove this photo?',
+    removeMessage: 'It is removed from the album for everyone.',
+  },
+  caption: {
+    label: 'Caption',
+    numberedLabel: 'Caption {{position}}',
+    hint: 'Captions are optional, and make photos searchable.',
+    edit: 'Edit caption',
+    none: 'No caption',
+  },
+};

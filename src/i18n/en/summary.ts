@@ -1,0 +1,38 @@
+export const summary = {
+  title: 'AI Summary',
+  rangeLabel: 'What to summarise',
+  ranges: {
+    since_read: 'Since my last read',
+    last_100: 'Last 100',
+    last_300: 'Last 300',
+    last_500: 'Last 500',
+  },
+  messages: 'messages',
+  unreadCount: '{{count}} unread',
+  nothingUnread: 'Nothing unread',
+  messageCount_one: '{{count}} message',
+  messageCount_other: '{{count}} messages',
+  intro: {
+    title: 'Catch up in a minute',
+    message: 'Get the main points of this chat. Only you see the summary.',
+  },
+  pending: { title: 'Writing the summary', message: 'This can take up to two minutes.' },
+  heading: 'Summary',
+  disclaimer: 'AI can make mistakes. Check times and safety details in the chat.',
+  generate: 'Summarise',
+  regenerate: 'Regenerate',
+  copy: 'Copy summary',
+  remaining: '{{count}} of 10 left for 24 hours',
+  nextInHours_one: 'Your next one is ready in about {{count}} hour.',
+  nextInHours_other: 'Your next one is ready in about {{count}} hours.',
+  nextInMinutes_one: 'Your next one is ready in {{count}} minute.',
+  nextInMinutes_other: 'Your next one is ready in {{count}} minutes.',
+  offline: {
+    title: 'Summaries need a connection',
+    message: 'This opens by itself when you have signal.',
+  },
+  notConfigured: {
+    title: 'Summaries aren’t set up',
+    message: 'Ask whoever runs Nangan for your company to turn them on.',
+  },
+};

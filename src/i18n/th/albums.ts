@@ -1,0 +1,38 @@
+import type { albums as english } from '../en/albums';
+import type { Translation } from '../translation';
+
+export const albums: Translation<typeof english> = {
+  title: 'อัลบั้ม',
+  create: 'อัลบั้มใหม่',
+  rename: 'เปลี่ยนชื่ออัลบั้ม',
+  options: 'ตัวเลือกอัลบั้ม',
+  photoCount_other: '{{count}} รูป',
+  empty: { title: 'ยังไม่มีอัลบั้ม', message: 'รวมรูปหน้างาน แยกตามชั้น วัน หรืองาน' },
+  name: {
+    label: 'ชื่ออัลบั้ม',
+    hint: 'เช่น ชั้นหรือชื่องาน',
+    required: 'กรอกชื่ออัลบั้ม',
+    create: 'สร้างอัลบั้ม',
+  },
+  delete: {
+    action: 'ลบอัลบั้ม',
+    title: 'ลบอัลบั้มนี้ไหม',
+    message: '“{{name}}” และรูปทั้งหมดในอัลบั้มจะถูกลบสำหรับทุกคน',
+  },
+  photos: {
+    add: 'เพิ่มรูป',
+    submit: 'เพิ่มลงอัลบั้ม',
+    emptyTitle: 'ยังไม่มีรูป',
+    emptyMessage: 'ทุกคนในแชทนี้เพิ่มรูปได้',
+    options: 'ตัวเลือกของรูปที่ {{position}}',
+    removeTitle: 'ลบรูปนี้ไหม',
+    removeMessage: 'รูปจะถูกลบออกจากอัลบั้มสำหรับทุกคน',
+  },
+  caption: {
+    label: 'คำบรรยาย',
+    numberedLabel: 'คำบรรยายรูปที่ {{position}}',
+    hint: 'ไม่ใส่ก็ได้ แต่คำบรรยายช่วยให้ค้นหารูปเจอ',
+    edit: 'แก้ไขคำบรรยาย',
+    none: 'ไม่มีคำบรรยาย',
+  },
+};

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { LIMITS } from '../api/limits';
+import { SingleFieldForm } from '../components/SingleFieldForm';
+import { RoomToolFrame } from '../groups/RoomToolFrame';
+import type { RootScreenProps } from '../navigation/routes';
+import { useCreateAlbum, useRenameAlbum } from '../work/useAlbums';
+
+export function AlbumNameScreen({ navigation, route }: RootScreenProps<'AlbumName'>) {
+  const { roomId, album } = route.params;
+  const { t } = useTranslation();
+  const createAlbum = useCreateAlbum(roomId);
+  const renameAlbum = useRenameAlbum(roomId);
+
+  async function saveName(name: string) {
+    if (album) {
+      await renameAlbum.mutateAsync({ albumId: album.id, name });
+      navigation.goBack();
+    } else {
+      const { id: albumId } = await createAlbum.mutateAsync(name);
+      navigation.replace('Album', { roomId, albumId });
+    }
+  }
+
+  return (
+    <RoomToolFrame roomId={roomId} title={t(album ? 'albums.rename' : 'albums.create')}>
+      <SingleFieldForm
+        name="name"
+        label={t('albums.name.label')}
+        hint={t('albums.name.hint')}
+        initialText={album?.name}
+        limit={LIMITS.titleMaxLength}
+        requiredMessage={t('albums.name.required')}
+        submitLabel={t(album ? 'common.save' : 'albums.name.create')}
+        onSubmit={saveName}
+      />
+    </RoomToolFrame>
+  );
+}

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { LIMITS } from '../api/limits';
+import { SingleFieldForm } from '../components/SingleFieldForm';
+import { useToast } from '../components/Toast';
+import { RoomToolFrame } from '../groups/RoomToolFrame';
+import type { RootScreenProps } from '../navigation/routes';
+import { useAddChecklistItem, useEditChecklistItem } from '../work/useChecklist';
+
+export function ChecklistItemScreen({ navigation, route }: RootScreenProps<'ChecklistItem'>) {
+  const { roomId, item } = route.params;
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const addItem = useAddChecklistItem(roomId);
+  const editItem = useEditChecklistItem(roomId);
+
+  async function saveAndClose(text: string) {
+    await (item ? editItem.mutateAsync({ itemId: item.id, text }) : addItem.mutateAsync(text));
+    navigation.goBack();
+  }
+
+  async function addAndContinue(text: string) {
+    await addItem.mutateAsync(text);
+    showToast(t('checklist.item.added'));
+  }
+
+  return (
+    <RoomToolFrame roomId={roomId} title={t(item ? 'checklist.item.edit' : 'checklist.item.add')}>
+      <SingleFieldForm
+        name="text"
+        label={t('checklist.item.label')}
+        hint={t('checklist.item.hint')}
+        initialText={item?.text}
+        limit={LIMITS.titleMaxLength}
+        requiredMessage={t('checklist.item.required')}
+        submitLabel={t('common.save')}
+        onSubmit={saveAndClose}
+        repeatAction={
+          item ? undefined : { label: t('checklist.item.addAnother'), onSubmit: addAndContinue }
+        }
+      />
+    </RoomToolFrame>
+  );
+}

@@ -1,0 +1,24 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useFormSubmit } from '../components/useFormSubmit';
+import { RoomToolFrame } from '../groups/RoomToolFrame';
+import type { RootScreenProps } from '../navigation/routes';
+import { NoteForm, type NoteValues } from '../notes/NoteForm';
+import { useCreateNote } from '../work/useNotes';
+
+export function NewNoteScreen({ navigation, route }: RootScreenProps<'NewNote'>) {
+  const { roomId } = route.params;
+  const { t } = useTranslation();
+  const createNote = useCreateNote(roomId);
+  const form = useForm<NoteValues>({ defaultValues: { title: '', body: '' } });
+  const formSubmit = useFormSubmit(form, async values => {
+    await createNote.mutateAsync(values);
+    navigation.goBack();
+  });
+  return (
+    <RoomToolFrame roomId={roomId} title={t('notes.create')}>
+      <NoteForm autoFocus form={form} {...formSubmit} />
+    </RoomToolFrame>
+  );
+}

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { LIMITS } from '../api/limits';
+import { SingleFieldForm } from '../components/SingleFieldForm';
+import { RoomToolFrame } from '../groups/RoomToolFrame';
+import { AttachmentThumbnail } from '../media/AttachmentThumbnail';
+import type { RootScreenProps } from '../navigation/routes';
+import { useSetPhotoCaption } from '../work/useAlbums';
+
+const PREVIEW_SIZE = 200;
+
+export function PhotoCaptionScreen({ navigation, route }: RootScreenProps<'PhotoCaption'>) {
+  const { roomId, photo } = route.params;
+  const { t } = useTranslation();
+  const setCaption = useSetPhotoCaption(roomId);
+  return (
+    <RoomToolFrame roomId={roomId} title={t('albums.caption.edit')}>
+      <SingleFieldForm
+        name="caption"
+        label={t('albums.caption.label')}
+        hint={t('albums.caption.hint')}
+        initialText={photo.caption}
+        limit={LIMITS.captionMaxLength}
+        submitLabel={t('common.save')}
+        onSubmit={caption =>
+          setCaption.mutateAsync({ photoId: photo.id, caption }).then(navigation.goBack)
+        }
+      >
+        <View style={styles.preview}>
+          <AttachmentThumbnail attachment={photo.attachment} size={PREVIEW_SIZE} />
+        </View>
+      </SingleFieldForm>
+    </RoomToolFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { alignItems: 'center' },
+});
