@@ -125,7 +125,7 @@ test.describe('the form', () => {
       pressButton(page, t('media.sources.gallery'))
     );
 
-    await restartOnceStored(page, 'site-1.jpg');
+    await restartOnceStored(page, 'staging/draft-');
     await openRoom(page, CREW_NAME);
     await openCardForm(page, t, 'handover');
     await pressButton(page, t('handovers.form.submit'));

@@ -12,6 +12,7 @@ import {
   getChecklist,
   getChecklistItem,
   openChecklist,
+  postChecklistReset,
 } from './flows/checklist';
 import { createPhotos, getTile, waitForImage } from './flows/media';
 import { createCrew, CREW_NAME } from './flows/messages';

@@ -117,6 +117,9 @@ test('a step that arrives after a cancellation is shown as refused', async ({
   await page.setAirplaneMode(false);
 
   await expect(page.getByText(t('errors.codes.handover_step_invalid'))).toBeVisible();
+  await expect(
+    page.getByRole('tab', { name: t('tasks.tabLabel', { taskCount: 1 }) })
+  ).toBeVisible();
   await pressButton(page, t('cards.dismiss'));
   await expect(getHeading(page, t('tasks.empty.for_me.title'))).toBeVisible();
 });

@@ -7,6 +7,7 @@ import { MeasuredView } from '../media/MeasuredView';
 import { isVisual } from '../media/mediaItem';
 import { MediaTile } from '../media/MediaTile';
 import { useMediaViewer } from '../media/useMediaViewer';
+import type { SafetyTarget } from '../safety/safetyTarget';
 import { spacing } from '../theme';
 import type { StagedFile } from '../transfers/stagedFile';
 
@@ -17,11 +18,13 @@ const TILE_GAP = spacing.xs;
 interface CardAttachmentsProps {
   /** Attachments open on a press. Staged files, which the server does not have yet, are static. */
   items?: (Attachment | StagedFile)[];
+  /** Who sent them, for Block and Report in the viewer. */
+  source?: SafetyTarget;
   onLongPress?: () => void;
 }
 
 /** One row of photos, followed by the files. */
-export function CardAttachments({ items = [], onLongPress }: CardAttachmentsProps) {
+export function CardAttachments({ items = [], source, onLongPress }: CardAttachmentsProps) {
   const openViewer = useMediaViewer();
   const visuals = items.filter(isVisual);
   const storedVisuals = visuals.filter(item => 'id' in item);
@@ -39,7 +42,16 @@ export function CardAttachments({ items = [], onLongPress }: CardAttachmentsProp
             overflowCount={index === COLUMN_COUNT - 1 ? visuals.length - COLUMN_COUNT : 0}
             width={width}
             height={TILE_HEIGHT}
-            onPress={'id' in item ? () => openViewer(storedVisuals, index) : undefined}
+            onPress={
+              'id' in item
+                ? () =>
+                    openViewer(
+                      storedVisuals,
+                      index,
+                      storedVisuals.map(() => ({ source }))
+                    )
+                : undefined
+            }
             onLongPress={onLongPress}
           />
         ))}

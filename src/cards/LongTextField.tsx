@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { FormTextField, type FormTextFieldProps } from '../components/FormTextField';
 import { createTextRules, type TextConstraints } from '../components/textRules';
+import { typography } from '../theme';
 
 type LongTextFieldProps<Values extends FieldValues> = TextConstraints &
   Omit<FormTextFieldProps<Values>, 'rules'>;
@@ -25,5 +26,10 @@ export function LongTextField<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: 96, maxHeight: 200, textAlignVertical: 'top' },
+  input: {
+    minHeight: 96,
+    maxHeight: 200,
+    lineHeight: typography.body.lineHeight,
+    textAlignVertical: 'top',
+  },
 });

@@ -14,6 +14,7 @@ import { CardAttachments } from './CardAttachments';
 import { CardHeader } from './CardHeader';
 import { CardText } from './CardText';
 import { CardUploadStatus } from './CardUploadStatus';
+import { UnsentBadge } from './UnsentBadge';
 
 interface MessageCardProps {
   message: TimelineMessage;
@@ -27,20 +28,29 @@ export function MessageCard({ message, status, onLongPress }: MessageCardProps) 
   const { id: messageId, roomId, handover, approval } = message;
   const isUnsent = isQueued(message);
   const target = { roomId, messageId, senderId: isUnsent ? currentUserId : message.senderId };
+  const badge = isUnsent ? <UnsentBadge isRefused={Boolean(message.errorCode)} /> : undefined;
   const attachments = (
     <CardAttachments
       items={isUnsent ? message.files : message.attachments}
+      source={{ userId: target.senderId, messageId }}
       onLongPress={onLongPress}
     />
   );
   return (
     <>
       <View style={styles.card}>
-        {handover && <HandoverCard target={target} handover={handover} attachments={attachments} />}
+        {handover && (
+          <HandoverCard
+            target={target}
+            handover={handover}
+            attachments={attachments}
+            badge={badge}
+          />
+        )}
         {approval && (
           <>
             <CardHeader type="approval">
-              <ApprovalBadge approval={approval} />
+              {badge ?? <ApprovalBadge approval={approval} />}
             </CardHeader>
             <Text variant="lead" weight="semiBold">
               {approval.subject}

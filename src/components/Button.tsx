@@ -18,7 +18,7 @@ export type ButtonVariant = 'primary' | 'secondary' | 'warning' | 'danger' | 'te
 const labelColors: Record<ButtonVariant, ColorName> = {
   primary: 'onAccent',
   secondary: 'text',
-  warning: 'onAccent',
+  warning: 'onWarningFill',
   danger: 'onAccent',
   text: 'accent',
   link: 'accent',
@@ -91,7 +91,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   primary: { backgroundColor: colors.accent },
   secondary: { borderWidth: 1, borderColor: colors.border },
-  warning: { backgroundColor: colors.warning },
+  warning: { backgroundColor: colors.warningFill },
   danger: { backgroundColor: colors.danger },
   text: { minHeight: sizes.touchTarget },
   link: { minHeight: sizes.touchTarget, alignSelf: 'flex-start', paddingHorizontal: 0 },

@@ -37,7 +37,12 @@ export function SegmentedControl<Value extends string>({
               pressed && styles.pressed,
             ]}
           >
-            <Text variant="secondary" weight="semiBold" color={isSelected ? 'text' : 'textMuted'}>
+            <Text
+              align="center"
+              variant="secondary"
+              weight="semiBold"
+              color={isSelected ? 'text' : 'textMuted'}
+            >
               {option.title}
             </Text>
           </Pressable>
@@ -57,6 +62,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   segment: {
     flexGrow: 1,
+    flexShrink: 1,
     minWidth: 68,
     alignItems: 'center',
     justifyContent: 'center',

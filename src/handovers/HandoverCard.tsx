@@ -21,19 +21,24 @@ interface HandoverCardProps {
   target: CardTarget;
   handover: Handover;
   attachments: ReactNode;
+  /** Replaces the badge of the handover's state. */
+  badge?: ReactNode;
 }
 
 /** A handover in a room. It shows its latest step, and the earlier ones on request. */
-export function HandoverCard({ target, handover: serverHandover, attachments }: HandoverCardProps) {
+export function HandoverCard({
+  target,
+  handover: serverHandover,
+  attachments,
+  badge,
+}: HandoverCardProps) {
   const { t } = useTranslation();
   const { handover, queuedSteps, refusedSteps } = useHandover(target.messageId, serverHandover);
   const [showsHistory, setShowsHistory] = useState(false);
   const { title, details, steps } = handover;
   return (
     <>
-      <CardHeader type="handover">
-        <HandoverBadge handover={handover} />
-      </CardHeader>
+      <CardHeader type="handover">{badge ?? <HandoverBadge handover={handover} />}</CardHeader>
       <Text variant="lead" weight="semiBold">
         {title}
       </Text>

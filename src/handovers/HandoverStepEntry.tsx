@@ -46,7 +46,7 @@ export function HandoverStepEntry({ step, queuedStep }: HandoverStepEntryProps) 
       status={queuedStep ? `${t('cards.queued')} · ${formatTime(new Date(at))}` : time}
       note={note}
     >
-      <CardAttachments items={queuedStep?.files ?? photos} />
+      <CardAttachments items={queuedStep?.files ?? photos} source={{ userId }} />
     </LogEntry>
   );
 }

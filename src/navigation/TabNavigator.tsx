@@ -20,6 +20,7 @@ import { ContactsScreen } from '../screens/ContactsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { TasksScreen } from '../screens/TasksScreen';
 import { useShareNavigation } from '../sharing/useShareNavigation';
+import { useRefusedEntryCount } from '../tasks/useRefusedEntryCount';
 import { createThemedStyles, fontFamilies, radii, typography, useTheme } from '../theme';
 import { useTaskBadgeCount } from '../work/useTasks';
 import type { TabParams } from './routes';
@@ -37,7 +38,7 @@ export function TabNavigator() {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const taskCount = useTaskBadgeCount();
+  const taskCount = useTaskBadgeCount() + useRefusedEntryCount();
   const height = ICON_AREA_HEIGHT + typography.caption.lineHeight * fontScale + insets.bottom;
 
   // The tabs stay mounted below every signed-in screen, so they route what arrives from the system.
@@ -114,7 +115,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   badge: {
     end: 4,
-    color: colors.onAccent,
+    color: colors.onWarningFill,
     fontSize: typography.caption.fontSize,
     fontFamily: fontFamilies.bold,
     fontWeight: 'normal',

@@ -12,7 +12,7 @@ export function createNavigationTheme({ scheme, colors }: Theme): NavigationThem
       card: colors.background,
       text: colors.text,
       border: colors.border,
-      notification: colors.warning,
+      notification: colors.warningFill,
     },
   };
 }

@@ -1,5 +1,4 @@
 import type { QueuedMessage } from '../outbox/entries';
-import type { HandoverStep } from '../api/types';
 import { HandoverStepScreen } from '../screens/HandoverStepScreen';
 import { NewApprovalScreen } from '../screens/NewApprovalScreen';
 import { NewHandoverScreen } from '../screens/NewHandoverScreen';

@@ -15,6 +15,12 @@ export function ChecklistRunLog({ items }: { items: ChecklistItem[] }) {
   const { getName } = useUserNames();
   const openViewer = useMediaViewer();
   const photos = items.flatMap(item => item.photo ?? []);
+  const details = items
+    .filter(item => item.photo)
+    .map(({ text, doneBy }) => ({
+      caption: text,
+      source: doneBy ? { userId: doneBy } : undefined,
+    }));
   return (
     <Log>
       {items.map(({ id, text, done, doneBy, doneAt, receivedAt, photo }) => (
@@ -37,7 +43,7 @@ export function ChecklistRunLog({ items }: { items: ChecklistItem[] }) {
                 itemCount={photos.length}
                 width={96}
                 height={72}
-                onPress={() => openViewer(photos, photos.indexOf(photo))}
+                onPress={() => openViewer(photos, photos.indexOf(photo), details)}
               />
             </View>
           )}

@@ -26,7 +26,10 @@ export function RecordDetails({
   return (
     <>
       <CardText text={handover?.details ?? approval?.description ?? ''} />
-      <CardAttachments items={message?.attachments} />
+      <CardAttachments
+        items={message?.attachments}
+        source={message && { userId: message.senderId, messageId: message.id }}
+      />
       {handover && <HandoverFacts handover={handover} />}
       {handover && <HandoverHistory steps={handover.steps} />}
       {approval && <ApprovalLog approval={approval} />}

@@ -67,7 +67,7 @@ export function TasksScreen() {
   return (
     <Screen insetBottom={false}>
       <ScreenHeader large title={t('common.tabs.tasks')} />
-      <ConnectionBanners />
+      <ConnectionBanners describeUnsent={count => t('checklist.offlineWithUnsent', { count })} />
       <SegmentedControl
         label={t('common.tabs.tasks')}
         options={options}

@@ -14,7 +14,6 @@ import { ProgressButton } from '../important/ProgressButton';
 import { ReminderRestart } from '../important/ReminderRestart';
 import { useNativeModules } from '../native/NativeModulesContext';
 import { useOutbox } from '../outbox/useOutbox';
-import { confirmMessage } from '../rooms/confirmations';
 import type { TaskItem } from '../work/useTasks';
 import { TaskFrame } from './TaskFrame';
 

@@ -1,8 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { RefusedEntryNotice } from '../cards/RefusedEntryNotice';
+import { UnsentBadge } from '../cards/UnsentBadge';
 import { RefusalNotice } from '../chat/RefusalNotice';
-import { Badge } from '../components/Badge';
 import { HandoverFacts } from '../handovers/HandoverFacts';
 import type { QueuedHandoverStep, QueuedMessage, QueuedTick } from '../outbox/entries';
 import { useCurrentUser } from '../session/useSession';
@@ -14,17 +12,11 @@ interface OutboxCardProps {
 }
 
 export function OutboxCard({ entry }: OutboxCardProps) {
-  const { t } = useTranslation();
   const { id, roomId, errorCode } = entry;
   const frameProps = {
     roomId,
     senderId: useCurrentUser().id,
-    badge: (
-      <Badge
-        tone={errorCode ? 'danger' : 'neutral'}
-        value={t(errorCode ? 'cards.notSent' : 'cards.queued')}
-      />
-    ),
+    badge: <UnsentBadge isRefused={Boolean(errorCode)} />,
   };
 
   if (entry.kind !== 'message') {
