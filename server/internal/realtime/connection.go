@@ -15,6 +15,8 @@ type connection struct {
 	ctx context.Context
 	// identity is guarded by the registry's mutex.
 	identity Identity
+	// handling is held by the running event handler or OnDisconnect hook.
+	handling sync.Mutex
 
 	mutex      sync.Mutex
 	isAccepted bool
@@ -45,12 +47,8 @@ func newConnection(client *socket.Socket, onClose func(*connection)) *connection
 // The library queues the response before it can route the client's packets. Blocking the reader
 // goroutine here keeps an immediate reply from being rejected as out of order.
 func (c *connection) accept(sendResponse func()) bool {
-	responded := make(chan struct{})
 	sendResponse()
-	c.client.Enqueue(func() { close(responded) })
-	select {
-	case <-responded:
-	case <-c.ctx.Done():
+	if !c.waitForTasks() {
 		return false
 	}
 
@@ -62,6 +60,25 @@ func (c *connection) accept(sendResponse func()) bool {
 	c.pendingPackets = nil
 	c.isAccepted = true
 	return c.client.Connected()
+}
+
+// receiveEvents passes each event to listener. The reader goroutine waits until a packet has been
+// handled, because the library's task queue is unbounded.
+func (c *connection) receiveEvents(listener func(args ...any)) {
+	c.client.OnAny(listener)
+	_ = c.client.Conn().On("data", func(...any) { c.waitForTasks() })
+}
+
+// waitForTasks waits for the tasks on the socket's queue. It returns false if the connection closed.
+func (c *connection) waitForTasks() bool {
+	finished := make(chan struct{})
+	c.client.Enqueue(func() { close(finished) })
+	select {
+	case <-finished:
+		return true
+	case <-c.ctx.Done():
+		return false
+	}
 }
 
 // send queues an encoded Socket.IO packet without waiting for the network.

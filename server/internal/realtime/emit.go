@@ -9,7 +9,15 @@ import (
 // EmitToUsers sends event to every connected device of userIDs, which must be distinct. It encodes
 // payload once and never waits for a client. Successive calls arrive in the order they were made.
 func (h *Hub) EmitToUsers(userIDs []string, event string, payload any) {
-	connections := h.registry.findByUsers(userIDs)
+	h.emit(h.registry.findByUsers(userIDs), event, payload)
+}
+
+// EmitToDevice is EmitToUsers for the connections of one device.
+func (h *Hub) EmitToDevice(deviceID, event string, payload any) {
+	h.emit(h.registry.findByDevice(deviceID), event, payload)
+}
+
+func (h *Hub) emit(connections []*connection, event string, payload any) {
 	if len(connections) == 0 {
 		return
 	}

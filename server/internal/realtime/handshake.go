@@ -13,6 +13,9 @@ const (
 	unavailableMessage  = "unavailable"
 )
 
+// maxDeviceConnectionCount leaves room for several browser tabs, which share one session.
+const maxDeviceConnectionCount = 8
+
 // handleHandshake authenticates a CONNECT packet. It runs on the connection's reader goroutine.
 func (h *Hub) handleHandshake(client *socket.Socket, respond func(*socket.ExtendedError)) {
 	connection := newConnection(client, h.registry.remove)
@@ -28,9 +31,36 @@ func (h *Hub) handleHandshake(client *socket.Socket, respond func(*socket.Extend
 		connection.close()
 		return
 	}
-	if connection.accept(func() { respond(nil) }) && h.options.OnConnect != nil {
-		go h.options.OnConnect(identity)
+	h.closeExcessConnections(identity.DeviceID)
+	connection.receiveEvents(func(args ...any) { h.dispatchEvent(connection, args) })
+	if connection.accept(func() { respond(nil) }) {
+		go h.runHooks(connection)
 	}
+}
+
+// closeExcessConnections closes the oldest, which are usually dead but not yet timed out.
+func (h *Hub) closeExcessConnections(deviceID string) {
+	connections := h.registry.findByDevice(deviceID)
+	for _, connection := range connections[:max(0, len(connections)-maxDeviceConnectionCount)] {
+		connection.close()
+	}
+}
+
+// runHooks calls OnConnect and schedules OnDisconnect.
+func (h *Hub) runHooks(c *connection) {
+	if h.options.OnConnect != nil {
+		h.options.OnConnect(c.identity)
+	}
+	if h.options.OnDisconnect == nil {
+		return
+	}
+	context.AfterFunc(c.ctx, func() {
+		// ctx ends just before the connection is unregistered.
+		h.registry.remove(c)
+		c.handling.Lock()
+		defer c.handling.Unlock()
+		h.options.OnDisconnect(c.identity)
+	})
 }
 
 func (h *Hub) authenticate(connection *connection) (Identity, error) {

@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"github.com/gofiber/fiber/v2"
+	"github.com/jonboulle/clockwork"
 	"github.com/zishang520/socket.io/servers/engine/v3"
 	"github.com/zishang520/socket.io/servers/socket/v3"
 	"github.com/zishang520/socket.io/v3/pkg/types"
@@ -38,6 +39,11 @@ type Options struct {
 	Authenticate func(ctx context.Context, token string) (Identity, error)
 	// OnConnect, if set, runs on its own goroutine after each accepted handshake.
 	OnConnect func(Identity)
+	// OnDisconnect, if set, runs on its own goroutine once for each accepted connection, after it
+	// has closed and its OnConnect and event handlers have returned. Close does not wait for it.
+	OnDisconnect func(Identity)
+	// Clock drives the rate limits of events. It defaults to the real clock.
+	Clock clockwork.Clock
 	// Logger defaults to slog.Default.
 	Logger *slog.Logger
 	// PingInterval defaults to 25 s.
@@ -52,11 +58,13 @@ type Hub struct {
 	server   *socket.Server
 	bridge   *upgradeBridge
 	registry *registry
+	routes   map[string]eventRoute
 }
 
 // NewHub starts a hub. The caller must Close it.
 func NewHub(options Options) *Hub {
 	options.Logger = cmp.Or(options.Logger, slog.Default())
+	options.Clock = cmp.Or(options.Clock, clockwork.NewRealClock())
 	options.PingInterval = cmp.Or(options.PingInterval, defaultPingInterval)
 	options.PingTimeout = cmp.Or(options.PingTimeout, defaultPingTimeout)
 
@@ -66,6 +74,7 @@ func NewHub(options Options) *Hub {
 		server:   server,
 		bridge:   newUpgradeBridge(server.ServeHandler(nil), options.Logger),
 		registry: newRegistry(),
+		routes:   map[string]eventRoute{},
 	}
 	server.Use(hub.handleHandshake)
 	// On fails only for a nil listener.
@@ -97,6 +106,11 @@ func (h *Hub) Mount(app *fiber.App) {
 // IsUserConnected reports whether any device of userID has an authenticated connection.
 func (h *Hub) IsUserConnected(userID string) bool {
 	return len(h.registry.findByUsers([]string{userID})) > 0
+}
+
+// IsDeviceConnected reports whether deviceID has an authenticated connection.
+func (h *Hub) IsDeviceConnected(deviceID string) bool {
+	return len(h.registry.findByDevice(deviceID)) > 0
 }
 
 // DisconnectDevice closes the connections of deviceID and discards their unsent events. A

@@ -39,7 +39,7 @@ func TestConnectsAndDisconnectsLeaveNoGoroutine(t *testing.T) {
 		workers.Go(func() {
 			t.Run(fmt.Sprint("worker", workerIndex), func(t *testing.T) {
 				for range connectsPerWorker {
-					sockettest.Dial(t, server.url, "noi/phone").Close()
+					sockettest.Dial(t, server.url, fmt.Sprint("noi/phone", workerIndex)).Close()
 				}
 			})
 		})

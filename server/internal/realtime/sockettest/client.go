@@ -108,6 +108,29 @@ func (c *Client) Ack(event Event) {
 	c.SendFrame(ackPrefix + event.AckID + "[]")
 }
 
+// Emit sends an event without requesting an acknowledgement.
+func (c *Client) Emit(name string, payload any) {
+	c.t.Helper()
+	c.sendEvent("", name, payload)
+}
+
+// EmitWithAck sends an event and returns its acknowledgement, which must be the next packet.
+func (c *Client) EmitWithAck(name string, payload any) string {
+	c.t.Helper()
+	const ackID = "1"
+	c.sendEvent(ackID, name, payload)
+	var ack json.RawMessage
+	require.NoError(c.t, json.Unmarshal([]byte(c.readPacket(ackPrefix+ackID)), &[]any{&ack}))
+	return string(ack)
+}
+
+func (c *Client) sendEvent(ackID, name string, payload any) {
+	c.t.Helper()
+	arguments, err := json.Marshal([]any{name, payload})
+	require.NoError(c.t, err)
+	c.SendFrame(eventPrefix + ackID + string(arguments))
+}
+
 // ReadEvent returns the next event.
 func (c *Client) ReadEvent() Event {
 	c.t.Helper()
