@@ -21,7 +21,8 @@ import (
 )
 
 const (
-	sharedOptions = "_busy_timeout=5000&_stmt_cache_size=128"
+	// database/sql serializes the use of each connection, so SQLite needs no mutex for it.
+	sharedOptions = "_busy_timeout=5000&_stmt_cache_size=128&_mutex=no"
 	writerOptions = sharedOptions +
 		"&_journal_mode=WAL&_synchronous=FULL&_foreign_keys=on&_txlock=immediate&_secure_delete=on"
 	readerOptions = sharedOptions + "&mode=ro"

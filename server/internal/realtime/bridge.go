@@ -46,7 +46,7 @@ func (b *upgradeBridge) handleUpgrade(c *fiber.Ctx) error {
 	c.Context().HijackSetNoResponse(true)
 	rawConn := c.Context().Conn()
 	c.Context().Hijack(func(net.Conn) {
-		conn := &replayConn{Conn: rawConn, unread: header}
+		conn := &batchConn{Conn: &replayConn{Conn: rawConn, unread: header}}
 		select {
 		case b.conns <- conn:
 		case <-b.closed:

@@ -54,9 +54,7 @@ func (c *connection) accept(sendResponse func()) bool {
 
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
-	for _, packet := range c.pendingPackets {
-		c.write(packet)
-	}
+	c.write(c.pendingPackets)
 	c.pendingPackets = nil
 	c.isAccepted = true
 	return c.client.Connected()
@@ -81,19 +79,21 @@ func (c *connection) waitForTasks() bool {
 	}
 }
 
-// send queues an encoded Socket.IO packet without waiting for the network.
-func (c *connection) send(packet string) {
+// send queues encoded Socket.IO packets without waiting for the network.
+func (c *connection) send(packets ...string) {
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
 	if c.isAccepted {
-		c.write(packet)
+		c.write(packets)
 	} else {
-		c.pendingPackets = append(c.pendingPackets, packet)
+		c.pendingPackets = append(c.pendingPackets, packets...)
 	}
 }
 
-func (c *connection) write(packet string) {
-	c.client.Conn().Write(strings.NewReader(packet), nil, nil)
+func (c *connection) write(packets []string) {
+	for _, packet := range packets {
+		c.client.Conn().Write(strings.NewReader(packet), nil, nil)
+	}
 }
 
 // close discards unsent packets. Socket.Disconnect would wait for a stalled client to read them.

@@ -17,6 +17,32 @@ func (h *Hub) EmitToDevice(deviceID, event string, payload any) {
 	h.emit(h.registry.findByDevice(deviceID), event, payload)
 }
 
+// Emission is one event with its recipients, which must be distinct.
+type Emission struct {
+	UserIDs []string
+	Event   string
+	Payload any
+}
+
+// EmitBatch is EmitToUsers for each of emissions, in order. It costs less, because the events of one
+// connection share a network write.
+func (h *Hub) EmitBatch(emissions []Emission) {
+	packetsByConnection := map[*connection][]string{}
+	for _, emission := range emissions {
+		packet, err := encodeEvent("", emission.Event, emission.Payload)
+		if err != nil {
+			h.options.Logger.Error("socket event was not sent", "error", err)
+			continue
+		}
+		for _, connection := range h.registry.findByUsers(emission.UserIDs) {
+			packetsByConnection[connection] = append(packetsByConnection[connection], packet)
+		}
+	}
+	for connection, packets := range packetsByConnection {
+		connection.send(packets...)
+	}
+}
+
 func (h *Hub) emit(connections []*connection, event string, payload any) {
 	if len(connections) == 0 {
 		return

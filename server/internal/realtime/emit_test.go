@@ -110,3 +110,17 @@ func TestRequestDeviceAckReturnsNilWhenDeviceIsNotConnected(t *testing.T) {
 
 	assert.Nil(t, stop)
 }
+
+func TestEmitBatchSendsEachUserOnlyTheirEventsInOrder(t *testing.T) {
+	server := startHubServer(t, realtime.Options{})
+	lek := sockettest.Dial(t, server.url, "lek/phone")
+	noi := sockettest.Dial(t, server.url, "noi/phone")
+
+	server.EmitBatch([]realtime.Emission{
+		{UserIDs: []string{"lek"}, Event: "private"},
+		{UserIDs: []string{"lek", "noi"}, Event: "shared"},
+	})
+
+	assert.Equal(t, []string{"private", "shared"}, []string{lek.ReadEvent().Name, lek.ReadEvent().Name})
+	assert.Equal(t, "shared", noi.ReadEvent().Name)
+}

@@ -5,6 +5,7 @@ import (
 	"errors"
 
 	"github.com/zishang520/socket.io/servers/socket/v3"
+	"golang.org/x/sync/errgroup"
 )
 
 // The connect_error messages. The app signs out on the first and retries on the second.
@@ -68,7 +69,15 @@ func (h *Hub) authenticate(connection *connection) (Identity, error) {
 	if token == "" {
 		return Identity{}, ErrUnauthorized
 	}
-	return h.options.Authenticate(connection.ctx, token)
+	// A query would enlarge the stack of the reader goroutine, which lives as long as the connection.
+	var identity Identity
+	var query errgroup.Group
+	query.Go(func() (err error) {
+		identity, err = h.options.Authenticate(connection.ctx, token)
+		return err
+	})
+	err := query.Wait()
+	return identity, err
 }
 
 func (h *Hub) describeRefusal(err error) string {

@@ -79,7 +79,7 @@ func NewHub(options Options) *Hub {
 	server.Use(hub.handleHandshake)
 	// On fails only for a nil listener.
 	_ = server.Engine().On("connection", func(args ...any) {
-		limitBacklog(args[0].(engine.Socket), options.Logger)
+		manageBacklog(args[0].(engine.Socket), options.Logger)
 	})
 	return hub
 }
