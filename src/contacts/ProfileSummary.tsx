@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Profile } from '../api/types';
-import { Avatar } from '../components/Avatar';
+import { Avatar } from '../media/Avatar';
 import { IdentitySummary, SUMMARY_AVATAR_SIZE } from './IdentitySummary';
 import { useIsContact } from './useIsContact';
 
@@ -9,14 +9,25 @@ interface ProfileSummaryProps {
   profile: Profile;
 }
 
-export function ProfileSummary({ profile: { id, displayName } }: ProfileSummaryProps) {
+export function ProfileSummary({ profile }: ProfileSummaryProps) {
+  const { id, displayName, avatarId, status } = profile;
   const { t } = useTranslation();
   const isContact = useIsContact(id);
   const caption = t(isContact ? 'contacts.profile.isContact' : 'contacts.profile.isNotContact');
   return (
     <IdentitySummary
-      avatar={<Avatar id={id} name={displayName} size={SUMMARY_AVATAR_SIZE} />}
+      avatar={
+        <Avatar
+          id={id}
+          name={displayName}
+          photoId={avatarId}
+          status={status}
+          ringColor="surface"
+          size={SUMMARY_AVATAR_SIZE}
+        />
+      }
       name={displayName}
+      status={t(`status.options.${status}`)}
       caption={isContact === undefined ? undefined : caption}
     />
   );

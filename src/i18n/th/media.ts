@@ -2,7 +2,6 @@ import type { media as english } from '../en/media';
 import type { Translation } from '../translation';
 
 export const media: Translation<typeof english> = {
-  status: { available: 'ว่าง', busy: 'ไม่ว่าง', meeting: 'ประชุมอยู่', on_call: 'ติดสาย' },
   kinds: { image: 'รูปภาพ', video: 'วิดีโอ', file: 'ไฟล์' },
   counts: { image: 'รูปภาพ {{count}} รูป', video: 'วิดีโอ {{count}} คลิป', file: '{{count}} ไฟล์' },
   itemLabel: '{{kind}}ที่ {{position}} จาก {{total}}',
@@ -72,7 +71,7 @@ export const media: Translation<typeof english> = {
   },
   library: {
     label: 'หมวด',
-    sections: { details: 'ข้อมูล', visual: 'รูป/วิดีโอ', files: 'ไฟล์', links: 'ลิงก์' },
+    sections: { details: 'ข้อมูล', visual: 'สื่อ', files: 'ไฟล์', links: 'ลิงก์' },
     empty: { visual: 'ยังไม่มีรูปหรือวิดีโอ', files: 'ยังไม่มีไฟล์', links: 'ยังไม่มีลิงก์' },
     emptyMessage: 'สิ่งที่ส่งในแชทนี้จะรวมอยู่ที่นี่',
   },

@@ -1,11 +1,11 @@
 import { Image, StyleSheet, View } from 'react-native';
 
 import type { UserStatus } from '../api/types';
+import { getAvatarColor, getInitials } from '../components/avatarAppearance';
+import { AvatarStatusDot } from '../components/AvatarStatusDot';
+import { Text } from '../components/Text';
 import type { ColorName } from '../theme';
 import { useAttachmentFile } from '../transfers/useAttachmentFile';
-import { getAvatarColor, getInitials } from './avatarAppearance';
-import { AvatarStatusDot } from './AvatarStatusDot';
-import { Text } from './Text';
 
 interface AvatarProps {
   /** The user or room id, which selects the colour. */
