@@ -1,23 +1,39 @@
 import { useTranslation } from 'react-i18next';
 
-import { Avatar } from '../components/Avatar';
 import { ListRow, type ListRowProps } from '../components/ListRow';
+import { Avatar } from '../media/Avatar';
 import { useProfile } from '../users/useProfiles';
 
 export const PERSON_AVATAR_SIZE = 44;
 
 interface PersonRowProps extends Omit<ListRowProps, 'title' | 'leading' | 'icon'> {
   userId: string;
+  avatarSize?: number;
+  showsStatus?: boolean;
 }
 
-export function PersonRow({ userId, ...rowProps }: PersonRowProps) {
+export function PersonRow({
+  userId,
+  avatarSize = PERSON_AVATAR_SIZE,
+  showsStatus = true,
+  ...rowProps
+}: PersonRowProps) {
   const { t } = useTranslation();
-  const name = useProfile(userId)?.displayName ?? t('chat.unknownUser');
+  const profile = useProfile(userId);
+  const name = profile?.displayName ?? t('chat.unknownUser');
   return (
     <ListRow
       {...rowProps}
       title={name}
-      leading={<Avatar id={userId} name={name} size={PERSON_AVATAR_SIZE} />}
+      leading={
+        <Avatar
+          id={userId}
+          name={name}
+          photoId={profile?.avatarId}
+          status={showsStatus ? profile?.status : undefined}
+          size={avatarSize}
+        />
+      }
     />
   );
 }

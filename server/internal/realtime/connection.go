@@ -15,6 +15,8 @@ type connection struct {
 	ctx context.Context
 	// identity is guarded by the registry's mutex.
 	identity Identity
+	// handling is held by the running event handler or OnDisconnect hook.
+	handling sync.Mutex
 
 	mutex      sync.Mutex
 	isAccepted bool
@@ -45,38 +47,53 @@ func newConnection(client *socket.Socket, onClose func(*connection)) *connection
 // The library queues the response before it can route the client's packets. Blocking the reader
 // goroutine here keeps an immediate reply from being rejected as out of order.
 func (c *connection) accept(sendResponse func()) bool {
-	responded := make(chan struct{})
 	sendResponse()
-	c.client.Enqueue(func() { close(responded) })
-	select {
-	case <-responded:
-	case <-c.ctx.Done():
+	if !c.waitForTasks() {
 		return false
 	}
 
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
-	for _, packet := range c.pendingPackets {
-		c.write(packet)
-	}
+	c.write(c.pendingPackets)
 	c.pendingPackets = nil
 	c.isAccepted = true
 	return c.client.Connected()
 }
 
-// send queues an encoded Socket.IO packet without waiting for the network.
-func (c *connection) send(packet string) {
-	c.mutex.Lock()
-	defer c.mutex.Unlock()
-	if c.isAccepted {
-		c.write(packet)
-	} else {
-		c.pendingPackets = append(c.pendingPackets, packet)
+// receiveEvents passes each event to listener. The reader goroutine waits until a packet has been
+// handled, because the library's task queue is unbounded.
+func (c *connection) receiveEvents(listener func(args ...any)) {
+	c.client.OnAny(listener)
+	_ = c.client.Conn().On("data", func(...any) { c.waitForTasks() })
+}
+
+// waitForTasks waits for the tasks on the socket's queue. It returns false if the connection closed.
+func (c *connection) waitForTasks() bool {
+	finished := make(chan struct{})
+	c.client.Enqueue(func() { close(finished) })
+	select {
+	case <-finished:
+		return true
+	case <-c.ctx.Done():
+		return false
 	}
 }
 
-func (c *connection) write(packet string) {
-	c.client.Conn().Write(strings.NewReader(packet), nil, nil)
+// send queues encoded Socket.IO packets without waiting for the network.
+func (c *connection) send(packets ...string) {
+	c.mutex.Lock()
+	defer c.mutex.Unlock()
+	if c.isAccepted {
+		c.write(packets)
+	} else {
+		c.pendingPackets = append(c.pendingPackets, packets...)
+	}
+}
+
+func (c *connection) write(packets []string) {
+	for _, packet := range packets {
+		c.client.Conn().Write(strings.NewReader(packet), nil, nil)
+	}
 }
 
 // close discards unsent packets. Socket.Disconnect would wait for a stalled client to read them.
