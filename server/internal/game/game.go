@@ -24,6 +24,9 @@ import (
 // State is one game at one point in time. It round-trips through encoding/json. The JSON can
 // hold hidden information, so a client receives only a View.
 type State interface {
+	// ActivePlayers returns the players who can move now: none in a finished game, both during
+	// simultaneous setup, and otherwise one.
+	ActivePlayers() []Player
 	// LegalMoves returns the moves that player can make now. It is empty when player must wait
 	// and after the game has finished.
 	LegalMoves(player Player) []Move
@@ -63,14 +66,11 @@ func ValidateMove(legalMoves []Move, move Move) error {
 	return fmt.Errorf("%w: path %v", ErrIllegalMove, move)
 }
 
-// ListActivePlayers returns the players who can move now: none in a finished game, both during
-// simultaneous setup, and otherwise one.
-func ListActivePlayers(state State) []Player {
-	activePlayers := []Player{}
-	for _, player := range Players {
-		if len(state.LegalMoves(player)) > 0 {
-			activePlayers = append(activePlayers, player)
-		}
+// NewCellMoves returns a one-index move for each of indexes. The moves share its storage.
+func NewCellMoves(indexes []int) []Move {
+	moves := make([]Move, len(indexes))
+	for moveIndex := range indexes {
+		moves[moveIndex] = slices.Clip(indexes[moveIndex : moveIndex+1])
 	}
-	return activePlayers
+	return moves
 }

@@ -60,13 +60,13 @@ func CountPieces(cells []int) [2]int {
 	return pieceCounts
 }
 
-// ListEmptyCellMoves returns a one-index move for each empty cell.
-func ListEmptyCellMoves(cells []int) []Move {
-	moves := make([]Move, 0, len(cells))
-	for index, value := range cells {
-		if value == Empty {
-			moves = append(moves, Move{index})
+// ListCells returns the indexes of the cells that equal value.
+func ListCells(cells []int, value int) []int {
+	indexes := make([]int, 0, len(cells))
+	for index := range cells {
+		if cells[index] == value {
+			indexes = append(indexes, index)
 		}
 	}
-	return moves
+	return indexes
 }

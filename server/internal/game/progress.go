@@ -5,11 +5,20 @@ import (
 	"slices"
 )
 
-// Progress holds the fields that every State has. A game embeds it and so gets Outcome and Resign.
+// Progress holds the fields that every State has. A game embeds it to get ActivePlayers, Outcome
+// and Resign.
 type Progress struct {
 	Turn     Player      `json:"turn"`
 	LastMove *MoveRecord `json:"lastMove,omitempty"`
 	Result   *Outcome    `json:"result,omitempty"`
+}
+
+// ActivePlayers implements State.
+func (p *Progress) ActivePlayers() []Player {
+	if p.Result != nil {
+		return []Player{}
+	}
+	return []Player{p.Turn}
 }
 
 // Outcome implements State.

@@ -62,7 +62,7 @@ func (p *Progress) NewView(state State, viewer Player, cells []int) View {
 	return View{
 		Viewer:        viewer,
 		Phase:         phase,
-		ActivePlayers: ListActivePlayers(state),
+		ActivePlayers: state.ActivePlayers(),
 		Cells:         slices.Clone(cells),
 		LegalMoves:    append([]Move{}, state.LegalMoves(viewer)...),
 		LastMove:      p.LastMove,

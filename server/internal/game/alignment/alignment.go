@@ -38,16 +38,11 @@ func (s *State) LegalMoves(player game.Player) []game.Move {
 	if !s.HasTurn(player) {
 		return nil
 	}
-	if !s.Settings.HasGravity {
-		return game.ListEmptyCellMoves(s.Cells)
+	indexes := game.ListCells(s.Cells, game.Empty)
+	if s.Settings.HasGravity {
+		indexes = slices.DeleteFunc(indexes, s.hasEmptyCellBelow)
 	}
-	var moves []game.Move
-	for index, value := range s.Cells {
-		if value == game.Empty && s.isSupported(index) {
-			moves = append(moves, game.Move{index})
-		}
-	}
-	return moves
+	return game.NewCellMoves(indexes)
 }
 
 // ApplyMove implements game.State.
@@ -74,9 +69,9 @@ func (s *State) View(viewer game.Player) game.View {
 	return view
 }
 
-func (s *State) isSupported(index int) bool {
+func (s *State) hasEmptyCellBelow(index int) bool {
 	below, isInside := s.Settings.Grid.AddOffset(index, game.Offset{Rows: 1})
-	return !isInside || s.Cells[below] != game.Empty
+	return isInside && s.Cells[below] == game.Empty
 }
 
 // findWinningCells returns, in ascending order, the cells of every winning line through index.

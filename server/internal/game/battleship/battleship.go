@@ -51,25 +51,36 @@ func NewState(random *rand.Rand) *State {
 	return &State{Fleets: [2][][]int{generateFleet(game.First, random), generateFleet(game.Second, random)}}
 }
 
+// ActivePlayers implements game.State.
+func (s *State) ActivePlayers() []game.Player {
+	if !s.isPlacementPhase() {
+		return s.Progress.ActivePlayers()
+	}
+	var activePlayers []game.Player
+	for _, player := range game.Players {
+		if !s.IsReady[player] {
+			activePlayers = append(activePlayers, player)
+		}
+	}
+	return activePlayers
+}
+
 // LegalMoves implements game.State.
 func (s *State) LegalMoves(player game.Player) []game.Move {
-	if s.isPlacementPhase() {
-		if !player.IsValid() || s.IsReady[player] {
-			return nil
-		}
-		return []game.Move{{game.ActionShuffle}, {game.ActionReady}}
-	}
-	if !s.HasTurn(player) {
+	if !slices.Contains(s.ActivePlayers(), player) {
 		return nil
 	}
-	moves := make([]game.Move, 0, cellsPerGrid)
+	if s.isPlacementPhase() {
+		return []game.Move{{game.ActionShuffle}, {game.ActionReady}}
+	}
+	targets := make([]int, 0, cellsPerGrid)
 	gridStart := getGridStart(player.Opponent())
 	for index := gridStart; index < gridStart+cellsPerGrid; index++ {
 		if !s.isShot(index) {
-			moves = append(moves, game.Move{index})
+			targets = append(targets, index)
 		}
 	}
-	return moves
+	return game.NewCellMoves(targets)
 }
 
 // ApplyMove implements game.State.

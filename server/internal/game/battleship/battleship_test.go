@@ -65,7 +65,7 @@ func TestReadyPlayerWaitsForOpponent(t *testing.T) {
 
 	require.NoError(t, state.ApplyMove(game.First, game.Move{game.ActionReady}, nil))
 
-	require.Equal(t, []game.Player{game.Second}, game.ListActivePlayers(state))
+	require.Equal(t, []game.Player{game.Second}, state.ActivePlayers())
 }
 
 func TestFirstPlayerShootsOnceBothAreReady(t *testing.T) {
@@ -84,7 +84,7 @@ func TestHitEndsTurn(t *testing.T) {
 
 	gametest.ApplyCellMoves(t, state, 100)
 
-	require.Equal(t, []game.Player{game.Second}, game.ListActivePlayers(state))
+	require.Equal(t, []game.Player{game.Second}, state.ActivePlayers())
 }
 
 func TestIllegalMovesAfterPlacement(t *testing.T) {

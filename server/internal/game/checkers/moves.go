@@ -23,7 +23,9 @@ func (s *State) LegalMoves(player game.Player) []game.Move {
 		cells[from] = game.Empty
 		jumps = mover.appendJumps(jumps, cells[:], game.Move{from})
 		cells[from] = piece
-		steps = mover.appendSteps(steps, cells[:], from)
+		if len(jumps) == 0 {
+			steps = mover.appendSteps(steps, cells[:], from)
+		}
 	}
 	if len(jumps) > 0 {
 		return jumps
@@ -52,11 +54,13 @@ func (m mover) appendSteps(moves []game.Move, cells []int, from int) []game.Move
 		if !m.allowsOffset(offset) {
 			continue
 		}
-		for _, to := range grid.ListRun(cells, from, offset, game.Empty) {
+		to, isInside := grid.AddOffset(from, offset)
+		for isInside && cells[to] == game.Empty {
 			moves = append(moves, game.Move{from, to})
 			if !m.canSlide {
 				break
 			}
+			to, isInside = grid.AddOffset(to, offset)
 		}
 	}
 	return moves

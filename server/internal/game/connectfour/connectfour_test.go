@@ -16,21 +16,28 @@ import (
 func TestDistinctPositionCountsMatchReference(t *testing.T) {
 	expectedCounts := []int{7, 49, 238, 1120, 4263, 16422, 54859, 184275}
 
-	var counts []int
-	states := map[[42]int]alignment.State{{}: *connectfour.NewState()}
-	for range expectedCounts {
-		nextStates := map[[42]int]alignment.State{}
-		for _, state := range states {
-			for _, move := range state.LegalMoves(state.Turn) {
-				next := state
+	counts := make([]int, len(expectedCounts))
+	isVisited := map[[42]int]bool{}
+	var visitState func(state *alignment.State, depth int)
+	visitState = func(state *alignment.State, depth int) {
+		for _, move := range state.LegalMoves(state.Turn) {
+			cells := [42]int(state.Cells)
+			cells[move[0]] = game.EncodeOwner(state.Turn)
+			if isVisited[cells] {
+				continue
+			}
+			isVisited[cells] = true
+			counts[depth]++
+			if depth+1 < len(counts) {
+				next := *state
 				next.Cells = slices.Clone(state.Cells)
 				require.NoError(t, next.ApplyMove(state.Turn, move, nil))
-				nextStates[[42]int(next.Cells)] = next
+				visitState(&next, depth+1)
 			}
 		}
-		states = nextStates
-		counts = append(counts, len(states))
 	}
+
+	visitState(connectfour.NewState(), 0)
 
 	require.Equal(t, expectedCounts, counts)
 }

@@ -47,7 +47,7 @@ func (s *State) LegalMoves(player game.Player) []game.Move {
 	if !s.HasTurn(player) {
 		return nil
 	}
-	return game.ListEmptyCellMoves(s.Edges[:])
+	return game.NewCellMoves(game.ListCells(s.Edges[:], game.Empty))
 }
 
 // ApplyMove implements game.State.

@@ -15,7 +15,7 @@ func TestEdgeThatClosesNoBoxEndsTurn(t *testing.T) {
 
 	gametest.ApplyCellMoves(t, state, 0, 5, 30)
 
-	require.Equal(t, []game.Player{game.Second}, game.ListActivePlayers(state))
+	require.Equal(t, []game.Player{game.Second}, state.ActivePlayers())
 }
 
 func TestClosingBoxScoresAndKeepsTurn(t *testing.T) {

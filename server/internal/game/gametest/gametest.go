@@ -31,7 +31,7 @@ func ParseCells(t testing.TB, symbols string, rows ...string) []int {
 func ApplyMoves(t testing.TB, state game.State, moves ...game.Move) {
 	t.Helper()
 	for _, move := range moves {
-		activePlayers := game.ListActivePlayers(state)
+		activePlayers := state.ActivePlayers()
 		require.NotEmpty(t, activePlayers, "no active player for move %v", move)
 		require.NoError(t, state.ApplyMove(activePlayers[0], move, NewRandom(0)))
 	}
@@ -59,6 +59,7 @@ func CountSequences[S any, P interface {
 }](t testing.TB, initialState P, maxDepth int) []int {
 	t.Helper()
 	counts := make([]int, maxDepth)
+	statesByDepth := make([]S, maxDepth)
 	var visitState func(state P, depth int)
 	visitState = func(state P, depth int) {
 		for _, player := range game.Players {
@@ -68,11 +69,12 @@ func CountSequences[S any, P interface {
 				continue
 			}
 			for _, move := range moves {
-				next := *state
-				if err := P(&next).ApplyMove(player, move, nil); err != nil {
+				next := P(&statesByDepth[depth])
+				*next = *state
+				if err := next.ApplyMove(player, move, nil); err != nil {
 					t.Fatal(err)
 				}
-				visitState(&next, depth+1)
+				visitState(next, depth+1)
 			}
 		}
 	}

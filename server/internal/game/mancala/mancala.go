@@ -57,11 +57,7 @@ func (s *State) LegalMoves(player game.Player) []game.Move {
 	if !s.HasTurn(player) {
 		return nil
 	}
-	var moves []game.Move
-	for _, pit := range s.listOccupiedPits(player) {
-		moves = append(moves, game.Move{pit})
-	}
-	return moves
+	return game.NewCellMoves(s.listOccupiedPits(player))
 }
 
 // ApplyMove implements game.State.

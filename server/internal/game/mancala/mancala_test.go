@@ -24,7 +24,7 @@ func TestLastSeedInStoreKeepsTurn(t *testing.T) {
 
 	gametest.ApplyCellMoves(t, state, 2)
 
-	require.Equal(t, []game.Player{game.First}, game.ListActivePlayers(state))
+	require.Equal(t, []game.Player{game.First}, state.ActivePlayers())
 }
 
 func TestSowingSkipsOpponentStore(t *testing.T) {

@@ -35,7 +35,7 @@ func indexLines() (pointLines [pointCount][][3]int, neighbors [pointCount][]int)
 func (b *board) listMillPoints(point int) []int {
 	var millPoints []int
 	for _, line := range linesByPoint[point] {
-		if b[line[0]] == b[line[1]] && b[line[1]] == b[line[2]] {
+		if b.isMill(line) {
 			millPoints = append(millPoints, line[:]...)
 		}
 	}
@@ -44,23 +44,17 @@ func (b *board) listMillPoints(point int) []int {
 }
 
 func (b *board) isInMill(point int) bool {
-	return len(b.listMillPoints(point)) > 0
+	return slices.ContainsFunc(linesByPoint[point], b.isMill)
 }
 
-// listPoints returns the points whose cell equals value.
-func (b *board) listPoints(value int) []int {
-	points := make([]int, 0, pointCount)
-	for point := range b {
-		if b[point] == value {
-			points = append(points, point)
-		}
-	}
-	return points
+// isMill expects at least one point of line to be occupied.
+func (b *board) isMill(line [3]int) bool {
+	return b[line[0]] == b[line[1]] && b[line[1]] == b[line[2]]
 }
 
 // listRemovableMen returns owner's men outside mills, or all of them if each is in a mill.
 func (b *board) listRemovableMen(owner game.Player) []int {
-	men := b.listPoints(game.EncodeOwner(owner))
+	men := game.ListCells(b[:], game.EncodeOwner(owner))
 	if menOutsideMills := slices.DeleteFunc(slices.Clone(men), b.isInMill); len(menOutsideMills) > 0 {
 		return menOutsideMills
 	}

@@ -13,15 +13,15 @@ func (s *State) LegalMoves(player game.Player) []game.Move {
 	}
 	moves := make([]game.Move, 0, pointCount)
 	cells := s.Cells
-	emptyPoints := cells.listPoints(game.Empty)
+	emptyPoints := game.ListCells(cells[:], game.Empty)
 	if s.Reserves[player] > 0 {
-		for _, to := range emptyPoints {
-			moves = cells.appendCompleteMoves(moves, player, game.Move{to})
+		for _, path := range game.NewCellMoves(emptyPoints) {
+			moves = cells.appendCompleteMoves(moves, player, path)
 		}
 		return moves
 	}
 
-	men := cells.listPoints(game.EncodeOwner(player))
+	men := game.ListCells(cells[:], game.EncodeOwner(player))
 	for _, from := range men {
 		destinations := neighborsByPoint[from]
 		if len(men) == minimumManCount {
