@@ -12,11 +12,14 @@ import (
 
 // AppendRoomChange logs a change that all members of a room see, and returns its seq.
 func AppendRoomChange(tx *database.Tx, roomID string, changeType api.RoomChangeType, entityID string) (int64, error) {
-	change := model.RoomChange{RoomID: roomID, Type: changeType, EntityID: entityID}
-	err := tx.Raw(`
-		INSERT INTO room_changes (room_id, seq, type, entity_id)
-		SELECT ?, COALESCE(MAX(seq), 0) + 1, ?, ? FROM room_changes WHERE room_id = ?
-		RETURNING seq`, roomID, changeType, entityID, roomID).Scan(&change.Seq).Error
+	// INSERT ... SELECT and RETURNING would each make SQLite build a temporary table.
+	latestSeq, err := GetRoomSeq(tx.DB, roomID)
+	if err != nil {
+		return 0, err
+	}
+	change := model.RoomChange{RoomID: roomID, Seq: latestSeq + 1, Type: changeType, EntityID: entityID}
+	err = tx.Exec("INSERT INTO room_changes (room_id, seq, type, entity_id) VALUES (?, ?, ?, ?)",
+		roomID, change.Seq, string(changeType), entityID).Error
 	if err != nil {
 		return 0, err
 	}
@@ -77,7 +80,7 @@ func AppendProfileChange(tx *database.Tx, userID string, changeType api.UserChan
 // GetRoomSeq returns the seq of the room's latest change, or 0.
 func GetRoomSeq(tx *gorm.DB, roomID string) (int64, error) {
 	var seq int64
-	err := tx.Raw("SELECT COALESCE(MAX(seq), 0) FROM room_changes WHERE room_id = ?", roomID).Scan(&seq).Error
+	err := tx.Raw("SELECT COALESCE(MAX(seq), 0) FROM room_changes WHERE room_id = ?", roomID).Row().Scan(&seq)
 	return seq, err
 }
 

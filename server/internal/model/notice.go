@@ -16,7 +16,9 @@ type Notice struct {
 	Template NoticeTemplate
 	// NamedUserIDs fills {names} in the template.
 	NamedUserIDs []string
-	CreatedAt    Timestamp
+	// ReplaceableBySenderID, if set, lets that sender's next such notice in the room replace this one.
+	ReplaceableBySenderID string
+	CreatedAt             Timestamp
 }
 
 // NoticeTemplate is a notification's body in each language. It may hold {sender}, {preview} and

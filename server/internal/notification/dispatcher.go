@@ -3,6 +3,7 @@ package notification
 import (
 	"context"
 	"log/slog"
+	"time"
 
 	"gorm.io/gorm"
 
@@ -22,18 +23,21 @@ type Dispatcher struct {
 	queue   chan func(ctx context.Context)
 	stop    context.CancelFunc
 	stopped chan struct{}
+	// coalescer belongs to the worker.
+	coalescer coalescer
 }
 
 // NewDispatcher starts a dispatcher. The caller must Close it.
 func NewDispatcher(db *database.DB, gateway PushGateway, logger *slog.Logger) *Dispatcher {
 	ctx, stop := context.WithCancel(context.Background())
 	dispatcher := &Dispatcher{
-		db:      db,
-		gateway: gateway,
-		logger:  logger,
-		queue:   make(chan func(context.Context), dispatchQueueLength),
-		stop:    stop,
-		stopped: make(chan struct{}),
+		db:        db,
+		gateway:   gateway,
+		logger:    logger,
+		queue:     make(chan func(context.Context), dispatchQueueLength),
+		stop:      stop,
+		stopped:   make(chan struct{}),
+		coalescer: coalescer{},
 	}
 	go func() {
 		defer close(dispatcher.stopped)
@@ -48,7 +52,7 @@ func (dispatcher *Dispatcher) Enqueue(notices []model.Notice) {
 		return
 	}
 	select {
-	case dispatcher.queue <- func(ctx context.Context) { dispatcher.dispatch(ctx, notices) }:
+	case dispatcher.queue <- func(ctx context.Context) { dispatcher.submit(ctx, notices) }:
 	default:
 		dispatcher.logger.Warn("notification queue is full", "droppedCount", len(notices))
 	}
@@ -62,7 +66,10 @@ func (dispatcher *Dispatcher) Flush(ctx context.Context) error {
 	}
 	flushed := make(chan struct{})
 	select {
-	case dispatcher.queue <- func(context.Context) { close(flushed) }:
+	case dispatcher.queue <- func(ctx context.Context) {
+		dispatcher.endInterval(ctx)
+		close(flushed)
+	}:
 	case <-dispatcher.stopped:
 	}
 	select {
@@ -76,6 +83,24 @@ func (dispatcher *Dispatcher) Flush(ctx context.Context) error {
 func (dispatcher *Dispatcher) Close() {
 	dispatcher.stop()
 	<-dispatcher.stopped
+}
+
+func (dispatcher *Dispatcher) submit(ctx context.Context, notices []model.Notice) {
+	if len(dispatcher.coalescer) == 0 {
+		time.AfterFunc(throttleInterval/2, func() {
+			select {
+			case dispatcher.queue <- dispatcher.endInterval:
+			case <-ctx.Done():
+			}
+		})
+	}
+	for _, notice := range notices {
+		dispatcher.dispatch(ctx, dispatcher.coalescer.submit(notice))
+	}
+}
+
+func (dispatcher *Dispatcher) endInterval(ctx context.Context) {
+	dispatcher.dispatch(ctx, dispatcher.coalescer.endInterval())
 }
 
 func (dispatcher *Dispatcher) dispatch(ctx context.Context, notices []model.Notice) {

@@ -32,7 +32,11 @@ func Notify(tx *database.Tx, notice model.Notice) {
 
 // NotifyMembers announces a new message to the other members, as a mention to those it mentions.
 func NotifyMembers(tx *database.Tx, row model.Message) {
-	Notify(tx, model.Notice{Kind: api.NotificationKindMessage, RoomID: row.RoomID, MessageID: row.ID, CreatedAt: row.CreatedAt})
+	notice := model.Notice{Kind: api.NotificationKindMessage, RoomID: row.RoomID, MessageID: row.ID, CreatedAt: row.CreatedAt}
+	if len(row.Mentions) == 0 {
+		notice.ReplaceableBySenderID = row.SenderID
+	}
+	Notify(tx, notice)
 }
 
 // NotifyUsers notifies userIDs of a message with the default template of kind.

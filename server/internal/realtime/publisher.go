@@ -17,6 +17,9 @@ import (
 // publishQueueLength is how many commits may await publication before the next write has to wait.
 const publishQueueLength = 256
 
+// maxMergedChangeCount bounds the changes to which another waiting commit is added.
+const maxMergedChangeCount = 128
+
 // Publisher emits committed changes to the connected users who may see them, in commit order.
 type Publisher struct {
 	db      *database.DB
@@ -25,13 +28,6 @@ type Publisher struct {
 	queue   chan model.ChangeSet
 	closing chan struct{}
 	stopped chan struct{}
-}
-
-// emission is one event with its recipients.
-type emission struct {
-	userIDs []string
-	event   string
-	payload any
 }
 
 // NewPublisher starts a publisher. Register its Enqueue method as db's commit listener.
@@ -67,17 +63,27 @@ func (publisher *Publisher) run() {
 	for {
 		select {
 		case changes := <-publisher.queue:
-			publisher.publish(changes)
+			publisher.publish(publisher.appendQueued(changes))
 		case <-publisher.closing:
 			return
 		}
 	}
 }
 
+// appendQueued adds waiting commits to changes, so that they share queries and network writes.
+func (publisher *Publisher) appendQueued(changes model.ChangeSet) model.ChangeSet {
+	for len(publisher.queue) > 0 && len(changes.Room)+len(changes.User) < maxMergedChangeCount {
+		next := <-publisher.queue
+		changes.Room = append(changes.Room, next.Room...)
+		changes.User = append(changes.User, next.User...)
+	}
+	return changes
+}
+
 // publish reads content and recipients from one snapshot, so a removed member receives nothing
 // that was written after the removal.
 func (publisher *Publisher) publish(changes model.ChangeSet) {
-	emissions, err := database.Read(context.Background(), publisher.db, func(tx *gorm.DB) ([]emission, error) {
+	emissions, err := database.Read(context.Background(), publisher.db, func(tx *gorm.DB) ([]Emission, error) {
 		roomEmissions, err := loadRoomEmissions(tx, changes.Room)
 		if err != nil {
 			return nil, err
@@ -89,12 +95,10 @@ func (publisher *Publisher) publish(changes model.ChangeSet) {
 		publisher.logger.Error("changes were not published; clients fetch them at the next seq gap", "error", err)
 		return
 	}
-	for _, emission := range emissions {
-		publisher.hub.EmitToUsers(emission.userIDs, emission.event, emission.payload)
-	}
+	publisher.hub.EmitBatch(emissions)
 }
 
-func loadRoomEmissions(tx *gorm.DB, entries []model.RoomChange) ([]emission, error) {
+func loadRoomEmissions(tx *gorm.DB, entries []model.RoomChange) ([]Emission, error) {
 	changes, err := timeline.LoadRoomChanges(tx, entries)
 	if err != nil {
 		return nil, err
@@ -107,7 +111,7 @@ func loadRoomEmissions(tx *gorm.DB, entries []model.RoomChange) ([]emission, err
 		return nil, err
 	}
 	memberIDsByRoom := map[string][]string{}
-	var emissions []emission
+	var emissions []Emission
 	for _, change := range changes {
 		if _, isLoaded := memberIDsByRoom[change.RoomID]; !isLoaded {
 			if memberIDsByRoom[change.RoomID], err = membership.ListViewerIDs(tx, change.RoomID); err != nil {
@@ -121,29 +125,29 @@ func loadRoomEmissions(tx *gorm.DB, entries []model.RoomChange) ([]emission, err
 }
 
 // buildRoomEmissions sends change whole to memberIDs, and without its message to those in hiderIDs.
-func buildRoomEmissions(change api.RoomChange, memberIDs, hiderIDs []string) []emission {
-	whole := emission{userIDs: memberIDs, event: string(change.Type), payload: change}
+func buildRoomEmissions(change api.RoomChange, memberIDs, hiderIDs []string) []Emission {
+	whole := Emission{UserIDs: memberIDs, Event: string(change.Type), Payload: change}
 	if len(hiderIDs) == 0 {
-		return []emission{whole}
+		return []Emission{whole}
 	}
-	redacted := emission{event: whole.event, payload: timeline.RemoveMessage(change)}
-	whole.userIDs = nil
+	redacted := Emission{Event: whole.Event, Payload: timeline.RemoveMessage(change)}
+	whole.UserIDs = nil
 	for _, memberID := range memberIDs {
 		if slices.Contains(hiderIDs, memberID) {
-			redacted.userIDs = append(redacted.userIDs, memberID)
+			redacted.UserIDs = append(redacted.UserIDs, memberID)
 		} else {
-			whole.userIDs = append(whole.userIDs, memberID)
+			whole.UserIDs = append(whole.UserIDs, memberID)
 		}
 	}
-	return []emission{whole, redacted}
+	return []Emission{whole, redacted}
 }
 
-func (publisher *Publisher) loadUserEmissions(tx *gorm.DB, entries []model.UserChange) ([]emission, error) {
+func (publisher *Publisher) loadUserEmissions(tx *gorm.DB, entries []model.UserChange) ([]Emission, error) {
 	entriesByUser := map[string][]model.UserChange{}
 	for _, entry := range entries {
 		entriesByUser[entry.UserID] = append(entriesByUser[entry.UserID], entry)
 	}
-	var emissions []emission
+	var emissions []Emission
 	for userID, userEntries := range entriesByUser {
 		if !publisher.hub.IsUserConnected(userID) {
 			continue
@@ -153,7 +157,7 @@ func (publisher *Publisher) loadUserEmissions(tx *gorm.DB, entries []model.UserC
 			return nil, err
 		}
 		for _, change := range changes {
-			emissions = append(emissions, emission{userIDs: []string{userID}, event: string(change.Type), payload: change})
+			emissions = append(emissions, Emission{UserIDs: []string{userID}, Event: string(change.Type), Payload: change})
 		}
 	}
 	return emissions, nil
