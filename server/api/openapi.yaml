@@ -12,6 +12,29 @@ info:
     handshake's `auth.token`. Every `RoomChange` and `UserChange` is emitted under the event name
     in its `type`. A `Notification` is emitted as `notification`, and the client acknowledges it.
 
+    The other socket events are below. A client that requests an acknowledgement gets `{result}`,
+    `{}` when the table names no result, or `{error}` with an `Error`. `CallSession` has the rules
+    of calls.
+
+    | Client emits | Payload | Result |
+    |---|---|---|
+    | `call:invite` | `CallInviteRequest` | `CallSession` |
+    | `call:join` | `CallRequest` | `CallSession` |
+    | `call:end` | `CallRequest` | |
+    | `call:mute` | `CallMuteRequest` | |
+    | `call:signal` | `CallSignal` | |
+    | `call:sync` | `{}` | `CallSyncResult` |
+    | `typing:start` | `TypingRequest` | |
+
+    | Server emits | Payload | To |
+    |---|---|---|
+    | `call:invite` | `CallSession` | Each device that must ring |
+    | `call:join` | `CallSession` | Each participating device, after any change of the call |
+    | `call:end` | `CallSession` with `endReason` | Each device that stops ringing or participating |
+    | `call:signal` | `CallSignal` | The device of `toPeerId` |
+    | `typing:update` | `TypingUpdate` | The room's members |
+    | `read:update` | `ReadMarkerList` | The room's members |
+
     Text ranges (`start`, `length`) count UTF-16 code units. An optional array is absent when it is
     empty, and an optional boolean when it is false.
 security:
@@ -431,6 +454,21 @@ paths:
   /messages/{messageId}:
     parameters:
       - $ref: '#/components/parameters/MessageId'
+    patch:
+      operationId: editMessage
+      summary: Replaces the text and mentions of the caller's own message. Idempotent.
+      description: |
+        Safe to queue offline. Offer it only for kind `text` without `forwarded`, `importance` or
+        `deletedForAll`. It sets `editedAt`, screens links again, and notifies only newly mentioned
+        users. Quotes and the pin get their own changes. Refusals: `sender_required`,
+        `message_important`, `message_not_editable` and `message_unavailable` (deleted).
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/EditMessageRequest' } }
+      responses:
+        '200': { $ref: '#/components/responses/Message' }
+        default: { $ref: '#/components/responses/Error' }
     delete:
       operationId: deleteMessage
       summary: Erases a message for everyone. Only its sender may (`sender_required`). Idempotent.
@@ -848,6 +886,9 @@ paths:
     post:
       operationId: addAlbumPhotos
       summary: Appends images, up to 1,000 (`album_full`), skipping those it has. Any member may.
+      description: |
+        To save a chat photo, pass its attachment's `id`, without an upload. It may come from any of
+        the caller's rooms, and stays in the album when its message is deleted.
       requestBody:
         required: true
         content:
@@ -1184,6 +1225,147 @@ paths:
             application/json: { schema: { $ref: '#/components/schemas/DesktopLinkStatus' } }
         default: { $ref: '#/components/responses/Error' }
 
+  /rooms/{roomId}/games:
+    parameters:
+      - $ref: '#/components/parameters/RoomId'
+    post:
+      operationId: createGame
+      summary: Posts a game invitation. Repeating a `clientMessageId` returns the stored message.
+      description: |
+        The inviter is player 0. Refusals: `member_required`, `user_is_self`, `user_blocked` (the
+        caller has blocked the opponent), `user_unavailable` (the reverse; do not name a block) and
+        `invalid_value` (a `variant` that the game lacks).
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/CreateGameRequest' } }
+      responses:
+        '200': { $ref: '#/components/responses/Message' }
+        default: { $ref: '#/components/responses/Error' }
+  /games/{messageId}:
+    parameters:
+      - $ref: '#/components/parameters/MessageId'
+    get:
+      operationId: getGame
+      summary: Returns the game as the caller sees it. The user change `game:move` keeps it current.
+      description: |
+        A game's ID is that of its card's message. Every `/games` operation needs one of its two
+        players (`player_required`), and gives `message_unavailable` once the card is deleted.
+      responses:
+        '200': { $ref: '#/components/responses/GameSession' }
+        default: { $ref: '#/components/responses/Error' }
+  /games/{messageId}/actions:
+    parameters:
+      - $ref: '#/components/parameters/MessageId'
+    post:
+      operationId: addGameAction
+      summary: Accepts, declines, cancels or resigns. Repeating an action changes nothing.
+      description: |
+        Refusals: `game_action_invalid` (wrong player or status), and for `accept` also
+        `user_blocked` and `user_unavailable`.
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/GameActionRequest' } }
+      responses:
+        '200': { $ref: '#/components/responses/GameSession' }
+        default: { $ref: '#/components/responses/Error' }
+  /games/{messageId}/moves:
+    parameters:
+      - $ref: '#/components/parameters/MessageId'
+    post:
+      operationId: addGameMove
+      summary: Makes one move. A refused move changes nothing. Do not queue it offline.
+      description: |
+        Refusals, in this order: `game_not_playing`, `game_version_stale` (also for a repeated
+        request), `game_out_of_turn`, `game_move_illegal`; and `user_blocked` or `user_unavailable`
+        after a block. After any of the first three, fetch the game again. While both players are
+        active, as in battleship placement, the opponent's moves do not make a version stale.
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/GameMoveRequest' } }
+      responses:
+        '200': { $ref: '#/components/responses/GameSession' }
+        default: { $ref: '#/components/responses/Error' }
+  /games/{messageId}/rematch:
+    parameters:
+      - $ref: '#/components/parameters/MessageId'
+    post:
+      operationId: createRematch
+      summary: Invites the other player of a finished game, with the sides swapped. Idempotent.
+      description: |
+        Returns the new game. When the other player's rematch invitation is open, it accepts that
+        one; when the rematch has started, it returns it. Refusals: `game_action_invalid` (not
+        finished) and those of `createGame`.
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/RematchRequest' } }
+      responses:
+        '200': { $ref: '#/components/responses/GameSession' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /messages/{messageId}/reaction:
+    parameters:
+      - $ref: '#/components/parameters/MessageId'
+    put:
+      operationId: setReaction
+      summary: Sets, replaces or removes the caller's one reaction. Any member may. Idempotent.
+      description: |
+        Safe to queue offline. Members get a `message:update` and no notification. A deleted or
+        system message gives `message_unavailable`.
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/ReactionRequest' } }
+      responses:
+        '200': { $ref: '#/components/responses/Message' }
+        default: { $ref: '#/components/responses/Error' }
+  /rooms/{roomId}/read-markers:
+    parameters:
+      - $ref: '#/components/parameters/RoomId'
+    get:
+      operationId: listReadMarkers
+      summary: Returns the other members' read markers.
+      description: |
+        Markers are in no log. Fetch them when the room opens, after a reconnection, and after a
+        `member:update` or `block:update`. In between, merge each `read:update`.
+      responses:
+        '200':
+          description: The markers.
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/ReadMarkerList' } }
+        default: { $ref: '#/components/responses/Error' }
+  /search/messages:
+    get:
+      operationId: searchMessages
+      summary: Finds a literal substring in the text and file names of messages, newest first.
+      description: |
+        It matches like `searchRoom`, and a blank query has no results. It leaves out hidden and
+        deleted messages, and rooms that are not in the caller's list. To show a result in context,
+        pass its `seq` as `around`. Results are not kept current by changes.
+      parameters:
+        - { name: query, in: query, required: true, schema: { type: string, maxLength: 200 } }
+        - name: roomId
+          in: query
+          description: All of the caller's rooms when omitted.
+          schema: { type: string }
+        - name: cursor
+          in: query
+          description: The previous page's `nextCursor`.
+          schema: { type: string, maxLength: 200 }
+        - name: limit
+          in: query
+          description: 30 when omitted.
+          schema: { type: integer, minimum: 1, maximum: 100 }
+      responses:
+        '200':
+          description: One page of matches.
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/MessageSearchPage' } }
+        default: { $ref: '#/components/responses/Error' }
+
 components:
   securitySchemes:
     session: { type: http, scheme: bearer }
@@ -1229,6 +1411,9 @@ components:
     Message:
       description: The message in its current state.
       content: { application/json: { schema: { $ref: '#/components/schemas/Message' } } }
+    GameSession:
+      description: The game as the caller sees it.
+      content: { application/json: { schema: { $ref: '#/components/schemas/GameSession' } } }
 
   schemas:
     Error:
@@ -1332,6 +1517,26 @@ components:
         - contact_code_invalid
         - invite_invalid
         - desktop_link_invalid
+        # Calls and games
+        - user_unavailable
+        - call_not_found
+        - call_ended
+        - call_full
+        - call_in_progress
+        - call_answered_elsewhere
+        - call_peer_unavailable
+        - player_required
+        - game_action_invalid
+        - game_not_playing
+        - game_version_stale
+        - game_out_of_turn
+        - game_move_illegal
+        # Voice messages, forwarding and editing
+        - audio_required
+        - voice_too_long
+        - message_not_forwardable
+        - message_not_editable
+        - message_important
 
     Language: { type: string, enum: [th, en] }
     UserStatus: { type: string, enum: [available, busy, meeting, on_call] }
@@ -1419,6 +1624,7 @@ components:
         displayName: { type: string, description: Empty until Profile Setup. }
         avatarId: { type: string, description: The attachment that is the profile photo. }
         status: { $ref: '#/components/schemas/UserStatus' }
+        pickedStatus: { $ref: '#/components/schemas/UserStatus' } # Present during a call, when `status` is `on_call`.
         language: { $ref: '#/components/schemas/Language' }
         createdAt: { type: string, format: date-time }
         version: { $ref: '#/components/schemas/UserVersion' }
@@ -1619,7 +1825,11 @@ components:
         `media` has only images and videos, and `file` any other attachments. Both can have `text`.
         For `handover` and `approval`, `text` is the title or subject and `attachments` holds the
         card's photos or files, which the media lists leave out.
-      enum: [text, media, file, system, handover, approval]
+
+        `voice` has `voice` and one audio attachment, which the media lists leave out. `call_invite`
+        has `call`, and `game` has `game`; `message:update` keeps both current. These three have no
+        `text`, so a preview shows a label for the kind.
+      enum: [text, media, file, system, handover, approval, voice, call_invite, game]
     Message:
       type: object
       description: A message is the same for every member.
@@ -1645,9 +1855,21 @@ components:
         importance: { $ref: '#/components/schemas/Importance' }
         handover: { $ref: '#/components/schemas/Handover' }
         approval: { $ref: '#/components/schemas/Approval' }
+        call: { $ref: '#/components/schemas/Call' }
+        game: { $ref: '#/components/schemas/Game' }
+        voice: { $ref: '#/components/schemas/Voice' }
+        reactions:
+          type: array
+          description: One entry for each type in use, in the order of first use.
+          items: { $ref: '#/components/schemas/Reaction' }
+        forwarded:
+          type: boolean
+          description: It is a copy of another message, whose sender and room are not disclosed.
+          x-go-type-skip-optional-pointer: true
+        editedAt: { type: string, format: date-time, description: The last edit. Show "edited". }
         deletedForAll:
           type: boolean
-          description: When true, `kind` is `text` and there is no text, attachment, quote, card or importance.
+          description: When true, `kind` is `text` and there is no content, reaction or mark of any sort.
           x-go-type-skip-optional-pointer: true
         system: { $ref: '#/components/schemas/SystemEvent' }
         createdAt: { type: string, format: date-time }
@@ -1820,6 +2042,15 @@ components:
           maxItems: 20
           description: The options of the element of `attachmentIds` at the same index.
           items: { $ref: '#/components/schemas/AttachmentOptions' }
+        voice: { $ref: '#/components/schemas/Voice' }
+        forwardedFromId:
+          type: string
+          description: |
+            Forwards a `text`, `media`, `file` or `voice` message of one of the sender's rooms
+            (`message_not_forwardable`, `message_not_found`, `message_unavailable`). Send one
+            request per target room, each with its own `clientMessageId`; all other fields are
+            ignored. The copy has the text, attachments and `voice`, and no mentions, quote,
+            importance or reactions. It outlives the original.
 
     AttachmentKind:
       type: string
@@ -1875,8 +2106,14 @@ components:
         | `reminder` | It still does. Offer Confirm | Yes |
         | `unconfirmed` | To its sender and marker: who is missing after the eighth reminder | Yes |
         | `task` | A handover or approval needs the recipient, or has an outcome for them | Yes |
+        | `call` | A direct call rings; `messageId` is its ID. Drop it 45 s after `createdAt`. A `withdraw` follows when it stops | Yes |
+        | `missed_call` | A direct call was missed, or came while the recipient was busy | Yes |
+        | `game` | An invitation, its acceptance, the result, or the turn after a pause of 2 minutes | No |
         | `withdraw` | Shows nothing and removes notifications | Yes |
-      enum: [message, mention, important, reminder, unconfirmed, task, withdraw]
+
+        A group call posts an ordinary `message` notification.
+      enum:
+        [message, mention, important, reminder, unconfirmed, task, call, missed_call, game, withdraw]
     Notification:
       type: object
       description: |
@@ -1980,6 +2217,7 @@ components:
         - message:hide
         - task:update
         - block:update
+        - game:move
     UserChange:
       type: object
       description: |
@@ -1995,6 +2233,7 @@ components:
         | `message:hide` | Message | `roomId`. Remove the message from the cache, and ignore copies of it in responses that were in flight. A `membership:update` follows |
         | `task:update` | Message | `tasks` and `users`. They replace all cached tasks of that message; absent means none |
         | `block:update` | User | `profile`, absent when that user is not blocked |
+        | `game:move` | Message | `game`, after any change of one of the user's games. When absent, remove the game |
       required: [log, seq, type, entityId]
       properties:
         log: { type: string, enum: [user] }
@@ -2007,6 +2246,7 @@ components:
         room: { $ref: '#/components/schemas/Room' }
         tasks: { type: array, items: { $ref: '#/components/schemas/Task' } }
         users: { type: array, items: { $ref: '#/components/schemas/Profile' } }
+        game: { $ref: '#/components/schemas/GameSession' }
     UserChangePage:
       type: object
       required: [changes, hasMore]
@@ -2613,3 +2853,405 @@ components:
       properties:
         state: { $ref: '#/components/schemas/DesktopLinkState' }
         session: { $ref: '#/components/schemas/Session' } # Present when it is `approved`.
+
+    CallState:
+      type: string
+      description: |
+        A direct call is `ringing` for up to 45 seconds, then `active` and `ended`; or `declined`; or
+        `missed` (no answer, or the caller hung up); or `busy` at once. A group call is `active`
+        from its start, and `ended` when its last participant leaves.
+      enum: [ringing, active, ended, missed, declined, busy]
+    Call:
+      type: object
+      description: |
+        The line in a direct chat, or the card in a group. Offer Join while a group call is `active`.
+        Deleting its message ends the call.
+      required: [id, roomId, kind, state, startedBy, startedAt, participantIds, attendeeIds]
+      properties:
+        id: { type: string, description: The ID of its message. }
+        roomId: { type: string }
+        kind: { $ref: '#/components/schemas/RoomType' }
+        state: { $ref: '#/components/schemas/CallState' }
+        startedBy: { type: string }
+        calleeId: { type: string, description: Direct calls only. }
+        startedAt: { type: string, format: date-time }
+        answeredAt: { type: string, format: date-time, description: When it became `active`. }
+        endedAt: { type: string, format: date-time }
+        durationSec: { type: integer, description: Present when it is `ended`. }
+        participantIds:
+          type: array
+          description: The users who are in it now, at most 8.
+          items: { type: string }
+        attendeeIds:
+          type: array
+          description: The users who have been in it.
+          items: { type: string }
+    CallParticipant:
+      type: object
+      required: [peerId, userId, muted, connected]
+      properties:
+        peerId: { type: string, description: New with each join. Key peer connections by it. }
+        userId: { type: string }
+        muted: { type: boolean }
+        connected:
+          type: boolean
+          description: False while its socket is away. It is dropped after 30 seconds of that.
+    CallEndReason:
+      type: string
+      description: |
+        | Reason | Meaning |
+        |---|---|
+        | `ended` | The call is over; `call.state` says how |
+        | `left` | This device left a group call that goes on |
+        | `answered_elsewhere` | Another device of this user answered or took over |
+        | `removed` | Removal from the room, a block or a 30-second disconnection |
+      enum: [ended, left, answered_elsewhere, removed]
+    CallSession:
+      type: object
+      description: |
+        A call as one device sees it, whole in every event and result. Ignore a copy whose `version`
+        is lower than one already applied for that `call.id`. With `endReason`, stop ringing, close
+        all peer connections and release the microphone. Otherwise the device participates if
+        `selfPeerId` is present, and must ring if it is absent.
+
+        **Start.** Get the microphone first. `call:invite` starts a call, or joins the room's live
+        one, so two users who call each other at once get one `active` call; the device may ring
+        for an instant before its result arrives. A busy callee gives a result with state `busy` and
+        an `endReason`. `call:join` answers a direct call or joins a group call. In a group, joining
+        from a second device moves the call there. Refusals: `room_not_found`, `call_not_found`,
+        `call_ended`, `call_full`, `call_in_progress` (the user is in another call),
+        `call_answered_elsewhere`, `user_not_found` (deleted), `user_blocked` (the user has blocked
+        the callee or a participant), `user_unavailable` (the reverse; do not name a block) and
+        `rate_limited`.
+
+        **End.** `call:end` declines, cancels or leaves, and is idempotent. Leaving a direct call
+        ends it. It changes nothing on a device that neither rings nor participates. A user who
+        blocks another participant leaves the call.
+
+        **Offers.** Keep one peer connection for each other element of `participants`, and close
+        those whose `peerId` is gone. Of each pair, the one later in `participants` makes every
+        offer, so a joiner offers to everyone and a callee offers to the caller. If `selfPeerId`
+        changes, close all peer connections and start again. Queue candidates until the remote
+        description is set, and signals until the session that names their sender is applied.
+
+        **Recovery.** To restart ICE, the offering side sends a new offer, and the other side sends
+        `restart` to ask for one. Signals are not stored, so do this for each peer connection that
+        is not connected when the device's socket returns or a peer becomes `connected` again. Calls
+        survive a server restart under the 30-second rule. A device that connects gets `call:invite`
+        or `call:join` for its call. Also emit `call:sync` after each connection: without `session`,
+        the local call is over. Send `call:mute` again if `muted` differs. An app that is listed as
+        a participant but has lost its call, as after a crash, must emit `call:end`, or `call:join`
+        for a new `peerId`.
+      required: [call, version, participants, users]
+      properties:
+        call: { $ref: '#/components/schemas/Call' }
+        version: { type: integer, format: int64 }
+        participants:
+          type: array
+          description: In joining order.
+          items: { $ref: '#/components/schemas/CallParticipant' }
+        selfPeerId: { type: string }
+        ice: { $ref: '#/components/schemas/IceConfiguration' } # Present with `selfPeerId`.
+        endReason: { $ref: '#/components/schemas/CallEndReason' }
+        users: { $ref: '#/components/schemas/ReferencedProfiles' }
+    IceConfiguration:
+      type: object
+      description: |
+        An `RTCConfiguration`. `iceServers` is empty when the operator has set none. Credentials
+        last 24 hours.
+      required: [iceServers, iceTransportPolicy]
+      properties:
+        iceServers: { type: array, items: { $ref: '#/components/schemas/IceServer' } }
+        iceTransportPolicy: { $ref: '#/components/schemas/IceTransportPolicy' }
+    IceTransportPolicy: { type: string, enum: [all, relay] }
+    IceServer:
+      type: object
+      required: [urls]
+      properties:
+        urls: { type: array, items: { type: string } }
+        username: { type: string }
+        credential: { type: string }
+    CallInviteRequest:
+      type: object
+      required: [roomId]
+      properties:
+        roomId: { type: string }
+    CallRequest:
+      type: object
+      required: [callId]
+      properties:
+        callId: { type: string }
+    CallMuteRequest:
+      type: object
+      description: Only a participating device may send it (`call_not_found`). A join starts unmuted.
+      required: [callId, muted]
+      properties:
+        callId: { type: string }
+        muted: { type: boolean }
+    CallSignalType: { type: string, enum: [offer, answer, candidate, restart] }
+    CallSignal:
+      type: object
+      description: |
+        Relayed in order between two participating devices. Refusals: `call_not_found` (this device
+        does not participate) and `call_peer_unavailable` (the peer has left or is disconnected).
+      required: [callId, toPeerId, type]
+      properties:
+        callId: { type: string }
+        toPeerId: { type: string }
+        fromPeerId: { type: string, description: Always set by the server. }
+        type: { $ref: '#/components/schemas/CallSignalType' }
+        sdp: { type: string, maxLength: 32000, description: For `offer` and `answer`. }
+        candidate: { $ref: '#/components/schemas/IceCandidate' }
+    IceCandidate:
+      type: object
+      required: [candidate]
+      properties:
+        candidate: { type: string, maxLength: 2000 }
+        sdpMid: { type: string, maxLength: 100, nullable: true }
+        sdpMLineIndex: { type: integer, nullable: true }
+    CallSyncResult:
+      type: object
+      properties:
+        session: { $ref: '#/components/schemas/CallSession' } # Absent when the device neither rings nor participates.
+
+    GameName:
+      type: string
+      enum:
+        - checkers
+        - othello
+        - gomoku
+        - tic_tac_toe
+        - connect_four
+        - dots_and_boxes
+        - mancala
+        - battleship
+        - nine_mens_morris
+        - chinese_chess
+    GameVariant:
+      type: string
+      description: Checkers only, where it defaults to `english`.
+      enum: [english, thai]
+    GameStatus: { type: string, enum: [invited, playing, finished, declined, cancelled] }
+    GameAction:
+      type: string
+      description: |
+        | Action | Who | From | To |
+        |---|---|---|---|
+        | `accept` | Opponent | `invited` | `playing` |
+        | `decline` | Opponent | `invited` | `declined` |
+        | `cancel` | Inviter | `invited` | `cancelled` |
+        | `resign` | Either | `playing` | `finished` |
+
+        A player who leaves the room cancels an invitation, or resigns.
+      enum: [accept, decline, cancel, resign]
+    Game:
+      type: object
+      description: The card, which every member sees. Only its players can open the board.
+      required: [id, roomId, name, status, inviterId, opponentId, playerIds, turnUserIds]
+      properties:
+        id: { type: string, description: The ID of its message. }
+        roomId: { type: string }
+        name: { $ref: '#/components/schemas/GameName' }
+        variant: { $ref: '#/components/schemas/GameVariant' }
+        status: { $ref: '#/components/schemas/GameStatus' }
+        inviterId: { type: string }
+        opponentId: { type: string, description: The invited user. }
+        playerIds:
+          type: array
+          description: The users of player 0 and player 1.
+          items: { type: string }
+        turnUserIds:
+          type: array
+          description: Who can move. Both in battleship placement, and none unless it is `playing`.
+          items: { type: string }
+        winnerId: { type: string, description: Absent from a `finished` game that is a draw. }
+        endReason: { $ref: '#/components/schemas/GameEndReason' }
+        rematchId: { type: string, description: The latest rematch of this game. }
+    GameSession:
+      type: object
+      description: A game as one player sees it. Of two copies, the higher `version` is current.
+      required: [game, version, users]
+      properties:
+        game: { $ref: '#/components/schemas/Game' }
+        version: { type: integer, format: int64 }
+        view: { $ref: '#/components/schemas/GameView' } # Present when it is `playing` or `finished`.
+        users: { $ref: '#/components/schemas/ReferencedProfiles' }
+    GameEndReason:
+      type: string
+      enum:
+        - resignation
+        - line
+        - board_full
+        - score
+        - no_pieces
+        - too_few_pieces
+        - no_moves
+        - fleet_sunk
+        - checkmate
+        - perpetual_check
+        - repetition
+        - move_limit
+    GamePhase: { type: string, enum: [placement, play, finished] }
+    GameMove:
+      type: array
+      description: A path of cell indexes, or one button code (-1 pass, -2 shuffle, -3 ready).
+      maxItems: 64
+      items: { type: integer }
+    GameCapture:
+      type: object
+      required: [index, value]
+      properties:
+        index: { type: integer }
+        value: { type: integer }
+    GameMoveRecord:
+      type: object
+      required: [player, path]
+      properties:
+        player: { type: integer }
+        path: { $ref: '#/components/schemas/GameMove' }
+        captures: { type: array, items: { $ref: '#/components/schemas/GameCapture' } }
+        affectedCells: { type: array, items: { type: integer } }
+        sweeps: { type: array, items: { $ref: '#/components/schemas/GameCapture' } }
+        isPromotion: { type: boolean, x-go-type-skip-optional-pointer: true }
+    GameOutcome:
+      type: object
+      required: [winner, reason]
+      properties:
+        winner: { type: integer, description: A player index or -1 for a draw. }
+        reason: { $ref: '#/components/schemas/GameEndReason' }
+    GameView:
+      type: object
+      description: Each package in server/internal/game documents its cells and moves.
+      required: [viewer, phase, activePlayers, cells, legalMoves]
+      properties:
+        viewer: { type: integer }
+        phase: { $ref: '#/components/schemas/GamePhase' }
+        activePlayers: { type: array, items: { type: integer } }
+        cells: { type: array, items: { type: integer } }
+        legalMoves: { type: array, items: { $ref: '#/components/schemas/GameMove' } }
+        lastMove: { $ref: '#/components/schemas/GameMoveRecord' }
+        outcome: { $ref: '#/components/schemas/GameOutcome' }
+        scores: { type: array, items: { type: integer } }
+        reserves: { type: array, items: { type: integer } }
+        winningCells: { type: array, items: { type: integer } }
+        checkedCells: { type: array, items: { type: integer } }
+        ships: { type: array, items: { type: array, items: { type: integer } } }
+    CreateGameRequest:
+      type: object
+      required: [clientMessageId, name, opponentId]
+      properties:
+        clientMessageId: { $ref: '#/components/schemas/ClientMessageId' }
+        name: { $ref: '#/components/schemas/GameName' }
+        variant: { $ref: '#/components/schemas/GameVariant' }
+        opponentId: { type: string, description: Another member; in a direct room the peer. }
+    GameActionRequest:
+      type: object
+      required: [action]
+      properties:
+        action: { $ref: '#/components/schemas/GameAction' }
+    GameMoveRequest:
+      type: object
+      required: [version, move]
+      properties:
+        version: { type: integer, format: int64, description: That of the session on screen. }
+        move: { $ref: '#/components/schemas/GameMove' }
+    RematchRequest:
+      type: object
+      required: [clientMessageId]
+      properties:
+        clientMessageId: { $ref: '#/components/schemas/ClientMessageId' }
+
+    Voice:
+      type: object
+      description: |
+        Makes a message a voice message. Upload the recording like any file, and send it as the only
+        element of `attachmentIds`; `text` is ignored. It must be AAC in MP4 or, from a browser, PCM
+        WAV (`audio_required`). Both download inline, with ranges. Stop recording at 5 minutes;
+        more than a second over gives `voice_too_long`.
+      required: [durationMs, waveform]
+      properties:
+        durationMs: { type: integer, minimum: 1 }
+        waveform:
+          type: array
+          description: Evenly spaced loudness levels.
+          minItems: 1
+          maxItems: 100
+          items: { type: integer, minimum: 0, maximum: 100 }
+    ReactionType:
+      type: string
+      description: In order 👍 ❤️ 😂 😮 😢 🙏.
+      enum: [like, love, laugh, surprised, sad, thanks]
+    Reaction:
+      type: object
+      required: [type, userIds]
+      properties:
+        type: { $ref: '#/components/schemas/ReactionType' }
+        userIds:
+          type: array
+          description: Earliest first. The client leaves out the users whom the viewer has blocked.
+          items: { type: string }
+    ReactionRequest:
+      type: object
+      description: Omit `type` to remove the reaction.
+      properties:
+        type: { $ref: '#/components/schemas/ReactionType' }
+    EditMessageRequest:
+      type: object
+      required: [text]
+      properties:
+        text: { type: string, maxLength: 10000, description: Stored verbatim. It must not be blank. }
+        mentions: { type: array, maxItems: 200, items: { $ref: '#/components/schemas/Mention' } }
+    ReadMarker:
+      type: object
+      description: |
+        The user has read a message when `seq` is at least the message's, `joinedAt` is not after
+        its `createdAt`, and they are not its sender. Show receipts on the viewer's own messages.
+      required: [userId, seq, joinedAt]
+      properties:
+        userId: { type: string }
+        seq: { type: integer, format: int64 }
+        joinedAt: { type: string, format: date-time }
+    ReadMarkerList:
+      type: object
+      description: |
+        A `read:update` holds only the markers that moved, and a room gets at most two a second.
+        Keep the higher `seq` for each user, also against a response that was in flight, and ignore
+        the viewer's own marker. The server leaves out users across a block.
+      required: [roomId, markers, users]
+      properties:
+        roomId: { type: string }
+        markers: { type: array, items: { $ref: '#/components/schemas/ReadMarker' } }
+        users: { $ref: '#/components/schemas/ReferencedProfiles' }
+    TypingRequest:
+      type: object
+      description: Emit it while the user types, at most every 3 seconds. Never queue it.
+      required: [roomId]
+      properties:
+        roomId: { type: string }
+    TypingUpdate:
+      type: object
+      description: |
+        The users who typed since the previous event; a room gets at most two a second. Show each
+        for 6 seconds or until their next `message:new`, and ignore the viewer. The server leaves
+        out users across a block.
+      required: [roomId, users]
+      properties:
+        roomId: { type: string }
+        users: { type: array, items: { $ref: '#/components/schemas/Profile' } }
+    MessageMatch:
+      type: object
+      required: [snippet, isFileName]
+      properties:
+        snippet: { $ref: '#/components/schemas/Snippet' }
+        isFileName: { type: boolean, description: Whether `snippet` is of an attachment's name. }
+    MessageSearchPage:
+      type: object
+      required: [messages, matches, users]
+      properties:
+        messages: { type: array, items: { $ref: '#/components/schemas/Message' } }
+        matches:
+          type: array
+          description: The match in the element of `messages` at the same index.
+          items: { $ref: '#/components/schemas/MessageMatch' }
+        nextCursor: { type: string, description: Absent on the last page. }
+        users: { $ref: '#/components/schemas/ReferencedProfiles' }
