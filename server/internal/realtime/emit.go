@@ -9,7 +9,41 @@ import (
 // EmitToUsers sends event to every connected device of userIDs, which must be distinct. It encodes
 // payload once and never waits for a client. Successive calls arrive in the order they were made.
 func (h *Hub) EmitToUsers(userIDs []string, event string, payload any) {
-	connections := h.registry.findByUsers(userIDs)
+	h.emit(h.registry.findByUsers(userIDs), event, payload)
+}
+
+// EmitToDevice is EmitToUsers for the connections of one device.
+func (h *Hub) EmitToDevice(deviceID, event string, payload any) {
+	h.emit(h.registry.findByDevice(deviceID), event, payload)
+}
+
+// Emission is one event with its recipients, which must be distinct.
+type Emission struct {
+	UserIDs []string
+	Event   string
+	Payload any
+}
+
+// EmitBatch is EmitToUsers for each of emissions, in order. It costs less, because the events of one
+// connection share a network write.
+func (h *Hub) EmitBatch(emissions []Emission) {
+	packetsByConnection := map[*connection][]string{}
+	for _, emission := range emissions {
+		packet, err := encodeEvent("", emission.Event, emission.Payload)
+		if err != nil {
+			h.options.Logger.Error("socket event was not sent", "error", err)
+			continue
+		}
+		for _, connection := range h.registry.findByUsers(emission.UserIDs) {
+			packetsByConnection[connection] = append(packetsByConnection[connection], packet)
+		}
+	}
+	for connection, packets := range packetsByConnection {
+		connection.send(packets...)
+	}
+}
+
+func (h *Hub) emit(connections []*connection, event string, payload any) {
 	if len(connections) == 0 {
 		return
 	}
