@@ -8,7 +8,8 @@ const SERVER_ADDRESS = '127.0.0.1:8080';
 const SERVER_URL = `http://${SERVER_ADDRESS}`;
 const PREVIEW_URL = 'http://127.0.0.1:5173';
 const DESKTOP_URL = `${SERVER_URL}/app/`;
-const DESKTOP_DIRECTORY = 'build/desktop';
+// Separate from the release build in build/desktop.
+const DESKTOP_DIRECTORY = 'build/desktop-dev';
 const METRO_URL = 'http://localhost:8081';
 const POLL_INTERVAL_MS = 500;
 
@@ -45,6 +46,7 @@ ${loginLines.join('\n')}
 }
 
 const serverArgs = `-addr ${SERVER_ADDRESS} -data-dir data -desktop-dir ../${DESKTOP_DIRECTORY}`;
+const desktopArgs = `--watch --mode development --outDir ../${DESKTOP_DIRECTORY}`;
 mkdirSync(DESKTOP_DIRECTORY, { recursive: true });
 
 const { result } = concurrently(
@@ -52,7 +54,10 @@ const { result } = concurrently(
     { name: 'server', command: `go -C server run ./dev ${serverArgs}` },
     { name: 'metro', command: 'react-native start --no-interactive' },
     { name: 'preview', command: 'npm run --silent preview' },
-    { name: 'desktop', command: 'npm run --silent build:desktop -- --watch --logLevel warn' },
+    {
+      name: 'desktop',
+      command: `npm run --silent build:desktop -- ${desktopArgs} --logLevel warn`,
+    },
   ],
   { killOthersOn: ['success', 'failure'], prefixColors: 'auto', padPrefix: true }
 );

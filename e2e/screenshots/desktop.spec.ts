@@ -61,9 +61,9 @@ test('signed in', async ({ capture, crew, openComputer, server, t }) => {
   await waitForImage(getTile(computer, t, { total: 2 }));
   await capture(computer, 'computer-room');
   await getTile(computer, t, { total: 2 }).click();
-  await expect(computer.getByRole('button', { name: t('common.close') })).toBeVisible();
+  await expect(getHeading(computer, ROOM_NAME)).toBeHidden();
   await capture(computer, 'computer-viewer');
-  await pressButton(computer, t('common.close'));
+  await goBack(computer, t);
   await getVisibleText(computer, QUESTION).click({ button: 'right' });
   await capture(computer, 'computer-message-actions');
   await computer.keyboard.press('Escape');

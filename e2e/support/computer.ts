@@ -1,13 +1,8 @@
 import { devices, expect, type BrowserContext, type Page } from '@playwright/test';
-import path from 'node:path';
 
 import { LOCALES } from './app';
 import { collectErrors } from './consoleErrors';
 import { test as phoneTest } from './fixtures';
-import { runCommand } from './globalSetup';
-import { getBuildPaths } from './paths';
-
-const BUILD_TIMEOUT_MS = 300_000;
 
 interface ComputerFixtures {
   /** A browser whose pages fail the test with a console error, such as a CSP violation. */
@@ -16,18 +11,7 @@ interface ComputerFixtures {
   openComputer: () => Promise<Page>;
 }
 
-export const test = phoneTest.extend<ComputerFixtures, { desktopBuild: string }>({
-  desktopBuild: [
-    async ({}, use, { workerIndex }) => {
-      const outputDirectory = path.join(getBuildPaths().desktopDirectory, String(workerIndex));
-      await runCommand('npm', ['run', 'build:desktop', '--', '--outDir', outputDirectory]);
-      await use(outputDirectory);
-    },
-    { scope: 'worker', timeout: BUILD_TIMEOUT_MS },
-  ],
-
-  serverArgs: ({ desktopBuild }, use) => use(['-desktop-dir', desktopBuild]),
-
+export const test = phoneTest.extend<ComputerFixtures>({
   computerContext: async ({ browser, language, theme }, use) => {
     const context = await browser.newContext({
       userAgent: devices['Desktop Chrome'].userAgent,

@@ -40,15 +40,15 @@ export class DevServer {
 
   constructor(
     readonly port: number,
-    readonly dataDirectory: string,
-    private readonly extraArgs: string[]
+    readonly dataDirectory: string
   ) {
     this.url = `http://${LOOPBACK_HOST}:${port}`;
   }
 
   async start(): Promise<void> {
+    const { serverExecutable, desktopDirectory } = getBuildPaths();
     const args = ['-addr', `${LOOPBACK_HOST}:${this.port}`, '-data-dir', this.dataDirectory];
-    const child = spawn(getBuildPaths().serverExecutable, [...args, ...this.extraArgs]);
+    const child = spawn(serverExecutable, [...args, '-desktop-dir', desktopDirectory]);
     for (const stream of [child.stdout, child.stderr]) {
       stream.setEncoding('utf8').on('data', (text: string) => (this.log += text));
     }

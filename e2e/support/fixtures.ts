@@ -24,8 +24,6 @@ export interface OpenAppOptions extends Partial<AppearanceOptions> {
 }
 
 interface Fixtures extends AppearanceOptions {
-  /** Added to the dev server's command line. */
-  serverArgs: string[];
   /** A freshly seeded dev server of this test. */
   server: DevServer;
   api: Api;
@@ -46,11 +44,9 @@ export const test = base.extend<Fixtures>({
   language: ['en', { option: true }],
   theme: ['light', { option: true }],
 
-  serverArgs: ({}, use) => use([]),
-
-  server: async ({ serverArgs }, use, testInfo) => {
+  server: async ({}, use, testInfo) => {
     const dataDirectory = await mkdtemp(path.join(tmpdir(), 'nangan-data-'));
-    const server = new DevServer(await findFreePort(), dataDirectory, serverArgs);
+    const server = new DevServer(await findFreePort(), dataDirectory);
     try {
       await server.start();
       await use(server);

@@ -2,7 +2,7 @@ import path from 'node:path';
 
 export const PROJECT_ROOT = path.resolve(__dirname, '../..');
 
-/** Returns the paths of what this run builds. */
+/** Returns the paths of what the global setup builds for this run. */
 export function getBuildPaths() {
   const buildDirectory = process.env.NANGAN_E2E_BUILD_DIR;
   if (!buildDirectory) {

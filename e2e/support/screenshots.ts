@@ -7,6 +7,7 @@ import { PROJECT_ROOT } from './paths';
 const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'build/screenshots');
 const MAX_ATTEMPT_COUNT = 6;
 const ATTEMPT_INTERVAL_MS = 150;
+const NARROW_VIEWPORT = { width: 320, height: 568 };
 
 /**
  * Saves `page` once two consecutive frames are equal, which is when its transitions have ended.
@@ -24,4 +25,15 @@ export async function captureScreenshot(page: Page, fileName: string): Promise<v
   }
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   await writeFile(path.join(OUTPUT_DIRECTORY, fileName), frame);
+}
+
+type Capture = (page: Page, name: string) => Promise<void>;
+
+/** Captures `page` at the default size and again on the smallest supported phone. */
+export async function captureBothSizes(capture: Capture, page: Page, name: string) {
+  const viewport = page.viewportSize()!;
+  await capture(page, name);
+  await page.setViewportSize(NARROW_VIEWPORT);
+  await capture(page, `${name}-narrow`);
+  await page.setViewportSize(viewport);
 }
