@@ -89,7 +89,7 @@ export async function runMessageAction(
   page: Page,
   t: TFunction,
   text: string,
-  action: MessageAction
+  action: Exclude<MessageAction, 'blockOrReport'>
 ) {
   await openMessageActions(page, t, text);
   await pressButton(page, t(`chat.actions.${action}`));

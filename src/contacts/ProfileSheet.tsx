@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useDirectChat } from '../chat/useDirectChat';
 import { Sheet, SheetAction } from '../components/Sheet';
 import { useSafetySheet } from '../safety/useSafetySheet';
+import { useIsBlocked } from '../users/useBlocks';
 import { useProfile } from '../users/useProfiles';
 import { ProfileSummary } from './ProfileSummary';
 import { useContactActions } from './useContactActions';
@@ -26,6 +27,7 @@ export function ProfileSheet({ userId, onClose, children }: ProfileSheetProps) {
   const { t } = useTranslation();
   const profile = useProfile(userId);
   const isContact = useIsContact(userId);
+  const isBlocked = useIsBlocked(userId);
   const { openDirectChat } = useDirectChat();
   const { addContact, confirmRemoval, confirmationDialog } = useContactActions();
   const { openSafetySheet, safetySheet } = useSafetySheet();
@@ -35,7 +37,7 @@ export function ProfileSheet({ userId, onClose, children }: ProfileSheetProps) {
       {profile && (
         <Sheet visible onClose={onClose}>
           <ProfileSummary profile={profile} />
-          {!profile.deleted && (
+          {!profile.deleted && !isBlocked && (
             <SheetAction
               icon={MessageSquare}
               title={t('contacts.profile.message')}
@@ -61,7 +63,7 @@ export function ProfileSheet({ userId, onClose, children }: ProfileSheetProps) {
             <SheetAction
               destructive
               icon={ShieldAlert}
-              title={t('safety.blockOrReport')}
+              title={t(isBlocked ? 'safety.unblockOrReport' : 'safety.blockOrReport')}
               onPress={() => openSafetySheet({ userId: profile.id })}
             />
           )}

@@ -12,10 +12,10 @@ interface ProfileSummaryProps {
 
 export function ProfileSummary({ profile }: ProfileSummaryProps) {
   const { id, displayName, avatarId, deleted } = profile;
-  const status = deleted ? undefined : profile.status;
   const { t } = useTranslation();
   const isContact = useIsContact(id);
   const isBlocked = useIsBlocked(id);
+  const status = deleted || isBlocked ? undefined : profile.status;
   const caption = t(isContact ? 'contacts.profile.isContact' : 'contacts.profile.isNotContact');
   return (
     <IdentitySummary

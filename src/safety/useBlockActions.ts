@@ -22,8 +22,9 @@ export function useBlockActions() {
 
   function isDirectRoomOpen(userId: string): boolean {
     const room = rooms?.find(({ peerId }) => peerId === userId);
+    if (!room) return false;
     const routes = navigation.getState()?.routes ?? [];
-    return routes.some(({ params }) => params && 'roomId' in params && params.roomId === room?.id);
+    return routes.some(({ params }) => params && 'roomId' in params && params.roomId === room.id);
   }
 
   // Blocking hides the direct room, so its screens have nothing left to show.

@@ -3,7 +3,6 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormIntro } from '../auth/FormIntro';
 import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
@@ -61,10 +60,11 @@ export function LinkDesktopScreen({ navigation, route }: RootScreenProps<'LinkDe
             <IdentitySummary
               avatar={<IconCircle icon={Monitor} size={SUMMARY_AVATAR_SIZE} />}
               name={deviceName}
+              status={t('devices.link.title')}
+              caption={t('devices.link.message')}
             />
           </Card>
           <Banner inset icon={ShieldAlert} message={t('devices.link.warning')} />
-          <FormIntro title={t('devices.link.title')} message={t('devices.link.message')} />
         </FormLayout>
       )}
     </CodeResult>

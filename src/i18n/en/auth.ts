@@ -82,7 +82,8 @@ export const auth = {
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
-    message: 'Chats and drafts are removed from this phone. Your chats come back when you sign in.',
+    message:
+      'Chats and drafts are removed from this device. Your chats come back when you sign in.',
     onboardingMessage: 'Sign in with your email later to finish setting up.',
     unsentMessage_one:
       '{{count}} message hasn’t been sent yet. It will be lost if you sign out now.',

@@ -1,5 +1,6 @@
 export const safety = {
   blockOrReport: 'Block or report',
+  unblockOrReport: 'Unblock or report',
   blockOrReportMember: 'Block or report a member',
   isBlocked: 'Blocked',
   deletedPeer: 'This account was deleted. You can still read the chat, but you can’t reply.',

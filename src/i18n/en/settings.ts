@@ -3,7 +3,7 @@ export const settings = {
   editName: 'Edit name',
   language: 'Language',
   theme: 'Theme',
-  themes: { system: 'Match phone', light: 'Light', dark: 'Dark' },
+  themes: { system: 'Match device', light: 'Light', dark: 'Dark' },
   lightThemeHint: 'Easiest to read in sunlight',
   password: {
     title: 'Change password',

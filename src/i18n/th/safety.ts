@@ -3,6 +3,7 @@ import type { Translation } from '../translation';
 
 export const safety: Translation<typeof english> = {
   blockOrReport: 'บล็อกหรือรายงาน',
+  unblockOrReport: 'เลิกบล็อกหรือรายงาน',
   blockOrReportMember: 'บล็อกหรือรายงานสมาชิก',
   isBlocked: 'บล็อกอยู่',
   deletedPeer: 'บัญชีนี้ถูกลบแล้ว คุณยังอ่านแชทได้ แต่ตอบกลับไม่ได้',
