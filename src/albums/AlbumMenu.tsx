@@ -9,6 +9,7 @@ import type { Album } from '../api/types';
 import { useConfirmation } from '../chat/useConfirmation';
 import { IconButton } from '../components/IconButton';
 import { Sheet, SheetAction } from '../components/Sheet';
+import { useCloseScreen } from '../navigation/useCloseScreen';
 import { useDeleteAlbum } from '../work/useAlbums';
 
 /** The header button that renames or deletes an album. */
@@ -16,6 +17,7 @@ export function AlbumMenu({ album }: { album: Album }) {
   const { id, roomId, name } = album;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const deleteAlbum = useDeleteAlbum(roomId);
   const { requestConfirmation, confirmationDialog } = useConfirmation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -26,7 +28,7 @@ export function AlbumMenu({ album }: { album: Album }) {
       message: t('albums.delete.message', { name }),
       confirmLabel: t('common.delete'),
       destructive: true,
-      onConfirm: () => deleteAlbum.mutateAsync(id).then(navigation.goBack),
+      onConfirm: () => deleteAlbum.mutateAsync(id).then(closeScreen),
     });
   }
 

@@ -1,13 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { MeasuredView } from '../media/MeasuredView';
 import { spacing } from '../theme';
 
 const COLUMN_COUNT = 2;
-const CELL_PADDING = spacing.md / 2;
-const LIST_PADDING = spacing.lg - CELL_PADDING;
+/** Limits the thumbnails that a poor connection downloads. */
+const MOUNTED_SCREEN_COUNT = 3;
+const CELL_MARGIN = spacing.md / 2;
+const LIST_PADDING = spacing.lg - CELL_MARGIN;
 
 interface TileGridProps<Item> {
   items: Item[];
@@ -19,16 +20,18 @@ export function TileGrid<Item extends { id: string }>({ items, renderTile }: Til
   return (
     <MeasuredView>
       {({ width }) => {
-        const tileSize = Math.floor((width - 2 * LIST_PADDING) / COLUMN_COUNT) - 2 * CELL_PADDING;
+        const tileSize = Math.floor((width - 2 * LIST_PADDING) / COLUMN_COUNT) - 2 * CELL_MARGIN;
         return (
-          <FlashList
+          <FlatList
+            windowSize={MOUNTED_SCREEN_COUNT}
             data={items}
             numColumns={COLUMN_COUNT}
             keyExtractor={item => item.id}
             renderItem={({ item, index }) => (
-              <View style={styles.cell}>{renderTile(item, index, tileSize)}</View>
+              <View style={[styles.cell, { width: tileSize }]}>
+                {renderTile(item, index, tileSize)}
+              </View>
             )}
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={styles.content}
           />
         );
@@ -38,6 +41,6 @@ export function TileGrid<Item extends { id: string }>({ items, renderTile }: Til
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: LIST_PADDING, paddingVertical: CELL_PADDING },
-  cell: { padding: CELL_PADDING },
+  content: { paddingHorizontal: LIST_PADDING, paddingVertical: CELL_MARGIN },
+  cell: { margin: CELL_MARGIN },
 });

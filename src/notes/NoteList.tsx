@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { EmptyState } from '../components/EmptyState';
 import { ContentFallback } from '../groups/ContentFallback';
@@ -26,7 +25,7 @@ export function NoteList({ roomId }: { roomId: string }) {
           message={t('notes.empty.message')}
         />
       ) : (
-        <FlashList
+        <FlatList
           data={query.data}
           keyExtractor={note => note.id}
           renderItem={({ item }) => (
@@ -35,7 +34,6 @@ export function NoteList({ roomId }: { roomId: string }) {
               onPress={() => navigation.navigate('Note', { roomId, noteId: item.id })}
             />
           )}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.content}
         />
       )}

@@ -16,21 +16,22 @@ import { useFormSubmit } from '../components/useFormSubmit';
 import { RoomToolFrame } from '../groups/RoomToolFrame';
 import { AttachmentThumbnail } from '../media/AttachmentThumbnail';
 import type { RootScreenProps } from '../navigation/routes';
+import { useCloseScreen } from '../navigation/useCloseScreen';
 import { spacing } from '../theme';
 import { useAddAlbumPhotos } from '../work/useAlbums';
 
 const THUMBNAIL_SIZE = 80;
 
-export function AddAlbumPhotosScreen({ navigation, route }: RootScreenProps<'AddAlbumPhotos'>) {
+export function AddAlbumPhotosScreen({ route }: RootScreenProps<'AddAlbumPhotos'>) {
   const { roomId, albumId, files } = route.params;
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const addPhotos = useAddAlbumPhotos(roomId);
   const form = useForm({ defaultValues: { drafts: files.map(file => ({ file, caption: '' })) } });
   const { fields, remove } = useFieldArray({ control: form.control, name: 'drafts' });
   const { submit, isSubmitting, formError } = useFormSubmit(form, async ({ drafts }) => {
     await addPhotos.mutateAsync({ albumId, photos: drafts });
-    // The user can leave during the upload.
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
   });
 
   return (

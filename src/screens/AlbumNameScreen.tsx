@@ -4,21 +4,23 @@ import { LIMITS } from '../api/limits';
 import { SingleFieldForm } from '../components/SingleFieldForm';
 import { RoomToolFrame } from '../groups/RoomToolFrame';
 import type { RootScreenProps } from '../navigation/routes';
+import { useCloseScreen } from '../navigation/useCloseScreen';
 import { useCreateAlbum, useRenameAlbum } from '../work/useAlbums';
 
 export function AlbumNameScreen({ navigation, route }: RootScreenProps<'AlbumName'>) {
   const { roomId, album } = route.params;
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const createAlbum = useCreateAlbum(roomId);
   const renameAlbum = useRenameAlbum(roomId);
 
   async function saveName(name: string) {
     if (album) {
       await renameAlbum.mutateAsync({ albumId: album.id, name });
-      navigation.goBack();
+      closeScreen();
     } else {
       const { id: albumId } = await createAlbum.mutateAsync(name);
-      navigation.replace('Album', { roomId, albumId });
+      if (navigation.isFocused()) navigation.replace('Album', { roomId, albumId });
     }
   }
 

@@ -5,18 +5,20 @@ import { SingleFieldForm } from '../components/SingleFieldForm';
 import { useToast } from '../components/Toast';
 import { RoomToolFrame } from '../groups/RoomToolFrame';
 import type { RootScreenProps } from '../navigation/routes';
+import { useCloseScreen } from '../navigation/useCloseScreen';
 import { useAddChecklistItem, useEditChecklistItem } from '../work/useChecklist';
 
-export function ChecklistItemScreen({ navigation, route }: RootScreenProps<'ChecklistItem'>) {
+export function ChecklistItemScreen({ route }: RootScreenProps<'ChecklistItem'>) {
   const { roomId, item } = route.params;
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const showToast = useToast();
   const addItem = useAddChecklistItem(roomId);
   const editItem = useEditChecklistItem(roomId);
 
   async function saveAndClose(text: string) {
     await (item ? editItem.mutateAsync({ itemId: item.id, text }) : addItem.mutateAsync(text));
-    navigation.goBack();
+    closeScreen();
   }
 
   async function addAndContinue(text: string) {

@@ -4,17 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { useFormSubmit } from '../components/useFormSubmit';
 import { RoomToolFrame } from '../groups/RoomToolFrame';
 import type { RootScreenProps } from '../navigation/routes';
+import { useCloseScreen } from '../navigation/useCloseScreen';
 import { NoteForm, type NoteValues } from '../notes/NoteForm';
 import { useCreateNote } from '../work/useNotes';
 
-export function NewNoteScreen({ navigation, route }: RootScreenProps<'NewNote'>) {
+export function NewNoteScreen({ route }: RootScreenProps<'NewNote'>) {
   const { roomId } = route.params;
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const createNote = useCreateNote(roomId);
   const form = useForm<NoteValues>({ defaultValues: { title: '', body: '' } });
   const formSubmit = useFormSubmit(form, async values => {
     await createNote.mutateAsync(values);
-    navigation.goBack();
+    closeScreen();
   });
   return (
     <RoomToolFrame roomId={roomId} title={t('notes.create')}>

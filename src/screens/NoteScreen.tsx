@@ -13,12 +13,14 @@ import { RoomToolFrame } from '../groups/RoomToolFrame';
 import { useEditPermission } from '../groups/useEditPermission';
 import { formatDateTime } from '../i18n/dateFormats';
 import type { RootScreenProps } from '../navigation/routes';
+import { useCloseScreen } from '../navigation/useCloseScreen';
 import { spacing } from '../theme';
 import { useDeleteNote, useNote } from '../work/useNotes';
 
 export function NoteScreen({ navigation, route }: RootScreenProps<'Note'>) {
   const { roomId, noteId } = route.params;
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const { getName } = useUserNames();
   const query = useNote(roomId, noteId);
   const deleteNote = useDeleteNote(roomId);
@@ -33,7 +35,7 @@ export function NoteScreen({ navigation, route }: RootScreenProps<'Note'>) {
       message: t('notes.delete.message', { title }),
       confirmLabel: t('common.delete'),
       destructive: true,
-      onConfirm: () => deleteNote.mutateAsync(noteId).then(navigation.goBack),
+      onConfirm: () => deleteNote.mutateAsync(noteId).then(closeScreen),
     });
   }
 

@@ -6,13 +6,15 @@ import { SingleFieldForm } from '../components/SingleFieldForm';
 import { RoomToolFrame } from '../groups/RoomToolFrame';
 import { AttachmentThumbnail } from '../media/AttachmentThumbnail';
 import type { RootScreenProps } from '../navigation/routes';
+import { useCloseScreen } from '../navigation/useCloseScreen';
 import { useSetPhotoCaption } from '../work/useAlbums';
 
 const PREVIEW_SIZE = 200;
 
-export function PhotoCaptionScreen({ navigation, route }: RootScreenProps<'PhotoCaption'>) {
+export function PhotoCaptionScreen({ route }: RootScreenProps<'PhotoCaption'>) {
   const { roomId, photo } = route.params;
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const setCaption = useSetPhotoCaption(roomId);
   return (
     <RoomToolFrame roomId={roomId} title={t('albums.caption.edit')}>
@@ -24,7 +26,7 @@ export function PhotoCaptionScreen({ navigation, route }: RootScreenProps<'Photo
         limit={LIMITS.captionMaxLength}
         submitLabel={t('common.save')}
         onSubmit={caption =>
-          setCaption.mutateAsync({ photoId: photo.id, caption }).then(navigation.goBack)
+          setCaption.mutateAsync({ photoId: photo.id, caption }).then(closeScreen)
         }
       >
         <View style={styles.preview}>

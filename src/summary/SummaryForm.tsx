@@ -5,7 +5,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import type { SummaryStatus } from '../api/types';
 import { Banner } from '../components/Banner';
@@ -15,7 +15,7 @@ import { FooterButton } from '../groups/FooterButton';
 import { getErrorMessage, translateErrorCode } from '../i18n/errors';
 import { useIsOffline } from '../realtime/useIsOffline';
 import { useAppSelector } from '../state/hooks';
-import { spacing } from '../theme';
+import { createThemedStyles, spacing } from '../theme';
 import { useCreateSummary } from '../work/useSummary';
 import { RangePicker } from './RangePicker';
 import { SummaryCard } from './SummaryCard';
@@ -30,6 +30,7 @@ interface SummaryFormProps {
 export function SummaryForm({ roomId, status }: SummaryFormProps) {
   const { latest, remainingCount, retryAfterSeconds = 0 } = status;
   const { t } = useTranslation();
+  const styles = useStyles();
   const isOffline = useIsOffline();
   const marker = useAppSelector(state => state.unreadMarkers[roomId]);
   const unreadCount = marker?.unreadCount ?? 0;
@@ -37,9 +38,17 @@ export function SummaryForm({ roomId, status }: SummaryFormProps) {
   const { mutate: createSummary, isPending, error } = useCreateSummary(roomId);
   const isQuotaUsed = remainingCount === 0;
   const isRepeat = Boolean(error) || latest?.range === range;
+  const failure =
+    error && error.code !== 'summary_quota_exceeded' ? getErrorMessage(error, t) : undefined;
 
   function requestSummary() {
     createSummary({ range, afterSeq: range === 'since_read' ? marker?.lastReadSeq : undefined });
+  }
+
+  function renderResult() {
+    if (isPending) return <SummaryPlaceholder state="pending" />;
+    if (latest) return <SummaryCard summary={latest} />;
+    return <SummaryPlaceholder state={failure ? 'failed' : 'intro'} />;
   }
 
   function renderNotice() {
@@ -55,8 +64,7 @@ export function SummaryForm({ roomId, status }: SummaryFormProps) {
     }
     if (isOffline)
       return <Banner inset tone="neutral" icon={WifiOff} message={t('summary.offline.title')} />;
-    if (!error || error.code === 'summary_quota_exceeded') return null;
-    return <Banner inset tone="danger" icon={CircleAlert} message={getErrorMessage(error, t)} />;
+    return failure && <Banner inset tone="danger" icon={CircleAlert} message={failure} />;
   }
 
   return (
@@ -70,11 +78,7 @@ export function SummaryForm({ roomId, status }: SummaryFormProps) {
           onChange={setRange}
         />
         {renderNotice()}
-        {latest && !isPending ? (
-          <SummaryCard summary={latest} />
-        ) : (
-          <SummaryPlaceholder state={isPending ? 'pending' : 'intro'} />
-        )}
+        {renderResult()}
       </ScrollView>
       <Text variant="caption" color="textMuted" align="center" style={styles.quota}>
         {t('summary.remaining', { count: remainingCount })}
@@ -89,7 +93,12 @@ export function SummaryForm({ roomId, status }: SummaryFormProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
-  quota: { paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
-});
+  quota: {
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));

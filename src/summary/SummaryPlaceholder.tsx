@@ -6,8 +6,8 @@ import { IconCircle } from '../components/IconCircle';
 import { Text } from '../components/Text';
 import { spacing, useTheme } from '../theme';
 
-/** Fills the space of a summary that has not been requested, or is being written. */
-export function SummaryPlaceholder({ state }: { state: 'intro' | 'pending' }) {
+/** Fills the space of a summary that has not been requested, is being written or has failed. */
+export function SummaryPlaceholder({ state }: { state: 'intro' | 'pending' | 'failed' }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const title = t(`summary.${state}.title`);
@@ -16,7 +16,7 @@ export function SummaryPlaceholder({ state }: { state: 'intro' | 'pending' }) {
       {state === 'pending' ? (
         <ActivityIndicator size="large" color={colors.accent} aria-label={title} />
       ) : (
-        <IconCircle icon={Sparkles} size={88} />
+        <IconCircle icon={Sparkles} size={88} tone={state === 'failed' ? 'neutral' : 'accent'} />
       )}
       <Text variant="heading" align="center" aria-live="polite" style={styles.title}>
         {title}

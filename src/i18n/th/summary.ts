@@ -16,6 +16,7 @@ export const summary: Translation<typeof english> = {
   messageCount_other: '{{count}} ข้อความ',
   intro: { title: 'ตามเรื่องทันในนาทีเดียว', message: 'ดูประเด็นสำคัญของแชทนี้ สรุปนี้เห็นเฉพาะคุณ' },
   pending: { title: 'กำลังสรุป', message: 'อาจใช้เวลาถึง 2 นาที' },
+  failed: { title: 'ยังไม่มีสรุป', message: 'ครั้งที่ไม่สำเร็จจะไม่ถูกนับสิทธิ์' },
   heading: 'สรุป',
   disclaimer: 'AI อาจสรุปผิดได้ ควรตรวจเวลาและเรื่องความปลอดภัยในแชทอีกครั้ง',
   generate: 'สรุปแชท',
