@@ -56,6 +56,7 @@ export function LinkDesktopScreen({ navigation, route }: RootScreenProps<'LinkDe
             </>
           }
         >
+          <Banner inset icon={ShieldAlert} message={t('devices.link.warning')} />
           <Card>
             <IdentitySummary
               avatar={<IconCircle icon={Monitor} size={SUMMARY_AVATAR_SIZE} />}
@@ -64,7 +65,6 @@ export function LinkDesktopScreen({ navigation, route }: RootScreenProps<'LinkDe
               caption={t('devices.link.message')}
             />
           </Card>
-          <Banner inset icon={ShieldAlert} message={t('devices.link.warning')} />
         </FormLayout>
       )}
     </CodeResult>

@@ -1,14 +1,15 @@
-import Info from 'lucide-react-native/icons/info';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../components/Banner';
 import { Card } from '../components/Card';
+import { EmptyState } from '../components/EmptyState';
 import { FormLayout } from '../components/FormLayout';
 import { LookUpResultAction } from '../contacts/LookUpResultAction';
 import { ProfileSummary } from '../contacts/ProfileSummary';
 import type { RootScreenProps } from '../navigation/routes';
 import { CodeResult } from '../scanner/CodeResult';
+import { useScanAction } from '../scanner/useScanAction';
 import { useCurrentUser } from '../session/useSession';
 import { useLookUpContactCode } from '../users/useContactCode';
 
@@ -16,9 +17,9 @@ export function ScannedContactScreen({ route }: RootScreenProps<'ScannedContact'
   const { code } = route.params;
   const { t } = useTranslation();
   const currentUserId = useCurrentUser().id;
+  const scanAction = useScanAction();
   const { data, error, mutate: lookUpCode } = useLookUpContactCode();
   useEffect(() => lookUpCode(code), [lookUpCode, code]);
-  const isOwnCode = data?.id === currentUserId;
 
   return (
     <CodeResult
@@ -27,17 +28,22 @@ export function ScannedContactScreen({ route }: RootScreenProps<'ScannedContact'
       error={error}
       onRetry={() => lookUpCode(code)}
     >
-      {profile => (
-        <FormLayout footer={!isOwnCode && <LookUpResultAction profile={profile} />}>
-          {isOwnCode ? (
-            <Banner inset tone="accent" icon={Info} message={t('invites.personal.ownCode')} />
-          ) : (
+      {profile =>
+        profile.id === currentUserId ? (
+          <EmptyState
+            icon={QrCode}
+            title={t('invites.personal.ownCodeTitle')}
+            message={t('invites.personal.ownCode')}
+            action={scanAction}
+          />
+        ) : (
+          <FormLayout footer={<LookUpResultAction profile={profile} />}>
             <Card>
               <ProfileSummary profile={profile} />
             </Card>
-          )}
-        </FormLayout>
-      )}
+          </FormLayout>
+        )
+      }
     </CodeResult>
   );
 }

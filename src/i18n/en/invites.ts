@@ -29,7 +29,8 @@ export const invites = {
     hint: 'Workmates scan this to add you. They don’t see your number.',
     resetMessage: 'The old code and link stop working. People who already added you keep you.',
     shareText: 'Add {{name}} on Nangan: {{url}}',
-    ownCode: 'This is your own code. Show it to a workmate so they can add you.',
+    ownCodeTitle: 'This is your own code',
+    ownCode: 'Show it to a workmate so they can add you.',
   },
   group: {
     title: 'Invite to group',

@@ -5,7 +5,7 @@ export const contacts: Translation<typeof english> = {
   search: 'ค้นหารายชื่อ',
   add: 'เพิ่มรายชื่อ',
   emptyTitle: 'ยังไม่มีรายชื่อ',
-  emptyMessage: 'เพิ่มเพื่อนร่วมงานด้วยเบอร์โทร หรือสแกน QR โค้ดของเขา',
+  emptyMessage: 'เพิ่มเพื่อนร่วมงานด้วยเบอร์โทร หรือสแกนคิวอาร์โค้ดของเขา',
   noResultsTitle: 'ไม่พบรายชื่อ',
   noResultsMessage: 'ลองตรวจตัวสะกด หรือเพิ่มด้วยเบอร์โทร',
   lookUp: {

@@ -3,14 +3,14 @@ import type { Translation } from '../translation';
 
 export const invites: Translation<typeof english> = {
   scanner: {
-    title: 'สแกน QR โค้ด',
+    title: 'สแกนคิวอาร์โค้ด',
     instructions: 'ส่องกล้องไปที่โค้ดของเพื่อนร่วมงาน หรือโค้ดเชิญเข้ากลุ่ม',
     unknownCode: 'นี่ไม่ใช่โค้ดของ Nangan ลองสแกนโค้ดอื่น',
     unknownLink: 'ลิงก์นี้ไม่ครบ กรุณาขอลิงก์อีกครั้ง',
     torchOn: 'เปิดไฟฉาย',
     torchOff: 'ปิดไฟฉาย',
     permissionTitle: 'ยังไม่ได้อนุญาตให้ใช้กล้อง',
-    permissionMessage: 'Nangan ต้องใช้กล้องเพื่ออ่าน QR โค้ด โดยไม่ถ่ายภาพเก็บไว้',
+    permissionMessage: 'Nangan ต้องใช้กล้องเพื่ออ่านคิวอาร์โค้ด โดยไม่ถ่ายภาพเก็บไว้',
     allow: 'อนุญาตให้ใช้กล้อง',
     openSettings: 'เปิดการตั้งค่าเครื่อง',
     failedTitle: 'เปิดกล้องไม่ได้',
@@ -28,11 +28,12 @@ export const invites: Translation<typeof english> = {
     resetDone: 'โค้ดใหม่พร้อมใช้แล้ว',
   },
   personal: {
-    title: 'QR โค้ดของฉัน',
+    title: 'คิวอาร์โค้ดของฉัน',
     hint: 'ให้เพื่อนร่วมงานสแกนเพื่อเพิ่มคุณ โดยเขาจะไม่เห็นเบอร์โทร',
     resetMessage: 'โค้ดและลิงก์เดิมจะใช้ไม่ได้อีก คนที่เพิ่มคุณไว้แล้วยังมีรายชื่อคุณอยู่',
     shareText: 'เพิ่ม {{name}} ใน Nangan: {{url}}',
-    ownCode: 'นี่คือโค้ดของคุณเอง ให้เพื่อนร่วมงานสแกนเพื่อเพิ่มคุณ',
+    ownCodeTitle: 'นี่คือโค้ดของคุณเอง',
+    ownCode: 'ให้เพื่อนร่วมงานสแกนเพื่อเพิ่มคุณ',
   },
   group: {
     title: 'เชิญเข้ากลุ่ม',
