@@ -3029,7 +3029,7 @@ components:
         - chinese_chess
     GameVariant:
       type: string
-      description: Checkers only, where it defaults to `english`.
+      description: Checkers only, where it defaults to `thai` for a Thai-language inviter, else `english`.
       enum: [english, thai]
     GameStatus: { type: string, enum: [invited, playing, finished, declined, cancelled] }
     GameAction:

@@ -55,6 +55,10 @@ func runServer(ctx context.Context, listener net.Listener, dataDirectory, deskto
 	if err != nil {
 		return err
 	}
+	ice, err := config.LoadICE(env.ToMap(os.Environ()))
+	if err != nil {
+		return err
+	}
 	if err := seed.CreateIfMissing(ctx, dataDirectory, accountsJSON); err != nil {
 		return err
 	}
@@ -73,6 +77,7 @@ func runServer(ctx context.Context, listener net.Listener, dataDirectory, deskto
 		DataDirectory:    dataDirectory,
 		PublicURL:        serverURL,
 		Limits:           limits,
+		ICE:              ice,
 		PasswordCost:     bcrypt.MinCost,
 		Clock:            clock,
 		Logger:           logger,

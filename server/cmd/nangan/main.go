@@ -73,6 +73,7 @@ func runServer(settings config.Config, logger *slog.Logger) (err error) {
 		PublicURL:        settings.PublicURL,
 		TrustedProxies:   settings.TrustedProxies,
 		Limits:           settings.Limits,
+		ICE:              settings.ICE,
 		AllowedDomains:   settings.AllowedDomains,
 		BlockedDomains:   settings.BlockedDomains,
 		PushRelay:        pushRelay,

@@ -10,13 +10,16 @@ import (
 	"os"
 	"path/filepath"
 	"sync"
+	"sync/atomic"
 	"time"
 
 	"github.com/gofiber/fiber/v2"
 	"github.com/jonboulle/clockwork"
 
 	"nangan.app/server/api"
+	"nangan.app/server/internal/activity"
 	"nangan.app/server/internal/apperror"
+	"nangan.app/server/internal/call"
 	"nangan.app/server/internal/config"
 	"nangan.app/server/internal/database"
 	"nangan.app/server/internal/httpapi"
@@ -47,6 +50,7 @@ type Options struct {
 	PublicURL      string
 	TrustedProxies []string
 	Limits         config.Limits
+	ICE            config.ICE
 	// PasswordCost is the bcrypt cost of new password hashes.
 	PasswordCost int
 	Clock        clockwork.Clock
@@ -73,13 +77,15 @@ type Options struct {
 // App is a wired server.
 type App struct {
 	httpapi.Services
-	Fiber      *fiber.App
-	hub        *realtime.Hub
-	publisher  *realtime.Publisher
-	gateway    *notification.SocketGateway
-	dispatcher *notification.Dispatcher
-	logger     *slog.Logger
-	jobMutex   sync.Mutex
+	Fiber        *fiber.App
+	hub          *realtime.Hub
+	publisher    *realtime.Publisher
+	gateway      *notification.SocketGateway
+	dispatcher   *notification.Dispatcher
+	logger       *slog.Logger
+	jobMutex     sync.Mutex
+	segmentMutex sync.Mutex
+	isClosing    atomic.Bool
 }
 
 // New opens the database and registers all routes. The caller must Close the app.
@@ -126,6 +132,7 @@ func (app *App) Serve(ctx context.Context, listener net.Listener) (err error) {
 // Close disconnects all sockets, finishes background work and closes the database. Call it after
 // Serve has returned.
 func (app *App) Close() error {
+	app.isClosing.Store(true)
 	app.hub.Close()
 	app.Accounts.WaitForRecoveryMails()
 	app.publisher.Close()
@@ -138,9 +145,12 @@ func (app *App) Close() error {
 func (app *App) startDelivery(options Options) {
 	app.hub = realtime.NewHub(realtime.Options{
 		Authenticate: app.authenticateSocket,
-		OnConnect:    app.notifyReconnected,
+		OnConnect:    app.handleConnect,
+		OnDisconnect: app.updateCall,
 		Logger:       options.Logger,
 	})
+	app.Calls = call.NewService(app.DB, options.Clock, app.hub, options.ICE)
+	app.Activity = activity.NewService(app.DB, app.hub)
 	app.publisher = realtime.NewPublisher(app.DB, app.hub, options.Logger)
 	app.gateway = notification.NewSocketGateway(notification.GatewayOptions{
 		DB:         app.DB,
@@ -160,7 +170,18 @@ func (app *App) startDelivery(options Options) {
 	})
 }
 
-func (app *App) notifyReconnected(identity realtime.Identity) {
+// updateCall does nothing during Close, so that a restart gives each participant the full timeout.
+func (app *App) updateCall(identity realtime.Identity) {
+	if app.isClosing.Load() {
+		return
+	}
+	if err := app.Calls.UpdateDevice(context.Background(), identity); err != nil {
+		app.logger.Warn("call was not updated", "deviceId", identity.DeviceID, "error", err)
+	}
+}
+
+func (app *App) handleConnect(identity realtime.Identity) {
+	app.updateCall(identity)
 	if err := app.gateway.NotifyReconnected(context.Background(), identity.UserID, identity.DeviceID); err != nil {
 		app.logger.Warn("missed notifications were not sent", "deviceId", identity.DeviceID, "error", err)
 	}
@@ -172,7 +193,7 @@ func (app *App) mountRoutes(options Options) error {
 		app.Fiber.Use(middleware)
 	}
 	app.hub.Mount(app.Fiber)
-	if err := httpapi.Mount(app.Fiber, app.Services); err != nil {
+	if err := errors.Join(httpapi.Mount(app.Fiber, app.Services), httpapi.MountEvents(app.hub, app.Services)); err != nil {
 		return err
 	}
 	if options.DesktopDirectory != "" {

@@ -12,6 +12,7 @@ import (
 	"nangan.app/server/internal/contact"
 	"nangan.app/server/internal/database"
 	"nangan.app/server/internal/deletion"
+	"nangan.app/server/internal/gamesession"
 	"nangan.app/server/internal/handover"
 	"nangan.app/server/internal/httpapi"
 	"nangan.app/server/internal/important"
@@ -65,6 +66,7 @@ func (app *App) createServices(db *database.DB, options Options) error {
 		Blocks:      block.NewService(db, options.Clock),
 		Reports:     report.NewService(db, options.Clock, options.Limits.Reports),
 		Deletions:   deletion.NewService(db, options.Clock, accounts, messages),
+		Games:       gamesession.NewService(db, options.Clock, messages),
 	}
 	return err
 }

@@ -10,7 +10,7 @@ import (
 	"nangan.app/server/internal/model"
 )
 
-// Exists reports whether either user has blocked the other. Calls and game invitations stop on it.
+// Exists reports whether either user has blocked the other.
 func Exists(tx *gorm.DB, userID, otherID string) (bool, error) {
 	var blockCount int64
 	err := tx.Model(&model.Block{}).Where("direct_key = ?", model.BuildDirectKey(userID, otherID)).Count(&blockCount).Error
@@ -22,6 +22,20 @@ func RequireNoneBlocked(tx *gorm.DB, callerID string, userIDs ...string) error {
 	blockedIDs, err := FilterBlockedIDs(tx, callerID, userIDs)
 	if len(blockedIDs) > 0 {
 		return NewBlockedError()
+	}
+	return err
+}
+
+// RequireReachable is RequireNoneBlocked for calls and games, which a block stops both ways. It
+// returns user_unavailable when one of userIDs has blocked the caller.
+func RequireReachable(tx *gorm.DB, callerID string, userIDs ...string) error {
+	if err := RequireNoneBlocked(tx, callerID, userIDs...); err != nil {
+		return err
+	}
+	var blockCount int64
+	err := tx.Model(&model.Block{}).Where("blocked_id = ? AND blocker_id IN ?", callerID, userIDs).Count(&blockCount).Error
+	if blockCount > 0 {
+		return apperror.New(apperror.Conflict, api.ErrorCodeUserUnavailable, "the user is unavailable")
 	}
 	return err
 }

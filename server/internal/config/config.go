@@ -47,6 +47,7 @@ type Config struct {
 	AllowedDomains DomainList `env:"NANGAN_LINK_ALLOW_LIST_FILE"`
 	BlockedDomains DomainList `env:"NANGAN_LINK_BLOCK_LIST_FILE"`
 
+	ICE
 	Limits
 }
 

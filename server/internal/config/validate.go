@@ -20,6 +20,7 @@ func (config Config) validate() error {
 	causes := []error{
 		validateSecureURL("NANGAN_PUBLIC_URL", config.PublicURL),
 		validateSecureURL("NANGAN_SMS_GATEWAY_URL", config.SMSGatewayURL),
+		config.ICE.validate(),
 	}
 	if config.SMTPEncryption != mail.EncryptionStartTLS && config.SMTPEncryption != mail.EncryptionImplicit {
 		causes = append(causes, fmt.Errorf("NANGAN_SMTP_ENCRYPTION is %q, expected starttls or implicit",

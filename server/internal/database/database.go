@@ -120,7 +120,8 @@ func openPool(path, options string, connectionCount int) (pool, error) {
 }
 
 func applyMigrations(ctx context.Context, connections *sql.DB) error {
-	provider, err := goose.NewProvider(goose.DialectSQLite3, connections, migrations.Files)
+	provider, err := goose.NewProvider(goose.DialectSQLite3, connections, migrations.Files,
+		goose.WithGoMigrations(migrations.ListGoMigrations()...))
 	if err != nil {
 		return fmt.Errorf("load migrations: %w", err)
 	}

@@ -13,14 +13,17 @@ import (
 
 	"nangan.app/server/api"
 	"nangan.app/server/internal/account"
+	"nangan.app/server/internal/activity"
 	"nangan.app/server/internal/album"
 	"nangan.app/server/internal/approval"
 	"nangan.app/server/internal/attachment"
 	"nangan.app/server/internal/block"
+	"nangan.app/server/internal/call"
 	"nangan.app/server/internal/checklist"
 	"nangan.app/server/internal/contact"
 	"nangan.app/server/internal/database"
 	"nangan.app/server/internal/deletion"
+	"nangan.app/server/internal/gamesession"
 	"nangan.app/server/internal/handover"
 	"nangan.app/server/internal/important"
 	"nangan.app/server/internal/message"
@@ -63,6 +66,9 @@ type Services struct {
 	Blocks      *block.Service
 	Reports     *report.Service
 	Deletions   *deletion.Service
+	Calls       *call.Service
+	Games       *gamesession.Service
+	Activity    *activity.Service
 	Clock       clockwork.Clock
 	// PublicURL is the base of shared links, without a trailing slash.
 	PublicURL string

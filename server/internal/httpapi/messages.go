@@ -47,3 +47,20 @@ func (handlers *handlers) CheckLink(_ context.Context, request CheckLinkRequestO
 	result, err := handlers.Messages.CheckLink(request.Body.URL)
 	return CheckLink200JSONResponse(result), err
 }
+
+func (handlers *handlers) EditMessage(ctx context.Context, request EditMessageRequestObject) (EditMessageResponseObject, error) {
+	err := handlers.Messages.Edit(ctx, getCaller(ctx).UserID, request.MessageID, *request.Body)
+	response, err := handlers.loadWrittenMessage(ctx, request.MessageID, err)
+	return EditMessage200JSONResponse{response}, err
+}
+
+func (handlers *handlers) SetReaction(ctx context.Context, request SetReactionRequestObject) (SetReactionResponseObject, error) {
+	err := handlers.Messages.SetReaction(ctx, getCaller(ctx).UserID, request.MessageID, request.Body.Type)
+	response, err := handlers.loadWrittenMessage(ctx, request.MessageID, err)
+	return SetReaction200JSONResponse{response}, err
+}
+
+func (handlers *handlers) SearchMessages(ctx context.Context, request SearchMessagesRequestObject) (SearchMessagesResponseObject, error) {
+	page, err := handlers.Timeline.SearchMessages(ctx, getCaller(ctx).UserID, request.Params)
+	return SearchMessages200JSONResponse(page), err
+}

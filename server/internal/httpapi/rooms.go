@@ -34,9 +34,17 @@ func (handlers *handlers) SetRoomMuted(ctx context.Context, request SetRoomMuted
 
 func (handlers *handlers) SetReadMarker(ctx context.Context, request SetReadMarkerRequestObject) (SetReadMarkerResponseObject, error) {
 	err := handlers.Rooms.SetReadMarker(ctx, getCaller(ctx).UserID, request.RoomID, request.Body.Seq)
+	if err == nil {
+		handlers.Activity.AddReader(request.RoomID, getCaller(ctx).UserID)
+	}
 	return SetReadMarker204Response{}, err
 }
 
 func (handlers *handlers) SetRoomPhoto(ctx context.Context, request SetRoomPhotoRequestObject) (SetRoomPhotoResponseObject, error) {
 	return SetRoomPhoto204Response{}, handlers.Rooms.SetPhoto(ctx, getCaller(ctx).UserID, request.RoomID, request.Body.AttachmentID)
+}
+
+func (handlers *handlers) ListReadMarkers(ctx context.Context, request ListReadMarkersRequestObject) (ListReadMarkersResponseObject, error) {
+	list, err := handlers.Activity.ListMarkers(ctx, getCaller(ctx).UserID, request.RoomID)
+	return ListReadMarkers200JSONResponse(list), err
 }

@@ -52,21 +52,26 @@ func validateQuery(c *fiber.Ctx, parameters openapi3.Parameters) error {
 }
 
 func validateBody(c *fiber.Ctx, schema *openapi3.Schema) error {
-	var body any
-	if err := json.Unmarshal(c.BodyRaw(), &body); err != nil {
-		return apperror.New(apperror.Invalid, api.ErrorCodeValidationFailed, "the request body is not JSON: %v", err)
+	body, err := validateJSON(c.BodyRaw(), schema)
+	// The generated handler binds this value. Its own decoding ignores the case of keys, which
+	// would let an unchecked "TEXT" replace "text".
+	c.Locals(validatedBodyLocalsKey, body)
+	return err
+}
+
+// validateJSON returns the decoded content if it matches schema.
+func validateJSON(content []byte, schema *openapi3.Schema) (body any, err error) {
+	if err := json.Unmarshal(content, &body); err != nil {
+		return nil, apperror.New(apperror.Invalid, api.ErrorCodeValidationFailed, "the request body is not JSON: %v", err)
 	}
 	if err := schema.VisitJSON(body, openapi3.VisitAsRequest()); err != nil {
 		field := "body"
 		if schemaError, ok := errors.AsType[*openapi3.SchemaError](err); ok && len(schemaError.JSONPointer()) > 0 {
 			field = strings.Join(schemaError.JSONPointer(), ".")
 		}
-		return newValidationError(field, err)
+		return nil, newValidationError(field, err)
 	}
-	// The generated handler binds this value. Its own decoding ignores the case of keys, which
-	// would let an unchecked "TEXT" replace "text".
-	c.Locals(validatedBodyLocalsKey, body)
-	return nil
+	return body, nil
 }
 
 // newValidationError reports cause without its text, which quotes the value, such as a password.

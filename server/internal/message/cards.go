@@ -9,11 +9,13 @@ import (
 	"nangan.app/server/api"
 	"nangan.app/server/internal/apperror"
 	"nangan.app/server/internal/attachment"
+	"nangan.app/server/internal/changelog"
 	"nangan.app/server/internal/database"
 	"nangan.app/server/internal/membership"
 	"nangan.app/server/internal/model"
 	"nangan.app/server/internal/notification"
 	"nangan.app/server/internal/task"
+	"nangan.app/server/internal/textsearch"
 )
 
 // AppendCard stores the message of a handover or an approval, whose text is title.
@@ -29,7 +31,7 @@ func AppendCard(
 		IsCard:          true,
 		CreatedAt:       model.NewTimestamp(now),
 	}
-	err := Append(tx, &row)
+	err := appendContent(tx, &row, textsearch.Normalize(title), nil)
 	return row, err
 }
 
@@ -77,6 +79,11 @@ func eraseCard(tx *database.Tx, row model.Message, now time.Time) error {
 		return eraseHandover(tx, row.ID, now)
 	case api.MessageKindApproval:
 		return eraseApproval(tx, row.ID, now)
+	case api.MessageKindCallInvite:
+		// Package call ends and erases a live one.
+		return tx.Delete(&model.Call{ID: row.ID}, "ended_at IS NOT NULL").Error
+	case api.MessageKindGame:
+		return eraseGame(tx, row.ID)
 	default:
 		return nil
 	}
@@ -104,4 +111,27 @@ func eraseApproval(tx *database.Tx, messageID string, now time.Time) error {
 	}
 	return tx.Model(&model.Approval{MessageID: messageID}).Where("state = ?", api.ApprovalStatePending).
 		Updates(model.Approval{State: api.ApprovalStateWithdrawn, ClosedAt: new(model.NewTimestamp(now))}).Error
+}
+
+// eraseGame also updates the game whose rematch it was.
+func eraseGame(tx *database.Tx, messageID string) error {
+	var rows []model.Game
+	if err := tx.Find(&rows, "id = ? OR rematch_id = ?", messageID, messageID).Error; err != nil {
+		return err
+	}
+	for _, row := range rows {
+		if err := changelog.AppendUserChanges(tx, row.PlayerIDs, api.UserChangeTypeGameMove, row.ID); err != nil {
+			return err
+		}
+		if row.ID == messageID {
+			continue
+		}
+		if err := tx.Model(&row).Update("version", row.Version+1).Error; err != nil {
+			return err
+		}
+		if _, err := changelog.AppendRoomChange(tx, row.RoomID, api.RoomChangeTypeMessageUpdate, row.ID); err != nil {
+			return err
+		}
+	}
+	return tx.Delete(&model.Game{ID: messageID}).Error
 }

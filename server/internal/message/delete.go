@@ -11,6 +11,7 @@ import (
 	"nangan.app/server/internal/changelog"
 	"nangan.app/server/internal/database"
 	"nangan.app/server/internal/membership"
+	"nangan.app/server/internal/messageindex"
 	"nangan.app/server/internal/model"
 	"nangan.app/server/internal/notification"
 	"nangan.app/server/internal/summary"
@@ -82,12 +83,16 @@ func eraseMessage(tx *database.Tx, row model.Message, now time.Time) error {
 // eraseContent keeps the row's identity, so that a resend of its clientMessageId stores nothing.
 func eraseContent(tx *database.Tx, row model.Message, now time.Time) error {
 	err := tx.Model(&model.Message{ID: row.ID}).
-		Select("kind", "text", "mentions", "links", "reply_to_id", "marked_by", "marked_at", "deleted_for_all").
+		Select("kind", "text", "mentions", "links", "reply_to_id", "marked_by", "marked_at", "deleted_for_all",
+			"voice", "reactions", "is_forwarded", "edited_at").
 		Updates(model.Message{Kind: api.MessageKindText, DeletedForAll: true}).Error
 	if err != nil {
 		return err
 	}
 	if err := tx.Delete(&model.ImportantAck{}, "message_id = ?", row.ID).Error; err != nil {
+		return err
+	}
+	if err := messageindex.Remove(tx, row); err != nil {
 		return err
 	}
 	return attachment.RemoveReferences(tx, row.ID, row.SenderID, now)

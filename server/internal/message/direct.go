@@ -11,9 +11,19 @@ import (
 // enforceDirectRoomRules refuses a direct message to a deleted user or to one whom the sender has
 // blocked. When the peer has blocked the sender, it hides the message from the peer for good.
 func enforceDirectRoomRules(tx *database.Tx, sender model.Membership, messageID string) error {
+	peerID, err := findBlockingPeerID(tx, sender)
+	if err != nil || peerID == "" {
+		return err
+	}
+	return tx.Create(&model.HiddenMessage{MessageID: messageID, UserID: peerID}).Error
+}
+
+// findBlockingPeerID returns the peer of a direct room if they have blocked the sender, and else "".
+// It returns an error when the peer is deleted or blocked.
+func findBlockingPeerID(tx *database.Tx, sender model.Membership) (string, error) {
 	// Both members of a direct room are admins.
 	if sender.Role != api.RoleAdmin {
-		return nil
+		return "", nil
 	}
 	var peer struct {
 		ID                               string
@@ -28,14 +38,14 @@ func enforceDirectRoomRules(tx *database.Tx, sender model.Membership, messageID 
 		sender.UserID, sender.UserID, sender.RoomID, sender.UserID).Scan(&peer).Error
 	switch {
 	case err != nil:
-		return err
+		return "", err
 	case peer.IsDeleted:
-		return apperror.New(apperror.NotFound, api.ErrorCodeUserNotFound, "user %s is deleted", peer.ID)
+		return "", apperror.New(apperror.NotFound, api.ErrorCodeUserNotFound, "user %s is deleted", peer.ID)
 	case peer.IsBlocked:
-		return block.NewBlockedError()
+		return "", block.NewBlockedError()
 	case peer.IsBlocking:
-		return tx.Create(&model.HiddenMessage{MessageID: messageID, UserID: peer.ID}).Error
+		return peer.ID, nil
 	default:
-		return nil
+		return "", nil
 	}
 }

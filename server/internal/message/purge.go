@@ -14,17 +14,19 @@ import (
 // purgeBatchSize bounds how long one purge transaction holds back other writes.
 const purgeBatchSize = 50
 
-// Purge deletes a user's messages for everyone, and erases their name from others' mentions.
+// Purge deletes a user's messages for everyone, and erases their reactions and their name from
+// others' mentions.
 func (service *Service) Purge(ctx context.Context, userID string) error {
-	var sentIDs, mentioningIDs []string
+	var sentIDs, referringIDs []string
 	err := service.db.Reader(ctx).Model(&model.Message{}).Order("room_id").
 		Where("sender_id = ? AND kind <> ? AND NOT deleted_for_all", userID, api.MessageKindSystem).Pluck("id", &sentIDs).Error
 	if err != nil {
 		return err
 	}
 	err = service.db.Reader(ctx).Model(&model.Message{}).Order("room_id").
-		Where("room_id IN (SELECT room_id FROM room_participants WHERE user_id = ?) AND instr(mentions, ?)", userID, userID).
-		Pluck("id", &mentioningIDs).Error
+		Where("room_id IN (SELECT room_id FROM room_participants WHERE user_id = ?) AND (instr(mentions, ?) OR instr(reactions, ?))",
+			userID, userID, userID).
+		Pluck("id", &referringIDs).Error
 	if err != nil {
 		return err
 	}
@@ -34,7 +36,10 @@ func (service *Service) Purge(ctx context.Context, userID string) error {
 	if err != nil {
 		return err
 	}
-	return service.rewriteMessages(ctx, mentioningIDs, func(tx *database.Tx, row model.Message) error {
+	return service.rewriteMessages(ctx, referringIDs, func(tx *database.Tx, row model.Message) error {
+		if err := saveReaction(tx, row, userID, nil); err != nil || !slices.Contains(model.ListMentionedUserIDs(row.Mentions), userID) {
+			return err
+		}
 		return eraseMentions(tx, row, userID)
 	})
 }
@@ -89,11 +94,8 @@ func eraseMentions(tx *database.Tx, row model.Message, userID string) error {
 		}
 	}
 	row.Text = new(string(utf16.Decode(units)))
-	if err := tx.Select("text", "mentions", "links").Updates(&row).Error; err != nil {
-		return err
-	}
 	if err := task.Announce(tx, "message_id = ?", row.ID); err != nil {
 		return err
 	}
-	return announceTextChange(tx, row, api.RoomChangeTypeMessageUpdate)
+	return saveText(tx, row)
 }

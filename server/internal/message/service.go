@@ -16,10 +16,12 @@ import (
 	"nangan.app/server/internal/important"
 	"nangan.app/server/internal/link"
 	"nangan.app/server/internal/membership"
+	"nangan.app/server/internal/messageindex"
 	"nangan.app/server/internal/model"
 	"nangan.app/server/internal/notification"
 	"nangan.app/server/internal/ratelimit"
 	"nangan.app/server/internal/textinput"
+	"nangan.app/server/internal/textsearch"
 )
 
 // Service writes messages.
@@ -38,11 +40,17 @@ func NewService(db *database.DB, clock clockwork.Clock, screener *link.Screener,
 // Send stores a message and returns its ID. Any member may call it. A repeated clientMessageId
 // stores nothing and returns the first message's ID.
 func (service *Service) Send(ctx context.Context, senderID, roomID string, request api.SendMessageRequest) (string, error) {
-	// Scanning is linear in the text's length, so it stays outside the transaction.
-	spans := service.screener.Scan(request.Text)
+	if request.Voice != nil {
+		request.Text = ""
+	}
+	// Both are linear in the text's length, so they stay outside the transaction.
+	spans, normalizedText := service.screener.Scan(request.Text), textsearch.Normalize(request.Text)
 	return service.WriteOnce(ctx, senderID, roomID, request.ClientMessageID,
 		func(tx *database.Tx, sender model.Membership, now time.Time) (string, error) {
-			return storeMessage(tx, sender, request, spans, now)
+			if request.ForwardedFromID != nil {
+				return service.storeForwarded(tx, sender, request, now)
+			}
+			return storeMessage(tx, sender, request, spans, normalizedText, now)
 		})
 }
 
@@ -74,7 +82,7 @@ func (service *Service) WriteOnce(
 }
 
 func storeMessage(
-	tx *database.Tx, sender model.Membership, request api.SendMessageRequest, spans []link.Span, now time.Time,
+	tx *database.Tx, sender model.Membership, request api.SendMessageRequest, spans []link.Span, normalizedText string, now time.Time,
 ) (string, error) {
 	row, err := buildMessage(tx.DB, sender, request)
 	if err != nil {
@@ -85,10 +93,13 @@ func storeMessage(
 		return "", err
 	}
 	row.Kind, row.Links, row.CreatedAt = selectKind(references), buildLinks(spans, row.Mentions), model.NewTimestamp(now)
-	if err := Append(tx, &row); err != nil {
-		return "", err
+	if request.Voice != nil {
+		if err := requireVoice(tx.DB, *request.Voice, references); err != nil {
+			return "", err
+		}
+		row.Kind, row.Voice = api.MessageKindVoice, request.Voice
 	}
-	if err := attachment.AddReferences(tx, attachment.Owner{ID: row.ID, RoomID: &row.RoomID}, references); err != nil {
+	if err := appendContent(tx, &row, normalizedText, references); err != nil {
 		return "", err
 	}
 	if request.Important {
@@ -96,6 +107,17 @@ func storeMessage(
 	}
 	notification.NotifyMembers(tx, row)
 	return row.ID, nil
+}
+
+// appendContent stores a message with its attachments, and indexes it unless it is a recording.
+func appendContent(tx *database.Tx, row *model.Message, normalizedText string, references []model.AttachmentReference) error {
+	if err := Append(tx, row); err != nil {
+		return err
+	}
+	if err := attachment.AddReferences(tx, attachment.Owner{ID: row.ID, RoomID: &row.RoomID}, references); err != nil || row.Voice != nil {
+		return err
+	}
+	return messageindex.Add(tx, *row, normalizedText, references)
 }
 
 // buildMessage validates the text, the mentions and the reply target of request.

@@ -18,6 +18,10 @@ type Message struct {
 	Mentions        []api.Mention `gorm:"serializer:json"`
 	Links           []api.Link    `gorm:"serializer:json"`
 	ReplyToID       *string
+	Voice           *api.Voice `gorm:"serializer:json"`
+	Reactions       []Reaction `gorm:"serializer:json"`
+	IsForwarded     bool
+	EditedAt        *Timestamp
 	// MarkedBy and MarkedAt are set on an important message.
 	MarkedBy      *string
 	MarkedAt      *Timestamp

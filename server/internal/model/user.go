@@ -15,6 +15,8 @@ type User struct {
 	Language      api.Language
 	ContactCode   *string
 	IsSuspended   bool
+	// IsOnCall is true while the user participates in a call. It overlays Status.
+	IsOnCall bool
 	// IsDeleted marks a row that only gives the account's remaining entries an author.
 	IsDeleted bool
 	Version   int64
@@ -31,18 +33,29 @@ func (user User) IsOnboarded() bool {
 
 // ToAccount returns the user as its owner sees it.
 func (user User) ToAccount() api.User {
-	return api.User{
+	account := api.User{
 		ID:            user.ID,
 		Email:         user.Email,
 		EmailVerified: user.EmailVerified,
 		Phone:         user.Phone,
 		DisplayName:   user.DisplayName,
 		AvatarID:      user.AvatarID,
-		Status:        user.Status,
+		Status:        user.getShownStatus(),
 		Language:      user.Language,
 		Version:       user.Version,
 		CreatedAt:     user.CreatedAt.Time(),
 	}
+	if user.IsOnCall {
+		account.PickedStatus = &user.Status
+	}
+	return account
+}
+
+func (user User) getShownStatus() api.UserStatus {
+	if user.IsOnCall {
+		return api.UserStatusOnCall
+	}
+	return user.Status
 }
 
 // ToProfile returns the user as others see them, without email or phone.
@@ -51,7 +64,7 @@ func (user User) ToProfile() api.Profile {
 		ID:          user.ID,
 		DisplayName: user.DisplayName,
 		AvatarID:    user.AvatarID,
-		Status:      user.Status,
+		Status:      user.getShownStatus(),
 		Deleted:     user.IsDeleted,
 		Version:     user.Version,
 	}

@@ -25,7 +25,7 @@ type recipient struct {
 }
 
 func bypassesMute(kind api.NotificationKind) bool {
-	return kind != api.NotificationKindMessage
+	return kind != api.NotificationKindMessage && kind != api.NotificationKindGame
 }
 
 // bypassesBlock is true for the notifications of an important message.

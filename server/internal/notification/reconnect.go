@@ -12,7 +12,8 @@ import (
 )
 
 // pendingNoticesQuery selects, for each room, the latest message that awaits the user's
-// confirmation, the latest unread mention and the latest other unread message, in that order.
+// confirmation, the latest unread mention and the latest other unread message, in that order. A
+// direct call counts only if it was missed, and a game only while it invites the user.
 const pendingNoticesQuery = `
 	SELECT kind, room_id, message_id, created_at FROM (
 		SELECT *, ROW_NUMBER() OVER (PARTITION BY room_id, priority ORDER BY created_at DESC, message_id DESC) AS recency
@@ -22,8 +23,11 @@ const pendingNoticesQuery = `
 			FROM important_acks AS ack WHERE user_id = @user AND received_at IS NULL
 			AND NOT EXISTS (SELECT 1 FROM hidden_messages WHERE message_id = ack.message_id AND user_id = @user)
 			UNION ALL
-			SELECT CASE WHEN is_mention THEN 1 ELSE 2 END, 'message', room_id, id, created_at
-			FROM unread_messages WHERE user_id = @user
+			SELECT CASE WHEN is_mention THEN 1 ELSE 2 END,
+				CASE WHEN callee_id IS NOT NULL THEN 'missed_call' WHEN opponent_id IS NOT NULL THEN 'game' ELSE 'message' END,
+				unread_messages.room_id, id, CASE WHEN callee_id IS NULL THEN created_at ELSE ended_at END
+			FROM unread_messages LEFT JOIN calls USING (id) LEFT JOIN games USING (id) WHERE user_id = @user
+			AND (callee_id IS NULL OR calls.state IN ('missed', 'busy')) AND (opponent_id IS NULL OR opponent_id = @user AND status = 'invited')
 			AND NOT EXISTS (SELECT 1 FROM important_acks WHERE message_id = unread_messages.id AND user_id = @user)
 		)
 	) WHERE recency = 1 ORDER BY priority, created_at`

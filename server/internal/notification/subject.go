@@ -83,7 +83,7 @@ func (subject subject) formatBody(notice model.Notice, kind api.NotificationKind
 func (subject subject) formatPreview(language api.Language) string {
 	text, mentions := subject.GetExcerpt()
 	if text == nil {
-		return describeAttachments(subject.attachments, language)
+		return cmp.Or(messageLabels[subject.Kind][language], describeAttachments(subject.attachments, language))
 	}
 	units := utf16.Encode([]rune(*text))
 	var preview strings.Builder

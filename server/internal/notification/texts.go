@@ -26,6 +26,15 @@ var templatesByKind = map[api.NotificationKind]model.NoticeTemplate{
 		api.LanguageEn: "Still not confirmed by {names}: {preview}",
 		api.LanguageTh: "{names} ยังไม่ได้กดรับทราบ: {preview}",
 	},
+	api.NotificationKindGame:       {api.LanguageEn: "{sender}: {preview}", api.LanguageTh: "{sender}: {preview}"},
+	api.NotificationKindCall:       {api.LanguageEn: "Incoming voice call", api.LanguageTh: "สายเรียกเข้า"},
+	api.NotificationKindMissedCall: {api.LanguageEn: "Missed call", api.LanguageTh: "สายที่ไม่ได้รับ"},
+}
+
+var messageLabels = map[api.MessageKind]map[api.Language]string{
+	api.MessageKindVoice:      {api.LanguageEn: "Voice message", api.LanguageTh: "ข้อความเสียง"},
+	api.MessageKindCallInvite: {api.LanguageEn: "Voice call", api.LanguageTh: "การโทรด้วยเสียง"},
+	api.MessageKindGame:       {api.LanguageEn: "Game invitation", api.LanguageTh: "คำชวนเล่นเกม"},
 }
 
 var attachmentLabels = map[api.AttachmentKind]map[api.Language]string{

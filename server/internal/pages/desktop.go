@@ -15,7 +15,7 @@ const DesktopPath = "/app"
 // element into which react-native-web inserts its rules through CSSOM.
 const desktopSecurityPolicy = "default-src 'none'; script-src 'self'; " +
 	"style-src 'self' 'sha256-47DEQpj8HBSa+/TImW+5JCeuQeRkm5NMpJWZG3hSuFU='; font-src 'self'; " +
-	"img-src 'self' blob:; media-src blob:; connect-src 'self' blob:; " +
+	"img-src 'self' blob:; media-src 'self' blob:; connect-src 'self' blob:; " +
 	"base-uri 'none'; form-action 'none'; frame-ancestors 'none'"
 
 // MountDesktop serves the built computer client from directory.
@@ -26,6 +26,7 @@ func MountDesktop(router fiber.Router, directory string) {
 			return c.Redirect(DesktopPath + "/")
 		}
 		c.Set(fiber.HeaderContentSecurityPolicy, desktopSecurityPolicy)
+		c.Set(fiber.HeaderPermissionsPolicy, "microphone=(self)")
 		c.Set(fiber.HeaderReferrerPolicy, "no-referrer")
 		c.Set(fiber.HeaderXContentTypeOptions, "nosniff")
 		// The bundler puts a content hash in the name of each file under assets.

@@ -7,6 +7,7 @@ import (
 	"nangan.app/server/internal/approval"
 	"nangan.app/server/internal/changelog"
 	"nangan.app/server/internal/database"
+	"nangan.app/server/internal/gamesession"
 	"nangan.app/server/internal/handover"
 	"nangan.app/server/internal/important"
 	"nangan.app/server/internal/model"
@@ -62,6 +63,9 @@ func releaseWork(tx *database.Tx, roomID, userID string, now time.Time) error {
 		return err
 	}
 	if err := handover.ReleaseAssignee(tx, roomID, userID, now); err != nil {
+		return err
+	}
+	if err := gamesession.ReleasePlayer(tx, roomID, userID, now); err != nil {
 		return err
 	}
 	return approval.ReleaseApprover(tx, roomID, userID, now)

@@ -88,7 +88,7 @@ func (service *Service) readPage(ctx context.Context, callerID, roomID, conditio
 		for index := range page.Messages {
 			userIDs = append(userIDs, listReferencedUserIDs(&page.Messages[index])...)
 		}
-		if page.Users, err = loadProfileList(tx, userIDs); err != nil {
+		if page.Users, err = LoadProfiles(tx, userIDs); err != nil {
 			return page, err
 		}
 		page.Seq, err = changelog.GetRoomSeq(tx, roomID)

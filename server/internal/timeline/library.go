@@ -61,7 +61,7 @@ func (service *Service) GetAlbum(ctx context.Context, callerID, albumID string) 
 		for _, photo := range detail.Photos {
 			authorIDs = append(authorIDs, photo.AuthorID)
 		}
-		detail.Users, err = loadProfileList(tx, authorIDs)
+		detail.Users, err = LoadProfiles(tx, authorIDs)
 		return detail, err
 	})
 }

@@ -75,6 +75,10 @@ func presentMessages(tx *gorm.DB, rows []model.Message) ([]api.Message, error) {
 			Attachments:     attachments[row.ID],
 			Handover:        handovers[row.ID],
 			Approval:        approvals[row.ID],
+			Voice:           row.Voice,
+			Reactions:       model.GroupReactions(row.Reactions),
+			Forwarded:       row.IsForwarded,
+			EditedAt:        model.FormatOptionalTime(row.EditedAt),
 			DeletedForAll:   row.DeletedForAll,
 			System:          row.System,
 			CreatedAt:       row.CreatedAt.Time(),
@@ -86,7 +90,7 @@ func presentMessages(tx *gorm.DB, rows []model.Message) ([]api.Message, error) {
 			messages[index].Importance = &api.Importance{MarkedBy: *row.MarkedBy, MarkedAt: row.MarkedAt.Time(), Progress: progress[row.ID]}
 		}
 	}
-	return messages, nil
+	return messages, attachCallsAndGames(tx, messages)
 }
 
 func loadPreviewsByID(tx *gorm.DB, messageIDs []string) (map[string]*api.MessagePreview, error) {
@@ -121,7 +125,7 @@ func presentPreviews(tx *gorm.DB, rows []model.Message) (map[string]*api.Message
 func loadAttachments(tx *gorm.DB, rows []model.Message) (map[string][]api.Attachment, error) {
 	var ownerIDs []string
 	for _, row := range rows {
-		if row.Kind == api.MessageKindMedia || row.Kind == api.MessageKindFile || row.IsCard {
+		if row.Kind == api.MessageKindMedia || row.Kind == api.MessageKindFile || row.Kind == api.MessageKindVoice || row.IsCard {
 			ownerIDs = append(ownerIDs, row.ID)
 		}
 	}
@@ -150,7 +154,13 @@ func listReferencedUserIDs(message *api.Message) []string {
 	}
 	userIDs := slices.Concat([]string{message.SenderID},
 		model.ListMentionedUserIDs(message.Mentions), listPreviewUserIDs(message.ReplyTo),
-		handover.ListUserIDs(message.Handover), approval.ListUserIDs(message.Approval))
+		handover.ListUserIDs(message.Handover), approval.ListUserIDs(message.Approval), model.ListCallUserIDs(message.Call))
+	if message.Game != nil {
+		userIDs = append(userIDs, message.Game.PlayerIDs...)
+	}
+	for _, reaction := range message.Reactions {
+		userIDs = append(userIDs, reaction.UserIDs...)
+	}
 	if message.System != nil {
 		userIDs = append(userIDs, message.System.UserIDs...)
 	}

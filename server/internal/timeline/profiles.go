@@ -27,14 +27,15 @@ func loadUsers(tx *gorm.DB, userIDs []string) (usersByID, error) {
 	return users, nil
 }
 
-func loadProfileList(tx *gorm.DB, userIDs []string) ([]api.Profile, error) {
+// LoadProfiles returns one profile for each distinct element of userIDs, ordered by ID.
+func LoadProfiles(tx *gorm.DB, userIDs []string) ([]api.Profile, error) {
 	users, err := loadUsers(tx, userIDs)
 	return users.selectProfiles(userIDs), err
 }
 
 // loadSeqAndProfiles returns the two fields that every snapshot of a room's collection has.
 func loadSeqAndProfiles(tx *gorm.DB, roomID string, userIDs []string) (int64, []api.Profile, error) {
-	profiles, err := loadProfileList(tx, userIDs)
+	profiles, err := LoadProfiles(tx, userIDs)
 	if err != nil {
 		return 0, nil, err
 	}

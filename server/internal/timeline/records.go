@@ -93,7 +93,7 @@ func loadRecordPage(tx *gorm.DB, viewerID, roomID string, params api.ListRecords
 	for _, record := range page.Records {
 		userIDs = append(userIDs, listRecordUserIDs(record)...)
 	}
-	page.Users, err = loadProfileList(tx, userIDs)
+	page.Users, err = LoadProfiles(tx, userIDs)
 	return page, err
 }
 

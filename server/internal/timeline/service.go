@@ -64,7 +64,7 @@ func (service *Service) ListMembers(ctx context.Context, callerID, roomID string
 			list.Members = append(list.Members, member.ToMember())
 			userIDs = append(userIDs, member.UserID)
 		}
-		if list.Users, err = loadProfileList(tx, userIDs); err != nil {
+		if list.Users, err = LoadProfiles(tx, userIDs); err != nil {
 			return list, err
 		}
 		list.Seq, err = changelog.GetRoomSeq(tx, roomID)

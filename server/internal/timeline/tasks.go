@@ -26,7 +26,7 @@ func (service *Service) ListTasks(ctx context.Context, callerID string, now time
 			return cmp.Or(getOverdueTime(left, now).Compare(getOverdueTime(right, now)),
 				right.CreatedAt.Compare(left.CreatedAt), cmp.Compare(left.ID, right.ID))
 		})
-		if list.Users, err = loadProfileList(tx, listTaskUserIDs(list.Tasks)); err != nil {
+		if list.Users, err = LoadProfiles(tx, listTaskUserIDs(list.Tasks)); err != nil {
 			return list, err
 		}
 		list.UserSeq, err = changelog.GetUserSeq(tx, callerID)

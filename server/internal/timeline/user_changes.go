@@ -53,6 +53,7 @@ var userChangeLoaders = map[api.UserChangeType]func(*gorm.DB, userChangeGroup) e
 	api.UserChangeTypeMessageHide:      attachMessageRoomIDs,
 	api.UserChangeTypeTaskUpdate:       attachTasks,
 	api.UserChangeTypeBlockUpdate:      attachBlockedProfiles,
+	api.UserChangeTypeGameMove:         attachGameSessions,
 }
 
 func attachAccount(tx *gorm.DB, group userChangeGroup) error {

@@ -124,6 +124,22 @@ func (c *Client) EmitWithAck(name string, payload any) string {
 	return string(ack)
 }
 
+// Request is EmitWithAck for a connection that also receives events. It returns those that precede
+// the acknowledgement.
+func (c *Client) Request(name string, payload any) (ack json.RawMessage, events []Event) {
+	c.t.Helper()
+	const ackID = "1"
+	c.sendEvent(ackID, name, payload)
+	for {
+		frame := c.readPacket("")
+		if body, isAck := strings.CutPrefix(frame, ackPrefix+ackID); isAck {
+			require.NoError(c.t, json.Unmarshal([]byte(body), &[]any{&ack}))
+			return ack, events
+		}
+		events = append(events, c.decodeEvent(strings.TrimPrefix(frame, eventPrefix)))
+	}
+}
+
 func (c *Client) sendEvent(ackID, name string, payload any) {
 	c.t.Helper()
 	arguments, err := json.Marshal([]any{name, payload})
@@ -134,7 +150,11 @@ func (c *Client) sendEvent(ackID, name string, payload any) {
 // ReadEvent returns the next event.
 func (c *Client) ReadEvent() Event {
 	c.t.Helper()
-	packet := c.readPacket(eventPrefix)
+	return c.decodeEvent(c.readPacket(eventPrefix))
+}
+
+func (c *Client) decodeEvent(packet string) Event {
+	c.t.Helper()
 	body := strings.TrimLeft(packet, "0123456789")
 	event := Event{AckID: strings.TrimSuffix(packet, body)}
 	require.NoError(c.t, json.Unmarshal([]byte(body), &[]any{&event.Name, &event.Payload}))
