@@ -1,4 +1,5 @@
-import type { Notification, RoomChange, UserChange } from '../../src/api/types';
+import type { GameSession, Notification, RoomChange, UserChange } from '../../src/api/types';
+import type { ServerEvents } from '../../src/realtime/channel';
 import type { CreateSocket, SocketOptions } from '../../src/realtime/socket';
 import { createStubData, type StubSeed } from './stubData';
 import { createStubRouter, type Routes } from './stubRouter';
@@ -10,6 +11,7 @@ export type StubBackend = ReturnType<typeof createStubBackend>;
 export function createStubBackend(seed: StubSeed, routes: Routes = {}) {
   const data = createStubData(seed);
   const defaultRoutes = createDefaultRoutes(data);
+  const router = createStubRouter({ ...defaultRoutes, ...routes });
   let connectedSocket: SocketOptions | undefined;
   let connectCount = 0;
 
@@ -23,14 +25,25 @@ export function createStubBackend(seed: StubSeed, routes: Routes = {}) {
       connectedSocket = undefined;
       options.onConnectionChange(false);
     },
+    emitWithAck: (eventName, payload) =>
+      connectedSocket
+        ? router.acknowledgeEvent(eventName, payload)
+        : Promise.reject(new Error('the socket is not connected')),
   });
 
   return {
-    ...createStubRouter({ ...defaultRoutes, ...routes }),
+    ...router,
     data,
     defaultRoutes,
     createSocket,
     emit: (change: RoomChange | UserChange) => connectedSocket?.onChange(change),
+    emitEvent: <Name extends keyof ServerEvents>(eventName: Name, payload: ServerEvents[Name]) =>
+      connectedSocket?.onEvent(eventName, payload),
+    /** Logs a `game:move`, and emits it if a socket is connected. */
+    emitGame(game: GameSession) {
+      const change = data.addUserChange({ type: 'game:move', entityId: game.game.id, game });
+      connectedSocket?.onChange(change);
+    },
     notify: (notification: Notification) => connectedSocket?.onNotification(notification),
     dropSocket: () => connectedSocket?.onConnectionChange(false),
     getConnectCount: () => connectCount,

@@ -49,6 +49,14 @@ export function createStubData(seed: StubSeed) {
     return messages.filter(message => message.roomId === roomId);
   }
 
+  function getMessage(messageId = ''): Message {
+    const message = messages.find(({ id }) => id === messageId);
+    if (!message) {
+      throw createApiError('message_not_found');
+    }
+    return message;
+  }
+
   function getRoom(roomId = ''): Room {
     const room = rooms.get(roomId);
     if (!room) {
@@ -92,6 +100,7 @@ export function createStubData(seed: StubSeed) {
     roomChanges,
     userChanges,
     getRoom,
+    getMessage,
     getMessages,
     addRoomChange,
     addUserChange,

@@ -1,4 +1,5 @@
 import { ApiError } from '../../src/api/errors';
+import type { Schemas } from '../../src/api/types';
 import { createApiError } from './fixtures';
 
 export interface StubRequest {
@@ -34,6 +35,15 @@ function createResponse(status: number, body: unknown): Response {
   return new Response(body === undefined ? null : JSON.stringify(body), { status });
 }
 
+/** Rethrows an `error` that stands for a failed connection instead of a refusal. */
+function createErrorBody(error: unknown) {
+  if (!(error instanceof ApiError) || error.code === 'network_unavailable') {
+    throw error;
+  }
+  const { code, message, fields, retryAfterSeconds } = error;
+  return { code, message, fields, retryAfterSeconds } as Schemas['Error'];
+}
+
 function rejectOnAbort(signal: AbortSignal): Promise<never> {
   return new Promise((_resolve, reject) => {
     signal.addEventListener('abort', () => reject(new Error('the request was aborted')));
@@ -44,37 +54,44 @@ function rejectOnAbort(signal: AbortSignal): Promise<never> {
 export function createStubRouter(routes: Routes) {
   const requests: (StubRequest & { requestLine: string })[] = [];
 
-  async function handleRequest(request: Request): Promise<unknown> {
-    const url = new URL(request.url);
-    const requestLine = `${request.method} ${url.pathname}`;
-    const body = await readBody(request);
-    const query = Object.fromEntries(url.searchParams);
-    requests.push({ requestLine, body, query, params: {} });
+  function callRoute(requestLine: string, request: Omit<StubRequest, 'params'>): unknown {
+    requests.push({ ...request, requestLine, params: {} });
     for (const [routeKey, handler] of Object.entries(routes)) {
       const params = matchRoute(routeKey, requestLine);
       if (params) {
-        return handler({
-          body,
-          query,
-          params,
-          authorization: request.headers.get('Authorization'),
-        });
+        return handler({ ...request, params });
       }
     }
     throw createApiError('not_found');
   }
 
+  async function handleRequest(request: Request): Promise<unknown> {
+    const url = new URL(request.url);
+    return callRoute(`${request.method} ${url.pathname}`, {
+      body: await readBody(request),
+      query: Object.fromEntries(url.searchParams),
+      authorization: request.headers.get('Authorization'),
+    });
+  }
+
   return {
+    /** Answers a socket event from the route `EMIT <eventName>`. */
+    async acknowledgeEvent(eventName: string, payload: object) {
+      try {
+        return {
+          result: await callRoute(`EMIT ${eventName}`, { body: { ...payload }, query: {} }),
+        };
+      } catch (error) {
+        return { error: createErrorBody(error) };
+      }
+    },
     async fetch(request: Request): Promise<Response> {
       try {
         const body = await Promise.race([handleRequest(request), rejectOnAbort(request.signal)]);
         return createResponse(body === undefined ? 204 : 200, body);
       } catch (error) {
-        if (!(error instanceof ApiError) || error.code === 'network_unavailable') {
-          throw error;
-        }
-        const { status = 400, code, message, fields, retryAfterSeconds } = error;
-        return createResponse(status, { code, message, fields, retryAfterSeconds });
+        const body = createErrorBody(error);
+        return createResponse((error as ApiError).status ?? 400, body);
       }
     },
     setRoute(routeKey: string, handler: RouteHandler) {
@@ -85,6 +102,8 @@ export function createStubRouter(routes: Routes) {
         const params = matchRoute(routeKey, requestLine);
         return params ? [{ body, query, params }] : [];
       }),
-    getRequestCount: () => requests.length,
+    /** Counts HTTP requests only. */
+    getRequestCount: () =>
+      requests.filter(({ requestLine }) => !requestLine.startsWith('EMIT ')).length,
   };
 }

@@ -1,6 +1,7 @@
-import type { MediaCategory, Message, Schemas } from '../../src/api/types';
+import type { MediaCategory, Message, ReactionType, Schemas } from '../../src/api/types';
 import { isInCategory } from '../../src/cache/mediaList';
 import { applyConfirmations } from '../../src/rooms/confirmations';
+import { applyReaction } from '../../src/rooms/localChanges';
 import { createApiError, createAttachment } from './fixtures';
 import type { StubData } from './stubData';
 import type { StubRequest } from './stubRouter';
@@ -34,7 +35,7 @@ function getMessagePage(messages: Message[], { before, after, around }: StubRequ
 }
 
 function createMessageFields(request: Schemas['SendMessageRequest']): Partial<Message> {
-  const { clientMessageId, text, mentions, attachmentIds, attachmentOptions } = request;
+  const { clientMessageId, text, mentions, attachmentIds, attachmentOptions, voice } = request;
   const attachments = attachmentIds?.map((id, index) => {
     const { name = id, asFile } = attachmentOptions?.[index] ?? {};
     return createAttachment({ id, name, kind: asFile ? 'file' : 'image' });
@@ -46,7 +47,12 @@ function createMessageFields(request: Schemas['SendMessageRequest']): Partial<Me
     mentions,
     attachments,
     kind: attachments ? attachmentKind : 'text',
+    ...(voice && { kind: 'voice', voice }),
   };
+}
+
+function createForwardFields({ kind, text, attachments, voice }: Message): Partial<Message> {
+  return { kind, text, attachments, voice, forwarded: true };
 }
 
 /** The routes that the sync engine and the outbox call by themselves. */
@@ -109,6 +115,8 @@ export function createDefaultRoutes(data: StubData) {
       const { id } = data.getRoom(params.roomId);
       const fields = {
         ...createMessageFields(body as Schemas['SendMessageRequest']),
+        ...(typeof body.forwardedFromId === 'string' &&
+          createForwardFields(data.getMessage(body.forwardedFromId))),
         senderId: account.user.id,
       };
       const stored = data
@@ -116,6 +124,27 @@ export function createDefaultRoutes(data: StubData) {
         .find(message => message.clientMessageId === fields.clientMessageId);
       return stored ?? data.addMessage(id, fields).message;
     },
+    'PATCH /messages/{messageId}': ({ params, body }: StubRequest) => {
+      const { id, roomId } = data.getMessage(params.messageId);
+      return data.updateMessage(roomId, id, { ...body, editedAt: new Date().toISOString() })
+        .message;
+    },
+    'PUT /messages/{messageId}/reaction': ({ params, body }: StubRequest) => {
+      const message = data.getMessage(params.messageId);
+      const reactions = applyReaction(
+        message,
+        account.user.id,
+        body.type as ReactionType | undefined
+      ).reactions;
+      return data.updateMessage(message.roomId, message.id, { reactions }).message;
+    },
+    'GET /rooms/{roomId}/read-markers': ({ params: { roomId } }: StubRequest) => ({
+      roomId,
+      markers: [],
+      users,
+    }),
+    'EMIT typing:start': () => undefined,
+    'EMIT call:sync': () => ({}),
     'PUT /rooms/{roomId}/read-marker': ({ params, body }: StubRequest) => {
       const room = data.getRoom(params.roomId);
       data.setMembership(room.id, { ...room, lastReadSeq: Number(body.seq), unreadCount: 0 });

@@ -8,6 +8,7 @@ import { createApiClient, type ApiClientOptions } from './client';
 import { createContactsApi } from './contacts';
 import { createDesktopLinksApi } from './desktopLinks';
 import { createDevicesApi } from './devices';
+import { createGamesApi } from './games';
 import { createHandoversApi } from './handovers';
 import { createInvitesApi } from './invites';
 import { createMembersApi } from './members';
@@ -33,6 +34,7 @@ export function createApi(options: ApiClientOptions) {
     contacts: createContactsApi(client),
     desktopLinks: createDesktopLinksApi(client),
     devices: createDevicesApi(client),
+    games: createGamesApi(client),
     handovers: createHandoversApi(client),
     invites: createInvitesApi(client),
     members: createMembersApi(client),

@@ -12,6 +12,7 @@ export const LIMITS = {
   attachmentMaxCount: 20,
   fileMaxBytes: 100 * 1024 * 1024,
   videoMaxSeconds: 180,
+  voiceMaxSeconds: 300,
   titleMaxLength: 200,
   detailsMaxLength: 10_000,
   commentMaxLength: 2000,

@@ -20,6 +20,20 @@ export function createMessagesApi({ http, send }: ApiClient) {
       send(signal =>
         http.GET('/rooms/{roomId}/media', { params: { path: { roomId }, query }, signal })
       ),
+    search: (query: { query: string; roomId?: string; cursor?: string }) =>
+      send(signal => http.GET('/search/messages', { params: { query }, signal })),
+    edit: (messageId: string, body: Schemas['EditMessageRequest']) =>
+      send(signal =>
+        http.PATCH('/messages/{messageId}', { params: { path: { messageId } }, body, signal })
+      ),
+    setReaction: (messageId: string, body: Schemas['ReactionRequest']) =>
+      send(signal =>
+        http.PUT('/messages/{messageId}/reaction', {
+          params: { path: { messageId } },
+          body,
+          signal,
+        })
+      ),
     delete: (messageId: string) =>
       send(signal =>
         http.DELETE('/messages/{messageId}', { params: { path: { messageId } }, signal })

@@ -26,6 +26,10 @@ export function createRoomsApi({ http, send }: ApiClient) {
       send(signal =>
         http.PUT('/rooms/{roomId}/read-marker', { params: { path: { roomId } }, body, signal })
       ),
+    listReadMarkers: (roomId: string) =>
+      send(signal =>
+        http.GET('/rooms/{roomId}/read-markers', { params: { path: { roomId } }, signal })
+      ),
     listChanges: (roomId: string, after: number) =>
       send(signal =>
         http.GET('/rooms/{roomId}/changes', {

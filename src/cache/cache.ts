@@ -1,6 +1,12 @@
-import { matchQuery, QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
+import {
+  matchQuery,
+  QueryClient,
+  replaceEqualDeep,
+  type Query,
+  type QueryKey,
+} from '@tanstack/react-query';
 
-import type { Profile } from '../api/types';
+import type { GameSession, Profile } from '../api/types';
 import type { Overview } from './overview';
 import { mergeProfiles, type ProfileDirectory } from './profiles';
 import type { CollectionName, RoomCollections } from './roomCollections';
@@ -10,8 +16,17 @@ export const queryKeys = {
   profiles: ['profiles'],
   room: (roomId: string) => ['room', roomId],
   collection: (roomId: string, name: CollectionName) => ['room', roomId, name],
+  games: ['game'],
+  game: (gameId: string) => ['game', gameId],
   /** The request that fills `dataKey` for the first time, or a value that follows no log. */
   load: (dataKey: QueryKey = []) => ['load', ...dataKey],
+};
+
+/** The data keys of the loads that the engine invalidates. */
+export const loadKeys = {
+  messageSearch: ['messageSearch'],
+  allReadMarkers: ['readMarkers'],
+  readMarkers: (roomId: string) => ['readMarkers', roomId],
 };
 
 export function createQueryClient(): QueryClient {
@@ -63,11 +78,30 @@ export function createCache(queryClient: QueryClient) {
     setValue(queryKeys.collection(roomId, name), value);
   }
 
+  function addProfiles(profiles: Profile[]) {
+    setValue(queryKeys.profiles, mergeProfiles(getProfiles(), profiles));
+  }
+
+  function getGame(gameId: string) {
+    return queryClient.getQueryData<GameSession>(queryKeys.game(gameId));
+  }
+
+  function listGames() {
+    return queryClient
+      .getQueriesData<GameSession>({ queryKey: queryKeys.games })
+      .flatMap(([, session]) => session ?? []);
+  }
+
+  /** Unlike removal, a reset also tells the screens that show the value. */
+  function resetValues(queryKey: QueryKey) {
+    for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
+      query.reset();
+    }
+  }
+
   return {
     getProfiles,
-    addProfiles(profiles: Profile[]) {
-      setValue(queryKeys.profiles, mergeProfiles(getProfiles(), profiles));
-    },
+    addProfiles,
 
     getOverview,
     getRoom: (roomId: string) => getOverview()?.rooms[roomId],
@@ -90,11 +124,27 @@ export function createCache(queryClient: QueryClient) {
     },
     /** Removes the collection `name`, or without it every collection of the room. */
     removeCollections(roomId: string, name?: CollectionName) {
-      const queryKey = name ? queryKeys.collection(roomId, name) : queryKeys.room(roomId);
-      // Unlike removal, a reset also tells the screens that show the room.
-      for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
-        query.reset();
+      resetValues(name ? queryKeys.collection(roomId, name) : queryKeys.room(roomId));
+    },
+
+    getGame,
+    listGames,
+    /** Ignores a session whose `version` is lower than the cached one's. */
+    setGame(session: GameSession) {
+      const cachedSession = getGame(session.game.id);
+      addProfiles(session.users);
+      if (session.version >= (cachedSession?.version ?? 0)) {
+        setValue(
+          queryKeys.game(session.game.id),
+          replaceEqualDeep(cachedSession, { ...session, users: [] })
+        );
       }
+    },
+    removeGame: (gameId: string) => resetValues(queryKeys.game(gameId)),
+
+    /** Marks the loads under `dataKey` as stale, and repeats those that `refetchType` selects. */
+    invalidateLoads(dataKey: QueryKey, refetchType: 'active' | 'none' = 'active') {
+      void queryClient.invalidateQueries({ queryKey: queryKeys.load(dataKey), refetchType });
     },
 
     /** Repeats each request under `queryKeys.load` that a mounted screen still uses. */

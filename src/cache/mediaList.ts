@@ -1,5 +1,11 @@
 import type { Attachment, MediaCategory, Message, RoomChange } from '../api/types';
-import { applyMessageChange, removeMessages, type MessageHistory } from './messageHistory';
+import { takeContiguous } from './changes';
+import {
+  applyMessageChange,
+  coversSeq,
+  removeMessages,
+  type MessageHistory,
+} from './messageHistory';
 
 function isVisual({ kind }: Attachment): boolean {
   return kind === 'image' || kind === 'video';
@@ -9,7 +15,7 @@ export function isInCategory(
   { kind, attachments = [], links }: Message,
   category: MediaCategory
 ): boolean {
-  if (kind === 'handover' || kind === 'approval') {
+  if (kind === 'handover' || kind === 'approval' || kind === 'voice') {
     return false;
   }
   switch (category) {
@@ -31,4 +37,19 @@ export function applyMediaChange(
   return change.message && !isInCategory(change.message, category)
     ? removeMessages(list, new Set([change.entityId]))
     : applyMessageChange(list, change);
+}
+
+/**
+ * Reports whether one of `changes` can be an edit that gives a message its first link. The list
+ * must then be fetched again, because only the server knows whether the user has hidden the message.
+ */
+export function lacksEditedLink(links: MessageHistory, changes: RoomChange[]): boolean {
+  return takeContiguous(links.seq, changes).some(
+    ({ type, message }) =>
+      type === 'message:update' &&
+      message?.editedAt &&
+      isInCategory(message, 'links') &&
+      coversSeq(links, message.seq) &&
+      !links.messages.some(({ id }) => id === message.id)
+  );
 }

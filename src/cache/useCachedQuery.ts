@@ -19,7 +19,7 @@ export interface CachedQuery<Data> {
  * Reads a cached value, and calls `load` while there is none. Only the sync engine writes the
  * value: a query function's result would overwrite the changes that arrived during its request.
  */
-function useCachedQuery<Value, Data>(
+export function useCachedQuery<Value, Data>(
   queryKey: QueryKey,
   load: () => Promise<void>,
   select: (value: Value) => Data,

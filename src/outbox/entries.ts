@@ -1,11 +1,14 @@
 import type { ApiErrorCode } from '../api/errors';
 import type {
   Approval,
+  Attachment,
   Handover,
   HandoverAction,
   Language,
   Mention,
   MessagePreview,
+  ReactionType,
+  Voice,
 } from '../api/types';
 import type { StagedFile } from '../transfers/stagedFile';
 
@@ -33,6 +36,27 @@ export interface QueuedMessage extends BaseEntry, MessageOptions {
   handover?: Handover;
   /** Makes the message an approval card, whose subject is `text`. */
   approval?: Approval;
+  /** Makes the message a voice message, whose recording is its only file or attachment. */
+  voice?: Voice;
+  /** Makes the message a copy of another. Its content is held here only for display. */
+  forwardedFrom?: { id: string; attachments?: Attachment[] };
+}
+
+export interface QueuedReaction extends BaseEntry {
+  kind: 'reaction';
+  roomId: string;
+  messageId: string;
+  /** Absent to remove the user's reaction. */
+  type?: ReactionType;
+}
+
+export interface QueuedEdit extends BaseEntry {
+  kind: 'edit';
+  roomId: string;
+  messageId: string;
+  text: string;
+  mentions: Mention[];
+  editedAt: string;
 }
 
 interface QueuedWork extends BaseEntry {
@@ -83,6 +107,8 @@ export interface QueuedLanguage extends BaseEntry {
 
 export type OutboxEntry =
   | QueuedMessage
+  | QueuedReaction
+  | QueuedEdit
   | QueuedHandoverStep
   | QueuedTick
   | QueuedConfirmation
@@ -91,19 +117,24 @@ export type OutboxEntry =
 
 /** Entries of one queue are sent in order, one at a time. Queues do not wait for each other. */
 export function getQueueKey(entry: OutboxEntry): string {
+  if (entry.kind === 'reaction' || entry.kind === 'edit') {
+    return `${entry.kind}/${entry.messageId}`;
+  }
   const prefix = entry.kind === 'message' && entry.files?.length ? 'upload' : entry.kind;
   return 'roomId' in entry ? `${prefix}/${entry.roomId}` : prefix;
 }
 
-/**
- * Reports whether the entry sets a value in the background. Such an entry replaces the earlier
- * ones of its queue.
- */
+/** Reports whether the entry sets a value in the background, without an action of the user. */
 export function isBackgroundEntry(entry: OutboxEntry): boolean {
   return entry.kind === 'readMarker' || entry.kind === 'language';
 }
 
+/** Reports whether the entry makes the earlier ones of its queue redundant. */
+export function replacesEarlierEntries(entry: OutboxEntry): boolean {
+  return isBackgroundEntry(entry) || entry.kind === 'reaction' || entry.kind === 'edit';
+}
+
 /** Reports whether the user has nothing to retry when the server refuses the entry. */
 export function isDroppedWhenRefused(entry: OutboxEntry): boolean {
-  return isBackgroundEntry(entry) || entry.kind === 'confirmation';
+  return isBackgroundEntry(entry) || entry.kind === 'confirmation' || entry.kind === 'reaction';
 }

@@ -1,6 +1,13 @@
 import type { Api } from '../api/api';
 import type { AttachmentFields } from '../transfers/uploader';
-import type { OutboxEntry, QueuedConfirmation, QueuedMessage, QueuedReadMarker } from './entries';
+import type {
+  OutboxEntry,
+  QueuedConfirmation,
+  QueuedEdit,
+  QueuedMessage,
+  QueuedReaction,
+  QueuedReadMarker,
+} from './entries';
 import type { SendContext } from './sendContext';
 import { sendHandoverStep, sendTick } from './sendWorkEntry';
 
@@ -28,7 +35,19 @@ function postMessage(api: Api, entry: QueuedMessage, attachments: AttachmentFiel
       ...attachments,
     });
   }
-  const { text, mentions, replyTo, important } = entry;
+  const { text, mentions, replyTo, important, voice, forwardedFrom } = entry;
+  if (forwardedFrom) {
+    return api.messages.send(roomId, { clientMessageId, forwardedFromId: forwardedFrom.id });
+  }
+  if (voice) {
+    const { attachmentIds } = attachments;
+    return api.messages.send(roomId, {
+      clientMessageId,
+      replyToId: replyTo?.id,
+      voice,
+      attachmentIds,
+    });
+  }
   const body = { clientMessageId, text, mentions, replyToId: replyTo?.id, important };
   return api.messages.send(roomId, { ...body, ...attachments });
 }
@@ -49,6 +68,20 @@ async function sendMessage(
   if (entry.handover || entry.approval) {
     // The card's task is in the user's log.
     await sync.pullAfterWrite();
+  }
+}
+
+async function sendMessageUpdate(
+  entry: QueuedReaction | QueuedEdit,
+  { api, cache, sync }: SendContext
+) {
+  const { roomId, messageId } = entry;
+  await (entry.kind === 'reaction'
+    ? api.messages.setReaction(messageId, { type: entry.type })
+    : api.messages.edit(messageId, { text: entry.text, mentions: entry.mentions }));
+  // The response has no position in the room's log, so it could overwrite a later change.
+  if (cache.getRoom(roomId)) {
+    await sync.getRoomSync(roomId).pull();
   }
 }
 
@@ -80,6 +113,9 @@ export async function sendEntry(entry: OutboxEntry, context: SendContext): Promi
   switch (entry.kind) {
     case 'message':
       return sendMessage(entry, context);
+    case 'reaction':
+    case 'edit':
+      return sendMessageUpdate(entry, context);
     case 'handoverStep':
       return sendHandoverStep(entry, context);
     case 'tick':

@@ -1,11 +1,23 @@
 import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 
+import type { Message, ReactionType } from '../api/types';
 import { confirmMessage } from '../rooms/confirmations';
 import { useAppSelector } from '../state/hooks';
 import { useServices } from '../state/ServicesContext';
-import { isBackgroundEntry, type MessageOptions, type QueuedMessage } from './entries';
-import { entryRemoved, entryRetried, queueMessage } from './outboxSlice';
+import {
+  isBackgroundEntry,
+  type MessageOptions,
+  type QueuedEdit,
+  type QueuedMessage,
+} from './entries';
+import {
+  entryRemoved,
+  entryRetried,
+  queueForward,
+  queueMessage,
+  queueReaction,
+} from './outboxSlice';
 
 export function useOutbox() {
   const { store } = useServices();
@@ -15,6 +27,11 @@ export function useOutbox() {
         void store.dispatch(queueMessage(roomId, text, options)),
       confirmMessage: (roomId: string, messageId: string): void =>
         confirmMessage(store, roomId, messageId),
+      /** Without `type`, removes the user's reaction. */
+      setReaction: (roomId: string, messageId: string, type: ReactionType | undefined): void =>
+        void store.dispatch(queueReaction(roomId, messageId, type)),
+      forwardMessage: (message: Message, roomIds: string[]): void =>
+        roomIds.forEach(roomId => store.dispatch(queueForward(roomId, message))),
       retryEntry: (id: string): void => void store.dispatch(entryRetried(id)),
       /** Also cancels the entry's upload. */
       discardEntry: (id: string): void => void store.dispatch(entryRemoved(id)),
@@ -30,6 +47,15 @@ export function useQueuedMessages(roomId: string): QueuedMessage[] {
         .filter(entry => entry.kind === 'message')
         .filter(entry => entry.roomId === roomId),
     shallowEqual
+  );
+}
+
+/** Returns the message's edit while it is unsent or refused. */
+export function useQueuedEdit(messageId: string): QueuedEdit | undefined {
+  return useAppSelector(state =>
+    state.outbox.find(
+      (entry): entry is QueuedEdit => entry.kind === 'edit' && entry.messageId === messageId
+    )
   );
 }
 

@@ -47,7 +47,7 @@ export function createNotifier(
     ) {
       return;
     }
-    const channel = kind === 'message' ? 'messages' : 'important';
+    const channel = kind === 'message' || kind === 'game' ? 'messages' : 'important';
     const hasConfirmAction = asksForConfirmation(notification);
     void enqueueTask(() =>
       notifications.show({
@@ -79,10 +79,11 @@ export function createNotifier(
   return {
     withdrawMatching,
 
+    /** Skips a `call`, which the call engine announces together with its ringtone. */
     receiveNotification(notification: Notification) {
       if (notification.kind === 'withdraw') {
         void withdrawMatching(target => isWithdrawnBy(target, notification));
-      } else {
+      } else if (notification.kind !== 'call') {
         showNotification(notification);
       }
     },

@@ -1,7 +1,8 @@
 import type { Api } from '../api/api';
 import type { Message, RoomChange } from '../api/types';
-import type { Cache } from '../cache/cache';
+import { loadKeys, type Cache } from '../cache/cache';
 import { advanceSnapshot } from '../cache/changes';
+import { lacksEditedLink } from '../cache/mediaList';
 import { removeMessages, upsertMessage } from '../cache/messageHistory';
 import { applyRoomChange, setRoom } from '../cache/overview';
 import {
@@ -66,6 +67,7 @@ export function createRoomSync(options: RoomSyncOptions) {
       if (type === 'message:delete' && !deletedMessageIds.has(entityId)) {
         deletedMessageIds.add(entityId);
         onMessageDeleted(entityId, findMessage(entityId));
+        cache.invalidateLoads(loadKeys.messageSearch);
       }
     }
   }
@@ -89,6 +91,10 @@ export function createRoomSync(options: RoomSyncOptions) {
       applyRoomChange(current, change, userId)
     );
     cache.setOverview(setRoom(overview, updatedRoom));
+    const links = cache.getCollection(roomId, 'links');
+    if (links && lacksEditedLink(links, changes)) {
+      cache.removeCollections(roomId, 'links');
+    }
     COLLECTION_NAMES.forEach(name => applyToCollection(name, changes));
     removeHiddenMessages();
 
@@ -126,7 +132,10 @@ export function createRoomSync(options: RoomSyncOptions) {
     },
 
     hideMessage(messageId: string) {
-      hiddenMessageIds.add(messageId);
+      if (!hiddenMessageIds.has(messageId)) {
+        hiddenMessageIds.add(messageId);
+        cache.invalidateLoads(loadKeys.messageSearch);
+      }
       removeHiddenMessages();
     },
 

@@ -17,6 +17,7 @@ beforeEach(async () => {
     onConnectionChange: isConnected => events.emit(isConnected ? 'connected' : 'disconnected'),
     onChange: change => events.emit('change', change),
     onNotification: notification => events.emit('notification', notification),
+    onEvent: (eventName, payload) => events.emit(`event ${eventName}`, payload),
     onUnauthorized: () => events.emit('unauthorized'),
   });
 });

@@ -1,7 +1,8 @@
 import { io } from 'socket.io-client';
 
 import { getBackoffDelayMs } from '../api/backoff';
-import type { Notification, RoomChange, UserChange } from '../api/types';
+import { REQUEST_TIMEOUT_MS } from '../api/client';
+import type { Notification, RoomChange, Schemas, UserChange } from '../api/types';
 
 export interface SocketOptions {
   serverUrl: string;
@@ -9,13 +10,22 @@ export interface SocketOptions {
   onConnectionChange(isConnected: boolean): void;
   onChange(change: RoomChange | UserChange): void;
   onNotification(notification: Notification): void;
+  /** Receives each event that is not a change, notifications included. */
+  onEvent(eventName: string, payload: unknown): void;
   onUnauthorized(): void;
+}
+
+interface Acknowledgement {
+  result?: unknown;
+  error?: Schemas['Error'];
 }
 
 export interface RealtimeSocket {
   /** Replaces the current connection, if any, and keeps reconnecting until `disconnect`. */
   connect(): void;
   disconnect(): void;
+  /** Rejects without a connection, when the connection ends first, or after the request timeout. */
+  emitWithAck(eventName: string, payload: object): Promise<Acknowledgement>;
 }
 
 export type CreateSocket = (options: SocketOptions) => RealtimeSocket;
@@ -70,12 +80,22 @@ export const createSocket: CreateSocket = options => {
       onNotification(notification);
     });
     // Changes of a type that this version does not know still have to advance the log's `seq`.
-    socket.onAny((_eventName: string, payload: unknown) => {
+    socket.onAny((eventName: string, payload: unknown) => {
       if (isChange(payload)) {
         onChange(payload);
+      } else {
+        options.onEvent(eventName, payload);
       }
     });
   }
 
-  return { connect, disconnect };
+  async function emitWithAck(eventName: string, payload: object): Promise<Acknowledgement> {
+    // socket.io-client would buffer the event and send it late, on the next connection.
+    if (!socket?.connected) {
+      throw new Error('the socket is not connected');
+    }
+    return socket.timeout(REQUEST_TIMEOUT_MS).emitWithAck(eventName, payload);
+  }
+
+  return { connect, disconnect, emitWithAck };
 };

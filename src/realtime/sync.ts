@@ -2,7 +2,7 @@ import type { Api } from '../api/api';
 import { getBackoffDelayMs } from '../api/backoff';
 import { ApiError, createRoomNotFoundError } from '../api/errors';
 import type { Room, RoomChange, User, UserChange } from '../api/types';
-import type { Cache } from '../cache/cache';
+import { loadKeys, type Cache } from '../cache/cache';
 import { setRoom, type UserLists } from '../cache/overview';
 import type { CollectionName } from '../cache/roomCollections';
 import { createPrefetcher } from './prefetcher';
@@ -56,6 +56,11 @@ export function createSync(options: SyncOptions) {
   function reconcileRooms() {
     for (const roomId of listedRoomIds.filter(id => !cache.getRoom(id))) {
       cache.removeCollections(roomId);
+      cache
+        .listGames()
+        .filter(({ game }) => game.roomId === roomId)
+        .forEach(({ game }) => cache.removeGame(game.id));
+      cache.invalidateLoads(loadKeys.messageSearch);
       roomSyncs.delete(roomId);
       onRoomRemoved(roomId);
     }
@@ -125,6 +130,12 @@ export function createSync(options: SyncOptions) {
       if (!cache.getRoom(roomId)) {
         throw createRoomNotFoundError(roomId);
       }
+    },
+
+    /** Fetches a game, which the user's log keeps current from then on. */
+    async fetchGame(gameId: string) {
+      await loadOverview();
+      cache.setGame(await api.games.get(gameId));
     },
 
     receiveChange(change: RoomChange | UserChange) {

@@ -1,7 +1,7 @@
 import type { Api } from '../api/api';
 import type { User, UserChange } from '../api/types';
 import type { Cache } from '../cache/cache';
-import { advanceSnapshot } from '../cache/changes';
+import { advanceSnapshot, takeContiguous } from '../cache/changes';
 import { applyRoomList, applyUserChange, createOverview, type UserLists } from '../cache/overview';
 import { coalesceRuns } from '../state/coalesce';
 import { createLogFollower } from './logFollower';
@@ -16,7 +16,7 @@ interface UserSyncOptions {
   onError(error: unknown): void;
 }
 
-/** Keeps the overview, the profiles and the account level with the user's log. */
+/** Keeps the overview, the profiles, the games and the account level with the user's log. */
 export function createUserSync(options: UserSyncOptions) {
   const { api, cache, onAccount, onRoomsChange, onMessageHidden, onError } = options;
   const follower = createLogFollower<UserChange>({
@@ -28,6 +28,14 @@ export function createUserSync(options: UserSyncOptions) {
     fetchChanges: api.account.listChanges,
     onError,
   });
+
+  function applyGameChange({ type, entityId, game }: UserChange) {
+    if (game) {
+      cache.setGame(game);
+    } else if (type === 'game:move') {
+      cache.removeGame(entityId);
+    }
+  }
 
   function applyChanges(changes: UserChange[]) {
     // Profiles and the account carry versions, so they need no order.
@@ -45,6 +53,7 @@ export function createUserSync(options: UserSyncOptions) {
 
     const overview = cache.getOverview();
     if (overview) {
+      takeContiguous(overview.seq, changes).forEach(applyGameChange);
       cache.setOverview(advanceSnapshot(overview, changes, applyUserChange));
       onRoomsChange();
     }

@@ -6,6 +6,7 @@ import { useRoomCollection, type CachedQuery } from '../cache/useCachedQuery';
 import type { QueuedMessage } from '../outbox/entries';
 import { useQueuedMessages } from '../outbox/useOutbox';
 import { useCurrentUser } from '../session/useSession';
+import { useLocalChanges } from './useLocalChanges';
 import { useMessageWindow } from './useMessageWindow';
 import { usePageLoader } from './usePageLoader';
 
@@ -43,7 +44,7 @@ export function useMessages(roomId: string): RoomMessages {
   const { data: history, error, refetch } = useRoomCollection(roomId, 'messages', value => value);
   const { range, ...windowControls } = useMessageWindow(roomId);
   const entries = useQueuedMessages(roomId);
-  const messages = (range ?? history)?.messages;
+  const messages = useLocalChanges(roomId, (range ?? history)?.messages);
   const hasOlder = (range ?? history)?.hasMore ?? false;
   const hasNewer = range !== undefined;
   const older = usePageLoader(roomId, hasOlder, roomSync =>

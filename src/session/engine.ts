@@ -7,6 +7,9 @@ import { sendEntry } from '../outbox/sendEntry';
 import type { Notifier } from '../push/notifier';
 import { createTokenRegistration } from '../push/pushToken';
 import { isObsolete } from '../push/withdrawalRules';
+import { startActivity } from '../realtime/activity';
+import { createChannel } from '../realtime/channel';
+import type { RealtimeSocket } from '../realtime/socket';
 import { createSync } from '../realtime/sync';
 import { socketChanged } from '../state/deviceSlice';
 import { quotedMessageDeleted } from '../state/draftsSlice';
@@ -68,14 +71,23 @@ export function createEngine(
       }),
     waitUntilStored: persistence.flushOutbox,
   });
-  const socket = createSocket({
+  const { channel, receiveEvent, setConnected } = createChannel((eventName, payload) =>
+    socket.emitWithAck(eventName, payload)
+  );
+  const activity = startActivity({ channel, cache, store, userId: user.id });
+  const socket: RealtimeSocket = createSocket({
     serverUrl,
     token,
-    onChange: sync.receiveChange,
+    onChange(change) {
+      sync.receiveChange(change);
+      activity.receiveChange(change);
+    },
     onNotification: notifier.receiveNotification,
+    onEvent: receiveEvent,
     onUnauthorized,
     onConnectionChange(isConnected) {
       store.dispatch(socketChanged(isConnected));
+      setConnected(isConnected);
       if (isConnected) {
         sync.resync();
         outboxWorker.retryNow();
@@ -140,6 +152,7 @@ export function createEngine(
 
   return {
     api,
+    activity,
     sync,
     transfers,
     shareReceiver,
@@ -151,6 +164,7 @@ export function createEngine(
       stopShareContextPublisher();
       transfers.stop();
       sync.stop();
+      activity.stop();
       socket.disconnect();
       api.close();
     },

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { User } from '../api/types';
+import type { User, UserStatus } from '../api/types';
 import { useAppSelector } from '../state/hooks';
 import { selectSessionStatus, type SessionStatus } from '../state/sessionSlice';
 
@@ -27,6 +27,12 @@ export function useCurrentUser(): User {
     throw new Error('useCurrentUser was called while signed out');
   }
   return currentUser;
+}
+
+/** Returns the status that the user chose, which a call replaces with `on_call` while it lasts. */
+export function usePickedStatus(): UserStatus {
+  const { status, pickedStatus } = useCurrentUser();
+  return pickedStatus ?? status;
 }
 
 /** Reports whether the server ended the last session. */

@@ -3,11 +3,20 @@ import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import type { Mention, MessagePreview } from '../api/types';
 import { accountDataCleared } from './sessionSlice';
 
+/** The new content of a sent message, while the composer edits it. */
+export interface EditDraft {
+  original: MessagePreview;
+  text: string;
+  mentions: Mention[];
+}
+
 export interface Draft {
   text: string;
   mentions: Mention[];
   replyTo?: MessagePreview;
   important?: boolean;
+  /** Not in `EMPTY_DRAFT`, so clearing the unsent message keeps it. */
+  edit?: EditDraft;
 }
 
 export const EMPTY_DRAFT: Draft = {
@@ -31,7 +40,7 @@ export const draftsSlice = createSlice({
     draftChanged(drafts, { payload }: PayloadAction<{ roomId: string } & Partial<Draft>>) {
       const { roomId, ...changes } = payload;
       const draft = { ...(drafts[roomId] ?? EMPTY_DRAFT), ...changes };
-      if (draft.text || draft.replyTo || draft.important) {
+      if (draft.text || draft.replyTo || draft.important || draft.edit) {
         drafts[roomId] = draft;
       } else {
         delete drafts[roomId];
@@ -42,9 +51,14 @@ export const draftsSlice = createSlice({
     builder
       .addCase(accountDataCleared, () => ({}))
       .addCase(quotedMessageDeleted, (drafts, { payload: messageId }) => {
-        Object.values(drafts)
-          .filter(draft => draft.replyTo?.id === messageId)
-          .forEach(draft => delete draft.replyTo);
+        for (const draft of Object.values(drafts)) {
+          if (draft.replyTo?.id === messageId) {
+            delete draft.replyTo;
+          }
+          if (draft.edit?.original.id === messageId) {
+            delete draft.edit;
+          }
+        }
       }),
 });
 

@@ -1,8 +1,10 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 
+import { callSlice } from '../calls/callSlice';
 import { formDraftsSlice } from '../cards/formDraftsSlice';
 import { outboxSlice } from '../outbox/outboxSlice';
 import { pushSlice } from '../push/pushSlice';
+import { activitySlice } from '../rooms/activitySlice';
 import { unreadMarkersSlice } from '../summary/unreadMarkersSlice';
 import { transfersSlice } from '../transfers/transfersSlice';
 import { deviceSlice } from './deviceSlice';
@@ -11,6 +13,8 @@ import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice } from './sessionSlice';
 
 const reducer = combineSlices(
+  activitySlice,
+  callSlice,
   deviceSlice,
   draftsSlice,
   formDraftsSlice,

@@ -7,7 +7,7 @@ import { statusColors } from '../components/AvatarStatusDot';
 import { Text } from '../components/Text';
 import { useNativeModules } from '../native/NativeModulesContext';
 import { useSetStatus } from '../session/useAccountMutations';
-import { useCurrentUser } from '../session/useSession';
+import { usePickedStatus } from '../session/useSession';
 import { createThemedStyles, opacities, radii, sizes, spacing, useTheme } from '../theme';
 
 /** Pairs wrap together, which gives one row where the labels fit and a 2 by 2 grid elsewhere. */
@@ -22,7 +22,7 @@ export function StatusPicker() {
   const { t } = useTranslation();
   const { haptics } = useNativeModules();
   const showError = useErrorToast();
-  const savedStatus = useCurrentUser().status;
+  const savedStatus = usePickedStatus();
   const { mutate, isPending, variables } = useSetStatus();
   const selectedStatus = isPending ? variables : savedStatus;
 

@@ -1,4 +1,5 @@
 import type { Api } from '../api/api';
+import type { Voice } from '../api/types';
 import type { PickedFile } from '../native/mediaPicker';
 import type { MessageOptions, OutboxEntry } from '../outbox/entries';
 import { entryQueued, queueMessage } from '../outbox/outboxSlice';
@@ -12,6 +13,7 @@ export interface FileMessage extends MessageOptions {
   destinations: { roomId: string; clientMessageId: string }[];
   files: PickedFile[];
   text: string;
+  voice?: Voice;
 }
 
 export type Transfers = ReturnType<typeof startTransfers>;

@@ -70,6 +70,19 @@ export function useAddAlbumPhotos(roomId: string): Mutation<AddPhotosInput, void
   });
 }
 
+/** Adds photos from a chat to an album of `roomId`, without an upload. */
+export function useSaveToAlbum(
+  roomId: string
+): Mutation<{ albumId: string; attachmentIds: string[] }, void> {
+  return useWriteMutation(
+    (api, { albumId, attachmentIds }) =>
+      api.albums.addPhotos(albumId, {
+        photos: attachmentIds.map(attachmentId => ({ attachmentId })),
+      }),
+    roomId
+  );
+}
+
 export function useSetPhotoCaption(
   roomId: string
 ): Mutation<{ photoId: string; caption: string }, void> {

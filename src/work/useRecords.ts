@@ -1,5 +1,5 @@
 import { useInfiniteQuery, type InfiniteData, type QueryKey } from '@tanstack/react-query';
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import type { ApiError } from '../api/errors';
 import type { RecordFilter } from '../api/records';
@@ -7,6 +7,7 @@ import type { Schemas, WorkRecord } from '../api/types';
 import { queryKeys } from '../cache/cache';
 import { useOverview, type CachedQuery } from '../cache/useCachedQuery';
 import { useQueryState, useRefetchWhenOutdated } from '../cache/useFetchedQuery';
+import { useNextPage, type NextPage } from '../cache/useNextPage';
 import type { ExportedFile } from '../native/externalApps';
 import { useNativeModules } from '../native/NativeModulesContext';
 import { usePreferences } from '../session/usePreferences';
@@ -23,15 +24,11 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** `roomSeq` is the position in the room's log that the page is known to include. */
 type Page = Schemas['RecordPage'] & { roomSeq: number };
 
-interface Records extends CachedQuery<WorkRecord[]> {
-  hasMore: boolean;
-  loadMore(): void;
-  isLoadingMore: boolean;
-  moreError: ApiError | null;
-}
-
 /** Returns the room's work records, newest first, and fetches them again when the room changes. */
-export function useRecords(roomId: string, { type, state }: RecordFilter): Records {
+export function useRecords(
+  roomId: string,
+  { type, state }: RecordFilter
+): CachedQuery<WorkRecord[]> & NextPage {
   const { session, cache } = useServices();
   const query = useInfiniteQuery<Page, ApiError, InfiniteData<Page>, QueryKey, number | undefined>({
     queryKey: queryKeys.load(['records', roomId, type, state]),
@@ -46,26 +43,19 @@ export function useRecords(roomId: string, { type, state }: RecordFilter): Recor
     gcTime: 0,
     structuralSharing: true,
   });
-  const { hasNextPage, fetchNextPage, isFetchingNextPage, isFetchNextPageError } = query;
+  const nextPage = useNextPage(query);
   const { data, ...status } = useQueryState(query);
   const { data: roomSeq = 0 } = useOverview(overview => overview.rooms[roomId]?.seq ?? 0);
   useRefetchWhenOutdated(
-    isFetchingNextPage ? undefined : data?.pages[0]?.roomSeq,
+    nextPage.isLoadingMore ? undefined : data?.pages[0]?.roomSeq,
     roomSeq,
     status.refetch
   );
 
   return {
     ...status,
+    ...nextPage,
     data: useMemo(() => data?.pages.flatMap(page => page.records), [data]),
-    hasMore: hasNextPage,
-    loadMore: useCallback(() => {
-      if (hasNextPage && !isFetchingNextPage) {
-        void fetchNextPage();
-      }
-    }, [hasNextPage, isFetchingNextPage, fetchNextPage]),
-    isLoadingMore: isFetchingNextPage,
-    moreError: isFetchNextPageError ? query.error : null,
   };
 }
 

@@ -3,7 +3,8 @@ import { useState } from 'react';
 
 import { advanceTime } from '../../dev/testing/async';
 import { flushUpdates, renderHookWithApp } from '../../dev/testing/renderWithApp';
-import { SEARCH_DELAY_MS, useRoomSearch } from './useRoomSearch';
+import { SEARCH_DELAY_MS } from '../cache/useDebouncedQuery';
+import { useRoomSearch } from './useRoomSearch';
 
 const SEARCH_ROUTE = 'GET /rooms/r1/search';
 
