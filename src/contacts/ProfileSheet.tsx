@@ -1,10 +1,12 @@
 import MessageSquare from 'lucide-react-native/icons/message-square';
+import Phone from 'lucide-react-native/icons/phone';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCallUser } from '../calls/useCall';
 import { useDirectChat } from '../chat/useDirectChat';
 import { Sheet, SheetAction } from '../components/Sheet';
 import { useSafetySheet } from '../safety/useSafetySheet';
@@ -29,6 +31,7 @@ export function ProfileSheet({ userId, onClose, children }: ProfileSheetProps) {
   const isContact = useIsContact(userId);
   const isBlocked = useIsBlocked(userId);
   const { openDirectChat } = useDirectChat();
+  const callUser = useCallUser();
   const { addContact, confirmRemoval, confirmationDialog } = useContactActions();
   const { openSafetySheet, safetySheet } = useSafetySheet();
 
@@ -38,11 +41,18 @@ export function ProfileSheet({ userId, onClose, children }: ProfileSheetProps) {
         <Sheet visible onClose={onClose}>
           <ProfileSummary profile={profile} />
           {!profile.deleted && !isBlocked && (
-            <SheetAction
-              icon={MessageSquare}
-              title={t('contacts.profile.message')}
-              onPress={() => openDirectChat(profile.id)}
-            />
+            <>
+              <SheetAction
+                icon={MessageSquare}
+                title={t('contacts.profile.message')}
+                onPress={() => openDirectChat(profile.id)}
+              />
+              <SheetAction
+                icon={Phone}
+                title={t('calls.actions.call')}
+                onPress={() => callUser(profile.id)}
+              />
+            </>
           )}
           {isContact && (
             <SheetAction

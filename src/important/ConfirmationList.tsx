@@ -1,15 +1,14 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Confirmation } from '../api/types';
-import { ErrorState } from '../components/ErrorState';
+import { CallUserButton } from '../calls/CallUserButton';
 import { Icon } from '../components/Icon';
-import { ListSkeleton } from '../components/ListSkeleton';
 import { SectionLabel } from '../components/SectionLabel';
 import { Text } from '../components/Text';
-import { PERSON_AVATAR_SIZE, PersonRow } from '../contacts/PersonRow';
+import { PersonListFallback } from '../contacts/PersonListFallback';
+import { PersonRow } from '../contacts/PersonRow';
 import { useConfirmations } from '../rooms/useConfirmations';
 import { spacing } from '../theme';
 import { describeConfirmation } from './confirmationText';
@@ -22,19 +21,10 @@ interface ConfirmationListProps {
 /** The recipients of an important message: those who have not confirmed, then those who have. */
 export function ConfirmationList({ roomId, messageId }: ConfirmationListProps) {
   const { t } = useTranslation();
-  const { data: confirmations, error, refetch } = useConfirmations(roomId, messageId);
+  const query = useConfirmations(roomId, messageId);
+  const confirmations = query.data;
 
-  if (!confirmations) {
-    return (
-      <View style={error ? styles.error : styles.skeleton}>
-        {error ? (
-          <ErrorState error={error} onRetry={refetch} />
-        ) : (
-          <ListSkeleton avatarSize={PERSON_AVATAR_SIZE} />
-        )}
-      </View>
-    );
-  }
+  if (!confirmations) return <PersonListFallback query={query} />;
   if (confirmations.length === 0) {
     return (
       <Text color="textMuted" style={styles.label}>
@@ -60,7 +50,7 @@ export function ConfirmationList({ roomId, messageId }: ConfirmationListProps) {
               section === 'confirmed' ? (
                 <Icon icon={CircleCheck} color="success" />
               ) : (
-                <Icon icon={CircleDashed} color="warning" />
+                <CallUserButton userId={confirmation.userId} />
               )
             }
           />
@@ -80,7 +70,5 @@ export function ConfirmationList({ roomId, messageId }: ConfirmationListProps) {
 }
 
 const styles = StyleSheet.create({
-  skeleton: { height: 204 },
-  error: { height: 380 },
   label: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
 });

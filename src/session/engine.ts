@@ -1,6 +1,7 @@
 import { createApi } from '../api/api';
 import type { Message, User } from '../api/types';
 import type { Cache } from '../cache/cache';
+import { createCallEngine } from '../calls/callEngine';
 import { removeAbandonedEntries } from '../outbox/abandonedEntries';
 import { startOutboxWorker } from '../outbox/outboxWorker';
 import { sendEntry } from '../outbox/sendEntry';
@@ -75,6 +76,7 @@ export function createEngine(
     socket.emitWithAck(eventName, payload)
   );
   const activity = startActivity({ channel, cache, store, userId: user.id });
+  const calls = createCallEngine({ channel, store, cache, nativeModules });
   const socket: RealtimeSocket = createSocket({
     serverUrl,
     token,
@@ -153,12 +155,14 @@ export function createEngine(
   return {
     api,
     activity,
+    calls,
     sync,
     transfers,
     shareReceiver,
     applyAccount,
     reconnect,
     stop() {
+      calls.stop();
       outboxWorker.stop();
       shareReceiver.stop();
       stopShareContextPublisher();

@@ -7,7 +7,7 @@ import { statusColors } from '../components/AvatarStatusDot';
 import { Text } from '../components/Text';
 import { useNativeModules } from '../native/NativeModulesContext';
 import { useSetStatus } from '../session/useAccountMutations';
-import { usePickedStatus } from '../session/useSession';
+import { useCurrentUser, usePickedStatus } from '../session/useSession';
 import { createThemedStyles, opacities, radii, sizes, spacing, useTheme } from '../theme';
 
 /** Pairs wrap together, which gives one row where the labels fit and a 2 by 2 grid elsewhere. */
@@ -23,6 +23,7 @@ export function StatusPicker() {
   const { haptics } = useNativeModules();
   const showError = useErrorToast();
   const savedStatus = usePickedStatus();
+  const isOverridden = useCurrentUser().status !== savedStatus;
   const { mutate, isPending, variables } = useSetStatus();
   const selectedStatus = isPending ? variables : savedStatus;
 
@@ -61,6 +62,11 @@ export function StatusPicker() {
           {pair.map(renderOption)}
         </View>
       ))}
+      {isOverridden && (
+        <Text variant="secondary" color="textMuted" style={styles.hint}>
+          {t('calls.hints.status')}
+        </Text>
+      )}
     </View>
   );
 }
@@ -88,6 +94,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.accent,
     backgroundColor: colors.accentSoft,
   },
+  hint: { width: '100%' },
   pressed: { opacity: opacities.pressed },
   dot: { width: spacing.sm, height: spacing.sm, borderRadius: radii.pill },
 }));
