@@ -6,6 +6,8 @@ import { spacing } from '../theme';
 export interface CardAction {
   label: string;
   variant: ButtonVariant;
+  loading?: boolean;
+  disabled?: boolean;
   onPress: () => void;
 }
 
