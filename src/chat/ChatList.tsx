@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +10,7 @@ import { ErrorState } from '../components/ErrorState';
 import { ListSkeleton } from '../components/ListSkeleton';
 import { filterByName } from '../contacts/nameSearch';
 import { useScanAction } from '../scanner/useScanAction';
+import { MessageSearchResults } from '../search/MessageSearchResults';
 import { ChatListRow } from './ChatListRow';
 import { ChatListSheet } from './ChatListSheet';
 import { getRoomTitle } from './roomTitle';
@@ -45,30 +45,29 @@ export function ChatList({ query }: ChatListProps) {
     );
   }
 
-  const matchingRooms = filterByName(rooms, query, room => getRoomTitle(room, userNames));
-  if (matchingRooms.length === 0) {
-    return (
-      <EmptyState
-        icon={SearchX}
-        tone="neutral"
-        title={t('chat.list.noResultsTitle')}
-        message={t('chat.list.noResultsMessage')}
-      />
-    );
+  function renderRoom(room: Room) {
+    return <ChatListRow room={room} onPress={openRoom} onLongPress={setSheetRoom} />;
   }
+
   return (
     <>
-      <FlashList
-        data={matchingRooms}
-        keyExtractor={room => room.id}
-        renderItem={({ item }) => (
-          <ChatListRow room={item} onPress={openRoom} onLongPress={setSheetRoom} />
-        )}
-        // Otherwise a room that moves to the top is inserted above the viewport.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-      />
+      {query.trim() ? (
+        <MessageSearchResults
+          query={query}
+          matchingRooms={filterByName(rooms, query, room => getRoomTitle(room, userNames))}
+          renderRoom={renderRoom}
+        />
+      ) : (
+        <FlashList
+          data={rooms}
+          keyExtractor={room => room.id}
+          renderItem={({ item }) => renderRoom(item)}
+          // Otherwise a room that moves to the top is inserted above the viewport.
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+        />
+      )}
       <ChatListSheet room={sheetRoom} onClose={() => setSheetRoom(undefined)} />
     </>
   );

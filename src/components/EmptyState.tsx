@@ -1,11 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { spacing } from '../theme';
 import { Button } from './Button';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 import type { Tone } from './tones';
+
+const SHORT_SCREEN_HEIGHT = 640;
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -25,9 +28,10 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps) {
+  const isShortScreen = useSafeAreaFrame().height < SHORT_SCREEN_HEIGHT;
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <IconCircle icon={icon} size={120} tone={tone} />
+      <IconCircle icon={icon} size={isShortScreen ? 72 : 120} tone={tone} />
       <Text role="heading" variant="heading" align="center" style={styles.title}>
         {title}
       </Text>
@@ -54,7 +58,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    padding: spacing.xxl,
+    paddingHorizontal: spacing.xxl,
+    paddingVertical: spacing.lg,
   },
   title: { marginTop: spacing.lg },
   message: { maxWidth: 300 },

@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { LIMITS } from '../api/limits';
 import { createThemedStyles, radii, sizes, spacing, typography, useTheme } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -12,10 +13,11 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  autoFocus?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function SearchField({ label, value, onChangeText, style }: SearchFieldProps) {
+export function SearchField({ label, value, onChangeText, autoFocus, style }: SearchFieldProps) {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const { t } = useTranslation();
@@ -29,9 +31,11 @@ export function SearchField({ label, value, onChangeText, style }: SearchFieldPr
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.accent}
         keyboardAppearance={scheme}
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxLength={LIMITS.searchQueryMaxLength}
         value={value}
         onChangeText={onChangeText}
         style={styles.input}

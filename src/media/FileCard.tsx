@@ -6,10 +6,10 @@ import { Pressable } from 'react-native';
 import type { Attachment } from '../api/types';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
-import { getErrorMessage } from '../i18n/errors';
 import { createThemedStyles, radii } from '../theme';
+import { getDownloadStatus } from './downloadStatus';
 import { FileSummary } from './FileSummary';
-import { convertToPercent, formatFileDetails } from './formats';
+import { formatFileDetails } from './formats';
 import { ProgressBar } from './ProgressBar';
 import { useAttachmentExport } from './useAttachmentExport';
 
@@ -27,21 +27,7 @@ export function FileCard({ attachment, note, onLongPress }: FileCardProps) {
   const { file, exportFile } = useAttachmentExport(attachment, 'openFile');
   const { uri, isDownloading, progress = 0, error } = file;
 
-  function getStatus() {
-    if (isDownloading) {
-      const text = t('media.download.progress', { percent: convertToPercent(progress) });
-      return { text, color: 'accent' } as const;
-    }
-    if (!error) return undefined;
-    if (error.code === 'network_unavailable') {
-      return { text: t('media.download.offlineHint'), color: 'warning' } as const;
-    }
-    const text =
-      error.code === 'internal_error' ? t('media.download.retryHint') : getErrorMessage(error, t);
-    return { text, color: 'danger' } as const;
-  }
-
-  const status = getStatus();
+  const status = getDownloadStatus(file, t);
   const details = status?.text ?? formatFileDetails(attachment.name, attachment.bytes);
   return (
     <Pressable

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { Message } from '../api/types';
+import { listAttachments } from '../chat/timelineRows';
 import type { QueuedMessage } from '../outbox/entries';
 import { FileCard } from './FileCard';
 import { FileSummary } from './FileSummary';
@@ -59,13 +60,14 @@ interface QueuedAttachmentsProps {
 
 export function QueuedAttachments({ message, onLongPress }: QueuedAttachmentsProps) {
   const width = useAttachmentWidth();
-  const { id, files = [], errorCode } = message;
+  const { id, forwardedFrom, errorCode } = message;
+  const files = listAttachments(message);
   if (files.length === 0) return null;
   return (
     <View style={{ width }}>
       <MediaGrid items={files.filter(isVisual)} width={width} onLongPress={onLongPress} />
       {files.map((file, index) => !isVisual(file) && <FileSummary key={index} item={file} />)}
-      {!errorCode && <UploadStatus entryId={id} />}
+      {!errorCode && !forwardedFrom && <UploadStatus entryId={id} />}
     </View>
   );
 }

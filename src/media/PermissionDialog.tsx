@@ -4,7 +4,7 @@ import { Button } from '../components/Button';
 import { Dialog } from '../components/Dialog';
 import { useNativeModules } from '../native/NativeModulesContext';
 
-export type MediaPermission = 'camera' | 'photos';
+export type MediaPermission = 'camera' | 'microphone' | 'photos';
 
 interface PermissionDialogProps {
   visible: boolean;

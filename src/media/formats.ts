@@ -11,10 +11,15 @@ export function formatFileSize(sizeBytes: number): string {
   return `${Number(value.toFixed(value < 10 ? 1 : 0))} ${SIZE_UNITS[unitIndex]}`;
 }
 
+/** Returns the elapsed whole seconds as `m:ss`. */
+export function formatPosition(positionMs: number): string {
+  const totalSeconds = Math.floor(positionMs / 1000);
+  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
+}
+
 /** Returns `m:ss`. A duration below one second shows as `0:01`. */
 export function formatDuration(durationSeconds: number): string {
-  const totalSeconds = Math.max(1, Math.round(durationSeconds));
-  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
+  return formatPosition(Math.max(1, Math.round(durationSeconds)) * 1000);
 }
 
 /** Returns the extension in upper case, or undefined when `fileName` has none. */

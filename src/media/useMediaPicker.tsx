@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../components/Toast';
 import type { PickedFile } from '../native/mediaPicker';
 import { useNativeModules } from '../native/NativeModulesContext';
-import { PermissionDialog, type MediaPermission } from './PermissionDialog';
+import type { MediaPermission } from './PermissionDialog';
+import { usePermissionRequest } from './usePermissionRequest';
 
 export type MediaSource = 'photoCamera' | 'videoCamera' | 'gallery' | 'files';
 
@@ -26,8 +26,8 @@ interface MediaPickerOptions {
 export function useMediaPicker({ maxCount, allowsVideos, onPicked }: MediaPickerOptions) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const { mediaPicker, permissions } = useNativeModules();
-  const [denial, setDenial] = useState<{ permission: MediaPermission; visible: boolean }>();
+  const { mediaPicker } = useNativeModules();
+  const { requestPermission, permissionDialog } = usePermissionRequest();
 
   const pickers: Record<MediaSource, () => Promise<PickedFile[]>> = {
     photoCamera: () => mediaPicker.capture('photo'),
@@ -36,20 +36,9 @@ export function useMediaPicker({ maxCount, allowsVideos, onPicked }: MediaPicker
     files: () => mediaPicker.pickFiles(),
   };
 
-  async function requestAccess(permission: MediaPermission): Promise<boolean> {
-    const status = await permissions.request(permission);
-    if (status === 'granted') return true;
-    if (status === 'unavailable' && permission === 'camera') {
-      showToast(t('media.permission.cameraUnavailable'));
-    } else {
-      setDenial({ permission, visible: true });
-    }
-    return false;
-  }
-
   async function openPicker(source: MediaSource) {
     const permission = REQUIRED_PERMISSIONS[source];
-    if (permission && !(await requestAccess(permission))) return;
+    if (permission && !(await requestPermission(permission))) return;
     const files = await pickers[source]();
     if (files.length > 0) onPicked(files);
   }
@@ -58,8 +47,5 @@ export function useMediaPicker({ maxCount, allowsVideos, onPicked }: MediaPicker
     openPicker(source).catch(() => showToast(t('media.pickFailed')));
   }
 
-  const permissionDialog = denial && (
-    <PermissionDialog {...denial} onClose={() => setDenial({ ...denial, visible: false })} />
-  );
   return { pickMedia, permissionDialog };
 }

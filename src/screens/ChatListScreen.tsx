@@ -33,7 +33,7 @@ export function ChatListScreen() {
       />
       <ConnectionBanners />
       <SearchField
-        label={t('chat.list.search')}
+        label={t('messageSearch.label')}
         value={query}
         onChangeText={setQuery}
         style={styles.search}

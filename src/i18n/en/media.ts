@@ -21,6 +21,11 @@ export const media = {
       title: 'Photo access is off',
       message: 'Allow photos in your phone’s settings to send pictures from your gallery.',
     },
+    microphone: {
+      title: 'Microphone access is off',
+      message: 'Allow the microphone in your device’s settings to record voice messages.',
+    },
+    microphoneUnavailable: 'This device has no microphone that Nangan can use.',
     cameraUnavailable: 'This phone has no camera that Nangan can use.',
     openSettings: 'Open settings',
     dismiss: 'Not now',

@@ -1,0 +1,97 @@
+import { getVisibleText, goBack, openRoom, scrollList, sendNumberedMessages } from './flows/chat';
+import { postFiles } from './flows/media';
+import { ROOM_NAME, test } from './flows/mediaRoom';
+import { answerDialog, runMessageAction } from './flows/messages';
+import {
+  getMatches,
+  getResultRow,
+  openRoomSearch,
+  searchAllRooms,
+  searchRoom,
+} from './flows/messageSearch';
+import { accounts, createTestFile, expect } from './support';
+
+const POUR_NOTICE = 'พรุ่งนี้เทคอนกรีตชั้นสาม';
+
+test('a Thai substring leads from the chat list to an old message', async ({
+  room: { page, peer, roomId },
+  t,
+}) => {
+  await goBack(page, t);
+  await peer.sendMessage(roomId, POUR_NOTICE);
+  await sendNumberedMessages(peer, roomId, 70);
+  await openRoom(page, ROOM_NAME);
+  await goBack(page, t);
+
+  await searchAllRooms(page, t, 'คอนกรีต');
+  await expect(getMatches(page)).toHaveText('คอนกรีต');
+  await getResultRow(page, POUR_NOTICE).click();
+
+  await expect(getVisibleText(page, 'Load 1')).toBeInViewport();
+  await expect(getVisibleText(page, POUR_NOTICE)).toBeInViewport();
+});
+
+test('a search inside a room leads to a file of that room only', async ({
+  room: { page, owner, peer, roomId },
+  server,
+  t,
+}) => {
+  const directRoom = await peer.createDirectRoom(owner);
+  await peer.sendMessage(directRoom.id, 'Where is the lifting plan?');
+  await postFiles(server, peer, { roomId, files: [createTestFile('Lifting plan.pdf', '%PDF')] });
+  await sendNumberedMessages(owner, roomId, 30);
+
+  await openRoomSearch(page, t);
+  await searchRoom(page, t, ' LIFTING ');
+  await expect(getMatches(page)).toHaveText(['Lifting']);
+  await getResultRow(page, 'Lifting plan.pdf').click();
+
+  await expect(page.getByRole('button', { name: /^Lifting plan\.pdf, PDF/ })).toBeInViewport();
+});
+
+test('hidden and deleted messages are not found', async ({
+  room: { page, peer, roomId },
+  openApp,
+  t,
+}) => {
+  for (const text of ['Permit hidden', 'Permit deleted', 'Permit kept']) {
+    await peer.sendMessage(roomId, text);
+  }
+  await runMessageAction(page, t, 'Permit hidden', 'deleteForMe');
+  await answerDialog(page, t('chat.deletion.forMeTitle'), t('common.delete'));
+  await openRoomSearch(page, t);
+  await searchRoom(page, t, 'permit');
+  await expect(getMatches(page)).toHaveCount(2);
+
+  const peerPage = await openApp({ account: accounts[1] });
+  await openRoom(peerPage, ROOM_NAME);
+  await runMessageAction(peerPage, t, 'Permit deleted', 'deleteForEveryone');
+  await answerDialog(peerPage, t('chat.deletion.forEveryoneTitle'), t('common.delete'));
+
+  await expect(getMatches(page)).toHaveCount(1);
+  await expect(getResultRow(page, 'Permit kept')).toBeVisible();
+});
+
+test('scrolling loads the next page', async ({ room: { page, peer, roomId }, t }) => {
+  await sendNumberedMessages(peer, roomId, 40);
+  await openRoomSearch(page, t);
+  await searchRoom(page, t, 'load');
+  await expect(getResultRow(page, 'Load 40,')).toBeVisible();
+
+  await expect(async () => {
+    await scrollList(page, 2000);
+    await expect(getResultRow(page, 'Load 1,')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+});
+
+test('a search made offline runs on reconnect', async ({ room: { page, peer, roomId }, t }) => {
+  await peer.sendMessage(roomId, POUR_NOTICE);
+  await goBack(page, t);
+  await page.setAirplaneMode(true);
+  await searchAllRooms(page, t, 'ชั้นสาม');
+  await expect(getVisibleText(page, t('messageSearch.offlineMessage'))).toBeVisible();
+
+  await page.setAirplaneMode(false);
+
+  await expect(getResultRow(page, POUR_NOTICE)).toBeVisible();
+});
