@@ -95,6 +95,12 @@ export async function runMessageAction(
   await pressButton(page, t(`chat.actions.${action}`));
 }
 
+/** Presses the backdrop and waits until the sheet has closed. */
+export async function closeSheet(page: Page) {
+  await page.mouse.click(200, 80);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
 /** Waits for the dialog `title`, presses `label` and waits until the dialog has closed. */
 export async function answerDialog(page: Page, title: string, label: string) {
   await expect(getHeading(page, title)).toBeVisible();

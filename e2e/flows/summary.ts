@@ -7,10 +7,10 @@ import { pressButton } from './signUp';
 export const SUMMARY_PATTERN = '**/rooms/*/summary';
 export const DAILY_SUMMARY_LIMIT = 10;
 
-/** Goes from a room, through Room Info, to AI Summary. */
+/** Goes from a room, through its menu, to AI Summary. */
 export async function openSummary(page: Page, t: TFunction) {
-  await pressButton(page, t('chat.room.info'));
-  await pressButton(page, t('summary.title'));
+  await pressButton(page, t('chat.room.menu'));
+  await pressButton(page, t('cards.summarize'));
 }
 
 export async function postSummaries(session: ApiSession, roomId: string, count: number) {

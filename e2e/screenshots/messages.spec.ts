@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import {
   getChatRow,
   getComposer,
@@ -12,6 +10,7 @@ import {
 } from '../flows/chat';
 import {
   answerDialog,
+  closeSheet,
   createCrew,
   CREW_NAME,
   exhaustReminders,
@@ -32,12 +31,6 @@ const SMALL_PHONE = { width: 320, height: 640 };
 const PIN = 'Gate 2 is closed until Friday. Use gate 4.';
 const NOTICE = 'Crane lift at 14:00. Keep zone C clear.';
 const REPLY = 'รับทราบครับ จะย้ายรถปูนไปประตู 4';
-
-/** Presses the backdrop and waits until the sheet has closed. */
-async function closeSheet(page: Page) {
-  await page.mouse.click(200, 80);
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-}
 
 /** Fills a group with a pin, a reply, a mention, an important message and a suspicious link. */
 async function createBusyRoom(api: Api) {

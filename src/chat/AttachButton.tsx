@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Dices from 'lucide-react-native/icons/dices';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import Siren from 'lucide-react-native/icons/siren';
@@ -54,6 +55,11 @@ export function AttachButton({ roomId, onPick, onImportant }: AttachButtonProps)
             label: t('cards.types.checklist'),
             color: 'success',
             onPress: () => navigation.navigate('Checklist', { roomId }),
+          },
+          {
+            icon: Dices,
+            label: t('games.label'),
+            onPress: () => navigation.navigate('NewGame', { roomId }),
           },
         ]}
       />

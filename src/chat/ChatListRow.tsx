@@ -13,6 +13,7 @@ import { Text, type TextProps } from '../components/Text';
 import { formatListTime } from '../i18n/dateFormats';
 import { useNativeModules } from '../native/NativeModulesContext';
 import { useQueuedMessages } from '../outbox/useOutbox';
+import { ReadTick } from '../receipts/ReadTick';
 import { useDraft } from '../rooms/useDraft';
 import { getPreviewSenderId } from '../safety/previewSender';
 import { createThemedStyles, radii, sizes, spacing } from '../theme';
@@ -56,6 +57,14 @@ export const ChatListRow = memo(function ChatListRow({
   const previewText = isSenderBlocked ? t('safety.collapsed.message') : preview.text;
   const time = formatListTime(new Date(room.lastActivityAt), today, t);
   const peerStatus = room.peerId && userNames.profiles[room.peerId]?.status;
+  const { lastMessage } = room;
+  const showsReceipt =
+    room.type === 'direct' &&
+    preview.state === 'sent' &&
+    lastMessage?.senderId === userNames.currentUserId &&
+    !lastMessage.deletedForAll &&
+    !lastMessage.call &&
+    !lastMessage.game;
   const labelParts = [
     title,
     room.unreadCount > 0 && t('chat.unreadCount', { count: room.unreadCount }),
@@ -116,6 +125,7 @@ export const ChatListRow = memo(function ChatListRow({
             )}
             {previewText}
           </Text>
+          {showsReceipt && <ReadTick message={lastMessage} />}
           {room.hasUnreadMention && (
             <View style={styles.mention}>
               <Icon icon={AtSign} color="onAccent" size={14} strokeWidth={2.5} />

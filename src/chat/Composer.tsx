@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useImperativeHandle, useRef, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,14 +13,18 @@ import { ImportantBar } from '../important/ImportantBar';
 import { CameraButton } from '../media/CameraButton';
 import { useRoomMediaPicker } from '../media/useRoomMediaPicker';
 import { MentionPicker, type MentionCandidate } from '../mentions/MentionPicker';
-import { trimMentionedText } from '../mentions/mentionRanges';
+import { trimMentionedText, type MentionedText } from '../mentions/mentionRanges';
 import { useMentionInput } from '../mentions/useMentionInput';
 import { useNativeModules } from '../native/NativeModulesContext';
 import { useOutbox } from '../outbox/useOutbox';
 import { useDraft } from '../rooms/useDraft';
+import { useEditActions, useEditDraft } from '../rooms/useEditDraft';
+import { useReportTyping } from '../rooms/useTyping';
 import { EMPTY_DRAFT } from '../state/draftsSlice';
 import { createThemedStyles, sizes, spacing, typography, useTheme } from '../theme';
+import { VoiceComposer } from '../voice/VoiceComposer';
 import { AttachButton } from './AttachButton';
+import { EditBar } from './EditBar';
 import { ReplyBar } from './ReplyBar';
 import { useMessageQueuedEffect } from './useMessageQueuedEffect';
 
@@ -27,6 +32,7 @@ const MAX_VISIBLE_LINE_COUNT = 5;
 
 export interface ComposerHandle {
   startReply(message: Message): void;
+  startEdit(message: Message): void;
 }
 
 interface ComposerProps {
@@ -44,14 +50,26 @@ export function Composer({ ref, room, onSend }: ComposerProps) {
   const inputRef = useRef<TextInput>(null);
   const [draft, updateDraft] = useDraft(room.id);
   const { replyTo, important } = draft;
-  const { inputProps, query, selectCandidate } = useMentionInput(draft, updateDraft);
+  const [edit, updateEdit] = useEditDraft(room.id);
+  const editActions = useEditActions(room.id);
+  const reportTyping = useReportTyping(room.id);
+  const content = edit ?? draft;
+  const { inputProps, query, selectCandidate } = useMentionInput(
+    content,
+    edit ? updateEdit : changeDraftText
+  );
   const { sendMessage } = useOutbox();
   const { pickMedia, permissionDialog } = useRoomMediaPicker(room.id, { important });
 
-  const { text, mentions } = trimMentionedText(draft);
+  const { text, mentions } = trimMentionedText(content);
   const limit = LIMITS.messageTextMaxLength;
   const excess = countCodePoints(text) - limit;
   const canSend = text !== '' && excess <= 0;
+
+  function changeDraftText(value: MentionedText) {
+    updateDraft(value);
+    if (value.text !== '') reportTyping();
+  }
 
   /** Waits a frame, because a sheet that is closing holds the focus until it unmounts. */
   function focusInput() {
@@ -59,7 +77,12 @@ export function Composer({ ref, room, onSend }: ComposerProps) {
   }
 
   useImperativeHandle(ref, () => ({
+    startEdit(message) {
+      editActions.startEdit(message);
+      focusInput();
+    },
     startReply(message) {
+      editActions.cancelEdit();
       updateDraft({ replyTo: createMessagePreview(message) });
       focusInput();
     },
@@ -85,23 +108,37 @@ export function Composer({ ref, room, onSend }: ComposerProps) {
     updateDraft(EMPTY_DRAFT);
   }
 
+  const submit = edit ? () => editActions.saveEdit({ text, mentions }) : sendDraft;
+  const isWriting = edit !== undefined || draft.text !== '' || important;
+  const sendButton = (
+    <IconButton
+      icon={edit ? Check : SendHorizontal}
+      variant="filled"
+      label={t(edit ? 'editing.save' : 'chat.composer.send')}
+      disabled={!canSend}
+      onPress={submit}
+    />
+  );
   return (
     <>
       {query && room.type === 'group' && (
         <MentionPicker room={room} query={query.name} onSelect={addMention} />
       )}
-      {replyTo && (
+      {edit && <EditBar original={edit.original} onCancel={editActions.cancelEdit} />}
+      {!edit && replyTo && (
         <ReplyBar preview={replyTo} onCancel={() => updateDraft({ replyTo: undefined })} />
       )}
-      {important && <ImportantBar onCancel={() => updateDraft({ important: false })} />}
+      {!edit && important && <ImportantBar onCancel={() => updateDraft({ important: false })} />}
       <View style={styles.composer}>
         {excess > 0 && <FieldError message={t('chat.composer.tooLong', { excess, limit })} />}
-        <View style={styles.controls}>
-          <AttachButton roomId={room.id} onPick={pickMedia} onImportant={startImportantMessage} />
-          <View style={styles.field}>
+        <VoiceComposer roomId={room.id} sendButton={isWriting && sendButton}>
+          {!edit && (
+            <AttachButton roomId={room.id} onPick={pickMedia} onImportant={startImportantMessage} />
+          )}
+          <View style={[styles.field, edit && styles.editField]}>
             <TextInput
               {...inputProps}
-              {...shortcuts.bindEnterKey(() => canSend && sendDraft())}
+              {...shortcuts.bindEnterKey(() => canSend && submit())}
               ref={inputRef}
               multiline
               aria-label={t('chat.composer.label')}
@@ -111,16 +148,9 @@ export function Composer({ ref, room, onSend }: ComposerProps) {
               keyboardAppearance={scheme}
               style={styles.input}
             />
-            {draft.text === '' && <CameraButton onPick={pickMedia} />}
+            {!edit && draft.text === '' && <CameraButton onPick={pickMedia} />}
           </View>
-          <IconButton
-            icon={SendHorizontal}
-            variant="filled"
-            label={t('chat.composer.send')}
-            disabled={!canSend}
-            onPress={sendDraft}
-          />
-        </View>
+        </VoiceComposer>
       </View>
       {permissionDialog}
     </>
@@ -135,7 +165,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  controls: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
   field: {
     flex: 1,
     flexDirection: 'row',
@@ -143,6 +172,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: sizes.touchTarget / 2,
     backgroundColor: colors.surfaceRaised,
   },
+  editField: { marginLeft: spacing.sm },
   input: {
     ...typography.body,
     flex: 1,

@@ -13,6 +13,7 @@ import { ErrorState } from '../components/ErrorState';
 import { ProfileSheet } from '../contacts/ProfileSheet';
 import { useOpenRoom } from '../push/useOpenRoom';
 import { useProfile } from '../users/useProfiles';
+import { usePlaybackCleanup } from '../voice/usePlayback';
 import { Composer, type ComposerHandle } from './Composer';
 import { MessageInteractions } from './MessageInteractions';
 import { MessageList } from './MessageList';
@@ -38,6 +39,7 @@ export function Conversation({ room, initialSeq }: ConversationProps) {
   const timeline = useTimeline(room);
   const position = useListPosition(timeline, initialSeq);
   useReadMarking(room, timeline.data);
+  usePlaybackCleanup(timeline.rows);
   useOpenRoom(useIsFocused() ? room.id : undefined);
 
   function renderMessages() {
@@ -64,7 +66,7 @@ export function Conversation({ room, initialSeq }: ConversationProps) {
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.conversation}>
+    <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.conversation}>
       {room.pinnedMessage && (
         <PinBar preview={room.pinnedMessage} onPress={position.jumpToMessage} />
       )}
@@ -73,6 +75,7 @@ export function Conversation({ room, initialSeq }: ConversationProps) {
         messages={timeline.data}
         onJump={position.jumpToMessage}
         onReply={message => composerRef.current?.startReply(message)}
+        onEdit={message => composerRef.current?.startEdit(message)}
       >
         {renderMessages()}
         {!timeline.data && <QueuedMessageList roomId={room.id} />}

@@ -1,5 +1,9 @@
+import type { LucideIcon } from 'lucide-react-native';
 import Copy from 'lucide-react-native/icons/copy';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import Forward from 'lucide-react-native/icons/forward';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Reply from 'lucide-react-native/icons/reply';
@@ -11,17 +15,22 @@ import { View } from 'react-native';
 
 import type { Message, Room } from '../api/types';
 import { createMessagePreview } from '../cache/messagePreview';
-import type { ListRowProps } from '../components/ListRow';
 import { Sheet, SheetAction } from '../components/Sheet';
+import { ReactionPicker } from '../reactions/ReactionPicker';
+import { canReactToMessage } from '../rooms/messageRules';
 import { useCurrentUser } from '../session/useSession';
-import { createThemedStyles, radii, spacing } from '../theme';
+import { createThemedStyles, spacing } from '../theme';
 import { listMessageActions, type MessageAction } from './messageActions';
+import { MessageActionTile } from './MessageActionTile';
 import { MessageExcerpt } from './MessageExcerpt';
-import { useMessageCommands } from './useMessageCommands';
+import { useMessageCommands, type ComposerCommands } from './useMessageCommands';
 
-const ACTION_ROWS: Record<MessageAction, Pick<ListRowProps, 'icon' | 'destructive'>> = {
+const ACTION_STYLES: Record<MessageAction, { icon: LucideIcon; destructive?: boolean }> = {
   reply: { icon: Reply },
   copy: { icon: Copy },
+  forward: { icon: Forward },
+  edit: { icon: Pencil },
+  saveToAlbum: { icon: ImagePlus },
   pin: { icon: Pin },
   unpin: { icon: PinOff },
   markImportant: { icon: Siren },
@@ -30,20 +39,39 @@ const ACTION_ROWS: Record<MessageAction, Pick<ListRowProps, 'icon' | 'destructiv
   blockOrReport: { icon: ShieldAlert, destructive: true },
 };
 
-interface MessageActionSheetProps {
+/** These share one row, so that the sheet fits the smallest phone. At most four apply at once. */
+const TILE_ACTIONS: MessageAction[] = ['reply', 'copy', 'forward', 'edit', 'saveToAlbum'];
+
+interface MessageActionSheetProps extends ComposerCommands {
   room: Room;
   /** `undefined` while the sheet is closed. */
   message: Message | undefined;
-  onReply: (message: Message) => void;
   onClose: () => void;
 }
 
 /** Stays mounted while closed, because its actions run after the sheet has closed. */
-export function MessageActionSheet({ room, message, onReply, onClose }: MessageActionSheetProps) {
+export function MessageActionSheet({
+  room,
+  message,
+  onClose,
+  ...composerCommands
+}: MessageActionSheetProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const currentUserId = useCurrentUser().id;
-  const { commands, confirmationDialog, safetySheet } = useMessageCommands(room, onReply);
+  const { commands, confirmationDialog, safetySheet } = useMessageCommands(room, composerCommands);
+  const actions = message ? listMessageActions(message, room, currentUserId) : [];
+  const tileActions = actions.filter(action => TILE_ACTIONS.includes(action));
+  const rowActions = actions.filter(action => !TILE_ACTIONS.includes(action));
+
+  function getActionProps(action: MessageAction, target: Message) {
+    return {
+      ...ACTION_STYLES[action],
+      title: t(action === 'blockOrReport' ? 'safety.blockOrReport' : `chat.actions.${action}`),
+      onPress: () => commands[action](target),
+    };
+  }
+
   return (
     <>
       {message && (
@@ -51,15 +79,14 @@ export function MessageActionSheet({ room, message, onReply, onClose }: MessageA
           <View style={styles.excerpt}>
             <MessageExcerpt preview={createMessagePreview(message)} lineCount={2} />
           </View>
-          {listMessageActions(message, room, currentUserId).map(action => (
-            <SheetAction
-              key={action}
-              {...ACTION_ROWS[action]}
-              title={t(
-                action === 'blockOrReport' ? 'safety.blockOrReport' : `chat.actions.${action}`
-              )}
-              onPress={() => commands[action](message)}
-            />
+          {canReactToMessage(message) && <ReactionPicker message={message} />}
+          <View style={styles.tiles}>
+            {tileActions.map(action => (
+              <MessageActionTile key={action} {...getActionProps(action, message)} />
+            ))}
+          </View>
+          {rowActions.map(action => (
+            <SheetAction key={action} {...getActionProps(action, message)} />
           ))}
         </Sheet>
       )}
@@ -71,10 +98,16 @@ export function MessageActionSheet({ room, message, onReply, onClose }: MessageA
 
 const useStyles = createThemedStyles(({ colors }) => ({
   excerpt: {
-    marginHorizontal: spacing.lg,
     marginBottom: spacing.sm,
-    padding: spacing.md,
-    borderRadius: radii.control,
-    backgroundColor: colors.surfaceRaised,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  tiles: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xs,
   },
 }));

@@ -5,13 +5,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
+import { ForwardedLabel } from '../forwarding/ForwardedLabel';
 import { LinkNotice } from '../links/LinkNotice';
 import { selectNoticeLinks } from '../links/linkWarnings';
 import { MessageAttachments, QueuedAttachments } from '../media/MessageAttachments';
 import { sizes, spacing } from '../theme';
+import { VoiceBody } from '../voice/VoiceBody';
 import { MessageQuote } from './MessageQuote';
 import { MessageText } from './MessageText';
-import { hasAttachments, isQueued, type TimelineMessage } from './timelineRows';
+import { hasAttachments, isForwarded, isQueued, type TimelineMessage } from './timelineRows';
 
 export const ATTACHMENT_INSET = spacing.xs;
 
@@ -23,13 +25,29 @@ interface MessageBodyProps {
 }
 
 /** Selects the content of a bubble or card by what the message holds. */
-export function MessageBody({ message, status, onLongPress }: MessageBodyProps) {
-  const { t } = useTranslation();
-  const sentMessage = isQueued(message) ? undefined : message;
-  const followsBlock = hasAttachments(message) || message.replyTo !== undefined;
+export function MessageBody(props: MessageBodyProps) {
+  const { message, status, onLongPress } = props;
   return (
     <>
+      {isForwarded(message) && <ForwardedLabel />}
       {message.replyTo && <MessageQuote preview={message.replyTo} onLongPress={onLongPress} />}
+      {message.voice ? (
+        <VoiceBody message={message} voice={message.voice} status={status} />
+      ) : (
+        <TextBody {...props} />
+      )}
+    </>
+  );
+}
+
+/** A text and the attachments above it. */
+function TextBody({ message, status, onLongPress }: MessageBodyProps) {
+  const { t } = useTranslation();
+  const sentMessage = isQueued(message) ? undefined : message;
+  const followsBlock =
+    hasAttachments(message) || message.replyTo !== undefined || isForwarded(message);
+  return (
+    <>
       {hasAttachments(message) && (
         <View style={styles.attachments}>
           {isQueued(message) ? (

@@ -1,6 +1,8 @@
 import { Pressable } from 'react-native';
 
+import { CallCard } from '../calls/CallCard';
 import { MessageCard } from '../cards/MessageCard';
+import { GameCard } from '../games/GameCard';
 import { ImportantContent } from '../important/ImportantContent';
 import { useAttachmentWidth } from '../media/MessageAttachments';
 import { useNativeModules } from '../native/NativeModulesContext';
@@ -28,10 +30,15 @@ export function MessageBubble({ message, isOwn }: MessageBubbleProps) {
   const handlers = useMessageHandlers();
   const attachmentWidth = useAttachmentWidth();
   const openActions = isQueued(message) ? undefined : () => handlers?.openActions(message.id);
-  const status = <MessageStatus message={message} onOpenActions={openActions} />;
-  const isCard = Boolean(message.handover ?? message.approval);
+  const { call, game } = isQueued(message) || message.deletedForAll ? {} : message;
+  const isCard = Boolean(message.handover ?? message.approval ?? call ?? game);
+  const status = (
+    <MessageStatus message={message} showsReceipt={isOwn && !isCard} onOpenActions={openActions} />
+  );
 
   function renderContent() {
+    if (call) return <CallCard call={call} status={status} />;
+    if (game) return <GameCard game={game} status={status} />;
     if (isCard) return <MessageCard message={message} status={status} onLongPress={openActions} />;
     if (!isImportant(message))
       return <MessageBody message={message} status={status} onLongPress={openActions} />;

@@ -35,7 +35,7 @@ export function MessageExcerpt({ preview, title, lineCount = 1 }: MessageExcerpt
           {getPreviewText(preview, userNames, t)}
         </Text>
       </View>
-      {preview.attachment && (
+      {preview.attachment && preview.kind !== 'voice' && (
         <AttachmentThumbnail attachment={preview.attachment} size={THUMBNAIL_SIZE} />
       )}
     </View>

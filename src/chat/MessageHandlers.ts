@@ -6,6 +6,9 @@ import type { Link } from '../api/types';
 export interface MessageHandlers {
   openActions: (messageId: string) => void;
   openConfirmations: (messageId: string) => void;
+  openReactions: (messageId: string) => void;
+  /** Absent in a direct room, which has one possible reader. */
+  openReaders?: (messageId: string) => void;
   openLink: (link: Link) => void;
   openMention: (userId: string) => void;
   jumpToMessage: (seq: number) => void;

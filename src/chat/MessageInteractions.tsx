@@ -6,6 +6,8 @@ import { ConfirmationsSheet } from '../important/ConfirmationsSheet';
 import { useLinkOpening } from '../links/useLinkOpening';
 import { useMentionOpening } from '../mentions/useMentionOpening';
 import { useNativeModules } from '../native/NativeModulesContext';
+import { ReactionsSheet } from '../reactions/ReactionsSheet';
+import { ReadersSheet } from '../receipts/ReadersSheet';
 import { MessageActionSheet } from './MessageActionSheet';
 import { MessageHandlersContext, type MessageHandlers } from './MessageHandlers';
 import { useStableCallback } from './useStableCallback';
@@ -15,6 +17,7 @@ interface MessageInteractionsProps {
   messages: Message[] | undefined;
   onJump: (seq: number) => void;
   onReply: (message: Message) => void;
+  onEdit: (message: Message) => void;
   children: ReactNode;
 }
 
@@ -24,12 +27,15 @@ export function MessageInteractions({
   messages,
   onJump,
   onReply,
+  onEdit,
   children,
 }: MessageInteractionsProps) {
   const { haptics } = useNativeModules();
   // Sheets hold an id, so that they follow a message that changes or is deleted while open.
   const [actionsMessageId, setActionsMessageId] = useState<string>();
   const [confirmationsMessageId, setConfirmationsMessageId] = useState<string>();
+  const [reactionsMessageId, setReactionsMessageId] = useState<string>();
+  const [readersMessageId, setReadersMessageId] = useState<string>();
   const linkOpening = useLinkOpening();
   const openLink = useStableCallback(linkOpening.openLink);
   const openMention = useStableCallback(useMentionOpening());
@@ -43,17 +49,20 @@ export function MessageInteractions({
         setActionsMessageId(messageId);
       },
       openConfirmations: setConfirmationsMessageId,
+      openReactions: setReactionsMessageId,
+      openReaders: room.type === 'group' ? setReadersMessageId : undefined,
       openLink,
       openMention,
       jumpToMessage,
     }),
-    [haptics, openLink, openMention, jumpToMessage]
+    [haptics, room.type, openLink, openMention, jumpToMessage]
   );
 
   function findMessage(messageId: string | undefined) {
     return messageId ? messages?.find(message => message.id === messageId) : undefined;
   }
 
+  const readMessage = findMessage(readersMessageId);
   return (
     <MessageHandlersContext value={handlers}>
       {children}
@@ -61,12 +70,20 @@ export function MessageInteractions({
         room={room}
         message={findMessage(actionsMessageId)}
         onReply={onReply}
+        onEdit={onEdit}
         onClose={() => setActionsMessageId(undefined)}
       />
       <ConfirmationsSheet
         message={findMessage(confirmationsMessageId)}
         onClose={() => setConfirmationsMessageId(undefined)}
       />
+      <ReactionsSheet
+        message={findMessage(reactionsMessageId)}
+        onClose={() => setReactionsMessageId(undefined)}
+      />
+      {readMessage && (
+        <ReadersSheet message={readMessage} onClose={() => setReadersMessageId(undefined)} />
+      )}
       {linkOpening.linkDialog}
     </MessageHandlersContext>
   );

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { Text } from '../components/Text';
 import { Avatar } from '../media/Avatar';
+import { ReactionChips } from '../reactions/ReactionChips';
 import { CollapsedMessage } from '../safety/CollapsedMessage';
 import { useCurrentUser } from '../session/useSession';
 import { createThemedStyles, opacities, spacing } from '../theme';
@@ -11,6 +12,7 @@ import { useIsBlocked } from '../users/useBlocks';
 import { useProfile } from '../users/useProfiles';
 import { MessageBubble } from './MessageBubble';
 import { RefusalNotice } from './RefusalNotice';
+import { RefusedEditNotice } from './RefusedEditNotice';
 import { isImportant, isQueued, type TimelineMessage } from './timelineRows';
 
 const AVATAR_SIZE = 32;
@@ -39,7 +41,12 @@ export const MessageRow = memo(function MessageRow({
   const senderName = sender?.displayName ?? t('chat.unknownUser');
   const showsSender = !isOwn && onSenderPress !== undefined;
   const isSenderBlocked = useIsBlocked(senderId);
-  const bubble = <MessageBubble message={message} isOwn={isOwn} />;
+  const bubble = (
+    <>
+      <MessageBubble message={message} isOwn={isOwn} />
+      {!isQueued(message) && <ReactionChips message={message} isOwn={isOwn} />}
+    </>
+  );
 
   return (
     <View
@@ -78,6 +85,7 @@ export const MessageRow = memo(function MessageRow({
         {isQueued(message) && message.errorCode && (
           <RefusalNotice entryId={message.id} errorCode={message.errorCode} />
         )}
+        {isOwn && <RefusedEditNotice messageId={message.id} />}
       </View>
     </View>
   );

@@ -6,22 +6,38 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { formatTime } from '../i18n/dateFormats';
+import { useQueuedEdit } from '../outbox/useOutbox';
+import { ReadReceipt } from '../receipts/ReadReceipt';
 import { spacing } from '../theme';
+import { StatusSeparator } from './StatusSeparator';
 import { isQueued, type TimelineMessage } from './timelineRows';
 
 const ICON_SIZE = 14;
 
 interface MessageStatusProps {
   message: TimelineMessage;
+  showsReceipt: boolean;
   /** Gives screen readers the long press of the bubble. */
   onOpenActions?: () => void;
 }
 
-/** The time of a message, with a clock while it is queued and an alert once it is refused. */
-export function MessageStatus({ message, onOpenActions }: MessageStatusProps) {
+/** The time of a message and its marks: edited, read, a clock while queued, an alert once refused. */
+export function MessageStatus({ message, showsReceipt, onOpenActions }: MessageStatusProps) {
   const { t } = useTranslation();
+  const queuedEdit = useQueuedEdit(message.id);
+  const outboxEntry = isQueued(message) ? message : queuedEdit;
+  const sentMessage = isQueued(message) || message.deletedForAll ? undefined : message;
   return (
     <View style={styles.status}>
+      {sentMessage?.editedAt && (
+        <>
+          <Text variant="caption" color="textMuted">
+            {t('editing.label')}
+          </Text>
+          <StatusSeparator />
+        </>
+      )}
+      {sentMessage && showsReceipt && <ReadReceipt message={sentMessage} />}
       <Text
         variant="caption"
         color="textMuted"
@@ -32,8 +48,8 @@ export function MessageStatus({ message, onOpenActions }: MessageStatusProps) {
       >
         {formatTime(new Date(message.createdAt))}
       </Text>
-      {isQueued(message) &&
-        (message.errorCode ? (
+      {outboxEntry &&
+        (outboxEntry.errorCode ? (
           <Icon icon={CircleAlert} color="danger" size={ICON_SIZE} />
         ) : (
           <View accessible role="img" aria-label={t('chat.message.queued')}>
@@ -45,5 +61,14 @@ export function MessageStatus({ message, onOpenActions }: MessageStatusProps) {
 }
 
 const styles = StyleSheet.create({
-  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginLeft: 'auto' },
+  status: {
+    maxWidth: '100%',
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+    marginLeft: 'auto',
+  },
 });

@@ -7,6 +7,7 @@ import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { AttachmentThumbnail } from '../media/AttachmentThumbnail';
 import { createThemedStyles, sizes, spacing } from '../theme';
+import { useIsBlocked } from '../users/useBlocks';
 import { getPreviewText } from './previewText';
 import { useUserNames } from './useUserNames';
 
@@ -18,7 +19,9 @@ interface PinBarProps {
 export function PinBar({ preview, onPress }: PinBarProps) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const text = getPreviewText(preview, useUserNames(), t);
+  const userNames = useUserNames();
+  const isBlocked = useIsBlocked(preview.senderId);
+  const text = isBlocked ? t('safety.collapsed.message') : getPreviewText(preview, userNames, t);
   return (
     <Pressable
       role="button"
@@ -32,7 +35,9 @@ export function PinBar({ preview, onPress }: PinBarProps) {
       <Text variant="secondary" numberOfLines={2} style={styles.text}>
         {text}
       </Text>
-      {preview.attachment && <AttachmentThumbnail attachment={preview.attachment} size={36} />}
+      {!isBlocked && preview.attachment && preview.kind !== 'voice' && (
+        <AttachmentThumbnail attachment={preview.attachment} size={36} />
+      )}
     </Pressable>
   );
 }

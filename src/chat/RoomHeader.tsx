@@ -1,24 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet } from 'react-native';
 
 import type { Room } from '../api/types';
-import { IconButton } from '../components/IconButton';
+import { RoomCallButton } from '../calls/RoomCallButton';
 import { ScreenHeader } from '../components/ScreenHeader';
+import { useTypingLabel } from '../receipts/useTypingLabel';
+import { opacities, sizes } from '../theme';
 import { RoomAvatar } from './RoomAvatar';
+import { RoomMenu } from './RoomMenu';
 import { getRoomTitle } from './roomTitle';
 import { useUserNames } from './useUserNames';
 
-interface RoomHeaderProps {
-  room: Room | undefined;
-}
+const AVATAR_SIZE = 40;
 
-export function RoomHeader({ room }: RoomHeaderProps) {
+export function RoomHeader({ room }: { room: Room }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const userNames = useUserNames();
-  if (!room) return <ScreenHeader title={t('chat.room.title')} onBack={navigation.goBack} />;
+  const typingLabel = useTypingLabel(room);
 
   const title = getRoomTitle(room, userNames);
   const peer = room.peerId ? userNames.profiles[room.peerId] : undefined;
@@ -27,26 +27,39 @@ export function RoomHeader({ room }: RoomHeaderProps) {
     room.type === 'group'
       ? t('groups.memberCount', { count: room.memberCount })
       : peerStatus && t(`status.options.${peerStatus}`);
+
+  function openInfo() {
+    navigation.navigate('RoomInfo', { roomId: room.id });
+  }
+
   return (
     <ScreenHeader
       title={title}
-      subtitle={subtitle}
+      subtitle={typingLabel ?? subtitle}
+      subtitleColor={typingLabel ? 'accent' : undefined}
       onBack={navigation.goBack}
-      leading={<RoomAvatar room={room} title={title} size={40} />}
+      onTitlePress={openInfo}
+      leading={
+        <Pressable
+          role="button"
+          aria-label={t('chat.room.info')}
+          hitSlop={(sizes.touchTarget - AVATAR_SIZE) / 2}
+          onPress={openInfo}
+          style={({ pressed }) => pressed && styles.pressed}
+        >
+          <RoomAvatar room={room} title={title} size={AVATAR_SIZE} />
+        </Pressable>
+      }
       actions={
         <>
-          <IconButton
-            icon={Sparkles}
-            label={t('cards.summarize')}
-            onPress={() => navigation.navigate('Summary', { roomId: room.id })}
-          />
-          <IconButton
-            icon={EllipsisVertical}
-            label={t('chat.room.info')}
-            onPress={() => navigation.navigate('RoomInfo', { roomId: room.id })}
-          />
+          <RoomCallButton room={room} />
+          <RoomMenu roomId={room.id} />
         </>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  pressed: { opacity: opacities.pressed },
+});

@@ -1,4 +1,4 @@
-import { createMessage, createRoom } from '../../dev/testing/fixtures';
+import { createAttachment, createMessage, createRoom } from '../../dev/testing/fixtures';
 import { createMessagePreview } from '../cache/messagePreview';
 import { listMessageActions } from './messageActions';
 
@@ -6,19 +6,22 @@ const memberRoom = createRoom({ role: 'member', memberCount: 5 });
 const adminRoom = createRoom({ role: 'admin', memberCount: 5 });
 const message = createMessage();
 
-test('a member can reply to, copy, hide and report the message of another', () => {
+test('a member can reply to, copy, forward, hide and report the message of another', () => {
   expect(listMessageActions(message, memberRoom, 'me')).toEqual([
     'reply',
     'copy',
+    'forward',
     'deleteForMe',
     'blockOrReport',
   ]);
 });
 
-test('a sender can also mark and delete for everyone', () => {
+test('a sender can also edit, mark and delete for everyone', () => {
   expect(listMessageActions(createMessage({ senderId: 'me' }), memberRoom, 'me')).toEqual([
     'reply',
     'copy',
+    'forward',
+    'edit',
     'markImportant',
     'deleteForMe',
     'deleteForEveryone',
@@ -29,6 +32,7 @@ test('an admin can pin and mark the message of another, but not delete it for ev
   expect(listMessageActions(message, adminRoom, 'me')).toEqual([
     'reply',
     'copy',
+    'forward',
     'pin',
     'markImportant',
     'deleteForMe',
@@ -52,4 +56,13 @@ test('a deleted message can only be hidden', () => {
   expect(listMessageActions(createMessage({ deletedForAll: true }), adminRoom, 'me')).toEqual([
     'deleteForMe',
   ]);
+});
+
+test.each([
+  ['image', true],
+  ['video', false],
+] as const)('saving to an album is offered for %s: %s', (kind, expected) => {
+  const mediaMessage = createMessage({ kind: 'media', attachments: [createAttachment({ kind })] });
+
+  expect(listMessageActions(mediaMessage, memberRoom, 'me').includes('saveToAlbum')).toBe(expected);
 });

@@ -1,8 +1,12 @@
-import type { Message, Room } from '../api/types';
+import type { Attachment, Message, Room } from '../api/types';
+import { canEditMessage, canForwardMessage } from '../rooms/messageRules';
 
 export type MessageAction =
   | 'reply'
   | 'copy'
+  | 'forward'
+  | 'edit'
+  | 'saveToAlbum'
   | 'pin'
   | 'unpin'
   | 'markImportant'
@@ -15,6 +19,10 @@ export function canManageImportance(message: Message, room: Room, userId: string
   return message.senderId === userId || room.role === 'admin';
 }
 
+export function listPhotos({ attachments = [] }: Message): Attachment[] {
+  return attachments.filter(({ kind }) => kind === 'image');
+}
+
 /** Returns what the user may do with `message`, in the order of the sheet. */
 export function listMessageActions(message: Message, room: Room, userId: string): MessageAction[] {
   if (message.deletedForAll) return ['deleteForMe'];
@@ -25,6 +33,9 @@ export function listMessageActions(message: Message, room: Room, userId: string)
   const actions: (MessageAction | false)[] = [
     'reply',
     Boolean(message.text) && 'copy',
+    canForwardMessage(message) && 'forward',
+    canEditMessage(message, userId) && 'edit',
+    listPhotos(message).length > 0 && 'saveToAlbum',
     room.role === 'admin' && (room.pinnedMessage?.id === message.id ? 'unpin' : 'pin'),
     canMark && !message.importance && 'markImportant',
     'deleteForMe',

@@ -1,10 +1,12 @@
 import type { TFunction } from 'i18next';
 
 import type { MessagePreview } from '../api/types';
+import { getCallPreview } from '../calls/callText';
+import { getGamePreviewText } from '../games/gameStatus';
 import { getAttachmentSummary } from '../media/attachmentSummary';
 import { getMentionLabel } from '../mentions/mentionLabel';
 import { splitText, type RangedText } from './textSegments';
-import { isQueued, type TimelineMessage } from './timelineRows';
+import { listAttachments, type TimelineMessage } from './timelineRows';
 import type { UserNames } from './useUserNames';
 
 /** More than fits on two lines, and little enough to lay out quickly. */
@@ -29,7 +31,7 @@ function summarizeAttachments(message: TimelineMessage | MessagePreview, t: TFun
   if ('attachmentCount' in message) {
     return getAttachmentSummary(message.attachment, message.attachmentCount, t);
   }
-  const files = (isQueued(message) ? message.files : message.attachments) ?? [];
+  const files = listAttachments(message);
   return getAttachmentSummary(files[0], files.length, t);
 }
 
@@ -47,6 +49,14 @@ export function getPreviewText(
   t: TFunction
 ): string {
   if ('deletedForAll' in message && message.deletedForAll) return t('chat.message.deleted');
+  if (message.kind === 'call_invite') {
+    return getCallPreview('call' in message ? message.call : undefined, userNames.currentUserId, t);
+  }
+  if (message.kind === 'game') {
+    const game = 'game' in message ? message.game : undefined;
+    return game ? getGamePreviewText(game, userNames, t) : t('games.label');
+  }
+  if (message.kind === 'voice' || ('voice' in message && message.voice)) return t('voice.label');
   const text = formatSingleLine(resolveMentions(message, userNames, t));
   const cardType = getCardType(message);
   if (cardType) return `${t(`cards.types.${cardType}`)}: ${text}`;

@@ -4,7 +4,7 @@ import type { Room } from '../api/types';
 import type { QueuedMessage } from '../outbox/entries';
 import { formatSingleLine, getPreviewText } from './previewText';
 import { formatSystemMessage } from './systemMessages';
-import type { UserNames } from './useUserNames';
+import { getFirstName, type UserNames } from './useUserNames';
 
 export interface RoomPreview {
   state: 'sent' | 'queued' | 'refused' | 'draft' | 'unconfirmed';
@@ -24,8 +24,11 @@ function getLastMessagePreview(room: Room, userNames: UserNames, t: TFunction): 
   if (message.kind === 'system') {
     return { state: 'sent', text: formatSystemMessage(message, userNames, t) };
   }
-  const showsSender = room.type === 'group' || message.senderId === userNames.currentUserId;
-  const [firstName] = userNames.getName(message.senderId).split(' ');
+  // The text of a call or a game is its state, which nobody wrote.
+  const isAuthored = !message.call && !message.game;
+  const showsSender =
+    isAuthored && (room.type === 'group' || message.senderId === userNames.currentUserId);
+  const firstName = getFirstName(userNames.getName(message.senderId));
   return {
     state: 'sent',
     prefix: showsSender ? t('chat.list.senderPrefix', { name: firstName }) : undefined,

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createMessages, createRoom } from '../../dev/testing/fixtures';
+import { createMessages, createProfile, createRoom } from '../../dev/testing/fixtures';
 import { renderRoom } from '../../dev/testing/renderChatApp';
 
 const mockRenderedIds = new Set<string>();
@@ -44,5 +44,16 @@ test('typing renders no row', async () => {
   fireEvent.changeText(screen.getByLabelText('Message'), 'On my way');
 
   expect(await screen.findByDisplayValue('On my way')).toBeVisible();
+  expect([...mockRenderedIds]).toEqual([]);
+});
+
+test('another member’s typing renders no row', async () => {
+  const app = await renderFiveRows();
+
+  await act(async () =>
+    app.backend.emitEvent('typing:update', { roomId: 'r1', users: [createProfile()] })
+  );
+
+  expect(await screen.findByText('Lek is typing…')).toBeVisible();
   expect([...mockRenderedIds]).toEqual([]);
 });

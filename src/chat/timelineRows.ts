@@ -1,5 +1,6 @@
 import type { Message } from '../api/types';
 import { isSameDay } from '../i18n/dateFormats';
+import type { MediaItem } from '../media/mediaItem';
 import type { QueuedMessage } from '../outbox/entries';
 
 const GROUPING_INTERVAL_MS = 5 * 60 * 1000;
@@ -43,8 +44,19 @@ export function isImportant(message: TimelineMessage): boolean {
   return Boolean(isQueued(message) ? message.important : message.importance);
 }
 
+export function isForwarded(message: TimelineMessage): boolean {
+  return Boolean(
+    isQueued(message) ? message.forwardedFrom : message.forwarded && !message.deletedForAll
+  );
+}
+
+export function listAttachments(message: TimelineMessage): MediaItem[] {
+  if (!isQueued(message)) return message.attachments ?? [];
+  return message.files ?? message.forwardedFrom?.attachments ?? [];
+}
+
 export function hasAttachments(message: TimelineMessage): boolean {
-  return Boolean((isQueued(message) ? message.files : message.attachments)?.length);
+  return listAttachments(message).length > 0;
 }
 
 /** Returns 0 for a separator or a queued message. */

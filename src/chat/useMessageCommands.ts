@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Message, Room } from '../api/types';
@@ -11,15 +12,21 @@ import {
   useUnpinMessage,
 } from '../rooms/useMessageMutations';
 import { useSafetySheet } from '../safety/useSafetySheet';
-import type { MessageAction } from './messageActions';
+import { listPhotos, type MessageAction } from './messageActions';
 import { resolveMentions } from './previewText';
 import { useConfirmation } from './useConfirmation';
 import { useErrorToast } from './useErrorToast';
 import { useUserNames } from './useUserNames';
 
+export interface ComposerCommands {
+  onReply: (message: Message) => void;
+  onEdit: (message: Message) => void;
+}
+
 /** Returns what each action of the sheet does. The caller renders both returned elements. */
-export function useMessageCommands(room: Room, onReply: (message: Message) => void) {
+export function useMessageCommands(room: Room, { onReply, onEdit }: ComposerCommands) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { clipboard } = useNativeModules();
   const userNames = useUserNames();
   const showToast = useToast();
@@ -39,6 +46,10 @@ export function useMessageCommands(room: Room, onReply: (message: Message) => vo
         .setText(resolveMentions(message, userNames, t))
         .then(() => showToast(t('chat.message.copied')), showError);
     },
+    forward: message => navigation.navigate('Forward', { message }),
+    edit: onEdit,
+    saveToAlbum: message =>
+      navigation.navigate('SaveToAlbum', { roomId: room.id, photos: listPhotos(message) }),
     pin({ id }) {
       if (!room.pinnedMessage) {
         pinning.mutate(id, { onError: showError });

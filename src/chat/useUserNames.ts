@@ -11,6 +11,10 @@ export interface UserNames {
   getName: (userId: string) => string;
 }
 
+export function getFirstName(displayName: string): string {
+  return displayName.replace(/ .*/, '');
+}
+
 export function useUserNames(): UserNames {
   const { t } = useTranslation();
   const currentUserId = useCurrentUser().id;

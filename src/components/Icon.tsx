@@ -1,9 +1,10 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideProps } from 'lucide-react-native';
+import type { ComponentType } from 'react';
 
 import { sizes, useTheme, type ColorName } from '../theme';
 
 interface IconProps {
-  icon: LucideIcon;
+  icon: ComponentType<LucideProps>;
   color?: ColorName;
   size?: number;
   strokeWidth?: number;

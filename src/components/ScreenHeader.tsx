@@ -1,29 +1,34 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
-import { createThemedStyles, spacing } from '../theme';
+import { createThemedStyles, opacities, spacing, type ColorName } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
+  subtitleColor?: ColorName;
   /** The large title of a tab's root screen. */
   large?: boolean;
   onBack?: () => void;
   /** Placed before the title, for example an avatar. */
   leading?: ReactNode;
+  /** For touch only. `leading` offers the same action to screen readers. */
+  onTitlePress?: () => void;
   actions?: ReactNode;
 }
 
 export function ScreenHeader({
   title,
   subtitle,
+  subtitleColor = 'textMuted',
   large = false,
   onBack,
   leading,
+  onTitlePress,
   actions,
 }: ScreenHeaderProps) {
   const styles = useStyles();
@@ -32,7 +37,12 @@ export function ScreenHeader({
     <View style={[styles.header, large ? styles.large : styles.compact, onBack && styles.withBack]}>
       {onBack && <IconButton icon={ChevronLeft} label={t('common.back')} onPress={onBack} />}
       {leading && <View style={styles.leading}>{leading}</View>}
-      <View style={styles.titles}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={onTitlePress}
+        style={({ pressed }) => [styles.titles, pressed && onTitlePress && styles.pressed]}
+      >
         <Text
           role="heading"
           variant={large ? 'title' : 'body'}
@@ -42,11 +52,11 @@ export function ScreenHeader({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
+          <Text variant="caption" color={subtitleColor} numberOfLines={1}>
             {subtitle}
           </Text>
         ) : null}
-      </View>
+      </Pressable>
       {actions}
     </View>
   );
@@ -65,4 +75,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   withBack: { paddingLeft: spacing.xs },
   leading: { marginRight: spacing.md },
   titles: { flex: 1 },
+  pressed: { opacity: opacities.pressed },
 }));

@@ -66,7 +66,7 @@ export function MemberPicker({
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.picker}>
+    <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.picker}>
       <ScreenHeader
         title={title}
         subtitle={t('groups.picker.selectedCount', { count: selectedIds.length, limit: capacity })}

@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StatusBar } from 'react-native';
 
+import { CallLayout } from '../calls/CallLayout';
 import { EditNameScreen } from '../screens/EditNameScreen';
 import { LinkPhoneScreen } from '../screens/LinkPhoneScreen';
 import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
@@ -13,12 +14,15 @@ import { SmsCodeScreen } from '../screens/SmsCodeScreen';
 import { VerifyEmailScreen } from '../screens/VerifyEmailScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { useTheme } from '../theme';
+import { renderCallRoutes } from './callRoutes';
 import { renderChatRoutes } from './chatRoutes';
+import { renderGameRoutes } from './gameRoutes';
 import { renderMediaRoutes } from './mediaRoutes';
 import { createNavigationTheme } from './navigationTheme';
 import { renderRoomToolRoutes } from './roomToolRoutes';
 import { Stack } from './routes';
 import { renderSafetyRoutes } from './safetyRoutes';
+import { renderSearchRoutes } from './searchRoutes';
 import { TabNavigator } from './TabNavigator';
 import { useAccountStage, type AccountStage } from './useAccountStage';
 import { renderWorkRoutes } from './workRoutes';
@@ -69,6 +73,9 @@ function renderRoutes(stage: AccountStage): ReactNode {
           {renderWorkRoutes(Stack)}
           {renderRoomToolRoutes(Stack)}
           {renderSafetyRoutes(Stack)}
+          {renderSearchRoutes(Stack)}
+          {renderGameRoutes(Stack)}
+          {renderCallRoutes(Stack)}
         </>
       );
   }
@@ -80,9 +87,11 @@ export function RootNavigator() {
   return (
     <NavigationContainer theme={createNavigationTheme(theme)} documentTitle={{ enabled: false }}>
       <StatusBar barStyle={theme.scheme === 'dark' ? 'light-content' : 'dark-content'} />
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {renderRoutes(stage)}
-      </Stack.Navigator>
+      <CallLayout>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {renderRoutes(stage)}
+        </Stack.Navigator>
+      </CallLayout>
     </NavigationContainer>
   );
 }

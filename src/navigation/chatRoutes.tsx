@@ -1,5 +1,7 @@
+import type { Message } from '../api/types';
 import { AddContactScreen } from '../screens/AddContactScreen';
 import { AddMembersScreen } from '../screens/AddMembersScreen';
+import { ForwardScreen } from '../screens/ForwardScreen';
 import { NameGroupScreen } from '../screens/NameGroupScreen';
 import { NewChatScreen } from '../screens/NewChatScreen';
 import { NewGroupScreen } from '../screens/NewGroupScreen';
@@ -14,6 +16,7 @@ export type ChatRouteParams = {
   NewGroup: undefined;
   NameGroup: { memberIds: string[] };
   Room: { roomId: string; seq?: number };
+  Forward: { message: Message };
   RoomInfo: { roomId: string };
   AddMembers: { roomId: string };
   RenameGroup: { roomId: string; name: string };
@@ -27,6 +30,7 @@ export function renderChatRoutes(Stack: RootStack) {
       <Stack.Screen name="NewGroup" component={NewGroupScreen} />
       <Stack.Screen name="NameGroup" component={NameGroupScreen} />
       <Stack.Screen name="Room" component={RoomScreen} getId={({ params }) => params.roomId} />
+      <Stack.Screen name="Forward" component={ForwardScreen} />
       <Stack.Screen name="RoomInfo" component={RoomInfoScreen} />
       <Stack.Screen name="AddMembers" component={AddMembersScreen} />
       <Stack.Screen name="RenameGroup" component={RenameGroupScreen} />

@@ -1,4 +1,4 @@
-import type { AlbumPhoto, Note } from '../api/types';
+import type { AlbumPhoto, Attachment, Note } from '../api/types';
 import type { PickedFile } from '../native/mediaPicker';
 import { AddAlbumPhotosScreen } from '../screens/AddAlbumPhotosScreen';
 import { AlbumNameScreen } from '../screens/AlbumNameScreen';
@@ -10,6 +10,7 @@ import { NewNoteScreen } from '../screens/NewNoteScreen';
 import { NotesAndAlbumsScreen } from '../screens/NotesAndAlbumsScreen';
 import { NoteScreen } from '../screens/NoteScreen';
 import { PhotoCaptionScreen } from '../screens/PhotoCaptionScreen';
+import { SaveToAlbumScreen } from '../screens/SaveToAlbumScreen';
 import { SummaryScreen } from '../screens/SummaryScreen';
 import type { RootStack } from './routes';
 
@@ -24,8 +25,10 @@ export type RoomToolRouteParams = {
   EditNote: { note: Note };
   /** With `photoId`, the viewer opens at that photo. */
   Album: { roomId: string; albumId: string; photoId?: string };
-  /** Creates an album when `album` is omitted. */
-  AlbumName: { roomId: string; album?: { id: string; name: string } };
+  /** Creates an album when `album` is omitted. With `photos`, it then returns to `SaveToAlbum`. */
+  AlbumName: { roomId: string; album?: { id: string; name: string }; photos?: Attachment[] };
+  /** `albumId` is the selected album. */
+  SaveToAlbum: { roomId: string; photos: Attachment[]; albumId?: string };
   AddAlbumPhotos: { roomId: string; albumId: string; files: PickedFile[] };
   PhotoCaption: { roomId: string; photo: AlbumPhoto };
   Summary: { roomId: string };
@@ -42,6 +45,7 @@ export function renderRoomToolRoutes(Stack: RootStack) {
       <Stack.Screen name="EditNote" component={EditNoteScreen} />
       <Stack.Screen name="Album" component={AlbumScreen} />
       <Stack.Screen name="AlbumName" component={AlbumNameScreen} />
+      <Stack.Screen name="SaveToAlbum" component={SaveToAlbumScreen} />
       <Stack.Screen name="AddAlbumPhotos" component={AddAlbumPhotosScreen} />
       <Stack.Screen name="PhotoCaption" component={PhotoCaptionScreen} />
       <Stack.Screen name="Summary" component={SummaryScreen} />

@@ -4,10 +4,13 @@ import {
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { CallRouteParams } from './callRoutes';
 import type { ChatRouteParams } from './chatRoutes';
+import type { GameRouteParams } from './gameRoutes';
 import type { MediaRouteParams } from './mediaRoutes';
 import type { RoomToolRouteParams } from './roomToolRoutes';
 import type { SafetyRouteParams } from './safetyRoutes';
+import type { SearchRouteParams } from './searchRoutes';
 import type { WorkRouteParams } from './workRoutes';
 
 export type TabParams = {
@@ -33,6 +36,9 @@ type AccountRouteParams = {
 
 export type RootStackParams = AccountRouteParams &
   ChatRouteParams &
+  SearchRouteParams &
+  GameRouteParams &
+  CallRouteParams &
   MediaRouteParams &
   WorkRouteParams &
   RoomToolRouteParams &

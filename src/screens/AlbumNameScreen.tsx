@@ -8,7 +8,7 @@ import { useCloseScreen } from '../navigation/useCloseScreen';
 import { useCreateAlbum, useRenameAlbum } from '../work/useAlbums';
 
 export function AlbumNameScreen({ navigation, route }: RootScreenProps<'AlbumName'>) {
-  const { roomId, album } = route.params;
+  const { roomId, album, photos } = route.params;
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
   const createAlbum = useCreateAlbum(roomId);
@@ -20,7 +20,9 @@ export function AlbumNameScreen({ navigation, route }: RootScreenProps<'AlbumNam
       closeScreen();
     } else {
       const { id: albumId } = await createAlbum.mutateAsync(name);
-      if (navigation.isFocused()) navigation.replace('Album', { roomId, albumId });
+      if (!navigation.isFocused()) return;
+      if (photos) navigation.popTo('SaveToAlbum', { roomId, photos, albumId });
+      else navigation.replace('Album', { roomId, albumId });
     }
   }
 

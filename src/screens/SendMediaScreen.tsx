@@ -59,7 +59,7 @@ export function SendMediaScreen({ navigation, route }: RootScreenProps<'SendMedi
 
   return (
     <Screen>
-      <KeyboardAvoidingView behavior="padding" style={styles.content}>
+      <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.content}>
         <ScreenHeader
           title={
             room

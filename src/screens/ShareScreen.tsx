@@ -60,7 +60,7 @@ export function ShareScreen({ navigation, route }: RootScreenProps<'Share'>) {
         onBack={navigation.goBack}
       />
       {isPreviewing ? (
-        <KeyboardAvoidingView behavior="padding" style={styles.preview}>
+        <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.preview}>
           <SelectionPreview
             selection={selection}
             emptyAction={{ label: t('common.close'), onPress: navigation.goBack }}

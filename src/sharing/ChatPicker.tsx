@@ -29,7 +29,7 @@ export function ChatPicker({ header, isSending, error, onSend }: ChatPickerProps
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.fill}>
       {header}
       <View style={styles.fill}>
         <ChatChecklist selectedIds={roomIds} onToggle={toggleRoom} />

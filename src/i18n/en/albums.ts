@@ -26,6 +26,14 @@ export const albums = {
     removeTitle: 'Remove this photo?',
     removeMessage: 'It is removed from the album for everyone.',
   },
+  saving: {
+    title: 'Save to album',
+    photo: 'Photo {{position}}',
+    chooseAlbum: 'Choose an album',
+    submit_one: 'Save {{count}} photo',
+    submit_other: 'Save {{count}} photos',
+    saved: 'Saved to “{{name}}”',
+  },
   caption: {
     label: 'Caption',
     numberedLabel: 'Caption {{position}}',

@@ -2,12 +2,9 @@ export const chat = {
   you: 'You',
   unknownUser: 'Someone',
   list: {
-    search: 'Search chats',
     emptyTitle: 'No chats yet',
     emptyMessage: 'Add a workmate by phone number, or scan your crew’s group code.',
     start: 'Start a chat',
-    noResultsTitle: 'No chats found',
-    noResultsMessage: 'Check the spelling, or try part of the name.',
     muted: 'Muted',
     mentioned: 'You were mentioned',
     pinned: 'Has a pinned message',
@@ -21,6 +18,8 @@ export const chat = {
   room: {
     title: 'Chat',
     info: 'Chat info',
+    menu: 'Chat menu',
+    search: 'Search this chat',
     emptyTitle: 'No messages yet',
     emptyMessage: 'Say hello. With no signal, your message waits and sends by itself.',
     removedTitle: 'You’re no longer in this chat',
@@ -52,6 +51,9 @@ export const chat = {
   actions: {
     reply: 'Reply',
     copy: 'Copy',
+    forward: 'Forward',
+    edit: 'Edit',
+    saveToAlbum: 'To album',
     pin: 'Pin',
     unpin: 'Unpin',
     markImportant: 'Mark important',

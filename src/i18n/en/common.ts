@@ -14,7 +14,7 @@ export const common = {
   offline: 'Offline. Waiting for signal.',
   offlineWithUnsent_one: 'Offline. {{count}} message will send later.',
   offlineWithUnsent_other: 'Offline. {{count}} messages will send later.',
-  storageFailure: 'Phone storage is full. Unsent messages may be lost if you close the app.',
+  storageFailure: 'Device storage is full. Unsent messages may be lost if you close the app.',
   discardTitle: 'Discard your changes?',
   discard: 'Discard',
   tabs: { chats: 'Chats', tasks: 'Tasks', contacts: 'Contacts', settings: 'Settings' },

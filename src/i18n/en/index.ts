@@ -1,6 +1,8 @@
 import { albums } from './albums';
 import { approvals } from './approvals';
 import { auth } from './auth';
+import { boards } from './boards';
+import { calls } from './calls';
 import { cards } from './cards';
 import { chat } from './chat';
 import { checklist } from './checklist';
@@ -9,7 +11,10 @@ import { computer } from './computer';
 import { contacts } from './contacts';
 import { dates } from './dates';
 import { devices } from './devices';
+import { editing } from './editing';
 import { errors } from './errors';
+import { forwarding } from './forwarding';
+import { games } from './games';
 import { groups } from './groups';
 import { handovers } from './handovers';
 import { important } from './important';
@@ -17,10 +22,13 @@ import { invites } from './invites';
 import { links } from './links';
 import { media } from './media';
 import { mentions } from './mentions';
+import { messageSearch } from './messageSearch';
 import { notes } from './notes';
 import { notifications } from './notifications';
 import { phone } from './phone';
 import { push } from './push';
+import { reactions } from './reactions';
+import { receipts } from './receipts';
 import { records } from './records';
 import { safety } from './safety';
 import { settings } from './settings';
@@ -28,11 +36,14 @@ import { sharing } from './sharing';
 import { status } from './status';
 import { summary } from './summary';
 import { tasks } from './tasks';
+import { voice } from './voice';
 
 export const en = {
   albums,
   approvals,
   auth,
+  boards,
+  calls,
   cards,
   chat,
   checklist,
@@ -41,7 +52,10 @@ export const en = {
   contacts,
   dates,
   devices,
+  editing,
   errors,
+  forwarding,
+  games,
   groups,
   handovers,
   important,
@@ -49,10 +63,13 @@ export const en = {
   links,
   media,
   mentions,
+  messageSearch,
   notes,
   notifications,
   phone,
   push,
+  reactions,
+  receipts,
   records,
   safety,
   settings,
@@ -60,4 +77,5 @@ export const en = {
   status,
   summary,
   tasks,
+  voice,
 };

@@ -28,6 +28,13 @@ export const albums: Translation<typeof english> = {
     removeTitle: 'ลบรูปนี้ไหม',
     removeMessage: 'รูปจะถูกลบออกจากอัลบั้มสำหรับทุกคน',
   },
+  saving: {
+    title: 'เก็บลงอัลบั้ม',
+    photo: 'รูปที่ {{position}}',
+    chooseAlbum: 'เลือกอัลบั้ม',
+    submit_other: 'เก็บ {{count}} รูป',
+    saved: 'เก็บลง “{{name}}” แล้ว',
+  },
   caption: {
     label: 'คำบรรยาย',
     numberedLabel: 'คำบรรยายรูปที่ {{position}}',

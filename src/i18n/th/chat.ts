@@ -5,12 +5,9 @@ export const chat: Translation<typeof english> = {
   you: 'คุณ',
   unknownUser: 'ผู้ใช้',
   list: {
-    search: 'ค้นหาแชท',
     emptyTitle: 'ยังไม่มีแชท',
     emptyMessage: 'เพิ่มเพื่อนร่วมงานด้วยเบอร์โทร หรือสแกนโค้ดกลุ่มของทีม',
     start: 'เริ่มแชท',
-    noResultsTitle: 'ไม่พบแชท',
-    noResultsMessage: 'ลองตรวจตัวสะกด หรือพิมพ์แค่บางส่วนของชื่อ',
     muted: 'ปิดแจ้งเตือนอยู่',
     mentioned: 'มีคนแท็กคุณ',
     pinned: 'มีข้อความปักหมุด',
@@ -24,6 +21,8 @@ export const chat: Translation<typeof english> = {
   room: {
     title: 'แชท',
     info: 'ข้อมูลแชท',
+    menu: 'เมนูแชท',
+    search: 'ค้นหาในแชทนี้',
     emptyTitle: 'ยังไม่มีข้อความ',
     emptyMessage: 'ทักไปได้เลย ถ้าไม่มีสัญญาณ ข้อความจะรอและส่งให้เอง',
     removedTitle: 'คุณไม่ได้อยู่ในแชทนี้แล้ว',
@@ -55,6 +54,9 @@ export const chat: Translation<typeof english> = {
   actions: {
     reply: 'ตอบกลับ',
     copy: 'คัดลอก',
+    forward: 'ส่งต่อ',
+    edit: 'แก้ไข',
+    saveToAlbum: 'ลงอัลบั้ม',
     pin: 'ปักหมุด',
     unpin: 'เลิกปักหมุด',
     markImportant: 'ตั้งเป็นข้อความสำคัญ',

@@ -1,0 +1,4 @@
+export const forwarding = {
+  title: 'Forward to',
+  label: 'Forwarded',
+};
