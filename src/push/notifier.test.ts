@@ -40,6 +40,21 @@ test('an id is shown once, also across a restart', async () => {
   expect(notifications.history).toMatchObject([{ channel: 'important', hasConfirmAction: true }]);
 });
 
+test.each([
+  { kind: 'missed_call', expectedChannels: ['important'] },
+  { kind: 'game', expectedChannels: ['messages'] },
+  { kind: 'call', expectedChannels: [] },
+] as const)(
+  'a $kind notification is shown on $expectedChannels',
+  async ({ kind, expectedChannels }) => {
+    const { notifications, notify } = await startApp();
+
+    await notify(createNotification({ kind }));
+
+    expect(notifications.displayed.map(({ channel }) => channel)).toEqual(expectedChannels);
+  }
+);
+
 test('a task alerts on the important channel, without a Confirm action', async () => {
   const { notifications, notify } = await startApp();
 

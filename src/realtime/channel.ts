@@ -1,5 +1,5 @@
 import { ApiError } from '../api/errors';
-import type { CallSession, CallSignal, Notification, Schemas } from '../api/types';
+import type { CallSession, CallSignal, Schemas } from '../api/types';
 import type { RealtimeSocket } from './socket';
 
 interface ClientEvents {
@@ -21,7 +21,6 @@ export interface ServerEvents {
   'call:signal': CallSignal;
   'typing:update': Schemas['TypingUpdate'];
   'read:update': Schemas['ReadMarkerList'];
-  notification: Notification;
 }
 
 /** The socket events that are in no change log. Listeners outlive each connection. */

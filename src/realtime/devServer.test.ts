@@ -4,6 +4,7 @@ import fc from 'fast-check';
 
 import { startDevServer, type DevServer } from '../../dev/testing/devServer';
 import { expectCacheToMatchServer } from '../../dev/testing/invariant/compareCache';
+import { GAME_AND_CALL_OPERATIONS } from '../../dev/testing/invariant/gameAndCallOperations';
 import { MESSAGE_OPERATIONS } from '../../dev/testing/invariant/messageOperations';
 import { DEVICE_OPERATIONS, USER_OPERATIONS } from '../../dev/testing/invariant/operations';
 import { WORK_OPERATIONS } from '../../dev/testing/invariant/workOperations';
@@ -24,7 +25,12 @@ const DELETED_ACCOUNT_INDEX = 3;
 /** More than one page, so that devices hold partial histories. */
 const INITIAL_MESSAGE_COUNT = 55;
 
-const LIVE_OPERATIONS = { ...USER_OPERATIONS, ...MESSAGE_OPERATIONS, ...WORK_OPERATIONS };
+const LIVE_OPERATIONS = {
+  ...USER_OPERATIONS,
+  ...MESSAGE_OPERATIONS,
+  ...WORK_OPERATIONS,
+  ...GAME_AND_CALL_OPERATIONS,
+};
 const OPERATIONS = { ...LIVE_OPERATIONS, ...DEVICE_OPERATIONS };
 
 function createStepArbitrary(operations: typeof OPERATIONS) {
@@ -111,8 +117,9 @@ async function runSteps(steps: GeneratedStep[], roomIds: string[]) {
       text: `ขั้นที่ ${index}`,
       roomIds,
     });
-    results.push(Promise.resolve(result).catch(rethrowUnlessApiError));
-    await (operation?.isExclusive ? result : delay(step.pauseMs));
+    const completion = Promise.resolve(result).catch(rethrowUnlessApiError);
+    results.push(completion);
+    await (operation?.isExclusive ? completion : delay(step.pauseMs));
   }
   await Promise.all(results);
 }

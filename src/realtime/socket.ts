@@ -10,7 +10,7 @@ export interface SocketOptions {
   onConnectionChange(isConnected: boolean): void;
   onChange(change: RoomChange | UserChange): void;
   onNotification(notification: Notification): void;
-  /** Receives each event that is not a change, notifications included. */
+  /** Receives each event that is not a change. */
   onEvent(eventName: string, payload: unknown): void;
   onUnauthorized(): void;
 }

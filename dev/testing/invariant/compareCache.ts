@@ -1,3 +1,4 @@
+import type { Api } from '../../../src/api/api';
 import type { Member, Profile, Room, Task } from '../../../src/api/types';
 import {
   MESSAGE_LIST_NAMES,
@@ -6,8 +7,18 @@ import {
 } from '../../../src/cache/roomCollections';
 import type { SimulatedDevice } from '../simulatedDevice';
 
-/** More messages than any room of the test has. */
 const MAX_PAGE_SIZE = 250;
+
+/** Fetches every message of a room, oldest first, with the `seq` of the newest page. */
+export async function fetchHistory(api: Api, roomId: string) {
+  let page = await api.messages.list(roomId, { limit: MAX_PAGE_SIZE });
+  const { messages, seq } = page;
+  while (page.hasMore) {
+    page = await api.messages.list(roomId, { limit: MAX_PAGE_SIZE, before: messages[0]?.seq });
+    messages.unshift(...page.messages);
+  }
+  return { messages, seq };
+}
 
 function sortMembers(members: Member[]) {
   return [...members].sort((first, second) => first.userId.localeCompare(second.userId));
@@ -28,7 +39,7 @@ async function expectMessages(
     return;
   }
   const { messages, seq } = await (name === 'messages' || name === 'window'
-    ? directApi.messages.list(room.id, { limit: MAX_PAGE_SIZE })
+    ? fetchHistory(directApi, room.id)
     : directApi.messages.listMedia(room.id, { category: name, limit: MAX_PAGE_SIZE }));
   // A list must hold every message in its range, which is open at an end that it claims to reach.
   const firstSeq = list.hasMore ? (list.messages[0]?.seq ?? Infinity) : 0;
@@ -75,6 +86,12 @@ async function expectUserLists(device: SimulatedDevice) {
   expectProfiles(device, [...users, ...blocked]);
 }
 
+async function expectGames({ services, directApi }: SimulatedDevice) {
+  for (const session of services.cache.listGames()) {
+    expect(session).toEqual({ ...(await directApi.games.get(session.game.id)), users: [] });
+  }
+}
+
 /** Asserts that everything the device has cached equals a fresh fetch. */
 export async function expectCacheToMatchServer(device: SimulatedDevice) {
   const { services, directApi } = device;
@@ -93,6 +110,7 @@ export async function expectCacheToMatchServer(device: SimulatedDevice) {
   expect(services.store.getState().session.user).toEqual(account);
   expectProfiles(device, [...contacts, ...rooms.flatMap(room => room.users)]);
   await expectUserLists(device);
+  await expectGames(device);
   for (const room of rooms) {
     for (const name of MESSAGE_LIST_NAMES) {
       await expectMessages(device, room, name);

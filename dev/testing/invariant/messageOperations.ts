@@ -3,8 +3,14 @@ import { v4 as createUuid } from 'uuid';
 import type { Api } from '../../../src/api/api';
 import { createMessagePreview } from '../../../src/cache/messagePreview';
 import type { PickedFile } from '../../../src/native/mediaPicker';
-import { queueMessage } from '../../../src/outbox/outboxSlice';
+import {
+  queueEdit,
+  queueForward,
+  queueMessage,
+  queueReaction,
+} from '../../../src/outbox/outboxSlice';
 import { confirmMessage } from '../../../src/rooms/confirmations';
+import { REACTION_TYPES } from '../../../src/rooms/messageRules';
 import { defineWrite, getEngine, type Operation, type Step } from './operations';
 
 const MEDIA_CATEGORIES = ['visual', 'files', 'links'] as const;
@@ -23,6 +29,19 @@ export function createPhoto({ device }: Step): PickedFile {
 export function createDocument({ device, text }: Step): PickedFile {
   return {
     ...device.nativeModules.files.createSource('แบบ.txt', 'text/plain', text),
+    kind: 'file',
+  };
+}
+
+/** Creates one second of silence as an 8 kHz, 16-bit mono WAV. */
+function createRecording({ device }: Step): PickedFile {
+  const header = Buffer.from(
+    '52494646a43e000057415645666d74201000000001000100401f0000803e00000200100064617461803e0000',
+    'hex'
+  );
+  const content = Buffer.concat([header, Buffer.alloc(16_000)]);
+  return {
+    ...device.nativeModules.files.createSource('voice.wav', 'audio/wav', content),
     kind: 'file',
   };
 }
@@ -68,6 +87,49 @@ export const MESSAGE_OPERATIONS: Record<string, Operation> = {
         files: [step.flag ? createPhoto(step) : createDocument(step)],
         text: '',
       }),
+  },
+  sendVoice: {
+    weight: 2,
+    isExclusive: true,
+    run: step =>
+      getEngine(step).transfers.queueFiles({
+        destinations: [{ roomId: step.roomId, clientMessageId: createUuid() }],
+        files: [createRecording(step)],
+        text: '',
+        voice: { durationMs: 1000, waveform: [0] },
+      }),
+  },
+  forwardMessage: {
+    weight: 3,
+    run(step) {
+      const message = selectMessage(step);
+      const roomId = step.roomIds.at(-1) ?? step.roomId;
+      return message && step.device.services.store.dispatch(queueForward(roomId, message));
+    },
+  },
+  setReaction: {
+    weight: 6,
+    run(step) {
+      const message = selectMessage(step);
+      const type = step.flag ? undefined : REACTION_TYPES[step.messageOffset];
+      return (
+        message && step.device.services.store.dispatch(queueReaction(step.roomId, message.id, type))
+      );
+    },
+  },
+  editMessage: {
+    weight: 6,
+    run(step) {
+      const { device, roomId, otherUserId, flag, text } = step;
+      const message = selectMessage(step, device.userId);
+      const content = flag
+        ? { text: '@Lek example.org', mentions: [{ userId: otherUserId, start: 0, length: 4 }] }
+        : { text, mentions: [] };
+      return (
+        message &&
+        device.services.store.dispatch(queueEdit({ roomId, messageId: message.id, ...content }))
+      );
+    },
   },
   confirmMessage: {
     weight: 4,

@@ -53,7 +53,7 @@ function defineFault(weight: number, faults: Partial<SimulatedDevice['faults']>)
   };
 }
 
-/** Add an operation here, or in messageOperations.ts or workOperations.ts, for each new kind of write. */
+/** Add an operation here, or in a sibling module, for each new kind of write. */
 export const USER_OPERATIONS: Record<string, Operation> = {
   sendMessage: {
     weight: 12,
