@@ -6,6 +6,16 @@ import { languages } from './src/i18n/language';
 
 const themes = ['light', 'dark'] as const;
 
+const chromiumFlags = [
+  // Without a GPU, software compositing takes less CPU time than an emulated one.
+  '--disable-gpu',
+  // A microphone that beeps, and calls between pages of one computer.
+  '--use-fake-device-for-media-stream',
+  '--use-fake-ui-for-media-stream',
+  '--allow-loopback-in-peer-connection',
+  '--autoplay-policy=no-user-gesture-required',
+];
+
 // A run empties its output directory, so concurrent runs each need their own. Workers inherit this.
 const runId = (process.env.NANGAN_E2E_RUN_ID ??= String(process.pid));
 
@@ -18,15 +28,16 @@ export default defineConfig<AppearanceOptions>({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    // Without a GPU, software compositing takes less CPU time than an emulated one.
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
+    launchOptions: { executablePath: findChromium(), args: chromiumFlags },
     viewport: { width: 390, height: 844 },
     timezoneId: 'Asia/Bangkok',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: 'e2e/screenshots/**' },
+    { name: 'e2e', testDir: 'e2e', testIgnore: ['e2e/screenshots/**', 'e2e/callChecks/**'] },
+    // Not part of `npm test`: one spec needs coturn's `turnserver`, and the other measures time.
+    { name: 'call-checks', testDir: 'e2e/callChecks' },
     ...languages.flatMap(language =>
       themes.map(theme => ({
         name: `screenshots-${language}-${theme}`,

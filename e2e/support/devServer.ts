@@ -45,10 +45,13 @@ export class DevServer {
     this.url = `http://${LOOPBACK_HOST}:${port}`;
   }
 
-  async start(): Promise<void> {
+  /** `environment` adds settings to those of this process. */
+  async start(environment: Record<string, string> = {}): Promise<void> {
     const { serverExecutable, desktopDirectory } = getBuildPaths();
     const args = ['-addr', `${LOOPBACK_HOST}:${this.port}`, '-data-dir', this.dataDirectory];
-    const child = spawn(serverExecutable, [...args, '-desktop-dir', desktopDirectory]);
+    const child = spawn(serverExecutable, [...args, '-desktop-dir', desktopDirectory], {
+      env: { ...process.env, ...environment },
+    });
     for (const stream of [child.stdout, child.stderr]) {
       stream.setEncoding('utf8').on('data', (text: string) => (this.log += text));
     }

@@ -53,20 +53,21 @@ export function CallCard({ call, status }: CallCardProps) {
       <View style={styles.row}>
         <View style={styles.summary}>
           <IconCircle {...getAppearance(call, isCaller, isMissed)} size={ICON_SIZE} />
-          <View accessible style={styles.titles}>
+          <View style={styles.titles}>
             <Text weight="semiBold" color={isMissed ? 'danger' : 'text'}>
               {title}
             </Text>
-            {detail && (
+            <View style={styles.details}>
               <Text variant="secondary" color="textMuted">
                 {detail}
               </Text>
-            )}
+              {!isInvitation && status}
+            </View>
           </View>
           {canCallBack && (
             <IconButton
               icon={Phone}
-              color="accent"
+              variant="soft"
               label={t(isCaller ? 'calls.actions.callAgain' : 'calls.actions.callBack')}
               onPress={() => startCall(call.roomId)}
             />
@@ -81,20 +82,20 @@ export function CallCard({ call, status }: CallCardProps) {
           />
         )}
       </View>
-      <View style={[styles.footer, isInvitation && styles.invitationFooter]}>
-        {isInvitation && (
+      {isInvitation && (
+        <View style={styles.footer}>
           <Text variant="secondary" color="textMuted" style={styles.titles}>
             {call.participantIds.map(getName).join(', ')}
           </Text>
-        )}
-        {status}
-      </View>
+          {status}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.md, paddingBottom: spacing.sm },
+  card: { gap: spacing.sm, padding: spacing.md },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   // The button takes a line of its own where the summary would be narrower than its basis.
   summary: {
@@ -105,7 +106,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   titles: { flex: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   button: { flexGrow: 1, minHeight: sizes.touchTarget },
   footer: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  invitationFooter: { marginTop: spacing.sm },
 });

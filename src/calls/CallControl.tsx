@@ -10,7 +10,7 @@ const CIRCLE_SIZE = 72;
 const ICON_SIZE = 28;
 
 const variantColors = {
-  neutral: { background: 'surfaceRaised', icon: 'text' },
+  neutral: { background: 'border', icon: 'text' },
   selected: { background: 'text', icon: 'background' },
   answer: { background: 'successFill', icon: 'onScrim' },
   end: { background: 'dangerFill', icon: 'onScrim' },

@@ -4,6 +4,7 @@ import MicOff from 'lucide-react-native/icons/mic-off';
 import Phone from 'lucide-react-native/icons/phone';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import X from 'lucide-react-native/icons/x';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -27,6 +28,9 @@ const RETRYABLE_OUTCOMES: (CallOutcome | undefined)[] = [
   'rate_limited',
   'internal_error',
 ];
+
+/** End replaces Answer, and Call again replaces End, so a second or late tap must not reach them. */
+const TAP_GUARD_MS = 500;
 
 interface CallControlsProps {
   call: CurrentCall;
@@ -107,11 +111,18 @@ function EndedControls({ call, isGroup }: CallControlsProps) {
 
 export function CallControls(props: CallControlsProps) {
   const { phase } = props.call;
+  const controlSet = phase === 'incoming' || phase === 'ended' ? phase : 'live';
+  const [enabledSet, setEnabledSet] = useState(controlSet);
+  useEffect(() => {
+    const timer = setTimeout(() => setEnabledSet(controlSet), TAP_GUARD_MS);
+    return () => clearTimeout(timer);
+  }, [controlSet]);
+
   return (
-    <View style={styles.controls}>
-      {phase === 'incoming' && <IncomingControls />}
-      {phase === 'ended' && <EndedControls {...props} />}
-      {phase !== 'incoming' && phase !== 'ended' && <LiveControls {...props} />}
+    <View style={[styles.controls, controlSet !== enabledSet && styles.guarded]}>
+      {controlSet === 'incoming' && <IncomingControls />}
+      {controlSet === 'live' && <LiveControls {...props} />}
+      {controlSet === 'ended' && <EndedControls {...props} />}
     </View>
   );
 }
@@ -124,4 +135,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.lg,
     paddingBottom: spacing.xl,
   },
+  guarded: { pointerEvents: 'none' },
 });

@@ -12,6 +12,7 @@ const SHORT_WINDOW_HEIGHT = 700;
 const MAX_CONTENT_WIDTH = 520;
 
 function StatusLine({ call }: { call: CurrentCall }) {
+  const styles = useStyles();
   const statusText = useStatusText(call);
   const hasEnded = call.phase === 'ended';
   return (
@@ -21,7 +22,7 @@ function StatusLine({ call }: { call: CurrentCall }) {
       weight={hasEnded ? 'semiBold' : 'regular'}
       color={hasEnded ? 'text' : 'textMuted'}
       align="center"
-      style={{ fontVariant: ['tabular-nums'] }}
+      style={styles.status}
     >
       {statusText}
     </Text>
@@ -95,5 +96,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.pill,
   },
   speakingRing: { borderColor: colors.success },
+  status: { fontVariant: ['tabular-nums'] },
   titles: { alignSelf: 'stretch' },
 }));

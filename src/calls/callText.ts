@@ -7,7 +7,7 @@ import type { CallOutcome } from './callSlice';
 
 interface CallLine {
   title: string;
-  detail?: string;
+  detail: string;
   /** The current user did not get to answer it. */
   isMissed?: boolean;
 }
@@ -27,7 +27,7 @@ export function describeCall(call: Call, currentUserId: string, t: TFunction): C
   if (call.kind === 'group') return describeGroupCall(call, t);
   const isCaller = call.startedBy === currentUserId;
   const title = t('calls.voiceCall');
-  const missedLine = { title: t('calls.lines.missed'), isMissed: true };
+  const missedLine = { title: t('calls.lines.missed'), detail: title, isMissed: true };
   switch (call.state) {
     case 'ringing':
       return { title, detail: t(isCaller ? 'calls.status.calling' : 'calls.status.incoming') };
@@ -49,8 +49,8 @@ export function describeCall(call: Call, currentUserId: string, t: TFunction): C
 /** Returns one line for the chat list. A quote or a pin has no `call`. */
 export function getCallPreview(call: Call | undefined, currentUserId: string, t: TFunction) {
   if (!call) return t('calls.voiceCall');
-  const { title, detail } = describeCall(call, currentUserId, t);
-  return detail ? `${title} · ${detail}` : title;
+  const { title, detail, isMissed } = describeCall(call, currentUserId, t);
+  return isMissed && call.state === 'missed' ? title : `${title} · ${detail}`;
 }
 
 export function describeOutcome(outcome: CallOutcome, t: TFunction) {

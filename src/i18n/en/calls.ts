@@ -79,7 +79,7 @@ export const calls = {
       title: 'Can’t call',
       message: 'You’ve blocked someone in this call. Unblock them in Settings first.',
     },
-    user_unavailable: { title: 'Can’t call', message: 'This call isn’t available to you.' },
+    user_unavailable: { title: 'Can’t call', message: 'This call can’t be connected.' },
     refused: 'Can’t call',
   },
   lines: {

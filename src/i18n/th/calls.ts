@@ -79,7 +79,7 @@ export const calls: Translation<typeof english> = {
       title: 'โทรไม่ได้',
       message: 'มีคนที่คุณบล็อกอยู่ในสายนี้ กรุณาเลิกบล็อกในการตั้งค่าก่อน',
     },
-    user_unavailable: { title: 'โทรไม่ได้', message: 'คุณใช้สายนี้ไม่ได้ในขณะนี้' },
+    user_unavailable: { title: 'โทรไม่ได้', message: 'ไม่สามารถติดต่อได้ในขณะนี้' },
     refused: 'โทรไม่ได้',
   },
   lines: {
