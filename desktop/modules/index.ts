@@ -1,5 +1,6 @@
 import { createLinkQueue } from '../../src/native/incomingLinks';
 import type { NativeModules } from '../../src/native/modules';
+import { createCallAudio } from './callAudio';
 import { clipboard } from './clipboard';
 import { getDeviceInfo } from './device';
 import { createExternalApps } from './externalApps';
@@ -11,6 +12,9 @@ import { permissions } from './permissions';
 import { shortcuts } from './shortcuts';
 import { createStorage, createTokenStore } from './storage';
 import { VideoPlayer } from './VideoPlayer';
+import { createVoicePlayer } from './voicePlayer';
+import { voiceRecorder } from './voiceRecorder';
+import { webRtc } from './webRtc';
 
 const doNothing = async () => undefined;
 
@@ -44,6 +48,10 @@ export function createDesktopModules(): NativeModules {
     mediaPicker,
     files,
     shortcuts,
+    webRtc,
+    callAudio: createCallAudio(),
+    voiceRecorder,
+    voicePlayer: createVoicePlayer(),
     VideoPlayer,
     ...absentModules,
   };

@@ -1,10 +1,14 @@
-import type { Notifications, NotificationTarget } from '../../src/native/notifications';
+import type {
+  NotificationResponse,
+  Notifications,
+  NotificationTarget,
+} from '../../src/native/notifications';
 import { createResponseQueue } from '../../src/native/responseQueue';
-import { getPermissionStatus } from './permissions';
+import { getNotificationStatus } from './permissions';
 
 /** Web Notifications of a page have no channels and no buttons. A click opens the message. */
 export function createNotifications(): Notifications {
-  const responseQueue = createResponseQueue();
+  const responseQueue = createResponseQueue<NotificationResponse>();
   const displayed = new Map<string, { target: NotificationTarget; notification: Notification }>();
 
   function closeNotification(tag: string) {
@@ -18,7 +22,7 @@ export function createNotifications(): Notifications {
   return {
     configure: async () => undefined,
     async show({ title, body, channel, hasConfirmAction, ...target }) {
-      if (getPermissionStatus('notifications') !== 'granted') {
+      if (getNotificationStatus() !== 'granted') {
         return;
       }
       // A browser replaces a notification of the same tag silently, but a reminder must alert.

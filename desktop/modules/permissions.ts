@@ -1,6 +1,8 @@
 import type { PermissionName, Permissions, PermissionStatus } from '../../src/native/permissions';
+import { MICROPHONE_CONSTRAINTS, stopStream } from '../../src/native/rtcAdapter';
 
-const statuses: Record<NotificationPermission, PermissionStatus> = {
+const statuses: Record<NotificationPermission | PermissionState, PermissionStatus> = {
+  prompt: 'denied',
   default: 'denied',
   denied: 'blocked',
   granted: 'granted',
@@ -24,27 +26,49 @@ export function subscribeToPermissionChanges(listener: () => void): () => void {
   return () => subscription.abort();
 }
 
-/** Photos come from the browser's file chooser, which needs no permission. */
-export function getPermissionStatus(name: PermissionName): PermissionStatus {
-  if (name !== 'notifications') {
-    return 'granted';
-  }
+export function getNotificationStatus(): PermissionStatus {
   return 'Notification' in window ? statuses[Notification.permission] : 'unavailable';
 }
 
-async function requestPermission(name: PermissionName): Promise<PermissionStatus> {
-  if (getPermissionStatus(name) === 'denied') {
-    await Notification.requestPermission();
+async function getMicrophoneStatus(): Promise<PermissionStatus> {
+  const { state } = await navigator.permissions.query({ name: 'microphone' });
+  return statuses[state];
+}
+
+/** A browser prompts only when a page opens the microphone, and may not remember the answer. */
+async function requestMicrophone(): Promise<PermissionStatus> {
+  try {
+    stopStream(await navigator.mediaDevices.getUserMedia(MICROPHONE_CONSTRAINTS));
+    return 'granted';
+  } catch (error) {
+    return (error as DOMException).name === 'NotAllowedError' ? 'blocked' : 'unavailable';
   }
-  return getPermissionStatus(name);
+}
+
+/** Photos come from the browser's file chooser, which needs no permission. */
+async function checkPermission(name: PermissionName): Promise<PermissionStatus> {
+  if (name === 'microphone') {
+    return getMicrophoneStatus();
+  }
+  return name === 'notifications' ? getNotificationStatus() : 'granted';
+}
+
+async function requestPermission(name: PermissionName): Promise<PermissionStatus> {
+  const status = await checkPermission(name);
+  if (status !== 'denied') {
+    return status;
+  }
+  return name === 'microphone'
+    ? requestMicrophone()
+    : statuses[await Notification.requestPermission()];
 }
 
 export const permissions: Permissions = {
-  check: async name => getPermissionStatus(name),
+  check: checkPermission,
   request: requestPermission,
   async openSettings(name) {
     // Firefox and Safari prompt only after a click, so the first prompt may never have appeared.
-    if (getPermissionStatus(name) === 'denied') {
+    if ((await checkPermission(name)) === 'denied') {
       await requestPermission(name);
     } else {
       settingsRequests.dispatchEvent(new Event('request'));

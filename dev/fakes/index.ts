@@ -1,6 +1,7 @@
 import { createLinkQueue, type LinkQueue } from '../../src/native/incomingLinks';
 import type { NativeModules } from '../../src/native/modules';
 import { touchShortcuts } from '../../src/native/shortcuts';
+import { createFakeCallAudio, type FakeCallAudio } from './callAudio';
 import { createFakeClipboard, type FakeClipboard } from './clipboard';
 import { createFakeExternalApps, type FakeExternalApps } from './externalApps';
 import { createFakeFiles, type FakeFiles } from './files';
@@ -15,6 +16,9 @@ import { createFakeShareIntake, type FakeShareIntake } from './shareIntake';
 import { createFakeStorage } from './storage';
 import { createFakeTokenStore } from './tokenStore';
 import { FakeVideoPlayer } from './VideoPlayer';
+import { createFakeVoicePlayer, type FakeVoicePlayer } from './voicePlayer';
+import { createFakeVoiceRecorder, type FakeVoiceRecorder } from './voiceRecorder';
+import { createFakeWebRtc, type FakeWebRtc } from './webRtc';
 
 export interface FakeNativeModules extends NativeModules {
   network: FakeNetworkMonitor;
@@ -28,6 +32,10 @@ export interface FakeNativeModules extends NativeModules {
   files: FakeFiles;
   shareIntake: FakeShareIntake;
   incomingLinks: LinkQueue;
+  webRtc: FakeWebRtc;
+  callAudio: FakeCallAudio;
+  voiceRecorder: FakeVoiceRecorder;
+  voicePlayer: FakeVoicePlayer;
   /** Controls `QrScanner`. */
   camera: FakeCamera;
 }
@@ -35,6 +43,7 @@ export interface FakeNativeModules extends NativeModules {
 /** Creates the in-memory modules of an online English phone with a fresh install. */
 export function createFakeNativeModules(): FakeNativeModules {
   const permissions = createFakePermissions();
+  const files = createFakeFiles();
   return {
     storage: createFakeStorage(),
     tokenStore: createFakeTokenStore(),
@@ -47,10 +56,14 @@ export function createFakeNativeModules(): FakeNativeModules {
     notifications: createFakeNotifications(permissions),
     foregroundService: createFakeForegroundService(),
     mediaPicker: createFakeMediaPicker(),
-    files: createFakeFiles(),
+    files,
     shareIntake: createFakeShareIntake(),
     incomingLinks: createLinkQueue(),
     shortcuts: touchShortcuts,
+    webRtc: createFakeWebRtc(),
+    callAudio: createFakeCallAudio(),
+    voiceRecorder: createFakeVoiceRecorder(files),
+    voicePlayer: createFakeVoicePlayer(),
     VideoPlayer: FakeVideoPlayer,
     ...createFakeQrScanner(),
   };

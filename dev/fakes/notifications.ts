@@ -28,7 +28,7 @@ export function createFakeNotifications(
   permissions: Permissions,
   onChange?: () => void
 ): FakeNotifications {
-  const responseQueue = createResponseQueue();
+  const responseQueue = createResponseQueue<NotificationResponse>();
 
   function replaceDisplayed(removedTags: string[], added: LocalNotification[] = []) {
     const retained = notifications.displayed.filter(({ tag }) => !removedTags.includes(tag));

@@ -17,6 +17,7 @@ export function createFakePermissions(
     statuses: {
       notifications: 'granted',
       camera: 'granted',
+      microphone: 'granted',
       photos: 'granted',
       background: 'granted',
       ...initialStatuses,

@@ -5,6 +5,9 @@ import { mediaPicker } from '../../desktop/modules/mediaPicker';
 import { network } from '../../desktop/modules/network';
 import { createTokenStore } from '../../desktop/modules/storage';
 import { VideoPlayer } from '../../desktop/modules/VideoPlayer';
+import { createVoicePlayer } from '../../desktop/modules/voicePlayer';
+import { voiceRecorder } from '../../desktop/modules/voiceRecorder';
+import { webRtc } from '../../desktop/modules/webRtc';
 import type { NativeModules } from '../../src/native/modules';
 import type { KeyValueStorage } from '../../src/native/storage';
 import { limitValueSize } from '../fakes/storage';
@@ -46,6 +49,9 @@ export async function createBrowserModules(): Promise<NativeModules> {
     externalApps: createExternalApps(files, clipboard),
     mediaPicker,
     files,
+    webRtc,
+    voiceRecorder,
+    voicePlayer: createVoicePlayer(),
     VideoPlayer,
     ...(await createSimulatedModules()),
   };

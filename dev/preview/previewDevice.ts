@@ -1,5 +1,6 @@
 import type { LinkQueue } from '../../src/native/incomingLinks';
 import type { NotificationResponse } from '../../src/native/notifications';
+import type { FakeCallAudio } from '../fakes/callAudio';
 import type { FakeNotifications } from '../fakes/notifications';
 import type { FakePermissions, PermissionStatuses } from '../fakes/permissions';
 import type { FakeCamera } from '../fakes/qrScanner';
@@ -28,6 +29,7 @@ export interface LaunchIntent {
 export interface PreviewDevice {
   permissions: FakePermissions;
   notifications: FakeNotifications;
+  callAudio: FakeCallAudio;
   camera: FakeCamera;
   incomingLinks: LinkQueue;
   updateSettings(settings: DeviceSettings): void;

@@ -1,6 +1,8 @@
+import { createCallAudio } from '../../desktop/modules/callAudio';
 import { createLinkQueue } from '../../src/native/incomingLinks';
 import type { LocalNotification } from '../../src/native/notifications';
 import { touchShortcuts } from '../../src/native/shortcuts';
+import { createFakeCallAudio, type FakeCallAudio } from '../fakes/callAudio';
 import { createFakeForegroundService } from '../fakes/foregroundService';
 import { createFakeHaptics } from '../fakes/haptics';
 import { createFakeNotifications } from '../fakes/notifications';
@@ -16,11 +18,25 @@ function readStoredValue<Value>(key: string): Value | null {
   return JSON.parse(sessionStorage.getItem(key) ?? 'null');
 }
 
+/** Makes the tones of `callAudio` audible. */
+function addTones(callAudio: FakeCallAudio): FakeCallAudio {
+  const audibleAudio = { ...callAudio };
+  const tones = createCallAudio();
+  for (const name of ['startRingtone', 'stopRingtone', 'startRingback', 'stopRingback'] as const) {
+    audibleAudio[name] = () => {
+      callAudio[name]();
+      tones[name]();
+    };
+  }
+  return audibleAudio;
+}
+
 /** Creates the fakes of what only a phone has, and exposes them as `window.previewDevice`. */
 export async function createSimulatedModules() {
   let settings = readStoredValue<DeviceSettings>(DEVICE_SETTINGS_KEY) ?? {};
   const renderBanner = settings.hidesBanners ? undefined : createBannerRenderer();
   const permissions = createFakePermissions();
+  const callAudio = addTones(createFakeCallAudio());
   const shareIntake = createFakeShareIntake();
   const incomingLinks = createLinkQueue();
   const { camera, QrScanner } = createSimulatedCamera(!settings.hidesBanners);
@@ -56,6 +72,7 @@ export async function createSimulatedModules() {
   window.previewDevice = {
     permissions,
     notifications,
+    callAudio,
     camera,
     incomingLinks,
     updateSettings,
@@ -64,6 +81,7 @@ export async function createSimulatedModules() {
   return {
     permissions,
     notifications,
+    callAudio,
     shareIntake,
     incomingLinks,
     QrScanner,

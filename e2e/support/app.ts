@@ -4,6 +4,7 @@ import path from 'node:path';
 import type { DeviceSettings } from '../../dev/preview/previewDevice';
 import { DEVICE_SETTINGS_KEY } from '../../dev/preview/storageKeys';
 import type { Language } from '../../src/i18n/language';
+import { observeMedia } from './audio';
 import { collectErrors } from './consoleErrors';
 import { createDeviceDriver, type DeviceDriver } from './device';
 import { getBuildPaths } from './paths';
@@ -69,9 +70,10 @@ export async function launchApp(browser: Browser, options: LaunchOptions): Promi
   const context = await browser.newContext({
     locale: LOCALES[options.language],
     colorScheme: options.theme,
-    permissions: ['local-network-access', 'clipboard-read', 'clipboard-write'],
+    permissions: ['local-network-access', 'clipboard-read', 'clipboard-write', 'microphone'],
   });
   await servePreview(context);
+  await observeMedia(context);
 
   const page = await context.newPage();
   const errors = collectErrors(page, options.allowedErrors);

@@ -1,6 +1,7 @@
 import { devices, expect, type BrowserContext, type Page } from '@playwright/test';
 
 import { LOCALES } from './app';
+import { observeMedia } from './audio';
 import { collectErrors } from './consoleErrors';
 import { test as phoneTest } from './fixtures';
 
@@ -18,8 +19,9 @@ export const test = phoneTest.extend<ComputerFixtures>({
       viewport: { width: 1280, height: 800 },
       locale: LOCALES[language],
       colorScheme: theme,
-      permissions: ['notifications'],
+      permissions: ['notifications', 'microphone'],
     });
+    await observeMedia(context);
     const errorLists: string[][] = [];
     context.on('page', page => errorLists.push(collectErrors(page, [])));
     await use(context);

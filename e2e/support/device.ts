@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import type { DeviceSettings, InjectedShare, LaunchIntent } from '../../dev/preview/previewDevice';
 import { LAUNCH_INTENT_KEY } from '../../dev/preview/storageKeys';
+import type { AudioRoutes, IncomingCallResponse } from '../../src/native/callAudio';
 import type { LocalNotification, NotificationResponse } from '../../src/native/notifications';
 import type { PermissionName, PermissionStatus } from '../../src/native/permissions';
 import type { TestFile } from './media';
@@ -129,6 +130,21 @@ export async function createDeviceDriver(page: Page) {
         const deviceHandle = await getDevice();
         await deviceHandle.evaluate((device, value) => device.incomingLinks.receive(value), url);
       }
+    },
+
+    getCallAudio: async () => (await getDevice()).evaluate(device => device.callAudio.state),
+    async setAudioRoutes(routes: AudioRoutes) {
+      await (
+        await getDevice()
+      ).evaluate((device, value) => device.callAudio.setRoutes(value), routes);
+    },
+    /** Waits for the notification of an incoming call, and responds to it. */
+    async respondToCall(action: IncomingCallResponse['action']) {
+      await page.waitForFunction(() => window.previewDevice?.callAudio.state.incomingCall);
+      const deviceHandle = await getDevice();
+      await deviceHandle.evaluate(({ callAudio }, value) => {
+        void callAudio.respond({ action: value, callId: callAudio.state.incomingCall!.callId });
+      }, action);
     },
 
     getOpenedUrls: async () => [...openedUrls],

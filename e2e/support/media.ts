@@ -1,4 +1,6 @@
 import type { Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
 
 /** A file in the form that Playwright's file chooser takes. */
 export interface TestFile {
@@ -78,4 +80,10 @@ export async function createTestVideo(page: Page, options: SceneOptions = {}): P
   const scene = await page.evaluateHandle(drawScene, { width: 480, height: 270, ...options });
   const content = Buffer.from(await scene.evaluate(recordCanvas));
   return createTestFile(options.name ?? 'site.mp4', content, 'video/mp4');
+}
+
+/** Reads a 3-second tone in the format that phones record: mono AAC in MP4. */
+export async function readTestVoice(): Promise<TestFile> {
+  const buffer = await readFile(path.join(__dirname, '../fixtures/voice.m4a'));
+  return { name: 'voice.m4a', mimeType: 'audio/mp4', buffer };
 }

@@ -1,3 +1,4 @@
+import type { CallAudio } from './callAudio';
 import type { Clipboard } from './clipboard';
 import type { DeviceInfo } from './device';
 import type { ExternalApps } from './externalApps';
@@ -15,6 +16,9 @@ import type { Shortcuts } from './shortcuts';
 import type { KeyValueStorage } from './storage';
 import type { TokenStore } from './tokenStore';
 import type { VideoPlayer } from './videoPlayer';
+import type { VoicePlayer } from './voicePlayer';
+import type { VoiceRecorder } from './voiceRecorder';
+import type { WebRtc } from './webRtc';
 
 /** The platform capabilities that an entry point passes to the app. */
 export interface NativeModules {
@@ -33,6 +37,10 @@ export interface NativeModules {
   shareIntake: ShareIntake;
   incomingLinks: IncomingLinks;
   shortcuts: Shortcuts;
+  webRtc: WebRtc;
+  callAudio: CallAudio;
+  voiceRecorder: VoiceRecorder;
+  voicePlayer: VoicePlayer;
   VideoPlayer: VideoPlayer;
   /** Null on a computer. */
   QrScanner: QrScanner | null;

@@ -1,5 +1,5 @@
 /** `background` is Android's battery-optimisation exemption. Other platforms always grant it. */
-export type PermissionName = 'notifications' | 'camera' | 'photos' | 'background';
+export type PermissionName = 'notifications' | 'camera' | 'microphone' | 'photos' | 'background';
 
 /**
  * `denied` can still be requested, and only the system settings change `blocked`. Android's `check`

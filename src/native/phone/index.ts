@@ -1,5 +1,7 @@
 import type { NativeModules } from '../modules';
 import { touchShortcuts } from '../shortcuts';
+import { createCallAudio } from './callAudio';
+import { createCallNotification } from './callNotification';
 import { clipboard } from './clipboard';
 import { getDeviceInfo } from './device';
 import { externalApps } from './externalApps';
@@ -16,9 +18,15 @@ import { QrScanner } from './QrScanner';
 import { shareIntake } from './shareIntake';
 import { appStorage, installationStorage } from './storage';
 import { keychainTokenStore } from './tokenStore';
-import { VideoPlayer } from './VideoPlayer';
+import { createVideoPlayer } from './VideoPlayer';
+import { createVoicePlayer } from './voicePlayer';
+import { voiceRecorder } from './voiceRecorder';
+import { webRtc } from './webRtc';
 
 export function createPhoneModules() {
+  const foregroundService = createForegroundService();
+  const callNotification = createCallNotification();
+  const callAudio = createCallAudio(foregroundService, callNotification);
   return {
     storage: appStorage,
     tokenStore: scopeToInstallation(keychainTokenStore, installationStorage),
@@ -28,14 +36,18 @@ export function createPhoneModules() {
     clipboard,
     externalApps,
     permissions,
-    notifications: createNotifications(),
-    foregroundService: createForegroundService(),
+    notifications: createNotifications(callNotification.handleEvent),
+    foregroundService,
     mediaPicker,
     files,
     shareIntake,
     incomingLinks: createIncomingLinks(),
     shortcuts: touchShortcuts,
-    VideoPlayer,
+    webRtc,
+    callAudio,
+    voiceRecorder,
+    voicePlayer: createVoicePlayer(),
+    VideoPlayer: createVideoPlayer(callAudio.hasSession),
     QrScanner,
   } satisfies NativeModules;
 }

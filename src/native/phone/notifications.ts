@@ -1,4 +1,3 @@
-import { Platform } from 'react-native';
 import notifee, {
   AndroidCategory,
   AndroidImportance,
@@ -11,14 +10,13 @@ import notifee, {
 import type {
   LocalNotification,
   NotificationChannel,
+  NotificationResponse,
   Notifications,
   NotificationTarget,
 } from '../notifications';
 import { createResponseQueue } from '../responseQueue';
+import { escapeHtml, registerCategory, SMALL_ICON } from './notificationFormat';
 import { getPushToken } from './pushToken';
-
-/** The name of the Android drawable. */
-export const SMALL_ICON = 'ic_notification';
 
 const CONFIRM_ACTION_ID = 'confirm';
 /** The push relay sets this APNs category too. */
@@ -47,14 +45,6 @@ function parseTarget(notification?: Notification): NotificationTarget | null {
     messageId: typeof messageId === 'string' ? messageId : undefined,
     seq: Number(seq),
   };
-}
-
-/** Android renders a notification's title and body as HTML. */
-function escapeHtml(text: string): string {
-  if (Platform.OS !== 'android') {
-    return text;
-  }
-  return text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/\n/g, '<br>');
 }
 
 function buildNotification(notification: LocalNotification, confirmLabel: string): Notification {
@@ -96,15 +86,22 @@ async function listDisplayedEntries() {
   });
 }
 
-/** Call it while the bundle loads: a response can start the process without any screen. */
-export function createNotifications(): Notifications {
-  const responseQueue = createResponseQueue();
+/**
+ * Call it while the bundle loads: a response can start the process without any screen. The library
+ * has one background observer, so the events of other notifications go to `handleOtherEvent`.
+ */
+export function createNotifications(
+  handleOtherEvent?: (event: Event) => Promise<void>
+): Notifications {
+  const responseQueue = createResponseQueue<NotificationResponse>();
   let confirmLabel = '';
 
   // The tap that launches the app arrives as an event too, so getInitialNotification would repeat it.
   async function handleEvent({ type, detail }: Event) {
     const target = parseTarget(detail.notification);
-    if (target && (type === EventType.PRESS || type === EventType.ACTION_PRESS)) {
+    if (!target) {
+      await handleOtherEvent?.({ type, detail });
+    } else if (type === EventType.PRESS || type === EventType.ACTION_PRESS) {
       const action = detail.pressAction?.id === CONFIRM_ACTION_ID ? 'confirm' : 'open';
       await responseQueue.deliver({ action, target });
     }
@@ -121,7 +118,7 @@ export function createNotifications(): Notifications {
       );
       // iOS suspends the app right after a background action, before a request could complete.
       const action = { id: CONFIRM_ACTION_ID, title: confirmAction, foreground: true };
-      await notifee.setNotificationCategories([{ id: CONFIRMABLE_CATEGORY_ID, actions: [action] }]);
+      await registerCategory({ id: CONFIRMABLE_CATEGORY_ID, actions: [action] });
     },
     async show(notification) {
       await notifee.displayNotification(buildNotification(notification, confirmLabel));

@@ -51,6 +51,21 @@ const batteryExemption: PermissionAdapter = {
   openSettings: () => notifee.openBatteryOptimizationSettings(),
 };
 
+/** A call uses a Bluetooth headset only with a second permission, which is optional and asked once. */
+const androidMicrophone: PermissionAdapter = {
+  ...createRuntimeAdapter(PERMISSIONS.ANDROID.RECORD_AUDIO),
+  async request() {
+    if ((await androidMicrophone.check()) === 'granted') {
+      return 'granted';
+    }
+    const status = await request(PERMISSIONS.ANDROID.RECORD_AUDIO);
+    if (status === 'granted') {
+      await request(PERMISSIONS.ANDROID.BLUETOOTH_CONNECT);
+    }
+    return status;
+  },
+};
+
 function getAdapter(name: PermissionName): PermissionAdapter {
   const isAndroid = Platform.OS === 'android';
   switch (name) {
@@ -58,6 +73,8 @@ function getAdapter(name: PermissionName): PermissionAdapter {
       return notificationPermission;
     case 'camera':
       return createRuntimeAdapter(isAndroid ? PERMISSIONS.ANDROID.CAMERA : PERMISSIONS.IOS.CAMERA);
+    case 'microphone':
+      return isAndroid ? androidMicrophone : createRuntimeAdapter(PERMISSIONS.IOS.MICROPHONE);
     case 'photos':
       // Android's photo picker needs no permission.
       return isAndroid ? implicitPermission : createRuntimeAdapter(PERMISSIONS.IOS.PHOTO_LIBRARY);
