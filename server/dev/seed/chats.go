@@ -2,6 +2,7 @@ package seed
 
 import (
 	"fmt"
+	"time"
 
 	"nangan.app/server/api"
 )
@@ -75,7 +76,7 @@ var safetyChat = chat{
 		newMessage(daysAgo(4, 7, 30), "pim", "Toolbox talk at 07:45 by the site office. Topic: working at height."),
 		newMessage(daysAgo(4, 11, 12), "arun", "Edge protection is missing on level 11, east side."),
 		newMessage(daysAgo(4, 11, 14), "lek", "Stop work there until it’s fixed.", markImportant("pim", "arun", "mali")),
-		newMessage(daysAgo(4, 13, 5), "arun", "Fixed and tagged 👍"),
+		newMessage(daysAgo(4, 13, 5), "arun", "Fixed and tagged 👍", addLikes("lek", "pim", "mali")),
 		newMessage(daysAgo(1, 10, 15), "lek", "Hot work permit, level 10",
 			requestApproval("Welding the stair brackets. A fire watch stays for an hour afterwards.", 0, "pim")),
 		newMessage(daysAgo(1, 17, 10), "mali", "Harness check for the night crew is done"),
@@ -104,6 +105,9 @@ var directChats = []chat{
 	{
 		members: []string{"lek", "arun"},
 		messages: []chatMessage{
+			newMessage(daysAgo(3, 12, 20), "arun", "", playGame(api.GameNameGomoku, "lek", 112, 113, 97, 127, 96)),
+			newMessage(daysAgo(2, 9, 30), "lek", "", callUser("arun", 154*time.Second)),
+			newMessage(daysAgo(2, 9, 41), "arun", "", recordVoice, addLikes("lek")),
 			newMessage(daysAgo(2, 12, 2), "lek", "Do you still have the laser level?"),
 			newMessage(daysAgo(2, 12, 9), "arun", "It’s in the blue container, top shelf"),
 		},

@@ -27,9 +27,10 @@ type chatMessage struct {
 	isPinned    bool
 	isImportant bool
 	confirmedBy []string
+	likedBy     []string
 	photoCount  int
 	pdfName     string
-	// postCard, if set, posts the request's content as a handover or an approval.
+	// postCard, if set, posts the request's content as a card or a voice message.
 	postCard func(ctx context.Context, seeder *seeder, roomID string, request api.SendMessageRequest) (string, error)
 }
 
@@ -53,6 +54,10 @@ func mentionFirstWord(user string) messageOption {
 
 func markImportant(confirmedBy ...string) messageOption {
 	return func(entry *chatMessage) { entry.isImportant, entry.confirmedBy = true, confirmedBy }
+}
+
+func addLikes(likedBy ...string) messageOption {
+	return func(entry *chatMessage) { entry.likedBy = likedBy }
 }
 
 func attachPhotos(photoCount int) messageOption {
@@ -83,6 +88,9 @@ func (seeder *seeder) sendMessages(ctx context.Context, roomID string, chat chat
 		}
 		if err == nil && entry.isPinned {
 			err = seeder.Messages.Pin(ctx, seeder.userIDs[chat.members[0]], roomID, messageID)
+		}
+		for _, member := range entry.likedBy {
+			err = errors.Join(err, seeder.Messages.SetReaction(ctx, seeder.userIDs[member], messageID, new(api.ReactionTypeLike)))
 		}
 		for _, member := range entry.confirmedBy {
 			seeder.clock.Advance(40 * time.Second)

@@ -1,6 +1,7 @@
 package attachment
 
 import (
+	"strings"
 	"time"
 
 	"gorm.io/gorm"
@@ -96,11 +97,14 @@ func RemoveReferences(tx *database.Tx, ownerID, callerID string, now time.Time) 
 func ReplacePhoto(tx *database.Tx, owner Owner, callerID, attachmentID string, now time.Time) error {
 	var references []model.AttachmentReference
 	if attachmentID != "" {
-		if err := requireImage(tx.DB, callerID, attachmentID, now); err != nil {
+		found, err := requireImage(tx.DB, callerID, attachmentID, now)
+		if err != nil {
 			return err
 		}
+		// The uploader's file name stays private.
+		name := "photo." + strings.TrimPrefix(found.Mime, "image/")
 		references = append(references,
-			model.AttachmentReference{AttachmentID: attachmentID, Kind: api.AttachmentKindImage, Name: defaultName})
+			model.AttachmentReference{AttachmentID: attachmentID, Kind: api.AttachmentKindImage, Name: name})
 	}
 	if err := RemoveReferences(tx, owner.ID, callerID, now); err != nil {
 		return err
@@ -153,7 +157,8 @@ func applyOptions(tx *gorm.DB, callerID string, reference *model.AttachmentRefer
 		return nil
 	}
 	reference.PosterID = options.PosterID
-	return requireImage(tx, callerID, *options.PosterID, now)
+	_, err := requireImage(tx, callerID, *options.PosterID, now)
+	return err
 }
 
 func requireReadable(tx *gorm.DB, callerID, attachmentID string, now time.Time) (readableAttachment, error) {
@@ -165,12 +170,12 @@ func requireReadable(tx *gorm.DB, callerID, attachmentID string, now time.Time) 
 	return found, err
 }
 
-func requireImage(tx *gorm.DB, callerID, attachmentID string, now time.Time) error {
+func requireImage(tx *gorm.DB, callerID, attachmentID string, now time.Time) (readableAttachment, error) {
 	found, err := requireReadable(tx, callerID, attachmentID, now)
 	if err == nil && found.Kind != api.AttachmentKindImage {
-		return newImageRequiredError(attachmentID)
+		return found, newImageRequiredError(attachmentID)
 	}
-	return err
+	return found, err
 }
 
 func newImageRequiredError(attachmentID string) error {

@@ -8,7 +8,7 @@ import (
 var (
 	assignedTemplate = model.NoticeTemplate{
 		api.LanguageEn: "{names} handed you a job: {preview}",
-		api.LanguageTh: "{names} ส่งต่องานให้คุณ: {preview}",
+		api.LanguageTh: "{names} ส่งมอบงานให้คุณ: {preview}",
 	}
 	acceptedTemplate = model.NoticeTemplate{
 		api.LanguageEn: "{names} accepted: {preview}",

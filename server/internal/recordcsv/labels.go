@@ -20,7 +20,7 @@ var labels = map[string]struct{ english, thai string }{
 	"assignee": {"Assigned to", "ผู้รับงาน"},
 	"note":     {"Item or note", "รายการหรือหมายเหตุ"},
 
-	"handover":  {"Handover", "ส่งต่องาน"},
+	"handover":  {"Handover", "ส่งมอบงาน"},
 	"approval":  {"Approval", "ขออนุมัติ"},
 	"important": {"Important message", "ข้อความสำคัญ"},
 	"checklist": {"Checklist", "เช็กลิสต์"},
@@ -39,7 +39,7 @@ var labels = map[string]struct{ english, thai string }{
 	"incomplete":  {"Incomplete", "ทำไม่ครบ"},
 	"completed":   {"Completed", "ทำครบแล้ว"},
 
-	"step_create":   {"Handed over", "ส่งต่องาน"},
+	"step_create":   {"Handed over", "ส่งมอบงาน"},
 	"step_accept":   {"Accepted", "รับงาน"},
 	"step_decline":  {"Declined", "ไม่รับงาน"},
 	"step_complete": {"Marked done", "แจ้งงานเสร็จ"},

@@ -1,0 +1,181 @@
+package messageindex_test
+
+import (
+	"database/sql"
+	"errors"
+	"net/http"
+	"net/url"
+	"path/filepath"
+	"slices"
+	"sync"
+	"testing"
+	"time"
+
+	"github.com/pressly/goose/v3"
+	"github.com/stretchr/testify/require"
+
+	"nangan.app/server/api"
+	"nangan.app/server/internal/app"
+	"nangan.app/server/internal/apptest"
+	"nangan.app/server/internal/database"
+	"nangan.app/server/internal/messageindex"
+	"nangan.app/server/internal/model"
+	"nangan.app/server/migrations"
+)
+
+func searchMessages(client *apptest.Client, query url.Values) api.MessageSearchPage {
+	return apptest.Fetch[api.MessageSearchPage](client, "/search/messages?"+query.Encode())
+}
+
+func findIDs(client *apptest.Client, text string) []string {
+	return listIDs(searchMessages(client, url.Values{"query": {text}}))
+}
+
+func listIDs(page api.MessageSearchPage) (messageIDs []string) {
+	for _, found := range page.Messages {
+		messageIDs = append(messageIDs, found.ID)
+	}
+	return messageIDs
+}
+
+// fillSegment sends enough messages to put all earlier ones of the room into a segment.
+func fillSegment(t *testing.T, crew apptest.Crew) {
+	var senders sync.WaitGroup
+	for range 256 {
+		senders.Go(func() {
+			_, err := crew.Messages.Send(t.Context(), crew.Pim.ID, crew.RoomID, api.SendMessageRequest{ClientMessageID: model.NewID(), Text: "filler"})
+			require.NoError(t, err)
+		})
+	}
+	senders.Wait()
+	crew.AdvanceClock(time.Second)
+	var segmentCount int64
+	require.NoError(t, crew.DB.Reader(t.Context()).Table("message_segments").Count(&segmentCount).Error)
+	require.Positive(t, segmentCount)
+}
+
+func TestThaiSubstringHasASnippetWithItsRange(t *testing.T) {
+	crew := apptest.StartCrew(t)
+	crew.Pim.SendText(crew.RoomID, "พรุ่งนี้เทคอนกรีตชั้นสาม")
+
+	page := searchMessages(crew.Lek, url.Values{"query": {" คอนกรีต "}})
+
+	require.Equal(t, []api.MessageMatch{{Snippet: api.Snippet{Text: "พรุ่งนี้เทคอนกรีตชั้นสาม", Start: 10, Length: 7}}}, page.Matches)
+}
+
+func TestTypingVariantsMatchInASegment(t *testing.T) {
+	crew := apptest.StartCrew(t)
+	sent := crew.Pim.SendText(crew.RoomID, "\u0E19\u0E4D\u0E49\u0E32 ข้าว คอน\u200Bกรีต ชั้น ๑๒ 100% Rebar")
+	fillSegment(t, crew)
+
+	for _, query := range []string{"น้ำ", "คอนกรีต", "12", "%", "REBAR"} {
+		require.Equal(t, []string{sent.ID}, findIDs(crew.Lek, query), query)
+	}
+	for _, query := range []string{"ขาว", "_", " "} {
+		require.Empty(t, findIDs(crew.Lek, query), query)
+	}
+}
+
+func TestFileNameMatches(t *testing.T) {
+	crew := apptest.StartCrew(t)
+	crew.Pim.SendAttachments(crew.RoomID, crew.Pim.Upload("Level-12.txt", []byte("plan")).ID)
+
+	page := searchMessages(crew.Lek, url.Values{"query": {"level"}})
+
+	require.Equal(t, []api.MessageMatch{{IsFileName: true, Snippet: api.Snippet{Text: "Level-12.txt", Length: 5}}}, page.Matches)
+}
+
+func TestInvisibleMessagesAreNeverFound(t *testing.T) {
+	crew := apptest.StartCrew(t)
+	crew.Lek.Request(http.MethodPut, "/messages/"+crew.Pim.SendText(crew.RoomID, "gate hidden").ID+"/hidden", nil).RequireOK()
+	crew.Pim.Request(http.MethodDelete, "/messages/"+crew.Pim.SendText(crew.RoomID, "gate deleted").ID, nil).RequireOK()
+	crew.Pim.SendText(crew.Pim.CreateGroup(crew.Mali), "gate elsewhere")
+	crew.Mali.SendText(crew.Mali.CreateDirectRoom(crew.Lek), "gate blocked")
+	crew.Lek.Block(crew.Mali)
+	leftRoomID := crew.Pim.CreateGroup(crew.Lek)
+	crew.Pim.SendText(leftRoomID, "gate left")
+	crew.Lek.LeaveRoom(leftRoomID)
+
+	require.Empty(t, findIDs(crew.Lek, "gate"))
+}
+
+func TestRoomIDLimitsTheSearch(t *testing.T) {
+	crew := apptest.StartCrew(t)
+	expected := crew.Pim.SendText(crew.RoomID, "gate 2")
+	crew.Pim.SendText(crew.Pim.CreateDirectRoom(crew.Lek), "gate 4")
+
+	require.Equal(t, []string{expected.ID}, listIDs(searchMessages(crew.Lek, url.Values{"query": {"gate"}, "roomId": {crew.RoomID}})))
+}
+
+func TestOutsiderCannotSearchARoom(t *testing.T) {
+	crew := apptest.StartCrew(t)
+
+	response := crew.CreateUser("Outsider").Request(http.MethodGet, "/search/messages?query=a&roomId="+crew.RoomID, nil)
+
+	response.RequireError(http.StatusNotFound, api.ErrorCodeRoomNotFound)
+}
+
+func TestPagesListEachMatchOnceNewestFirst(t *testing.T) {
+	crew := apptest.StartCrew(t)
+	roomIDs := []string{crew.RoomID, crew.Pim.CreateDirectRoom(crew.Lek)}
+	var expectedIDs, foundIDs []string
+	for index := range 9 {
+		expectedIDs = slices.Insert(expectedIDs, 0, crew.Pim.SendText(roomIDs[index%2], "gate").ID)
+		crew.Clock.Advance(time.Second)
+		if index == 4 {
+			fillSegment(t, crew)
+		}
+	}
+
+	for query := (url.Values{"query": {"gate"}, "limit": {"2"}}); ; {
+		page := searchMessages(crew.Lek, query)
+		foundIDs = append(foundIDs, listIDs(page)...)
+		if page.NextCursor == nil {
+			break
+		}
+		query.Set("cursor", *page.NextCursor)
+	}
+
+	require.Equal(t, expectedIDs, foundIDs)
+}
+
+func TestMalformedCursorIsRefused(t *testing.T) {
+	response := apptest.StartCrew(t).Pim.Request(http.MethodGet, "/search/messages?query=a&cursor=x", nil)
+
+	response.RequireError(http.StatusBadRequest, api.ErrorCodeInvalidValue)
+}
+
+func TestEditReindexesAMessageInASegment(t *testing.T) {
+	crew := apptest.StartCrew(t)
+	sent := crew.Pim.SendText(crew.RoomID, "gate two")
+	fillSegment(t, crew)
+
+	crew.Pim.Request(http.MethodPatch, "/messages/"+sent.ID, api.EditMessageRequest{Text: "crane"}).RequireOK()
+
+	require.Equal(t, []string{sent.ID}, findIDs(crew.Lek, "crane"))
+	require.Empty(t, findIDs(crew.Lek, "gate"))
+}
+
+func TestMigrationIndexesExistingMessages(t *testing.T) {
+	directory := t.TempDir()
+	previous, err := sql.Open("sqlite3", filepath.Join(directory, app.DatabaseFileName))
+	require.NoError(t, err)
+	provider, err := goose.NewProvider(goose.DialectSQLite3, previous, migrations.Files)
+	require.NoError(t, err)
+	_, err = provider.UpTo(t.Context(), 6)
+	require.NoError(t, err)
+	_, err = previous.Exec(`
+		INSERT INTO rooms (id, type, created_by, created_at) VALUES ('room', 'group', 'pim', 0);
+		INSERT INTO messages (id, room_id, seq, sender_id, kind, text, created_at)
+			VALUES ('text', 'room', 1, 'pim', 'text', 'ชั้น ๑๒', 1), ('file', 'room', 2, 'pim', 'file', NULL, 2);
+		INSERT INTO attachment_references (owner_id, position, attachment_id, kind, name) VALUES ('file', 0, 'plan', 'file', 'Level 12.pdf');
+		INSERT INTO memberships VALUES ('room', 'pim', 'admin', 0, 0, 0)`)
+	require.NoError(t, errors.Join(err, previous.Close()))
+
+	db, err := database.Open(t.Context(), filepath.Join(directory, app.DatabaseFileName))
+	require.NoError(t, err)
+	messageIDs, _, err := messageindex.Search(db.Reader(t.Context()), messageindex.Query{UserID: "pim", Text: "12", Limit: 10})
+
+	require.NoError(t, errors.Join(err, db.Close()))
+	require.Equal(t, []string{"file", "text"}, messageIDs)
+}
