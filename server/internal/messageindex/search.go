@@ -2,7 +2,6 @@ package messageindex
 
 import (
 	"cmp"
-	"database/sql"
 	"fmt"
 	"math"
 	"slices"
@@ -32,7 +31,7 @@ type hit struct {
 
 // candidate is a range that can hold a match.
 type candidate struct {
-	seqRange
+	Range    seqRange `gorm:"embedded"`
 	NewestAt int64
 }
 
@@ -81,7 +80,7 @@ func findHits(tx *gorm.DB, query Query, previous hit) ([]hit, error) {
 			AND (texts.created_at, seq, room_id) < (?, ?, ?)
 			AND NOT EXISTS (SELECT 1 FROM hidden_messages WHERE message_id = messages.id AND user_id = ?)
 			ORDER BY texts.created_at DESC, seq DESC LIMIT ?`,
-			span.RoomID, span.FirstSeq, span.LastSeq, minCreatedAt, query.Text,
+			span.Range.RoomID, span.Range.FirstSeq, span.Range.LastSeq, minCreatedAt, query.Text,
 			previous.CreatedAt, previous.Seq, previous.RoomID, query.UserID, query.Limit+1).Scan(&found).Error
 		if err != nil {
 			return nil, err
@@ -112,22 +111,8 @@ func listCandidates(tx *gorm.DB, query Query, maxCreatedAt int64) ([]candidate, 
 		tail.LastSeq = math.MaxInt64
 		candidates, roomIDs = append(candidates, candidate{tail, math.MaxInt64}), append(roomIDs, tail.RoomID)
 	}
-	rows, err := tx.Raw("SELECT room_id, first_seq, last_seq, newest_at, bits FROM message_segments WHERE room_id IN ? AND oldest_at <= ?",
-		roomIDs, maxCreatedAt).Rows()
-	if err != nil {
-		return nil, err
-	}
-	defer func() { _ = rows.Close() }()
-	bitIndexes := slices.Collect(hashGrams(query.Text))
-	for rows.Next() {
-		var segment candidate
-		var filter sql.RawBytes
-		if err := rows.Scan(&segment.RoomID, &segment.FirstSeq, &segment.LastSeq, &segment.NewestAt, &filter); err != nil {
-			return nil, err
-		}
-		if hasAllBits(filter, bitIndexes) {
-			candidates = append(candidates, segment)
-		}
-	}
-	return candidates, rows.Err()
+	var segments []candidate
+	err = tx.Table("message_segments").Select("room_id, first_seq, last_seq, newest_at").
+		Where("room_id IN ? AND oldest_at <= ?", roomIDs, maxCreatedAt).Scopes(matchFilter(query.Text)).Scan(&segments).Error
+	return append(candidates, segments...), err
 }
