@@ -2,8 +2,9 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import type { Message, ReactionType } from '../../src/api/types';
-import { getResponseData, type ApiSession } from '../support';
-import { openMessageActions } from './messages';
+import { expect, getResponseData, type ApiSession } from '../support';
+import { getComposer } from './chat';
+import { openMessageActions, runMessageAction } from './messages';
 
 export function putReaction(session: ApiSession, messageId: string, type: ReactionType) {
   return getResponseData(
@@ -26,6 +27,12 @@ export function putReadMarker(reader: ApiSession, { roomId, seq }: Message) {
 export async function chooseReaction(page: Page, t: TFunction, text: string, type: ReactionType) {
   await openMessageActions(page, t, text);
   await page.getByRole('radio', { name: t(`reactions.types.${type}`) }).click();
+}
+
+export async function typeEdit(page: Page, t: TFunction, text: string, editedText: string) {
+  await runMessageAction(page, t, text, 'edit');
+  await expect(getComposer(page, t)).toHaveValue(text);
+  await getComposer(page, t).fill(editedText);
 }
 
 export function formatReactionCount(t: TFunction, type: ReactionType, total: number) {

@@ -1,10 +1,12 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Images from 'lucide-react-native/icons/images';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import type { Album } from '../api/types';
-import { Checkbox } from '../components/Checkbox';
+import { Icon } from '../components/Icon';
 import { IconCircle } from '../components/IconCircle';
 import { ListRow } from '../components/ListRow';
 import { SectionLabel } from '../components/SectionLabel';
@@ -51,7 +53,13 @@ export function AlbumPicker({ albums, selectedId, onSelect, onCreate }: AlbumPic
           }
           title={name}
           subtitle={t('albums.photoCount', { count: photoCount })}
-          trailing={<Checkbox checked={id === selectedId} />}
+          trailing={
+            id === selectedId ? (
+              <Icon icon={CircleCheck} color="accent" size={26} />
+            ) : (
+              <Icon icon={Circle} color="textMuted" size={26} />
+            )
+          }
           onPress={() => onSelect(id)}
         />
       )}

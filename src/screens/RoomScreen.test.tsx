@@ -23,6 +23,9 @@ function setAppState(state: 'active' | 'background') {
   return act(async () => subscriptions.forEach(([, listener]) => listener(state)));
 }
 
+// On real timers, FlashList reports its viewable rows at an arbitrary point outside `act`.
+jest.useFakeTimers();
+
 beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
 
 test('sends the trimmed text and clears the composer', async () => {

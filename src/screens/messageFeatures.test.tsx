@@ -13,6 +13,9 @@ import type { Message } from '../api/types';
 const EDIT_ROUTE = 'PATCH /messages/{messageId}';
 const refusingRoutes = { [EDIT_ROUTE]: () => Promise.reject(createApiError('body_too_large')) };
 
+// On real timers, FlashList reports its viewable rows at an arbitrary point outside `act`.
+jest.useFakeTimers();
+
 function renderOwnMessage(overrides: Partial<Message> = {}, options: TestAppOptions = {}) {
   const message = createMessage({ senderId: 'me', text: 'Gate 2', ...overrides });
   return renderRoom({
@@ -40,6 +43,24 @@ test('cancelling an edit restores the draft', async () => {
   await pressButton('Cancel editing');
 
   expect(await screen.findByDisplayValue('On my way')).toBeVisible();
+});
+
+test('an edit moves the existing mention with its text', async () => {
+  const app = await renderOwnMessage({
+    text: '@Lek go',
+    mentions: [{ userId: 'u2', start: 0, length: 4 }],
+  });
+  fireEvent(await screen.findByRole('link', { name: '@Lek' }), 'longPress');
+  await pressButton('Edit');
+  fireEvent.changeText(await screen.findByDisplayValue('@Lek go'), 'Now @Lek go');
+
+  await pressButton('Save edit');
+
+  await waitFor(() =>
+    expect(app.backend.getRequests(EDIT_ROUTE)).toMatchObject([
+      { body: { mentions: [{ userId: 'u2', start: 4, length: 4 }] } },
+    ])
+  );
 });
 
 test('a blank edit cannot be saved', async () => {
