@@ -10,7 +10,7 @@ import { Text } from '../components/Text';
 import { spacing } from '../theme';
 import { getGameTitle } from './boards/gameTexts';
 import { GameDrawing } from './drawings/GameDrawing';
-import { describeGameStatus } from './gameStatus';
+import { describeGameStatus, getOtherPlayerId } from './gameStatus';
 import { InvitationActions } from './InvitationActions';
 
 interface GameCardProps {
@@ -25,6 +25,8 @@ export function GameCard({ game, status }: GameCardProps) {
   const navigation = useNavigation();
   const userNames = useUserNames();
   const { kind, text, color } = describeGameStatus(game, userNames, t);
+  const isPlayer = game.playerIds.includes(userNames.currentUserId);
+  const firstId = isPlayer ? userNames.currentUserId : game.inviterId;
   const hasBoard = game.status === 'playing' || game.status === 'finished';
 
   // The user may have moved to another screen during a slow acceptance.
@@ -42,8 +44,8 @@ export function GameCard({ game, status }: GameCardProps) {
           </Text>
           <Text variant="secondary" color="textMuted" numberOfLines={2}>
             {t('games.players', {
-              first: userNames.getName(game.inviterId),
-              second: userNames.getName(game.opponentId),
+              first: userNames.getName(firstId),
+              second: userNames.getName(getOtherPlayerId(game, firstId)),
             })}
           </Text>
           <Text variant="secondary" weight="semiBold" color={color} numberOfLines={2}>
@@ -52,7 +54,7 @@ export function GameCard({ game, status }: GameCardProps) {
         </View>
       </View>
       <InvitationActions game={game} onAccepted={openBoard} />
-      {hasBoard && game.playerIds.includes(userNames.currentUserId) && (
+      {hasBoard && isPlayer && (
         <Button
           label={t(kind === 'ownTurn' ? 'games.actions.play' : 'games.actions.viewBoard')}
           variant={kind === 'ownTurn' ? 'primary' : 'secondary'}

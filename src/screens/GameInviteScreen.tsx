@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { GameVariant } from '../api/types';
 import { useRoomTitle } from '../cards/useRoomTitle';
+import { useRoomNavigation } from '../chat/useRoomNavigation';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { FieldError } from '../components/FieldError';
@@ -25,8 +26,6 @@ import { spacing } from '../theme';
 
 const DRAWING_SIZE = 88;
 const CHECKERS_VARIANTS: GameVariant[] = ['thai', 'english'];
-/** This screen and the picker below it. */
-const FLOW_SCREEN_COUNT = 2;
 
 interface InviteValues {
   opponentId: string;
@@ -37,6 +36,7 @@ export function GameInviteScreen({ navigation, route }: RootScreenProps<'GameInv
   const { roomId, name } = route.params;
   const { t, i18n } = useTranslation();
   const peerId = useRoom(roomId).data?.peerId;
+  const { openRoom } = useRoomNavigation();
   const creation = useCreateGame(roomId);
   const form = useForm<InviteValues>({
     defaultValues: {
@@ -52,8 +52,8 @@ export function GameInviteScreen({ navigation, route }: RootScreenProps<'GameInv
   });
   const variant = name === 'checkers' ? variantField.value : undefined;
   const { submit, isSubmitting, formError } = useFormSubmit(form, async ({ opponentId }) => {
-    await creation.mutateAsync({ name, variant, opponentId });
-    if (navigation.isFocused()) navigation.pop(FLOW_SCREEN_COUNT);
+    const card = await creation.mutateAsync({ name, variant, opponentId });
+    if (navigation.isFocused()) openRoom(roomId, card.seq);
   });
 
   return (

@@ -16,17 +16,20 @@ interface SideSwatchProps {
 
 /** A piece in the colour of `player`. It is decorative: show `getSideName` beside it. */
 export function SideSwatch({ game, variant, player, size = sizes.icon }: SideSwatchProps) {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
+  const surfaceLikeColorName = scheme === 'dark' ? 'black' : 'white';
   const colorName = getSideColorName(game, player);
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="-0.5 -0.5 1 1">
-        {/* The rim keeps a black piece visible on a dark surface. */}
-        {colorName === 'black' && <Circle r={0.48} fill={colors.textMuted} />}
         {isPieceGame(game) ? (
           <Piece game={game} variant={variant} value={encodeOwner(player)} />
         ) : (
           <Disc colorName={colorName} finish="glossy" />
+        )}
+        {/* The rim keeps a black piece visible on a dark surface, and a white one on a light one. */}
+        {colorName === surfaceLikeColorName && (
+          <Circle r={0.45} fill="none" stroke={colors.textMuted} strokeWidth={0.08} />
         )}
       </Svg>
     </View>

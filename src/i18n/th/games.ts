@@ -26,7 +26,7 @@ export const games: Translation<typeof english> = {
     submit: 'ส่งคำชวน',
   },
   rules: 'วิธีเล่น',
-  players: '{{first}} พบ {{second}}',
+  players: '{{first}} กับ {{second}}',
   status: {
     invited: '{{name}} ชวนคุณเล่น',
     waiting: 'รอ {{name}} ตอบรับ',
