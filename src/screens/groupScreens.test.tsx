@@ -16,6 +16,9 @@ async function openGroupNameForm() {
   await pressButton('Next');
 }
 
+// On real timers, lists and animations update at an arbitrary point outside `act`.
+jest.useFakeTimers();
+
 test('the selection survives a search', async () => {
   await renderChatApp({ contacts });
   await pressButton('New chat');

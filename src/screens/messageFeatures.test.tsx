@@ -9,6 +9,7 @@ import {
 import { pressButton, renderRoom } from '../../dev/testing/renderChatApp';
 import type { TestAppOptions } from '../../dev/testing/startTestApp';
 import type { Message } from '../api/types';
+import { createMessagePreview } from '../cache/messagePreview';
 
 const EDIT_ROUTE = 'PATCH /messages/{messageId}';
 const refusingRoutes = { [EDIT_ROUTE]: () => Promise.reject(createApiError('body_too_large')) };
@@ -120,4 +121,12 @@ test('several typing members are counted', async () => {
   await act(async () => app.backend.emitEvent('typing:update', { roomId: 'r1', users }));
 
   expect(await screen.findByText('2 people are typing…')).toBeVisible();
+});
+
+test('the pin bar hides the text of a blocked user', async () => {
+  const pinnedMessage = createMessagePreview(createMessage());
+
+  await renderRoom({ rooms: [createRoom({ pinnedMessage })], blocked: [createProfile()] });
+
+  expect(await screen.findByRole('button', { name: /^Pinned: .*blocked/i })).toBeVisible();
 });
