@@ -5,16 +5,11 @@ import { useToast } from '../components/Toast';
 import { useCreateRoom } from '../rooms/useRoomMutations';
 import { useAppSelector } from '../state/hooks';
 import { useServices } from '../state/ServicesContext';
-import { isLive, type CurrentCall } from './callSlice';
+import type { CurrentCall } from './callSlice';
 
 /** Includes a call that has ended, for as long as its outcome is shown. */
 export function useCurrentCall(): CurrentCall | undefined {
   return useAppSelector(state => state.call.current);
-}
-
-/** Reports whether this device rings, or is in a call. */
-export function useHasLiveCall(): boolean {
-  return useAppSelector(state => isLive(state.call.current));
 }
 
 export function useCallActions() {
