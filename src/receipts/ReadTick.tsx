@@ -4,12 +4,15 @@ import { View } from 'react-native';
 
 import type { Message } from '../api/types';
 import { Icon } from '../components/Icon';
-import { useReadCount } from '../rooms/useReadReceipts';
+import { useKnownReadCount } from '../rooms/useReadReceipts';
 
-/** The chat list's mark on a message that has been read. */
+/**
+ * The chat list's mark on a message that is known to be read. It fetches no markers, which would
+ * cost one request for each row after every reconnect.
+ */
 export function ReadTick({ message }: { message: Message }) {
   const { t } = useTranslation();
-  if (useReadCount(message) === 0) return null;
+  if (useKnownReadCount(message) === 0) return null;
   return (
     <View role="img" aria-label={t('receipts.read')}>
       <Icon icon={CheckCheck} color="accent" size={18} />

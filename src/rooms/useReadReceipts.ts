@@ -39,10 +39,15 @@ function useReadMarkerLoad(roomId: string, notifyOnChangeProps?: []) {
   });
 }
 
+/** Counts the readers of `message` among the markers already received, without a request. */
+export function useKnownReadCount(message: Message): number {
+  return useAppSelector(state => selectReaderIds(state, message).length);
+}
+
 /** Returns how many members have read `message`. Only a change of that number causes a render. */
 export function useReadCount(message: Message): number {
   useReadMarkerLoad(message.roomId, []);
-  return useAppSelector(state => selectReaderIds(state, message).length);
+  return useKnownReadCount(message);
 }
 
 export function useReaderIds(message: Message): CachedQuery<string[]> {
