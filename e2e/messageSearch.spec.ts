@@ -11,24 +11,24 @@ import {
 } from './flows/messageSearch';
 import { accounts, createTestFile, expect } from './support';
 
-const POUR_NOTICE = 'พรุ่งนี้เทคอนกรีตชั้นสาม';
+const NOTICE = 'พรุ่งนี้รื้อค้ำยันใต้กันสาด';
 
 test('a Thai substring leads from the chat list to an old message', async ({
   room: { page, peer, roomId },
   t,
 }) => {
   await goBack(page, t);
-  await peer.sendMessage(roomId, POUR_NOTICE);
+  await peer.sendMessage(roomId, NOTICE);
   await sendNumberedMessages(peer, roomId, 70);
   await openRoom(page, ROOM_NAME);
   await goBack(page, t);
 
-  await searchAllRooms(page, t, 'คอนกรีต');
-  await expect(getMatches(page)).toHaveText('คอนกรีต');
-  await getResultRow(page, POUR_NOTICE).click();
+  await searchAllRooms(page, t, 'รื้อค้ำยัน');
+  await expect(getMatches(page)).toHaveText('รื้อค้ำยัน');
+  await getResultRow(page, NOTICE).click();
 
   await expect(getVisibleText(page, 'Load 1')).toBeInViewport();
-  await expect(getVisibleText(page, POUR_NOTICE)).toBeInViewport();
+  await expect(getVisibleText(page, NOTICE)).toBeInViewport();
 });
 
 test('a search inside a room leads to a file of that room only', async ({
@@ -85,13 +85,13 @@ test('scrolling loads the next page', async ({ room: { page, peer, roomId }, t }
 });
 
 test('a search made offline runs on reconnect', async ({ room: { page, peer, roomId }, t }) => {
-  await peer.sendMessage(roomId, POUR_NOTICE);
+  await peer.sendMessage(roomId, NOTICE);
   await goBack(page, t);
   await page.setAirplaneMode(true);
-  await searchAllRooms(page, t, 'ชั้นสาม');
+  await searchAllRooms(page, t, 'กันสาด');
   await expect(getVisibleText(page, t('messageSearch.offlineMessage'))).toBeVisible();
 
   await page.setAirplaneMode(false);
 
-  await expect(getResultRow(page, POUR_NOTICE)).toBeVisible();
+  await expect(getResultRow(page, NOTICE)).toBeVisible();
 });

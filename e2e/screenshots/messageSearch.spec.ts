@@ -30,7 +30,7 @@ test('message search', async ({ room: { page, owner, peer, roomId }, server, cap
   resume();
   await expect(getMatches(page)).toHaveCount(3);
   await capture(page, 'search-room-results');
-  await getResultRow(page, 'The pump').click();
+  await getResultRow(page, 'so the slab').click();
   await capture(page, 'search-jump');
 
   await goBack(page, t);

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
@@ -33,6 +33,11 @@ export function MessageSearchResults({
   const { data: rooms = [] } = useRooms();
   const search = useMessageSearch(query, roomId);
   const { data: results = [], error, moreError, refetch, loadMore } = search;
+  const listRef = useRef<FlashListRef<SearchRow>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [query]);
 
   function openMessage(messageRoomId: string, seq: number) {
     Keyboard.dismiss();
@@ -57,6 +62,7 @@ export function MessageSearchResults({
   if (rows.length === 0) return <SearchPlaceholder {...status} />;
   return (
     <FlashList
+      ref={listRef}
       data={rows}
       keyExtractor={row => row.key}
       getItemType={row => row.type}

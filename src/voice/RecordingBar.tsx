@@ -1,4 +1,4 @@
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -64,7 +64,7 @@ export function RecordingBar({ state, isHeld, onStop, onDiscard }: RecordingBarP
             progress={1}
           />
           {!isHeld && (
-            <IconButton icon={Square} label={t('voice.recorder.stop')} onPress={onStop} />
+            <IconButton icon={CircleStop} label={t('voice.recorder.stop')} onPress={onStop} />
           )}
         </View>
       )}

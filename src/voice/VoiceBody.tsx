@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Voice } from '../api/types';
+import { CardUploadStatus } from '../cards/CardUploadStatus';
 import { isQueued, type TimelineMessage } from '../chat/timelineRows';
 import { Text } from '../components/Text';
 import { getDownloadStatus } from '../media/downloadStatus';
 import { formatDuration, formatPosition } from '../media/formats';
 import { getContentSource } from '../media/mediaItem';
 import { useAttachmentWidth } from '../media/MessageAttachments';
-import { UploadStatus } from '../media/UploadStatus';
 import { useNativeModules } from '../native/NativeModulesContext';
 import { spacing } from '../theme';
 import { useAttachmentFile } from '../transfers/useAttachmentFile';
@@ -63,7 +63,7 @@ export function VoiceBody({ message, voice, status }: VoiceBodyProps) {
         hasLoadError={file.error !== null}
       />
       {stagedFile && isQueued(message) && !message.errorCode && (
-        <UploadStatus entryId={message.id} />
+        <CardUploadStatus entryId={message.id} />
       )}
       <View style={styles.footer}>
         {note && (
@@ -78,7 +78,7 @@ export function VoiceBody({ message, voice, status }: VoiceBodyProps) {
 }
 
 const styles = StyleSheet.create({
-  body: { margin: spacing.xs, paddingTop: spacing.xs, paddingLeft: spacing.xs },
+  body: { margin: spacing.xs, paddingVertical: spacing.xs, paddingLeft: spacing.xs },
   footer: {
     flexDirection: 'row',
     alignItems: 'flex-end',

@@ -1,10 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { pressButton, renderRoom } from '../../dev/testing/renderChatApp';
-import { callOpened } from '../calls/callSlice';
+import { callOpened, callUpdated } from '../calls/callSlice';
 import { MAX_RECORDING_MS } from './recordingSession';
 
-const INCOMING_CALL = callOpened({ phase: 'incoming', roomId: 'r1', callId: 'c1' });
+/** Minimized, so that the call screen does not cover the room. */
+async function startCall({ services: { store } }: Awaited<ReturnType<typeof renderRoom>>) {
+  await act(async () => {
+    store.dispatch(callOpened({ phase: 'active', roomId: 'r1', callId: 'c1' }));
+    store.dispatch(callUpdated({ isMinimized: true }));
+  });
+}
 
 async function renderRecording(elapsedMs: number) {
   const app = await renderRoom();
@@ -27,10 +33,10 @@ test('the limit stops the recording and keeps it', async () => {
   expect(app.nativeModules.voiceRecorder.isRecording).toBe(false);
 });
 
-test('an incoming call stops the recording and keeps it', async () => {
+test('a call stops the recording and keeps it', async () => {
   const app = await renderRecording(4000);
 
-  await act(async () => app.services.store.dispatch(INCOMING_CALL));
+  await startCall(app);
 
   expect(app.nativeModules.voiceRecorder.isRecording).toBe(false);
   expect(await screen.findByText(/^Recording was interrupted/)).toBeOnTheScreen();
@@ -38,7 +44,7 @@ test('an incoming call stops the recording and keeps it', async () => {
 
 test('recording does not start during a call', async () => {
   const app = await renderRoom();
-  await act(async () => app.services.store.dispatch(INCOMING_CALL));
+  await startCall(app);
 
   await pressButton('Record a voice message');
 
