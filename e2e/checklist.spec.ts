@@ -117,6 +117,19 @@ test('dragging reorders the items without opening their options', async ({
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
+test('a row dropped exactly on the one above it takes its position', async ({
+  room: { page, peer, roomId },
+  t,
+}) => {
+  await dragItem(page, t, PROPS, FORMWORK);
+  await page.mouse.up();
+  await expect.poll(() => listItemTexts(peer, roomId)).toEqual([REBAR, PROPS, FORMWORK]);
+  const getOffset = async (text: string) => (await getChecklistItem(page, text).boundingBox())!.y;
+  await expect
+    .poll(async () => (await getOffset(PROPS)) - (await getOffset(FORMWORK)))
+    .toBeLessThan(0);
+});
+
 test('a drag that fails offline is reverted', async ({ room: { page }, t }) => {
   const getRowOffset = async () =>
     (await getChecklistItem(page, REBAR).boundingBox())!.y -
@@ -127,6 +140,19 @@ test('a drag that fails offline is reverted', async ({ room: { page }, t }) => {
   await page.mouse.up();
   await expect(page.getByRole('status')).toHaveText(t('errors.codes.network_unavailable'));
   await expect.poll(getRowOffset).toBeLessThan(0);
+});
+
+test('a long checklist mounts only the rows near the viewport', async ({
+  room: { page, owner, roomId },
+  t,
+}) => {
+  const texts = Array.from({ length: 97 }, (_, index) => `Bolt ${index + 1}`);
+  await addChecklistItems(owner, roomId, texts);
+  await expect(
+    getVisibleText(page, t('checklist.progress', { doneCount: 0, total: 100 }))
+  ).toBeVisible();
+
+  expect(await page.getByRole('checkbox').count()).toBeLessThan(60);
 });
 
 test('Move up reorders without dragging', async ({ room: { page, peer, roomId }, t }) => {

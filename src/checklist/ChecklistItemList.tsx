@@ -1,16 +1,23 @@
-import { useCallback, useRef, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
+import { StyleSheet, View } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList, { type ReorderableListRenderItem } from 'react-native-reorderable-list';
 
-import { useStableCallback } from '../chat/useStableCallback';
-import { Card } from '../components/Card';
 import { Text } from '../components/Text';
-import { useNativeModules } from '../native/NativeModulesContext';
-import { durationsMs, spacing } from '../theme';
+import { sizes, spacing } from '../theme';
 import type { ChecklistRow } from '../work/checklist';
 import { ChecklistItemRow, type ItemHandlers } from './ChecklistItemRow';
+import { DRAG_DELAY_MS } from './DragHandle';
+import { useRowReordering } from './useRowReordering';
+
+/** The rows that stay mounted, in screen heights. */
+const WINDOW_SIZE = 5;
+/** Leaves the rest of a row to taps and the swipe-back gesture. */
+const HANDLE_COLUMN = { right: 0, width: sizes.touchTarget + spacing.xxl };
+/** The pan must activate after the handle's long press, which it would otherwise cancel. */
+const PAN_DELAY_MS = DRAG_DELAY_MS + 20;
+const DRAGGED_ROW_STYLE = { opacity: 1 };
 
 interface ChecklistItemListProps extends ItemHandlers {
   items: ChecklistRow[];
@@ -19,6 +26,7 @@ interface ChecklistItemListProps extends ItemHandlers {
   onMove: (itemId: string, toIndex: number) => void;
 }
 
+/** Virtualized, because a checklist holds up to 500 items. */
 export function ChecklistItemList({
   items,
   isDraggable,
@@ -29,63 +37,55 @@ export function ChecklistItemList({
   onOpenOptions,
 }: ChecklistItemListProps) {
   const { t } = useTranslation();
-  const { haptics } = useNativeModules();
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const isDraggingRef = useRef(false);
-  // The handle is also the options button, which the release of a drag can press.
-  const openOptions = useStableCallback((item: ChecklistRow) => {
-    if (!isDraggingRef.current) onOpenOptions(item);
-  });
-  const renderItem = useCallback<SortableGridRenderItem<ChecklistRow>>(
+  const reordering = useRowReordering(items, onMove);
+  const panGesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .hitSlop(HANDLE_COLUMN)
+        .activateAfterLongPress(PAN_DELAY_MS)
+        .enabled(isDraggable),
+    [isDraggable]
+  );
+  const lastIndex = items.length - 1;
+  const renderItem = useCallback<ReorderableListRenderItem<ChecklistRow>>(
     ({ item, index }) => (
       <ChecklistItemRow
         item={item}
         isDraggable={isDraggable}
-        hasDivider={index > 0}
+        isFirst={index === 0}
+        isLast={index === lastIndex}
         onToggle={onToggle}
         onOpenPhoto={onOpenPhoto}
-        onOpenOptions={openOptions}
+        onOpenOptions={onOpenOptions}
       />
     ),
-    [isDraggable, onToggle, onOpenPhoto, openOptions]
+    [isDraggable, lastIndex, onToggle, onOpenPhoto, onOpenOptions]
   );
 
   return (
-    <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
-      {header}
-      <Card style={styles.card}>
-        <Sortable.Grid
-          customHandle
-          data={items}
-          renderItem={renderItem}
-          scrollableRef={scrollRef}
-          overDrag="vertical"
-          activeItemScale={1.03}
-          enableActiveItemSnap={false}
-          activationAnimationDuration={durationsMs.fast}
-          dropAnimationDuration={durationsMs.normal}
-          onDragStart={() => {
-            isDraggingRef.current = true;
-            haptics.trigger('longPress');
-          }}
-          onActiveItemDropped={() => {
-            isDraggingRef.current = false;
-          }}
-          onDragEnd={({ key, fromIndex, toIndex }) => {
-            if (toIndex !== fromIndex) onMove(key, toIndex);
-          }}
-        />
-      </Card>
-      {isDraggable && (
-        <Text variant="caption" color="textMuted" align="center">
-          {t('checklist.dragHint')}
-        </Text>
-      )}
-    </Animated.ScrollView>
+    <ReorderableList
+      {...reordering}
+      data={items}
+      renderItem={renderItem}
+      // @ts-expect-error The prop's type is named LegacyPanGesture since Gesture Handler 3.
+      panGesture={panGesture}
+      cellAnimations={DRAGGED_ROW_STYLE}
+      windowSize={WINDOW_SIZE}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListFooterComponent={
+        isDraggable ? (
+          <Text variant="caption" color="textMuted" align="center" style={styles.hint}>
+            {t('checklist.dragHint')}
+          </Text>
+        ) : null
+      }
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, padding: spacing.lg },
-  card: { overflow: 'visible', padding: 0 },
+  content: { padding: spacing.lg },
+  header: { gap: spacing.md, marginBottom: spacing.md },
+  hint: { marginTop: spacing.md },
 });

@@ -1,10 +1,8 @@
 import Clock from 'lucide-react-native/icons/clock';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import Sortable from 'react-native-sortables';
 
 import { Checkbox } from '../components/Checkbox';
 import { Icon } from '../components/Icon';
@@ -13,6 +11,7 @@ import { Text } from '../components/Text';
 import { AttachmentThumbnail } from '../media/AttachmentThumbnail';
 import { createThemedStyles, opacities, radii, sizes, spacing } from '../theme';
 import type { ChecklistRow } from '../work/checklist';
+import { DragHandle } from './DragHandle';
 import { useTickDescription } from './useTickDescription';
 
 export interface ItemHandlers {
@@ -24,13 +23,15 @@ export interface ItemHandlers {
 interface ChecklistItemRowProps extends ItemHandlers {
   item: ChecklistRow;
   isDraggable: boolean;
-  hasDivider: boolean;
+  isFirst: boolean;
+  isLast: boolean;
 }
 
 export const ChecklistItemRow = memo(function ChecklistItemRow({
   item,
   isDraggable,
-  hasDivider,
+  isFirst,
+  isLast,
   onToggle,
   onOpenPhoto,
   onOpenOptions,
@@ -42,18 +43,14 @@ export const ChecklistItemRow = memo(function ChecklistItemRow({
   const queuedLabel = isQueued ? t('checklist.item.queued') : undefined;
   const caption = tickDescription ?? queuedLabel;
   const shownPhoto = queuedPhoto ?? photo;
-  const optionsButton = (
-    <IconButton
-      icon={isDraggable ? GripVertical : EllipsisVertical}
-      color="textMuted"
-      label={t('checklist.item.options', { text })}
-      onPress={() => onOpenOptions(item)}
-    />
-  );
+  const optionsProps = {
+    label: t('checklist.item.options', { text }),
+    onPress: () => onOpenOptions(item),
+  };
 
   return (
-    <View style={styles.row}>
-      {hasDivider && <View style={styles.divider} />}
+    <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+      {!isFirst && <View style={styles.divider} />}
       <Pressable
         role="checkbox"
         aria-checked={done}
@@ -86,7 +83,11 @@ export const ChecklistItemRow = memo(function ChecklistItemRow({
           <AttachmentThumbnail attachment={shownPhoto} size={sizes.touchTarget} />
         </Pressable>
       )}
-      {isDraggable ? <Sortable.Handle>{optionsButton}</Sortable.Handle> : optionsButton}
+      {isDraggable ? (
+        <DragHandle {...optionsProps} />
+      ) : (
+        <IconButton {...optionsProps} icon={EllipsisVertical} color="textMuted" />
+      )}
     </View>
   );
 });
@@ -95,8 +96,20 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    borderRadius: radii.card,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
+  },
+  firstRow: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  lastRow: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
   },
   divider: {
     position: 'absolute',
