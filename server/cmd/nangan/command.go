@@ -6,10 +6,13 @@ import (
 	"fmt"
 	"io"
 	"os"
+	"os/signal"
 	"path/filepath"
+	"syscall"
 	"time"
 
 	"nangan.app/server/internal/app"
+	"nangan.app/server/internal/backup"
 	"nangan.app/server/internal/database"
 	"nangan.app/server/internal/operator"
 )
@@ -30,7 +33,16 @@ func runCommand(dataDirectory string, arguments []string, output io.Writer) (err
 	if _, err := os.Stat(databasePath); err != nil {
 		return fmt.Errorf("NANGAN_DATA_DIRECTORY has no database: %w", err)
 	}
-	ctx := context.Background()
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	defer stop()
+	// A backup precedes Open, which would migrate the database.
+	if len(arguments) == 2 && arguments[0] == "backup" {
+		if err := backup.Create(ctx, dataDirectory, arguments[1]); err != nil {
+			return err
+		}
+		_, err := fmt.Fprintln(output, "wrote", arguments[1])
+		return err
+	}
 	db, err := database.Open(ctx, databasePath)
 	if err != nil {
 		return err

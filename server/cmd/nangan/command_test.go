@@ -6,6 +6,7 @@ import (
 	"io"
 	"io/fs"
 	"net/http"
+	"path/filepath"
 	"testing"
 	"time"
 
@@ -79,6 +80,22 @@ func TestAReleasedNumberFindsNobody(t *testing.T) {
 	runOperator(t, crew.Server, "phones", "release", crew.Lek.Phone)
 
 	crew.Pim.Request(http.MethodPost, "/contacts/lookup", api.PhoneNumber{Phone: crew.Lek.Phone}).RequireError(http.StatusNotFound, api.ErrorCodeUserNotFound)
+}
+
+func TestABackupOfARunningServerRestoresMessagesAndMedia(t *testing.T) {
+	crew := apptest.StartCrew(t)
+	photoID := crew.Pim.UploadImage(8)
+	crew.Pim.SendAttachments(crew.RoomID, photoID)
+	outputDirectory := filepath.Join(t.TempDir(), "สำรอง 100%")
+
+	runOperator(t, crew.Server, "backup", outputDirectory)
+
+	restored := apptest.NewRemoteClient(t, startProcess(t, outputDirectory).url, crew.Lek.Token)
+	require.Equal(t, crew.Lek.ListMessages(crew.RoomID), restored.ListMessages(crew.RoomID))
+	for _, path := range []string{photoID, photoID + "?variant=thumbnail"} {
+		require.Equal(t, crew.Lek.Download(path).Body, restored.Download(path).Body)
+	}
+	restored.SendText(crew.RoomID, "after the restore")
 }
 
 func TestACommandRefusesADirectoryWithoutADatabase(t *testing.T) {

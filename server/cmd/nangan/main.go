@@ -17,7 +17,9 @@ import (
 
 	"nangan.app/server/internal/app"
 	"nangan.app/server/internal/config"
+	"nangan.app/server/internal/httpapi"
 	"nangan.app/server/internal/mail"
+	"nangan.app/server/internal/metrics"
 	"nangan.app/server/internal/sms"
 	"nangan.app/server/internal/summarizer"
 	"nangan.app/server/internal/webhook"
@@ -66,7 +68,13 @@ func runServer(settings config.Config, logger *slog.Logger) (err error) {
 			return err
 		}
 	}
+	requests := metrics.NewRequests()
+	var observeRequest httpapi.RequestObserver
+	if settings.MetricsAddress != "" {
+		observeRequest = requests.Observe
+	}
 	server, err := app.New(ctx, app.Options{
+		ObserveRequest:   observeRequest,
 		DesktopDirectory: settings.DesktopDirectory,
 		Summarizer:       summaryClient,
 		DataDirectory:    settings.DataDirectory,
@@ -95,10 +103,19 @@ func runServer(settings config.Config, logger *slog.Logger) (err error) {
 	}
 	defer func() { err = errors.Join(err, server.Close()) }()
 
+	var metricsAddress string
+	if settings.MetricsAddress != "" {
+		metricsServer := metrics.NewServer(requests, server.CountConnectedDevices)
+		defer func() { err = errors.Join(err, metricsServer.Close()) }()
+		if metricsAddress, err = serveMetrics(metricsServer, settings.MetricsAddress, logger); err != nil {
+			return err
+		}
+	}
+	configureGC()
 	listener, err := net.Listen("tcp", settings.Address)
 	if err != nil {
 		return fmt.Errorf("NANGAN_ADDRESS: %w", err)
 	}
-	logger.Info("server listening", "address", listener.Addr().String())
+	logger.Info("server listening", "address", listener.Addr().String(), "metricsAddress", metricsAddress)
 	return server.Serve(ctx, listener)
 }

@@ -2,13 +2,16 @@ package main
 
 import (
 	"bufio"
+	"context"
 	"encoding/json"
+	"fmt"
 	"io"
 	"net/http"
 	"net/http/httptest"
 	"net/url"
 	"os"
 	"os/exec"
+	"path/filepath"
 	"syscall"
 	"testing"
 
@@ -18,34 +21,41 @@ import (
 	"nangan.app/server/internal/apptest"
 )
 
-// runMainVariable makes the test binary run main, so that tests can start it as the server.
-const runMainVariable = "TEST_RUN_MAIN"
+// binaryPath is the production binary, alone in a directory outside the checkout.
+var binaryPath string
 
 func TestMain(m *testing.M) {
-	if os.Getenv(runMainVariable) != "" {
-		main()
-		return
+	directory, err := os.MkdirTemp("", "nangan-")
+	if err != nil {
+		panic(err)
 	}
-	os.Exit(m.Run())
+	defer func() { _ = os.RemoveAll(directory) }()
+	binaryPath = filepath.Join(directory, "nangan")
+	if output, err := exec.CommandContext(context.Background(), "go", "build", "-o", binaryPath, ".").CombinedOutput(); err != nil {
+		panic(fmt.Errorf("go build: %w: %s", err, output))
+	}
+	m.Run()
 }
 
 // serverProcess is the production server, running as a child process.
 type serverProcess struct {
 	command *exec.Cmd
 	url     string
-	log     *bufio.Reader
+	// metricsAddress is empty when metrics are off.
+	metricsAddress string
+	log            *bufio.Reader
 }
 
+// newServerCommand inherits no environment variable.
 func newServerCommand(t *testing.T, variables ...string) *exec.Cmd {
-	executable, err := os.Executable()
-	require.NoError(t, err)
-	command := exec.CommandContext(t.Context(), executable)
-	command.Env = append([]string{runMainVariable + "=1"}, variables...)
+	command := exec.CommandContext(t.Context(), binaryPath)
+	command.Dir, command.Env = filepath.Dir(binaryPath), append([]string{}, variables...)
 	return command
 }
 
-// startProcess returns when the server listens. Its mail and SMS go to a local server that refuses them.
-func startProcess(t *testing.T, dataDirectory string) *serverProcess {
+// startProcess returns when the server listens. Unless variables override that, its mail and SMS
+// go to a local server that refuses them.
+func startProcess(t *testing.T, dataDirectory string, variables ...string) *serverProcess {
 	provider := httptest.NewServer(http.NotFoundHandler())
 	t.Cleanup(provider.Close)
 	providerURL, err := url.Parse(provider.URL)
@@ -60,6 +70,7 @@ func startProcess(t *testing.T, dataDirectory string) *serverProcess {
 		"NANGAN_MAIL_FROM=no-reply@nangan.test",
 		"NANGAN_SMS_GATEWAY_URL="+provider.URL,
 		"NANGAN_SMS_GATEWAY_TOKEN=secret-gateway-token")
+	command.Env = append(command.Env, variables...)
 	standardError, err := command.StderrPipe()
 	require.NoError(t, err)
 	require.NoError(t, command.Start())
@@ -68,10 +79,10 @@ func startProcess(t *testing.T, dataDirectory string) *serverProcess {
 	log := bufio.NewReader(standardError)
 	firstLine, err := log.ReadBytes('\n')
 	require.NoError(t, err)
-	var entry struct{ Address string }
+	var entry struct{ Address, MetricsAddress string }
 	require.NoError(t, json.Unmarshal(firstLine, &entry), "log: %s", firstLine)
 	require.NotEmpty(t, entry.Address, "log: %s", firstLine)
-	return &serverProcess{command: command, url: "http://" + entry.Address, log: log}
+	return &serverProcess{command: command, url: "http://" + entry.Address, metricsAddress: entry.MetricsAddress, log: log}
 }
 
 // stop sends signal, waits for the process to exit, and returns the rest of its log.

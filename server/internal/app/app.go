@@ -72,6 +72,8 @@ type Options struct {
 	DesktopDirectory string
 	// Middleware runs before every route.
 	Middleware []fiber.Handler
+	// ObserveRequest is nil when requests are not measured.
+	ObserveRequest httpapi.RequestObserver
 }
 
 // App is a wired server.
@@ -141,6 +143,11 @@ func (app *App) Close() error {
 	return app.DB.Close()
 }
 
+// CountConnectedDevices returns the number of devices with an authenticated socket.
+func (app *App) CountConnectedDevices() int {
+	return app.hub.CountDevices()
+}
+
 // startDelivery connects each commit to the sockets and the push gateway.
 func (app *App) startDelivery(options Options) {
 	app.hub = realtime.NewHub(realtime.Options{
@@ -188,7 +195,11 @@ func (app *App) handleConnect(identity realtime.Identity) {
 }
 
 func (app *App) mountRoutes(options Options) error {
-	app.Fiber = httpapi.NewFiberApp(httpapi.Options{Logger: options.Logger, TrustedProxies: options.TrustedProxies})
+	app.Fiber = httpapi.NewFiberApp(httpapi.Options{
+		Logger:         options.Logger,
+		TrustedProxies: options.TrustedProxies,
+		ObserveRequest: options.ObserveRequest,
+	})
 	for _, middleware := range options.Middleware {
 		app.Fiber.Use(middleware)
 	}

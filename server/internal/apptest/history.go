@@ -23,10 +23,10 @@ const (
 	largeMemberCount  = 20
 	largeMessageCount = 1_000_000
 	vocabularySize    = 20_000
-	insertBatchSize   = 20_000
+	insertBatchSize   = 100_000
 )
 
-// LargeHistory is a running server with 1,000,000 text messages, spread at random over 50 groups.
+// LargeHistory is a running server with generated text messages, spread at random over groups of 20.
 type LargeHistory struct {
 	*Server
 	// Reader is the admin of every group, and has read all messages.
@@ -36,18 +36,23 @@ type LargeHistory struct {
 	Words []string
 }
 
-// StartWithLargeHistory runs a server for benchmarks. If NANGAN_BENCH_DIRECTORY is set, the database
-// is generated there once and then reused.
+// StartWithLargeHistory runs a server with 1,000,000 messages in 50 groups. If NANGAN_BENCH_DIRECTORY
+// is set, the database is generated there once and then reused.
 func StartWithLargeHistory(b *testing.B) LargeHistory {
-	random := rand.New(rand.NewPCG(1, 2))
-	history := LargeHistory{Words: generateWords(random), Server: Start(b, func(options *app.Options) {
+	return StartWithHistory(b, largeRoomCount, largeMessageCount, func(options *app.Options) {
 		options.DataDirectory = cmp.Or(os.Getenv("NANGAN_BENCH_DIRECTORY"), options.DataDirectory)
-	})}
+	})
+}
+
+// StartWithHistory is StartWithLargeHistory for another size, in a temporary directory.
+func StartWithHistory(t testing.TB, roomCount, messageCount int, options ...Option) LargeHistory {
+	random := rand.New(rand.NewPCG(1, 2))
+	history := LargeHistory{Words: generateWords(random), Server: Start(t, options...)}
 	var reader model.User
-	require.NoError(b, history.DB.Reader(b.Context()).Find(&reader, "display_name = 'Reader'").Error)
+	require.NoError(t, history.DB.Reader(t.Context()).Find(&reader, "display_name = 'Reader'").Error)
 	if reader.ID == "" {
 		history.Reader = history.CreateUser("Reader")
-		history.generateMessages(random)
+		history.generateMessages(random, roomCount, messageCount)
 	} else {
 		history.Reader = history.CreateDevice(&Client{ID: reader.ID})
 	}
@@ -72,31 +77,40 @@ func generateWords(random *rand.Rand) []string {
 
 // generateMessages gives each message 2 to 12 words with Zipf frequencies. The words are already
 // normalized, so a text is its own search text.
-func (history LargeHistory) generateMessages(random *rand.Rand) {
+func (history LargeHistory) generateMessages(random *rand.Rand, roomCount, messageCount int) {
 	members := make([]*Client, largeMemberCount-1)
 	for index := range members {
 		members[index] = history.CreateUser(fmt.Sprintf("Worker %d", index))
 	}
-	rooms := make([]api.Room, largeRoomCount)
+	rooms := make([]api.Room, roomCount)
 	for index := range rooms {
 		rooms[index] = history.Reader.GetRoom(history.Reader.CreateGroup(members...))
 	}
+	// A cache of 1 GB keeps the indexes in memory; the second value is SQLite's default.
+	history.setCacheSize(1_000_000)
+	defer history.setCacheSize(2000)
 	frequencies := rand.NewZipf(random, 1.1, 3, vocabularySize-1)
 	var batch [][]any
-	for index := range largeMessageCount {
+	for index := range messageCount {
 		room := &rooms[random.IntN(len(rooms))]
 		room.Seq++
 		var text string
 		for range 2 + random.IntN(11) {
 			text += history.Words[frequencies.Uint64()] + []string{"", " "}[random.IntN(2)]
 		}
-		createdAt := model.NewTimestamp(startTime.Add(time.Duration(index-largeMessageCount) * 30 * time.Second))
+		createdAt := model.NewTimestamp(startTime.Add(time.Duration(index-messageCount) * 30 * time.Second))
 		batch = append(batch, []any{model.NewID(), room.ID, room.Seq, members[random.IntN(len(members))].ID, text, createdAt})
-		if len(batch) == insertBatchSize {
+		if len(batch) == insertBatchSize || index == messageCount-1 {
 			history.insertMessages(batch)
 			batch = nil
 		}
 	}
+}
+
+func (history LargeHistory) setCacheSize(sizeKiB int) {
+	require.NoError(history.t, history.DB.Write(history.t.Context(), func(tx *database.Tx) error {
+		return tx.Exec(fmt.Sprintf("PRAGMA cache_size = -%d", sizeKiB)).Error
+	}))
 }
 
 func (history LargeHistory) insertMessages(batch [][]any) {

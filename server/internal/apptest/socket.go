@@ -100,6 +100,10 @@ func (server *Server) DeleteAccount(client *Client) {
 // ReadDatabaseFiles runs the scrub, and returns the bytes of the database and its write-ahead log.
 func (server *Server) ReadDatabaseFiles() string {
 	server.AdvanceClock(0)
+	// A read by a background job postpones the scrub.
+	for server.DB.IsScrubPending() {
+		server.AdvanceClock(0)
+	}
 	var content []byte
 	for _, suffix := range []string{"", "-wal"} {
 		file, err := os.ReadFile(filepath.Join(server.DataDirectory, app.DatabaseFileName+suffix))

@@ -19,6 +19,7 @@ import (
 // Config holds the production server's settings.
 type Config struct {
 	Address        string     `env:"NANGAN_ADDRESS" envDefault:"127.0.0.1:8080"`
+	MetricsAddress string     `env:"NANGAN_METRICS_ADDRESS"`
 	PublicURL      string     `env:"NANGAN_PUBLIC_URL,notEmpty"`
 	DataDirectory  string     `env:"NANGAN_DATA_DIRECTORY,notEmpty"`
 	TrustedProxies []string   `env:"NANGAN_TRUSTED_PROXIES"`

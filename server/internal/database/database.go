@@ -20,9 +20,12 @@ import (
 	"nangan.app/server/migrations"
 )
 
+// busyTimeoutMs is how long a statement waits for a lock of another process.
+const busyTimeoutMs = 5000
+
 const (
 	// database/sql serializes the use of each connection, so SQLite needs no mutex for it.
-	sharedOptions = "_busy_timeout=5000&_stmt_cache_size=128&_mutex=no"
+	sharedOptions = "_stmt_cache_size=128&_mutex=no"
 	writerOptions = sharedOptions +
 		"&_journal_mode=WAL&_synchronous=FULL&_foreign_keys=on&_txlock=immediate&_secure_delete=on"
 	readerOptions = sharedOptions + "&mode=ro"
@@ -101,7 +104,7 @@ func IsDiskFull(err error) bool {
 }
 
 func openPool(path, options string, connectionCount int) (pool, error) {
-	dataSource := url.URL{Scheme: "file", Path: path, OmitHost: true, RawQuery: options}
+	dataSource := url.URL{Scheme: "file", Path: path, OmitHost: true, RawQuery: fmt.Sprintf("%s&_busy_timeout=%d", options, busyTimeoutMs)}
 	connections, err := sql.Open(sqlite.DriverName, dataSource.String())
 	if err != nil {
 		return pool{}, fmt.Errorf("open database %s: %w", path, err)

@@ -43,6 +43,8 @@ type Options struct {
 	Logger *slog.Logger
 	// TrustedProxies lists the addresses and CIDR ranges whose X-Forwarded-For header is believed.
 	TrustedProxies []string
+	// ObserveRequest may be nil.
+	ObserveRequest RequestObserver
 }
 
 // Services holds what the handlers call.
@@ -95,7 +97,7 @@ func NewFiberApp(options Options) *fiber.App {
 		TrustedProxies:               options.TrustedProxies,
 		ErrorHandler:                 newErrorHandler(options.Logger),
 	})
-	fiberApp.Use(newRequestLogger(options.Logger))
+	fiberApp.Use(newRequestLogger(options.Logger, options.ObserveRequest))
 	fiberApp.Use(recover.New(recover.Config{EnableStackTrace: true}))
 	return fiberApp
 }
@@ -113,7 +115,7 @@ func Mount(fiberApp *fiber.App, services Services) error {
 	fiberApp.Post("/attachments", operations.uploadAttachment)
 	fiberApp.Get("/attachments/:attachmentId", operations.downloadAttachment)
 
-	fiberApp.Use(limitBody)
+	fiberApp.Use(limitBody, compressJSON)
 	registerGuards(fiberApp, contract, services.Accounts, false)
 	RegisterHandlers(fiberApp, NewStrictHandler(operations, nil))
 	return nil

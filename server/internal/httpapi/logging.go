@@ -7,9 +7,12 @@ import (
 	"github.com/gofiber/fiber/v2"
 )
 
+// RequestObserver receives each request, by its route pattern, before the response is sent.
+type RequestObserver func(method, route string, status int, duration time.Duration)
+
 // newRequestLogger logs refused requests at info level and the others at debug level. It logs the
 // route pattern and never the URL, which can hold a token.
-func newRequestLogger(logger *slog.Logger) fiber.Handler {
+func newRequestLogger(logger *slog.Logger, observeRequest RequestObserver) fiber.Handler {
 	return func(c *fiber.Ctx) error {
 		startTime := time.Now()
 		level := slog.LevelDebug
@@ -19,11 +22,15 @@ func newRequestLogger(logger *slog.Logger) fiber.Handler {
 				return err
 			}
 		}
+		duration := time.Since(startTime)
+		if observeRequest != nil {
+			observeRequest(c.Method(), c.Route().Path, c.Response().StatusCode(), duration)
+		}
 		logger.LogAttrs(c.UserContext(), level, "request",
 			slog.String("method", c.Method()),
 			slog.String("route", c.Route().Path),
 			slog.Int("status", c.Response().StatusCode()),
-			slog.Int64("duration_us", time.Since(startTime).Microseconds()))
+			slog.Int64("duration_us", duration.Microseconds()))
 		return nil
 	}
 }

@@ -15,6 +15,7 @@ import (
 // Usage lists the commands.
 const Usage = `Usage:
   nangan                      run the server
+  nangan backup DIRECTORY     copy the database and media to a new directory
   nangan reports list         print the open reports as JSON, oldest first
   nangan reports list-all     the same, with the resolved ones
   nangan reports resolve ID   close a report and release its files

@@ -113,6 +113,11 @@ func (h *Hub) IsDeviceConnected(deviceID string) bool {
 	return len(h.registry.findByDevice(deviceID)) > 0
 }
 
+// CountDevices returns the number of devices with an authenticated connection.
+func (h *Hub) CountDevices() int {
+	return h.registry.countDevices()
+}
+
 // DisconnectDevice closes the connections of deviceID and discards their unsent events. A
 // handshake of that device that is in progress is closed too, so revoke the token first.
 func (h *Hub) DisconnectDevice(deviceID string) {

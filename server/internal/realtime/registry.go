@@ -82,6 +82,12 @@ func (r *registry) findByDevice(deviceID string) []*connection {
 	return slices.Clone(r.byDevice[deviceID])
 }
 
+func (r *registry) countDevices() int {
+	r.mutex.RLock()
+	defer r.mutex.RUnlock()
+	return len(r.byDevice)
+}
+
 type connectionIndex map[string][]*connection
 
 func (index connectionIndex) remove(key string, c *connection) {

@@ -83,7 +83,7 @@ func (s *Staged) Commit() error {
 			return classifyWriteError(err)
 		}
 		delete(s.files, variant)
-		if err := errors.Join(file.Close(), syncDirectory(filepath.Dir(path))); err != nil {
+		if err := errors.Join(file.Close(), SyncDirectory(filepath.Dir(path))); err != nil {
 			return classifyWriteError(err)
 		}
 	}
@@ -120,7 +120,8 @@ func removeTemporaryFile(file *os.File) {
 	_ = os.Remove(file.Name())
 }
 
-func syncDirectory(path string) error {
+// SyncDirectory makes the creations and renames in the directory at path durable.
+func SyncDirectory(path string) error {
 	directory, err := os.Open(path)
 	if err != nil {
 		return err
