@@ -334,6 +334,7 @@ paths:
     delete:
       operationId: removeMember
       summary: Leaves a group, or, for an admin, removes another member.
+      description: Removing another member also invalidates the group's invite code.
       responses:
         '204': { description: The user is no longer a member. }
         default: { $ref: '#/components/responses/Error' }
@@ -482,8 +483,9 @@ paths:
       operationId: hideMessage
       summary: Deletes any message for the caller only. Idempotent.
       description: |
-        Quotes of it stay, because they belong to other messages. A hidden important message no
-        longer notifies the caller, and does not count as confirmed.
+        Quotes of it stay, because they belong to other messages. A hidden message that awaits the
+        caller's confirmation, decision or step keeps its `for_me` task and its reminders, and can
+        still be acted on. Its `waiting` task ends.
       responses:
         '204': { description: The message is hidden. }
         default: { $ref: '#/components/responses/Error' }
@@ -493,6 +495,7 @@ paths:
     put:
       operationId: markImportant
       summary: Marks a sent message important. Its sender or an admin may. Idempotent and final.
+      description: Refused with `member_required` when no member besides the sender and the caller could confirm it.
       responses:
         '204': { description: The message is important. }
         default: { $ref: '#/components/responses/Error' }
@@ -766,8 +769,8 @@ paths:
       summary: Ticks or unticks an item, or changes the photo of a ticked one. Any member may.
       description: |
         Safe to queue offline. Repeating a `clientTickId` changes nothing, also after later ticks or
-        a reset. Ticking a ticked item keeps the first name and time. Unticking removes the photo,
-        and is ignored when someone else ticked the item after `tappedAt`. Refusals:
+        a reset. Ticking a ticked item keeps the first name and time, and a photo that another
+        member attached. Unticking removes the photo, and is ignored when someone else ticked the item after `tappedAt`. Refusals:
         `checklist_run_ended` and `checklist_item_not_found`.
       requestBody:
         required: true
@@ -1340,7 +1343,7 @@ paths:
   /search/messages:
     get:
       operationId: searchMessages
-      summary: Finds a literal substring in the text and file names of messages, newest first.
+      summary: Finds a literal substring in the text, card bodies and file names of messages, newest first.
       description: |
         It matches like `searchRoom`, and a blank query has no results. It leaves out hidden and
         deleted messages, and rooms that are not in the caller's list. To show a result in context,
@@ -2049,8 +2052,9 @@ components:
             Forwards a `text`, `media`, `file` or `voice` message of one of the sender's rooms
             (`message_not_forwardable`, `message_not_found`, `message_unavailable`). Send one
             request per target room, each with its own `clientMessageId`; all other fields are
-            ignored. The copy has the text, attachments and `voice`, and no mentions, quote,
-            importance or reactions. It outlives the original.
+            ignored. The copy has the text, attachments, `voice` and the mentions of users, which
+            only keep names current: they notify nobody and never set `hasUnreadMention`. It has no
+            quote, importance or reactions. It outlives the original.
 
     AttachmentKind:
       type: string
@@ -2277,7 +2281,8 @@ components:
       type: object
       description: |
         The viewer's buttons are `assigneeActions` if they are the assignee, `senderActions` if they
-        sent the message, and none otherwise. It is overdue when `dueAt` has passed and it is
+        sent the message or are an admin and the sender has left, and none otherwise. A declined
+        handover whose sender has left is a `for_me` task of each admin. It is overdue when `dueAt` has passed and it is
         neither `done` nor `cancelled`.
       required: [title, details, assigneeId, state, assigneeActions, senderActions, steps]
       properties:
@@ -2314,7 +2319,7 @@ components:
         title: { type: string, maxLength: 200 }
         details: { type: string, maxLength: 10000, x-go-type-skip-optional-pointer: true }
         assigneeId: { type: string }
-        dueAt: { type: string, format: date-time }
+        dueAt: { type: string, format: date-time, description: Its year in UTC is from 2000 to 9999. }
         attachmentIds:
           type: array
           description: Images only (`image_required`).
@@ -2416,7 +2421,7 @@ components:
       type: object
       description: |
         Only `task:update` changes a task, also when the user leaves the room or the message is
-        hidden or deleted. The room's name is in the room list. The badge counts `for_me`. Display
+        hidden (which ends only a `waiting` task) or deleted. The room's name is in the room list. The badge counts `for_me`. Display
         order: overdue handovers by ascending `handover.dueAt`, then the rest by descending
         `createdAt`, then by `id`. The client applies it with its own clock.
       required: [id, type, group, roomId, message, createdAt]

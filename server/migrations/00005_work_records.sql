@@ -139,7 +139,13 @@ CREATE TABLE summaries (
 CREATE INDEX summaries_by_requester ON summaries (requested_by, quota_until);
 CREATE INDEX summaries_by_room ON summaries (room_id, to_seq);
 
--- Everything that waits for a member, or that they wait for.
+-- Admins act for the sender of a handover while the sender is not a member.
+CREATE VIEW inherited_handovers AS
+SELECT admin.user_id, messages.room_id, message_id, state FROM memberships AS admin
+JOIN messages ON messages.room_id = admin.room_id AND is_card JOIN handovers ON message_id = id
+WHERE role = 'admin' AND NOT EXISTS (SELECT 1 FROM memberships WHERE room_id = messages.room_id AND user_id = sender_id);
+
+-- Everything that waits for a member, even if they have hidden it, or that they wait for.
 CREATE VIEW tasks AS
 SELECT * FROM (
   SELECT user_id, room_id, message_id, 'important' AS type, 'for_me' AS task_group
@@ -158,6 +164,8 @@ SELECT * FROM (
   FROM messages JOIN handovers ON id = message_id
   WHERE state IN ('open', 'accepted', 'declined') AND is_card
   UNION ALL
+  SELECT user_id, room_id, message_id, 'handover', 'for_me' FROM inherited_handovers WHERE state = 'declined'
+  UNION ALL
   SELECT user_id, room_id, id, 'approval', 'for_me' FROM approvers JOIN approvals USING (message_id)
   JOIN messages ON id = message_id WHERE decision IS NULL AND state = 'pending' AND is_card
   UNION ALL
@@ -165,7 +173,8 @@ SELECT * FROM (
   WHERE state = 'pending' AND is_card
 ) AS task
 WHERE EXISTS (SELECT 1 FROM memberships WHERE room_id = task.room_id AND user_id = task.user_id)
-  AND NOT EXISTS (SELECT 1 FROM hidden_messages WHERE message_id = task.message_id AND user_id = task.user_id);
+  AND NOT EXISTS (SELECT 1 FROM hidden_messages WHERE message_id = task.message_id AND user_id = task.user_id
+    AND (is_withheld OR task.task_group = 'waiting'));
 
 -- A card that is also important gives two records, so sort_key has two values for each seq.
 CREATE VIEW work_records AS
@@ -176,8 +185,8 @@ SELECT room_id, 2 * seq, id, 'approval', state, sender_id, created_at
 FROM messages JOIN approvals ON id = message_id WHERE is_card
 UNION ALL
 SELECT room_id, 2 * seq + 1, id, 'important',
-  CASE WHEN EXISTS (SELECT 1 FROM important_acks WHERE message_id = messages.id AND received_at IS NULL)
-    THEN 'unconfirmed' ELSE 'confirmed' END,
+  CASE WHEN (SELECT COUNT(*) > 0 AND COUNT(received_at) = COUNT(*) FROM important_acks WHERE message_id = messages.id)
+    THEN 'confirmed' ELSE 'unconfirmed' END,
   sender_id, created_at
 FROM messages WHERE marked_by IS NOT NULL
 UNION ALL

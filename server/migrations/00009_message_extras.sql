@@ -1,8 +1,9 @@
 -- +goose Up
 ALTER TABLE messages ADD COLUMN voice TEXT;
 ALTER TABLE messages ADD COLUMN reactions TEXT;
-ALTER TABLE messages ADD COLUMN is_forwarded INTEGER NOT NULL DEFAULT 0;
 ALTER TABLE messages ADD COLUMN edited_at INTEGER;
+-- The messages that the purge of another user may have to rewrite.
+CREATE INDEX messages_naming_users ON messages (room_id) WHERE mentions IS NOT NULL OR reactions IS NOT NULL;
 
 -- The normalized text and file names of each message, one to a line, clustered by room.
 CREATE TABLE message_texts (

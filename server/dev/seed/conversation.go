@@ -54,7 +54,8 @@ func recordVoice(entry *chatMessage) {
 			return "", err
 		}
 		request.AttachmentIDs, request.Voice = []string{stored.ID}, &voice
-		return seeder.Messages.Send(ctx, seeder.userIDs[entry.sender], roomID, request)
+		row, err := seeder.Messages.Send(ctx, seeder.userIDs[entry.sender], roomID, request)
+		return row.ID, err
 	}
 }
 

@@ -84,7 +84,9 @@ func (seeder *seeder) sendMessages(ctx context.Context, roomID string, chat chat
 		if entry.postCard != nil {
 			messageID, err = entry.postCard(ctx, seeder, roomID, request)
 		} else {
-			messageID, err = seeder.Messages.Send(ctx, seeder.userIDs[entry.sender], roomID, request)
+			var row model.Message
+			row, err = seeder.Messages.Send(ctx, seeder.userIDs[entry.sender], roomID, request)
+			messageID = row.ID
 		}
 		if err == nil && entry.isPinned {
 			err = seeder.Messages.Pin(ctx, seeder.userIDs[chat.members[0]], roomID, messageID)

@@ -9,6 +9,8 @@ import (
 
 	"nangan.app/server/api"
 	"nangan.app/server/internal/apptest"
+	"nangan.app/server/internal/database"
+	"nangan.app/server/internal/model"
 )
 
 func TestAddingAPhotoAgainKeepsOne(t *testing.T) {
@@ -47,4 +49,21 @@ func TestDeletingAnAlbumRemovesItsFiles(t *testing.T) {
 	crew.AdvanceClock(time.Minute)
 
 	require.Zero(t, crew.CountMediaFiles())
+}
+
+func TestAnAlbumHolds1000Photos(t *testing.T) {
+	crew := apptest.StartCrew(t)
+	albumID := crew.Lek.CreateAlbum(crew.RoomID, "Rebar")
+	photos := make([]model.AlbumPhoto, 999)
+	for index := range photos {
+		photos[index] = model.AlbumPhoto{ID: model.NewID(), AlbumID: albumID, RoomID: crew.RoomID, AuthorID: crew.Lek.ID, AttachmentID: model.NewID()}
+	}
+	require.NoError(t, crew.DB.Write(t.Context(), func(tx *database.Tx) error { return tx.Create(photos).Error }))
+	addPhoto := func(width int) apptest.Response {
+		request := api.AddAlbumPhotosRequest{Photos: []api.NewAlbumPhoto{{AttachmentID: crew.Lek.UploadImage(width)}}}
+		return crew.Lek.Request(http.MethodPost, "/albums/"+albumID+"/photos", request)
+	}
+	addPhoto(1).RequireOK()
+
+	addPhoto(2).RequireError(http.StatusConflict, api.ErrorCodeAlbumFull)
 }

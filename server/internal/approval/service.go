@@ -3,7 +3,6 @@ package approval
 
 import (
 	"context"
-	"slices"
 	"strings"
 	"time"
 
@@ -43,12 +42,7 @@ func storeApproval(tx *database.Tx, sender model.Membership, request api.CreateA
 	if err != nil {
 		return "", err
 	}
-	var approverIDs []string
-	for _, approverID := range request.ApproverIDs {
-		if !slices.Contains(approverIDs, approverID) {
-			approverIDs = append(approverIDs, approverID)
-		}
-	}
+	approverIDs := model.DeduplicateIDs(request.ApproverIDs)
 	if err := membership.RequireOtherMembers(tx.DB, sender.RoomID, sender.UserID, "approverIds", approverIDs...); err != nil {
 		return "", err
 	}
@@ -56,11 +50,10 @@ func storeApproval(tx *database.Tx, sender model.Membership, request api.CreateA
 	if err != nil {
 		return "", err
 	}
-	row, err := message.AppendCard(tx, sender, request.ClientMessageID, api.MessageKindApproval, subject, now)
+	row, err := message.AppendCard(tx, sender, message.Card{
+		ClientMessageID: request.ClientMessageID, Kind: api.MessageKindApproval, Title: subject, Body: request.Description, References: references,
+	}, now)
 	if err != nil {
-		return "", err
-	}
-	if err := attachment.AddReferences(tx, attachment.Owner{ID: row.ID, RoomID: &row.RoomID}, references); err != nil {
 		return "", err
 	}
 	card := model.Approval{MessageID: row.ID, Subject: subject, Description: strings.TrimSpace(request.Description), State: api.ApprovalStatePending}

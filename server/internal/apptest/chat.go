@@ -80,3 +80,8 @@ func ListIDs(clients ...*Client) []string {
 	}
 	return userIDs
 }
+
+// HideMessage deletes a message for client only.
+func (client *Client) HideMessage(messageID string) {
+	client.Request(http.MethodPut, "/messages/"+messageID+"/hidden", nil).RequireOK()
+}

@@ -9,6 +9,7 @@ import (
 	"nangan.app/server/internal/block"
 	"nangan.app/server/internal/config"
 	"nangan.app/server/internal/database"
+	"nangan.app/server/internal/membership"
 	"nangan.app/server/internal/message"
 	"nangan.app/server/internal/model"
 	"nangan.app/server/internal/notification"
@@ -48,10 +49,7 @@ func (change *change) startCall(sender realtime.Identity, roomID string) error {
 	if err := message.Append(change.tx, &row); err != nil {
 		return err
 	}
-	var peers []model.User
-	err := change.tx.Find(&peers, `id <> ? AND id IN (
-		SELECT user_id FROM memberships JOIN rooms ON rooms.id = room_id WHERE room_id = ? AND type = 'direct')`,
-		sender.UserID, roomID).Error
+	peerID, err := membership.FindDirectPeerID(change.tx.DB, roomID, sender.UserID)
 	if err != nil {
 		return err
 	}
@@ -59,24 +57,21 @@ func (change *change) startCall(sender realtime.Identity, roomID string) error {
 	if err := change.joinCall(sender); err != nil {
 		return err
 	}
-	if len(peers) > 0 {
-		return change.ringCallee(peers[0])
+	if peerID != "" {
+		return change.ringCallee(peerID)
 	}
 	change.activateCall()
 	notification.NotifyMembers(change.tx, row)
 	return nil
 }
 
-func (change *change) ringCallee(callee model.User) error {
-	if callee.IsDeleted {
-		return apperror.New(apperror.NotFound, api.ErrorCodeUserNotFound, "user %s is deleted", callee.ID)
-	}
-	if err := block.RequireReachable(change.tx.DB, change.call.StartedBy, callee.ID); err != nil {
+func (change *change) ringCallee(calleeID string) error {
+	if err := block.RequireReachable(change.tx.DB, change.call.StartedBy, calleeID); err != nil {
 		return err
 	}
-	change.call.State, change.call.CalleeID = api.CallStateRinging, &callee.ID
+	change.call.State, change.call.CalleeID = api.CallStateRinging, &calleeID
 	liveCalls, err := listLiveCalls(change.tx.DB)
-	if slices.ContainsFunc(liveCalls, func(live model.Call) bool { return live.HasUser(callee.ID) || live.IsRinging(callee.ID) }) {
+	if slices.ContainsFunc(liveCalls, func(live model.Call) bool { return live.HasUser(calleeID) || live.IsRinging(calleeID) }) {
 		change.endCall(api.CallStateBusy)
 	}
 	return err

@@ -10,6 +10,8 @@ import (
 
 	"nangan.app/server/api"
 	"nangan.app/server/internal/apptest"
+	"nangan.app/server/internal/database"
+	"nangan.app/server/internal/model"
 )
 
 type fixture struct {
@@ -119,4 +121,29 @@ func TestOnlyAdminsChangeTheStructure(t *testing.T) {
 	} {
 		response.RequireError(http.StatusForbidden, api.ErrorCodeAdminRequired)
 	}
+}
+
+func TestASecondMembersTickKeepsTheFirstPhoto(t *testing.T) {
+	crew := apptest.StartCrew(t)
+	itemID := crew.Pim.AddChecklistItem(crew.RoomID, "Scaffold")
+	firstID, secondID := crew.Lek.UploadImage(2), crew.Mali.UploadImage(3)
+	crew.Lek.PutTick(itemID, api.TickRequest{RunID: crew.RoomID, Done: true, PhotoID: &firstID}).RequireOK()
+
+	crew.Mali.PutTick(itemID, api.TickRequest{RunID: crew.RoomID, Done: true, PhotoID: &secondID}).RequireOK()
+
+	require.Equal(t, firstID, crew.Pim.GetChecklist(crew.RoomID).Items[0].Photo.ID)
+}
+
+func TestAChecklistHolds500Items(t *testing.T) {
+	crew := apptest.StartCrew(t)
+	items := make([]model.ChecklistItem, 499)
+	for index := range items {
+		items[index] = model.ChecklistItem{ID: model.NewID(), RoomID: crew.RoomID, Text: "Bolt", Position: index}
+	}
+	require.NoError(t, crew.DB.Write(t.Context(), func(tx *database.Tx) error { return tx.Create(items).Error }))
+	crew.Pim.AddChecklistItem(crew.RoomID, "Item 500")
+
+	response := crew.Pim.Request(http.MethodPost, "/rooms/"+crew.RoomID+"/checklist/items", api.ChecklistItemRequest{Text: "Item 501"})
+
+	response.RequireError(http.StatusConflict, api.ErrorCodeChecklistFull)
 }

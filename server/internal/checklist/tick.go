@@ -81,7 +81,8 @@ func applyTick(tx *database.Tx, item model.ChecklistItem, callerID string, reque
 		item.DoneBy, item.DoneAt, item.ReceivedAt, photoID = nil, nil, nil, new("")
 	case item.DoneBy == nil:
 		item.DoneBy, item.DoneAt, item.ReceivedAt = &callerID, &tappedAt, &receivedAt
-	case photoID == nil:
+	case photoID == nil || item.PhotoBy != nil && *item.PhotoBy != callerID:
+		// Another member's photo stays, since the caller may have ticked offline without seeing it.
 		return nil
 	}
 	if photoID != nil {

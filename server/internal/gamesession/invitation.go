@@ -41,7 +41,7 @@ func postInvitation(tx *database.Tx, row model.Game, clientMessageID string, now
 		return "", err
 	}
 	row.ID, row.Status = card.ID, api.GameStatusInvited
-	notifyOpponent(tx, row, row.InviterID, invitedText, now)
+	notifyOpponent(tx, row, row.InviterID, invitedTemplate, now)
 	return row.ID, saveGame(tx, row, now)
 }
 
@@ -115,7 +115,7 @@ func acceptInvitation(tx *database.Tx, row model.Game, now time.Time) error {
 	}
 	row.MinVersions = [2]int64{row.Version + 1, row.Version + 1}
 	withdrawNotifications(tx, row, row.OpponentID, now)
-	notifyOpponent(tx, row, row.OpponentID, acceptedText, now)
+	notifyOpponent(tx, row, row.OpponentID, acceptedTemplate, now)
 	return saveGame(tx, row, now)
 }
 

@@ -40,9 +40,9 @@ func applyMove(tx *database.Tx, row model.Game, callerID string, request api.Gam
 	}
 	isOpponentsTurn := slices.Contains(state.ActivePlayers(), mover.Opponent())
 	if row.Status == api.GameStatusFinished {
-		notifyOpponent(tx, row, callerID, finishedText, now)
+		notifyOpponent(tx, row, callerID, finishedTemplate, now)
 	} else if isOpponentsTurn && now.Sub(row.ChangedAt.Time()) >= turnNotificationPause {
-		notifyOpponent(tx, row, callerID, turnText, now)
+		notifyOpponent(tx, row, callerID, turnTemplate, now)
 	}
 	return saveGame(tx, row, now)
 }
@@ -68,6 +68,6 @@ func resignGame(tx *database.Tx, row model.Game, userID string, now time.Time) e
 	if err := errors.Join(state.Resign(getPlayer(row, userID)), setState(&row, state)); err != nil {
 		return err
 	}
-	notifyOpponent(tx, row, userID, resignedText, now)
+	notifyOpponent(tx, row, userID, resignedTemplate, now)
 	return saveGame(tx, row, now)
 }

@@ -10,13 +10,28 @@ import (
 	"nangan.app/server/internal/notification"
 )
 
-// Each text has {game} in addition to the placeholders of a model.NoticeTemplate.
+// Each template has {game} in addition to the placeholders of a model.NoticeTemplate.
 var (
-	invitedText  = model.NoticeTemplate{api.LanguageEn: "{names} invited you to play {game}", api.LanguageTh: "{names} ชวนคุณเล่น{game}"}
-	acceptedText = model.NoticeTemplate{api.LanguageEn: "{names} is ready to play {game}", api.LanguageTh: "{names} พร้อมเล่น{game}แล้ว"}
-	turnText     = model.NoticeTemplate{api.LanguageEn: "Your turn in {game} with {names}", api.LanguageTh: "ถึงตาคุณแล้วในเกม{game}กับ {names}"}
-	finishedText = model.NoticeTemplate{api.LanguageEn: "Your game of {game} with {names} is over", api.LanguageTh: "เกม{game}กับ {names} จบแล้ว"}
-	resignedText = model.NoticeTemplate{api.LanguageEn: "{names} resigned. You won {game}", api.LanguageTh: "{names} ยอมแพ้ คุณชนะเกม{game}"}
+	invitedTemplate = model.NoticeTemplate{
+		api.LanguageEn: "{names} invited you to play {game}",
+		api.LanguageTh: "{names} ชวนคุณเล่น{game}",
+	}
+	acceptedTemplate = model.NoticeTemplate{
+		api.LanguageEn: "{names} is ready to play {game}",
+		api.LanguageTh: "{names} พร้อมเล่น{game}แล้ว",
+	}
+	turnTemplate = model.NoticeTemplate{
+		api.LanguageEn: "Your turn in {game} with {names}",
+		api.LanguageTh: "ถึงตาคุณแล้วในเกม{game}กับ {names}",
+	}
+	finishedTemplate = model.NoticeTemplate{
+		api.LanguageEn: "Your game of {game} with {names} is over",
+		api.LanguageTh: "เกม{game}กับ {names} จบแล้ว",
+	}
+	resignedTemplate = model.NoticeTemplate{
+		api.LanguageEn: "{names} resigned. You won {game}",
+		api.LanguageTh: "{names} ยอมแพ้ คุณชนะเกม{game}",
+	}
 )
 
 var gameTitles = map[api.GameName]map[api.Language]string{
@@ -25,7 +40,7 @@ var gameTitles = map[api.GameName]map[api.Language]string{
 	api.GameNameGomoku:         {api.LanguageEn: "Gomoku", api.LanguageTh: "โกโมกุ"},
 	api.GameNameTicTacToe:      {api.LanguageEn: "tic-tac-toe", api.LanguageTh: "โอเอ็กซ์"},
 	api.GameNameConnectFour:    {api.LanguageEn: "connect four", api.LanguageTh: "เรียงสี่"},
-	api.GameNameDotsAndBoxes:   {api.LanguageEn: "dots and boxes", api.LanguageTh: "ต่อจุด"},
+	api.GameNameDotsAndBoxes:   {api.LanguageEn: "dots and boxes", api.LanguageTh: "ต่อจุดปิดกล่อง"},
 	api.GameNameMancala:        {api.LanguageEn: "mancala", api.LanguageTh: "หมากหลุม"},
 	api.GameNameBattleship:     {api.LanguageEn: "battleship", api.LanguageTh: "เรือรบ"},
 	api.GameNameNineMensMorris: {api.LanguageEn: "nine men’s morris", api.LanguageTh: "หมากเก้าตัว"},
@@ -33,9 +48,9 @@ var gameTitles = map[api.GameName]map[api.Language]string{
 }
 
 // notifyOpponent tells the other player what actorID did.
-func notifyOpponent(tx *database.Tx, row model.Game, actorID string, text model.NoticeTemplate, now time.Time) {
+func notifyOpponent(tx *database.Tx, row model.Game, actorID string, gameTemplate model.NoticeTemplate, now time.Time) {
 	template := model.NoticeTemplate{}
-	for language, body := range text {
+	for language, body := range gameTemplate {
 		template[language] = strings.ReplaceAll(body, "{game}", gameTitles[row.Name][language])
 	}
 	notification.Notify(tx, model.Notice{

@@ -152,3 +152,13 @@ func TestAStepIsEmittedToOtherMembers(t *testing.T) {
 
 	socket.WaitForEvent("handover:update")
 }
+
+func TestADueTimeBeyondYear9999InUTCIsRefused(t *testing.T) {
+	crew := apptest.StartCrew(t)
+	dueAt := time.Date(9999, time.December, 31, 23, 59, 59, 0, time.FixedZone("", -7*60*60))
+	request := api.CreateHandoverRequest{ClientMessageID: "1", Title: "Pump", AssigneeID: crew.Lek.ID, DueAt: &dueAt}
+
+	response := crew.Mali.Request(http.MethodPost, "/rooms/"+crew.RoomID+"/handovers", request)
+
+	response.RequireError(http.StatusBadRequest, api.ErrorCodeInvalidValue)
+}

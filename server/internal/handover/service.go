@@ -9,6 +9,7 @@ import (
 	"github.com/jonboulle/clockwork"
 
 	"nangan.app/server/api"
+	"nangan.app/server/internal/apperror"
 	"nangan.app/server/internal/attachment"
 	"nangan.app/server/internal/changelog"
 	"nangan.app/server/internal/database"
@@ -18,6 +19,12 @@ import (
 	"nangan.app/server/internal/notification"
 	"nangan.app/server/internal/task"
 	"nangan.app/server/internal/textinput"
+)
+
+// The range of a due time. JSON cannot encode a later year.
+const (
+	minDueYear = 2000
+	maxDueYear = 9999
 )
 
 // Service writes handovers.
@@ -45,10 +52,16 @@ func storeHandover(tx *database.Tx, sender model.Membership, request api.CreateH
 	if err != nil {
 		return "", err
 	}
+	if dueAt := request.DueAt; dueAt != nil && (dueAt.UTC().Year() < minDueYear || dueAt.UTC().Year() > maxDueYear) {
+		return "", apperror.NewForField(apperror.Invalid, "dueAt", api.ErrorCodeInvalidValue,
+			"the UTC year of dueAt must be from %d to %d", minDueYear, maxDueYear)
+	}
 	if err := membership.RequireOtherMembers(tx.DB, sender.RoomID, sender.UserID, "assigneeId", request.AssigneeID); err != nil {
 		return "", err
 	}
-	row, err := message.AppendCard(tx, sender, request.ClientMessageID, api.MessageKindHandover, title, now)
+	row, err := message.AppendCard(tx, sender, message.Card{
+		ClientMessageID: request.ClientMessageID, Kind: api.MessageKindHandover, Title: title, Body: request.Details,
+	}, now)
 	if err != nil {
 		return "", err
 	}
@@ -88,9 +101,24 @@ func ReleaseAssignee(tx *database.Tx, roomID, userID string, now time.Time) erro
 		if err := applyStep(tx, row, newStep(row.ID, api.HandoverStepTypeLeave, userID, now), api.HandoverStateDeclined); err != nil {
 			return err
 		}
-		notification.NotifyTask(tx, row, []string{row.SenderID}, leftTemplate, userID, now)
+		managerIDs, err := listManagerIDs(tx.DB, row)
+		if err != nil {
+			return err
+		}
+		notification.NotifyTask(tx, row, managerIDs, leftTemplate, userID, now)
 	}
 	return nil
+}
+
+// AnnounceInheritedTasks logs a change of the tasks that the room's admins have for senders who left.
+// Call it before a change of members or roles that can end such tasks, and after one that can start them.
+func AnnounceInheritedTasks(tx *database.Tx, roomID string) error {
+	var messageIDs []string
+	err := tx.Raw("SELECT DISTINCT message_id FROM inherited_handovers WHERE room_id = ? AND state = 'declined'", roomID).Scan(&messageIDs).Error
+	if err != nil || len(messageIDs) == 0 {
+		return err
+	}
+	return task.Announce(tx, "message_id IN ? AND type = ?", messageIDs, api.TaskTypeHandover)
 }
 
 // PurgeSteps erases the notes and photos of a user's steps. The steps themselves stay.

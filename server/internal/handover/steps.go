@@ -3,6 +3,7 @@ package handover
 import (
 	"context"
 	"errors"
+	"slices"
 	"time"
 
 	"gorm.io/gorm"
@@ -35,7 +36,11 @@ func (service *Service) AddStep(ctx context.Context, callerID, messageID string,
 		if err := tx.Take(&card).Error; err != nil {
 			return err
 		}
-		if err := authorizeAction(row, card, callerID, request.Action); err != nil {
+		managerIDs, err := listManagerIDs(tx.DB, row)
+		if err != nil {
+			return err
+		}
+		if err := authorizeAction(card, managerIDs, callerID, request.Action); err != nil {
 			return err
 		}
 		now := service.clock.Now()
@@ -43,7 +48,7 @@ func (service *Service) AddStep(ctx context.Context, callerID, messageID string,
 		if err != nil {
 			return err
 		}
-		notifyStep(tx, row, card, step, now)
+		notifyStep(tx, row, card, managerIDs, step)
 		return applyStep(tx, row, step, transitions[request.Action].toState)
 	})
 }
@@ -92,15 +97,16 @@ func applyStep(tx *database.Tx, row model.Message, step model.HandoverStep, stat
 }
 
 // notifyStep tells the other party of step. card is the state before it.
-func notifyStep(tx *database.Tx, row model.Message, card model.Handover, step model.HandoverStep, now time.Time) {
-	rule := transitions[api.HandoverAction(step.Type)]
+func notifyStep(tx *database.Tx, row model.Message, card model.Handover, managerIDs []string, step model.HandoverStep) {
+	rule, now := transitions[api.HandoverAction(step.Type)], step.ReceivedAt.Time()
 	notification.WithdrawMessage(tx, row, []string{step.UserID}, step.ReceivedAt)
 	if !rule.isForSender {
-		notification.NotifyTask(tx, row, []string{row.SenderID}, rule.template, step.UserID, now)
+		otherIDs := slices.DeleteFunc(managerIDs, func(managerID string) bool { return managerID == step.UserID })
+		notification.NotifyTask(tx, row, otherIDs, rule.template, step.UserID, now)
 		return
 	}
 	keepsAssignee := step.AssigneeID != nil && *step.AssigneeID == card.AssigneeID
-	if card.State != api.HandoverStateDeclined && !keepsAssignee {
+	if card.State != api.HandoverStateDeclined && !keepsAssignee && card.AssigneeID != step.UserID {
 		notification.NotifyTask(tx, row, []string{card.AssigneeID}, rule.template, step.UserID, now)
 	}
 	if step.AssigneeID != nil {

@@ -3,9 +3,10 @@ package handover
 import (
 	"slices"
 
+	"gorm.io/gorm"
+
 	"nangan.app/server/api"
 	"nangan.app/server/internal/apperror"
-	"nangan.app/server/internal/message"
 	"nangan.app/server/internal/model"
 )
 
@@ -52,14 +53,23 @@ func listActions(state api.HandoverState, isForSender bool) []api.HandoverAction
 	})
 }
 
-func authorizeAction(row model.Message, card model.Handover, callerID string, action api.HandoverAction) error {
+// listManagerIDs returns who may take the sender's actions: the sender, or the admins once the sender has left.
+func listManagerIDs(tx *gorm.DB, row model.Message) ([]string, error) {
+	var adminIDs []string
+	err := tx.Raw("SELECT user_id FROM inherited_handovers WHERE message_id = ?", row.ID).Scan(&adminIDs).Error
+	if len(adminIDs) == 0 {
+		return []string{row.SenderID}, err
+	}
+	return adminIDs, err
+}
+
+func authorizeAction(card model.Handover, managerIDs []string, callerID string, action api.HandoverAction) error {
 	rule := transitions[action]
-	if rule.isForSender {
-		if err := message.RequireSender(row, callerID); err != nil {
-			return err
-		}
-	} else if card.AssigneeID != callerID {
-		return apperror.New(apperror.Forbidden, api.ErrorCodeAssigneeRequired, "the caller is not the assignee of handover %s", row.ID)
+	if rule.isForSender && !slices.Contains(managerIDs, callerID) {
+		return apperror.New(apperror.Forbidden, api.ErrorCodeSenderRequired, "the caller did not send handover %s", card.MessageID)
+	}
+	if !rule.isForSender && card.AssigneeID != callerID {
+		return apperror.New(apperror.Forbidden, api.ErrorCodeAssigneeRequired, "the caller is not the assignee of handover %s", card.MessageID)
 	}
 	if !slices.Contains(rule.fromStates, card.State) {
 		return apperror.New(apperror.Conflict, api.ErrorCodeHandoverStepInvalid, "action %s is not allowed in state %s", action, card.State)

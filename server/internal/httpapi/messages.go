@@ -8,9 +8,12 @@ func (handlers *handlers) ListMessages(ctx context.Context, request ListMessages
 }
 
 func (handlers *handlers) SendMessage(ctx context.Context, request SendMessageRequestObject) (SendMessageResponseObject, error) {
-	messageID, err := handlers.Messages.Send(ctx, getCaller(ctx).UserID, request.RoomID, *request.Body)
-	response, err := handlers.loadWrittenMessage(ctx, messageID, err)
-	return SendMessage200JSONResponse{response}, err
+	row, err := handlers.Messages.Send(ctx, getCaller(ctx).UserID, request.RoomID, *request.Body)
+	if err != nil {
+		return nil, err
+	}
+	message, err := handlers.Timeline.PresentMessage(ctx, row)
+	return SendMessage200JSONResponse{MessageJSONResponse(message)}, err
 }
 
 // loadWrittenMessage returns the message's current state, unless its write failed with writeError.

@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"nangan.app/server/api"
+	"nangan.app/server/internal/apperror"
 	"nangan.app/server/internal/changelog"
 	"nangan.app/server/internal/database"
 	"nangan.app/server/internal/membership"
@@ -38,7 +39,10 @@ func (service *Service) Mark(ctx context.Context, callerID, messageID string) er
 		if _, err := changelog.AppendRoomChange(tx, row.RoomID, api.RoomChangeTypeMessageUpdate, row.ID); err != nil {
 			return err
 		}
-		return RequestConfirmations(tx, row, callerID, service.clock.Now())
+		if err := RequestConfirmations(tx, &row, callerID, service.clock.Now()); err != nil {
+			return err
+		}
+		return requireRecipient(tx.DB, row.ID)
 	})
 }
 
@@ -71,21 +75,23 @@ func (service *Service) Confirm(ctx context.Context, callerID, messageID string,
 
 // RequestConfirmations marks a stored message, fixes its recipients and notifies them. The caller
 // has checked permissions and logs the change of the message.
-func RequestConfirmations(tx *database.Tx, row model.Message, markerID string, now time.Time) error {
+func RequestConfirmations(tx *database.Tx, row *model.Message, markerID string, now time.Time) error {
 	markedAt := model.NewTimestamp(now)
-	if err := tx.Model(&row).Updates(model.Message{MarkedBy: &markerID, MarkedAt: &markedAt}).Error; err != nil {
+	row.MarkedBy, row.MarkedAt = &markerID, &markedAt
+	if err := tx.Select("marked_by", "marked_at").Updates(row).Error; err != nil {
 		return err
 	}
 	var recipientIDs []string
 	err := tx.Raw(`
 		INSERT INTO important_acks (message_id, user_id, room_id, notified_at, reminder_count, remind_at)
-		SELECT ?, user_id, room_id, ?, 0, ? FROM memberships WHERE room_id = ? AND user_id NOT IN (?, ?)
+		SELECT ?, user_id, room_id, ?, 0, ? FROM memberships JOIN users ON users.id = user_id
+		WHERE room_id = ? AND user_id NOT IN (?, ?) AND NOT is_deleted
 		RETURNING user_id`,
 		row.ID, markedAt, getNextReminderTime(now), row.RoomID, row.SenderID, markerID).Scan(&recipientIDs).Error
 	if err != nil {
 		return err
 	}
-	notification.NotifyUsers(tx, api.NotificationKindImportant, row, recipientIDs, now)
+	notification.NotifyUsers(tx, api.NotificationKindImportant, *row, recipientIDs, now)
 	if err := task.Announce(tx, "message_id = ? AND type = 'important'", row.ID); err != nil {
 		return err
 	}
@@ -120,6 +126,16 @@ func requireManagedMessage(tx *gorm.DB, callerID, messageID string) (model.Messa
 		}
 	}
 	return row, membership.RequireContent(row)
+}
+
+func requireRecipient(tx *gorm.DB, messageID string) error {
+	var recipientCount int64
+	err := selectUnconfirmed(tx, messageID).Count(&recipientCount).Error
+	if err == nil && recipientCount == 0 {
+		return apperror.New(apperror.Invalid, api.ErrorCodeMemberRequired,
+			"no member other than the caller and the sender could confirm message %s", messageID)
+	}
+	return err
 }
 
 func selectUnconfirmed(tx *gorm.DB, messageID string) *gorm.DB {

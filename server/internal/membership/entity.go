@@ -36,13 +36,14 @@ func RequireAuthorOrAdmin(tx *gorm.DB, roomID, userID string, authorIDs ...strin
 }
 
 // RequireOtherMembers returns an error for field unless the distinct userIDs are members of the
-// room other than callerID.
+// room other than callerID. A deleted user, who stays in direct rooms, does not count.
 func RequireOtherMembers(tx *gorm.DB, roomID, callerID, field string, userIDs ...string) error {
 	if slices.Contains(userIDs, callerID) {
 		return apperror.NewForField(apperror.Invalid, field, api.ErrorCodeUserIsSelf, "%s names the caller", field)
 	}
 	var memberCount int64
-	err := tx.Model(&model.Membership{}).Where("room_id = ? AND user_id IN ?", roomID, userIDs).Count(&memberCount).Error
+	err := tx.Model(&model.Membership{}).Joins("JOIN users ON users.id = user_id").
+		Where("room_id = ? AND user_id IN ? AND NOT is_deleted", roomID, userIDs).Count(&memberCount).Error
 	if err == nil && int(memberCount) < len(userIDs) {
 		return apperror.NewForField(apperror.Invalid, field, api.ErrorCodeMemberRequired,
 			"%s names a user who is not a member of room %s", field, roomID)

@@ -2,6 +2,7 @@
 package membership
 
 import (
+	"database/sql"
 	"errors"
 
 	"gorm.io/gorm"
@@ -14,9 +15,10 @@ import (
 // RequireMember returns the user's membership. A missing room and a room that the user is not in
 // give the same room_not_found error.
 func RequireMember(tx *gorm.DB, roomID, userID string) (model.Membership, error) {
-	var membership model.Membership
-	err := tx.Take(&membership, "room_id = ? AND user_id = ?", roomID, userID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
+	membership := model.Membership{RoomID: roomID, UserID: userID}
+	err := tx.Raw("SELECT role, muted, last_read_seq, joined_at FROM memberships WHERE room_id = ? AND user_id = ?", roomID, userID).
+		Row().Scan(&membership.Role, &membership.Muted, &membership.LastReadSeq, &membership.JoinedAt)
+	if errors.Is(err, sql.ErrNoRows) {
 		return membership, apperror.New(apperror.NotFound, api.ErrorCodeRoomNotFound,
 			"room %s does not exist or the caller is not a member", roomID)
 	}
@@ -58,6 +60,22 @@ func RequireContent(row model.Message) error {
 	return nil
 }
 
+// FindDirectPeerID returns the other member of a direct room, or "" for a group. It returns
+// user_not_found when that member is deleted.
+func FindDirectPeerID(tx *gorm.DB, roomID, userID string) (peerID string, err error) {
+	var isDeleted bool
+	err = tx.Raw(`
+		SELECT users.id, is_deleted FROM rooms JOIN memberships ON room_id = rooms.id JOIN users ON users.id = user_id
+		WHERE rooms.id = ? AND type = 'direct' AND user_id <> ?`, roomID, userID).Row().Scan(&peerID, &isDeleted)
+	if errors.Is(err, sql.ErrNoRows) {
+		return "", nil
+	}
+	if isDeleted {
+		return "", apperror.New(apperror.NotFound, api.ErrorCodeUserNotFound, "user %s is deleted", peerID)
+	}
+	return peerID, err
+}
+
 // ListMemberIDs returns the IDs of the room's members.
 func ListMemberIDs(tx *gorm.DB, roomID string) ([]string, error) {
 	var userIDs []string
@@ -70,8 +88,8 @@ func ListViewerIDs(tx *gorm.DB, roomID string) ([]string, error) {
 	var userIDs []string
 	err := tx.Raw(`
 		SELECT user_id FROM memberships
-		WHERE room_id = ? AND user_id NOT IN (SELECT user_id FROM hidden_rooms WHERE room_id = ?)`,
-		roomID, roomID).Scan(&userIDs).Error
+		WHERE room_id = ? AND NOT EXISTS (SELECT 1 FROM hidden_rooms WHERE user_id = memberships.user_id AND room_id = memberships.room_id)`,
+		roomID).Scan(&userIDs).Error
 	return userIDs, err
 }
 

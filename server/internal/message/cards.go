@@ -18,20 +18,26 @@ import (
 	"nangan.app/server/internal/textsearch"
 )
 
-// AppendCard stores the message of a handover or an approval, whose text is title.
-func AppendCard(
-	tx *database.Tx, sender model.Membership, clientMessageID string, kind api.MessageKind, title string, now time.Time,
-) (model.Message, error) {
+// Card is the searchable content of a handover or an approval.
+type Card struct {
+	ClientMessageID string
+	Kind            api.MessageKind
+	Title, Body     string
+	References      []model.AttachmentReference
+}
+
+// AppendCard stores the message of card, whose text is the title.
+func AppendCard(tx *database.Tx, sender model.Membership, card Card, now time.Time) (model.Message, error) {
 	row := model.Message{
 		RoomID:          sender.RoomID,
 		SenderID:        sender.UserID,
-		ClientMessageID: &clientMessageID,
-		Kind:            kind,
-		Text:            &title,
+		ClientMessageID: &card.ClientMessageID,
+		Kind:            card.Kind,
+		Text:            &card.Title,
 		IsCard:          true,
 		CreatedAt:       model.NewTimestamp(now),
 	}
-	err := appendContent(tx, &row, textsearch.Normalize(title), nil)
+	err := appendContent(tx, &row, textsearch.Normalize(card.Title)+"\n"+textsearch.Normalize(card.Body), card.References)
 	return row, err
 }
 

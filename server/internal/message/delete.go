@@ -4,8 +4,6 @@ import (
 	"context"
 	"time"
 
-	"gorm.io/gorm/clause"
-
 	"nangan.app/server/api"
 	"nangan.app/server/internal/attachment"
 	"nangan.app/server/internal/changelog"
@@ -46,20 +44,27 @@ func (service *Service) Hide(ctx context.Context, callerID, messageID string) er
 		if err != nil {
 			return err
 		}
-		if err := task.Announce(tx, "message_id = ? AND user_id = ?", messageID, callerID); err != nil {
-			return err
-		}
-		result := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&model.HiddenMessage{MessageID: messageID, UserID: callerID})
-		if result.Error != nil || result.RowsAffected == 0 {
-			return result.Error
-		}
-		callerIDs := []string{callerID}
-		notification.WithdrawMessage(tx, row, callerIDs, model.NewTimestamp(service.clock.Now()))
-		if err := changelog.AppendUserChanges(tx, callerIDs, api.UserChangeTypeMessageHide, messageID); err != nil {
-			return err
-		}
-		return changelog.AppendMembershipChanges(tx, row.RoomID, callerID)
+		return hideMessage(tx, row, model.HiddenMessage{MessageID: messageID, UserID: callerID}, model.NewTimestamp(service.clock.Now()))
 	})
+}
+
+func hideMessage(tx *database.Tx, row model.Message, hidden model.HiddenMessage, now model.Timestamp) error {
+	if err := task.Announce(tx, "message_id = ? AND user_id = ?", row.ID, hidden.UserID); err != nil {
+		return err
+	}
+	result := tx.Exec(`
+		INSERT INTO hidden_messages (message_id, user_id, is_withheld) VALUES (?, ?, ?)
+		ON CONFLICT DO UPDATE SET is_withheld = TRUE WHERE excluded.is_withheld AND NOT is_withheld`,
+		hidden.MessageID, hidden.UserID, hidden.IsWithheld)
+	if result.Error != nil || result.RowsAffected == 0 {
+		return result.Error
+	}
+	userIDs := []string{hidden.UserID}
+	notification.WithdrawMessage(tx, row, userIDs, now)
+	if err := changelog.AppendUserChanges(tx, userIDs, api.UserChangeTypeMessageHide, row.ID); err != nil {
+		return err
+	}
+	return changelog.AppendMembershipChanges(tx, row.RoomID, hidden.UserID)
 }
 
 // eraseMessage deletes a message for everyone. The caller then calls refreshRoomViews.

@@ -106,8 +106,9 @@ func TestHiddenMessageIsGoneOnlyForItsHider(t *testing.T) {
 	crew := apptest.StartCrew(t)
 	sent := crew.Pim.SendMessage(crew.RoomID, api.SendMessageRequest{Text: secretText, Important: true})
 	pinMessage(crew.Pim, crew.RoomID, sent.ID).RequireOK()
+	crew.Lek.Request(http.MethodPut, "/messages/"+sent.ID+"/confirmation", api.ConfirmRequest{}).RequireOK()
 
-	crew.Lek.Request(http.MethodPut, "/messages/"+sent.ID+"/hidden", nil).RequireOK()
+	crew.Lek.HideMessage(sent.ID)
 
 	requireSecretInNoResponse(t, crew.Lek, crew.RoomID)
 	require.Zero(t, crew.Lek.GetRoom(crew.RoomID).UnreadCount)

@@ -2,9 +2,9 @@ package message
 
 import (
 	"nangan.app/server/api"
-	"nangan.app/server/internal/apperror"
 	"nangan.app/server/internal/block"
 	"nangan.app/server/internal/database"
+	"nangan.app/server/internal/membership"
 	"nangan.app/server/internal/model"
 )
 
@@ -15,7 +15,16 @@ func enforceDirectRoomRules(tx *database.Tx, sender model.Membership, messageID 
 	if err != nil || peerID == "" {
 		return err
 	}
-	return tx.Create(&model.HiddenMessage{MessageID: messageID, UserID: peerID}).Error
+	return tx.Create(&model.HiddenMessage{MessageID: messageID, UserID: peerID, IsWithheld: true}).Error
+}
+
+// withholdEdit hides an edited direct message from a peer who has blocked its sender.
+func withholdEdit(tx *database.Tx, sender model.Membership, edited model.Message) error {
+	peerID, err := findBlockingPeerID(tx, sender)
+	if err != nil || peerID == "" {
+		return err
+	}
+	return hideMessage(tx, edited, model.HiddenMessage{MessageID: edited.ID, UserID: peerID, IsWithheld: true}, *edited.EditedAt)
 }
 
 // findBlockingPeerID returns the peer of a direct room if they have blocked the sender, and else "".
@@ -25,27 +34,12 @@ func findBlockingPeerID(tx *database.Tx, sender model.Membership) (string, error
 	if sender.Role != api.RoleAdmin {
 		return "", nil
 	}
-	var peer struct {
-		ID                               string
-		IsDeleted, IsBlocked, IsBlocking bool
-	}
-	err := tx.Raw(`
-		SELECT users.id, is_deleted,
-			EXISTS (SELECT 1 FROM blocks WHERE blocker_id = ? AND blocked_id = users.id) AS is_blocked,
-			EXISTS (SELECT 1 FROM blocks WHERE blocker_id = users.id AND blocked_id = ?) AS is_blocking
-		FROM rooms JOIN memberships ON room_id = rooms.id JOIN users ON users.id = user_id
-		WHERE rooms.id = ? AND type = 'direct' AND user_id <> ?`,
-		sender.UserID, sender.UserID, sender.RoomID, sender.UserID).Scan(&peer).Error
-	switch {
-	case err != nil:
+	peerID, err := membership.FindDirectPeerID(tx.DB, sender.RoomID, sender.UserID)
+	if err != nil || peerID == "" {
 		return "", err
-	case peer.IsDeleted:
-		return "", apperror.New(apperror.NotFound, api.ErrorCodeUserNotFound, "user %s is deleted", peer.ID)
-	case peer.IsBlocked:
-		return "", block.NewBlockedError()
-	case peer.IsBlocking:
-		return peer.ID, nil
-	default:
-		return "", nil
 	}
+	if isBlocked, err := block.Exists(tx.DB, sender.UserID, peerID); err != nil || !isBlocked {
+		return "", err
+	}
+	return peerID, block.RequireNoneBlocked(tx.DB, sender.UserID, peerID)
 }

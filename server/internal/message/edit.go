@@ -37,7 +37,7 @@ func (service *Service) Edit(ctx context.Context, callerID, messageID string, re
 		}
 		edited.Text, edited.Links = &request.Text, buildLinks(spans, edited.Mentions)
 		edited.EditedAt = new(model.NewTimestamp(service.clock.Now()))
-		return errors.Join(saveText(tx, edited), announceMentions(tx, stored, edited))
+		return errors.Join(saveText(tx, edited), announceMentions(tx, stored, edited), withholdEdit(tx, sender, edited))
 	})
 	if err == nil {
 		service.db.RequestScrub()

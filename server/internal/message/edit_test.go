@@ -80,3 +80,15 @@ func TestEditRefusals(t *testing.T) {
 	patchText(crew.Pim, important.ID, "Go").RequireError(http.StatusConflict, api.ErrorCodeMessageImportant)
 	patchText(crew.Pim, forwarded.ID, "Gate 4").RequireError(http.StatusConflict, api.ErrorCodeMessageNotEditable)
 }
+
+func TestAnEditDuringABlockNeverArrives(t *testing.T) {
+	crew := apptest.StartCrew(t)
+	roomID := crew.Pim.CreateDirectRoom(crew.Lek)
+	sent := crew.Lek.SendText(roomID, "Hello")
+	crew.Pim.Block(crew.Lek)
+
+	crew.Lek.Request(http.MethodPatch, "/messages/"+sent.ID, api.EditMessageRequest{Text: "Insult"}).RequireOK()
+	crew.Pim.Request(http.MethodDelete, "/blocks/"+crew.Lek.ID, nil).RequireOK()
+
+	require.Empty(t, crew.Pim.ListMessages(roomID))
+}

@@ -2,6 +2,7 @@ package message_test
 
 import (
 	"net/http"
+	"strings"
 	"testing"
 	"time"
 
@@ -57,4 +58,28 @@ func TestChatPhotoSavedToAnAlbumOutlivesItsMessage(t *testing.T) {
 	crew.AdvanceClock(time.Minute)
 
 	crew.Mali.Download(original.Attachments[0].ID).RequireOK()
+}
+func forwardMention(crew apptest.Crew, sourceRoomID string, mentioned *apptest.Client) {
+	request := api.SendMessageRequest{Text: "@Zanzibar come", Mentions: []api.Mention{{UserID: mentioned.ID, Length: 9}}}
+	sent := crew.Pim.SendMessage(sourceRoomID, request)
+	crew.Pim.SendMessage(crew.RoomID, api.SendMessageRequest{ForwardedFromID: &sent.ID})
+}
+
+func TestThePurgeErasesANameInAForwardedMention(t *testing.T) {
+	crew := apptest.StartCrew(t)
+	leaver := crew.CreateUser("Zanzibar")
+	forwardMention(crew, crew.Pim.CreateGroup(leaver), leaver)
+
+	crew.DeleteAccount(leaver)
+
+	require.False(t, strings.Contains(crew.ReadDatabaseFiles(), "Zanzibar"))
+}
+
+func TestAForwardedMentionAddressesNobody(t *testing.T) {
+	crew := apptest.StartCrew(t)
+
+	forwardMention(crew, crew.Pim.CreateGroup(crew.Lek), crew.Lek)
+
+	require.Len(t, crew.ListPushes(crew.Lek, api.NotificationKindMention), 1, "only the original notifies")
+	require.False(t, crew.Lek.GetRoom(crew.RoomID).HasUnreadMention)
 }

@@ -24,8 +24,7 @@ func (service *Service) Purge(ctx context.Context, userID string) error {
 		return err
 	}
 	err = service.db.Reader(ctx).Model(&model.Message{}).Order("room_id").
-		Where("room_id IN (SELECT room_id FROM room_participants WHERE user_id = ?) AND (instr(mentions, ?) OR instr(reactions, ?))",
-			userID, userID, userID).
+		Where("(mentions IS NOT NULL OR reactions IS NOT NULL) AND (instr(mentions, ?) OR instr(reactions, ?))", userID, userID).
 		Pluck("id", &referringIDs).Error
 	if err != nil {
 		return err

@@ -70,3 +70,15 @@ func TestOutboxOfFiveHundredMessagesIsNotRateLimited(t *testing.T) {
 
 	require.Equal(t, 500, lek.GetRoom(roomID).UnreadCount)
 }
+
+func TestTheResponseToASendEqualsTheStoredMessage(t *testing.T) {
+	crew := apptest.StartCrew(t)
+	quotedID := crew.Lek.SendText(crew.RoomID, "Ready?").ID
+
+	sent := crew.Pim.SendMessage(crew.RoomID, api.SendMessageRequest{
+		Text: "@Lek see example.com", Mentions: []api.Mention{{UserID: crew.Lek.ID, Length: 4}},
+		ReplyToID: &quotedID, Important: true, AttachmentIDs: []string{crew.Pim.UploadImage(1)},
+	})
+
+	require.Equal(t, crew.Pim.GetMessage(crew.RoomID, sent.ID), sent)
+}

@@ -3,6 +3,7 @@ package message
 
 import (
 	"context"
+	"database/sql"
 	"errors"
 	"time"
 
@@ -37,21 +38,28 @@ func NewService(db *database.DB, clock clockwork.Clock, screener *link.Screener,
 	return &Service{db: db, clock: clock, screener: screener, sendLimiter: ratelimit.New(sendLimit, clock)}
 }
 
-// Send stores a message and returns its ID. Any member may call it. A repeated clientMessageId
-// stores nothing and returns the first message's ID.
-func (service *Service) Send(ctx context.Context, senderID, roomID string, request api.SendMessageRequest) (string, error) {
+// Send stores a message and returns it. Any member may call it. A repeated clientMessageId stores
+// nothing and returns the first message.
+func (service *Service) Send(ctx context.Context, senderID, roomID string, request api.SendMessageRequest) (model.Message, error) {
 	if request.Voice != nil {
 		request.Text = ""
 	}
 	// Both are linear in the text's length, so they stay outside the transaction.
 	spans, normalizedText := service.screener.Scan(request.Text), textsearch.Normalize(request.Text)
-	return service.WriteOnce(ctx, senderID, roomID, request.ClientMessageID,
-		func(tx *database.Tx, sender model.Membership, now time.Time) (string, error) {
+	var row model.Message
+	messageID, err := service.WriteOnce(ctx, senderID, roomID, request.ClientMessageID,
+		func(tx *database.Tx, sender model.Membership, now time.Time) (_ string, err error) {
 			if request.ForwardedFromID != nil {
-				return service.storeForwarded(tx, sender, request, now)
+				row, err = service.storeForwarded(tx, sender, request, now)
+			} else {
+				row, err = storeMessage(tx, sender, request, spans, normalizedText, now)
 			}
-			return storeMessage(tx, sender, request, spans, normalizedText, now)
+			return row.ID, err
 		})
+	if isRepeated := err == nil && row.ID == ""; isRepeated {
+		err = service.db.Reader(ctx).Take(&row, "id = ?", messageID).Error
+	}
+	return row, err
 }
 
 // WriteOnce runs store, which appends one message and returns its ID, if senderID may write to the
@@ -70,7 +78,7 @@ func (service *Service) WriteOnce(
 			return err
 		}
 		messageID, err = findSentMessageID(tx.DB, senderID, roomID, clientMessageID)
-		if !errors.Is(err, gorm.ErrRecordNotFound) {
+		if !errors.Is(err, sql.ErrNoRows) {
 			return err
 		}
 		if messageID, err = store(tx, sender, service.clock.Now()); err != nil {
@@ -83,30 +91,31 @@ func (service *Service) WriteOnce(
 
 func storeMessage(
 	tx *database.Tx, sender model.Membership, request api.SendMessageRequest, spans []link.Span, normalizedText string, now time.Time,
-) (string, error) {
+) (model.Message, error) {
 	row, err := buildMessage(tx.DB, sender, request)
 	if err != nil {
-		return "", err
+		return row, err
 	}
 	references, err := attachment.BuildReferences(tx.DB, sender.UserID, request.AttachmentIDs, request.AttachmentOptions, now)
 	if err != nil {
-		return "", err
+		return row, err
 	}
 	row.Kind, row.Links, row.CreatedAt = selectKind(references), buildLinks(spans, row.Mentions), model.NewTimestamp(now)
 	if request.Voice != nil {
 		if err := requireVoice(tx.DB, *request.Voice, references); err != nil {
-			return "", err
+			return row, err
 		}
 		row.Kind, row.Voice = api.MessageKindVoice, request.Voice
 	}
 	if err := appendContent(tx, &row, normalizedText, references); err != nil {
-		return "", err
+		return row, err
 	}
 	if request.Important {
-		return row.ID, important.RequestConfirmations(tx, row, sender.UserID, now)
+		err = important.RequestConfirmations(tx, &row, sender.UserID, now)
+		return row, err
 	}
 	notification.NotifyMembers(tx, row)
-	return row.ID, nil
+	return row, nil
 }
 
 // appendContent stores a message with its attachments, and indexes it unless it is a recording.
@@ -163,11 +172,11 @@ func requireRoomMessage(tx *gorm.DB, roomID, messageID, userID string) (model.Me
 	return row, err
 }
 
-// findSentMessageID returns gorm.ErrRecordNotFound when the sender has not used clientMessageID.
+// findSentMessageID returns sql.ErrNoRows when the sender has not used clientMessageID.
 func findSentMessageID(tx *gorm.DB, senderID, roomID, clientMessageID string) (string, error) {
 	var message model.Message
-	err := tx.Select("id", "room_id").
-		Take(&message, "sender_id = ? AND client_message_id = ?", senderID, clientMessageID).Error
+	err := tx.Raw("SELECT id, room_id FROM messages WHERE sender_id = ? AND client_message_id = ?", senderID, clientMessageID).
+		Row().Scan(&message.ID, &message.RoomID)
 	if err != nil {
 		return "", err
 	}

@@ -10,6 +10,7 @@ import (
 
 	"nangan.app/server/api"
 	"nangan.app/server/internal/apperror"
+	"nangan.app/server/internal/model"
 )
 
 // Query is one page of one user's search.
@@ -78,7 +79,7 @@ func findHits(tx *gorm.DB, query Query, previous hit) ([]hit, error) {
 			SELECT texts.created_at, seq, room_id, id FROM message_texts AS texts CROSS JOIN messages USING (room_id, seq)
 			WHERE room_id = ? AND seq BETWEEN ? AND ? AND texts.created_at >= ? AND instr(texts.text, ?)
 			AND (texts.created_at, seq, room_id) < (?, ?, ?)
-			AND NOT EXISTS (SELECT 1 FROM hidden_messages WHERE message_id = messages.id AND user_id = ?)
+			AND `+model.BuildVisibilityCondition("messages.id", "?")+`
 			ORDER BY texts.created_at DESC, seq DESC LIMIT ?`,
 			span.Range.RoomID, span.Range.FirstSeq, span.Range.LastSeq, minCreatedAt, query.Text,
 			previous.CreatedAt, previous.Seq, previous.RoomID, query.UserID, query.Limit+1).Scan(&found).Error

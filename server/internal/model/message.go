@@ -35,9 +35,10 @@ type Message struct {
 // MentionEveryone is the user ID of a mention of all members.
 const MentionEveryone = "everyone"
 
-// MentionsUser reports whether the message mentions userID, by name or as everyone.
+// MentionsUser reports whether the message mentions userID, by name or as everyone. The mentions
+// of a forwarded message only keep names current and address nobody.
 func (message Message) MentionsUser(userID string) bool {
-	return slices.ContainsFunc(message.Mentions, func(mention api.Mention) bool {
+	return !message.IsForwarded && slices.ContainsFunc(message.Mentions, func(mention api.Mention) bool {
 		return mention.UserID == userID || mention.UserID == MentionEveryone
 	})
 }
@@ -53,10 +54,11 @@ func ListMentionedUserIDs(mentions []api.Mention) []string {
 	return userIDs
 }
 
-// HiddenMessage records that a user deleted a message for themselves.
+// HiddenMessage records that a user deleted a message for themselves, or that a block withheld it.
 type HiddenMessage struct {
-	MessageID string `gorm:"primaryKey"`
-	UserID    string `gorm:"primaryKey"`
+	MessageID  string `gorm:"primaryKey"`
+	UserID     string `gorm:"primaryKey"`
+	IsWithheld bool
 }
 
 // ImportantAck is one recipient's state of an important message.

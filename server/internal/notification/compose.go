@@ -3,6 +3,7 @@ package notification
 import (
 	"cmp"
 	"fmt"
+	"slices"
 
 	"gorm.io/gorm"
 
@@ -16,11 +17,11 @@ type delivery struct {
 }
 
 type recipient struct {
-	userID   string
-	language api.Language
-	isMuted  bool
-	// isHidden is true when the recipient has hidden the message, or a block hides its room.
-	isHidden         bool
+	userID           string
+	language         api.Language
+	isMuted          bool
+	hasHiddenMessage bool
+	isRoomHidden     bool
 	hasBlockedSender bool
 }
 
@@ -35,23 +36,22 @@ func bypassesBlock(kind api.NotificationKind) bool {
 
 // composeDeliveries returns the payload for each recipient whom notice should reach.
 func composeDeliveries(tx *gorm.DB, notice model.Notice) ([]delivery, error) {
-	recipients, err := loadRecipients(tx, notice)
-	if err != nil {
-		return nil, err
-	}
-	deliveries := make([]delivery, 0, len(recipients))
 	if notice.Kind == api.NotificationKindWithdraw {
-		payload := buildPayload(notice, notice.Kind, notice.Seq)
-		for _, recipient := range recipients {
-			deliveries = append(deliveries, delivery{recipient.userID, payload})
-		}
-		return deliveries, nil
+		return composeWithdrawals(tx, notice)
 	}
-
 	subject, err := loadSubject(tx, notice)
 	if err != nil || subject.DeletedForAll {
 		return nil, err
 	}
+	recipients, err := loadRecipients(tx, notice, subject.SenderID)
+	if err != nil {
+		return nil, err
+	}
+	awaitedHiderIDs, err := listAwaitedHiderIDs(tx, notice.MessageID, recipients)
+	if err != nil {
+		return nil, err
+	}
+	deliveries := make([]delivery, 0, len(recipients))
 	type variant struct {
 		kind     api.NotificationKind
 		language api.Language
@@ -64,7 +64,8 @@ func composeDeliveries(tx *gorm.DB, notice model.Notice) ([]delivery, error) {
 		}
 		isOwnMessage := notice.UserIDs == nil && recipient.userID == subject.SenderID
 		isBlocked := recipient.hasBlockedSender && !bypassesBlock(key.kind)
-		if isOwnMessage || isBlocked || recipient.isHidden || recipient.isMuted && !bypassesMute(key.kind) {
+		isHidden := recipient.isRoomHidden || recipient.hasHiddenMessage && !slices.Contains(awaitedHiderIDs, recipient.userID)
+		if isOwnMessage || isBlocked || isHidden || recipient.isMuted && !bypassesMute(key.kind) {
 			continue
 		}
 		payload, isBuilt := payloads[key]
@@ -76,6 +77,31 @@ func composeDeliveries(tx *gorm.DB, notice model.Notice) ([]delivery, error) {
 		deliveries = append(deliveries, delivery{recipient.userID, payload})
 	}
 	return deliveries, nil
+}
+
+// listAwaitedHiderIDs returns the recipients who have hidden a message that still awaits their action.
+func listAwaitedHiderIDs(tx *gorm.DB, messageID string, recipients []recipient) (awaitedIDs []string, err error) {
+	var hiderIDs []string
+	for _, recipient := range recipients {
+		if recipient.hasHiddenMessage {
+			hiderIDs = append(hiderIDs, recipient.userID)
+		}
+	}
+	if len(hiderIDs) > 0 {
+		err = tx.Model(&model.Task{}).Where("message_id = ? AND user_id IN ? AND task_group = 'for_me'", messageID, hiderIDs).
+			Pluck("user_id", &awaitedIDs).Error
+	}
+	return awaitedIDs, err
+}
+
+func composeWithdrawals(tx *gorm.DB, notice model.Notice) ([]delivery, error) {
+	recipients, err := loadRecipients(tx, notice, "")
+	payload := buildPayload(notice, notice.Kind, notice.Seq)
+	deliveries := make([]delivery, len(recipients))
+	for index, recipient := range recipients {
+		deliveries[index] = delivery{recipient.userID, payload}
+	}
+	return deliveries, err
 }
 
 func buildPayload(notice model.Notice, kind api.NotificationKind, seq int64) api.Notification {
@@ -95,19 +121,20 @@ func buildPayload(notice model.Notice, kind api.NotificationKind, seq int64) api
 	return payload
 }
 
+// recipientsQuery has no IN subquery, for which SQLite would build a temporary table on each run.
+var recipientsQuery = `
+	SELECT users.id, language, muted, NOT ` + model.BuildVisibilityCondition("?", "users.id") + `,
+		EXISTS (SELECT 1 FROM hidden_rooms WHERE user_id = users.id AND room_id = memberships.room_id),
+		EXISTS (SELECT 1 FROM blocks WHERE blocker_id = users.id AND blocked_id = ?)
+	FROM memberships JOIN users ON users.id = memberships.user_id WHERE room_id = ?`
+
 // loadRecipients scans its rows without reflection, because it runs for every message.
-func loadRecipients(tx *gorm.DB, notice model.Notice) ([]recipient, error) {
-	query := tx.Table("memberships").Joins("JOIN users ON users.id = memberships.user_id").
-		Select(`users.id, language, muted,
-			users.id IN (SELECT user_id FROM hidden_messages WHERE message_id = ?
-				UNION ALL SELECT user_id FROM hidden_rooms WHERE room_id = ?),
-			users.id IN (SELECT blocker_id FROM blocks JOIN messages ON blocked_id = sender_id WHERE messages.id = ?)`,
-			notice.MessageID, notice.RoomID, notice.MessageID).
-		Where("room_id = ?", notice.RoomID)
+func loadRecipients(tx *gorm.DB, notice model.Notice, senderID string) ([]recipient, error) {
+	query, arguments := recipientsQuery, []any{notice.MessageID, senderID, notice.RoomID}
 	if notice.UserIDs != nil {
-		query = query.Where("memberships.user_id IN ?", notice.UserIDs)
+		query, arguments = query+" AND memberships.user_id IN ?", append(arguments, notice.UserIDs)
 	}
-	rows, err := query.Rows()
+	rows, err := tx.Raw(query, arguments...).Rows()
 	if err != nil {
 		return nil, err
 	}
@@ -115,7 +142,7 @@ func loadRecipients(tx *gorm.DB, notice model.Notice) ([]recipient, error) {
 	var recipients []recipient
 	for rows.Next() {
 		var next recipient
-		if err := rows.Scan(&next.userID, (*string)(&next.language), &next.isMuted, &next.isHidden, &next.hasBlockedSender); err != nil {
+		if err := rows.Scan(&next.userID, (*string)(&next.language), &next.isMuted, &next.hasHiddenMessage, &next.isRoomHidden, &next.hasBlockedSender); err != nil {
 			return nil, err
 		}
 		recipients = append(recipients, next)

@@ -2,6 +2,7 @@ package notification_test
 
 import (
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/require"
 
@@ -56,4 +57,67 @@ func TestReconnectSkipsWhatTheDeviceAcknowledgedLive(t *testing.T) {
 	require.NoError(t, gateway.NotifyReconnected(t.Context(), crew.Lek.ID, crew.Lek.DeviceID))
 
 	require.Len(t, sockets.received, 1)
+}
+func listReconnectKinds(t *testing.T, crew apptest.Crew) (kinds []api.NotificationKind) {
+	gateway, sockets := startGateway(t, crew)
+	require.NoError(t, gateway.NotifyReconnected(t.Context(), crew.Lek.ID, crew.Lek.DeviceID))
+	for _, received := range sockets.received {
+		kinds = append(kinds, received.Kind)
+	}
+	return kinds
+}
+
+func TestAHandoverInAMutedRoomNotifiesOnReconnect(t *testing.T) {
+	crew := apptest.StartCrew(t)
+	crew.Lek.MuteRoom(crew.RoomID)
+
+	crew.Pim.HandOver(crew.RoomID, "Pump", crew.Lek)
+
+	require.Equal(t, []api.NotificationKind{api.NotificationKindTask}, listReconnectKinds(t, crew))
+}
+
+func TestARejectionNotifiesTheRequesterOnReconnect(t *testing.T) {
+	crew := apptest.StartCrew(t)
+
+	crew.Pim.PostDecision(crew.Lek.RequestApproval(crew.RoomID, "Pour", crew.Pim), api.DecisionRejected).RequireOK()
+
+	require.Equal(t, []api.NotificationKind{api.NotificationKindTask}, listReconnectKinds(t, crew))
+}
+
+func TestAnAcceptanceNotifiesTheSenderOnReconnect(t *testing.T) {
+	crew := apptest.StartCrew(t)
+
+	crew.Pim.PostStep(crew.Lek.HandOver(crew.RoomID, "Pump", crew.Pim), api.HandoverStepRequest{Action: api.HandoverActionAccept}).RequireOK()
+
+	require.Equal(t, []api.NotificationKind{api.NotificationKindTask}, listReconnectKinds(t, crew))
+}
+
+func TestTheUsersOwnStepDoesNotNotifyOnReconnect(t *testing.T) {
+	crew := apptest.StartCrew(t)
+
+	crew.Lek.PostStep(crew.Pim.HandOver(crew.RoomID, "Pump", crew.Lek), api.HandoverStepRequest{Action: api.HandoverActionAccept}).RequireOK()
+
+	require.Empty(t, listReconnectKinds(t, crew))
+}
+
+func TestReconnectSkipsAnOutcomeThatTheDeviceAcknowledgedLive(t *testing.T) {
+	crew := apptest.StartCrew(t)
+	crew.Pim.PostDecision(crew.Lek.RequestApproval(crew.RoomID, "Pour", crew.Pim), api.DecisionRejected).RequireOK()
+	gateway, sockets := startGateway(t, crew)
+	gateway.Send(crew.Lek.ID, crew.ListPushes(crew.Lek, api.NotificationKindTask)[0].Notification, notification.SendOptions{})
+
+	require.NoError(t, gateway.NotifyReconnected(t.Context(), crew.Lek.ID, crew.Lek.DeviceID))
+
+	require.Len(t, sockets.received, 1)
+}
+
+func TestABlockedUsersMentionDoesNotMaskAnotherOnReconnect(t *testing.T) {
+	crew := apptest.StartCrew(t)
+	crew.Lek.Block(crew.Mali)
+	sendMention(crew, crew.Lek.ID)
+	crew.Clock.Advance(time.Second)
+
+	crew.Mali.SendMessage(crew.RoomID, api.SendMessageRequest{Text: "@Lek", Mentions: []api.Mention{{UserID: crew.Lek.ID, Length: 4}}})
+
+	require.Equal(t, []api.NotificationKind{api.NotificationKindMention}, listReconnectKinds(t, crew))
 }

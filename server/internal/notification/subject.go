@@ -28,21 +28,26 @@ type subject struct {
 func loadSubject(tx *gorm.DB, notice model.Notice) (subject, error) {
 	var row struct {
 		model.Message
-		RoomName *string
+		RoomName   *string
+		SenderName string
 	}
-	err := tx.Raw("SELECT messages.*, rooms.name AS room_name FROM messages JOIN rooms ON rooms.id = room_id WHERE messages.id = ?",
+	err := tx.Raw(`
+		SELECT messages.id, seq, sender_id, kind, text, mentions, is_forwarded, deleted_for_all,
+			rooms.name AS room_name, display_name AS sender_name
+		FROM messages JOIN rooms ON rooms.id = room_id JOIN users ON users.id = sender_id WHERE messages.id = ?`,
 		notice.MessageID).Scan(&row).Error
 	if err != nil {
 		return subject{}, err
 	}
-	loaded := subject{Message: row.Message, roomName: row.RoomName, namesByUserID: map[string]string{}}
-	var users []model.User
-	userIDs := slices.Concat([]string{row.SenderID}, model.ListMentionedUserIDs(row.Mentions), notice.NamedUserIDs)
-	if err := tx.Select("id", "display_name").Find(&users, "id IN ?", userIDs).Error; err != nil {
-		return loaded, err
-	}
-	for _, user := range users {
-		loaded.namesByUserID[user.ID] = user.DisplayName
+	loaded := subject{Message: row.Message, roomName: row.RoomName, namesByUserID: map[string]string{row.SenderID: row.SenderName}}
+	if userIDs := slices.Concat(model.ListMentionedUserIDs(row.Mentions), notice.NamedUserIDs); len(userIDs) > 0 {
+		var users []model.User
+		if err := tx.Select("id", "display_name").Find(&users, "id IN ?", userIDs).Error; err != nil {
+			return loaded, err
+		}
+		for _, user := range users {
+			loaded.namesByUserID[user.ID] = user.DisplayName
+		}
 	}
 	if row.Text != nil {
 		return loaded, nil

@@ -26,6 +26,7 @@ var templatesByKind = map[api.NotificationKind]model.NoticeTemplate{
 		api.LanguageEn: "Still not confirmed by {names}: {preview}",
 		api.LanguageTh: "{names} ยังไม่ได้กดรับทราบ: {preview}",
 	},
+	api.NotificationKindTask:       {api.LanguageEn: "Task update: {preview}", api.LanguageTh: "อัปเดตงาน: {preview}"},
 	api.NotificationKindGame:       {api.LanguageEn: "{sender}: {preview}", api.LanguageTh: "{sender}: {preview}"},
 	api.NotificationKindCall:       {api.LanguageEn: "Incoming voice call", api.LanguageTh: "สายเรียกเข้า"},
 	api.NotificationKindMissedCall: {api.LanguageEn: "Missed call", api.LanguageTh: "สายที่ไม่ได้รับ"},

@@ -47,3 +47,13 @@ func TestOnlyAdminsSeeTheInvite(t *testing.T) {
 
 	crew.Lek.Request(http.MethodGet, "/rooms/"+crew.RoomID+"/invite", nil).RequireError(http.StatusForbidden, api.ErrorCodeAdminRequired)
 }
+
+func TestARemovedMemberCannotReturnWithTheOldInvite(t *testing.T) {
+	crew := apptest.StartCrew(t)
+	code := apptest.Fetch[api.ShareCode](crew.Pim, "/rooms/"+crew.RoomID+"/invite").Code
+	crew.Pim.Request(http.MethodDelete, "/rooms/"+crew.RoomID+"/members/"+crew.Lek.ID, nil).RequireOK()
+
+	response := crew.Lek.Request(http.MethodPost, "/invites/join", map[string]string{"code": code})
+
+	response.RequireError(http.StatusNotFound, api.ErrorCodeInviteInvalid)
+}

@@ -13,6 +13,7 @@ import (
 	"nangan.app/server/internal/block"
 	"nangan.app/server/internal/changelog"
 	"nangan.app/server/internal/database"
+	"nangan.app/server/internal/handover"
 	"nangan.app/server/internal/membership"
 	"nangan.app/server/internal/model"
 	"nangan.app/server/internal/task"
@@ -51,6 +52,9 @@ func selectInvitableIDs(tx *gorm.DB, callerID string, userIDs []string) ([]strin
 
 // admitMembers adds the users of event to an existing group.
 func admitMembers(tx *database.Tx, roomID, actorID string, event api.SystemEvent, now time.Time) error {
+	if err := handover.AnnounceInheritedTasks(tx, roomID); err != nil {
+		return err
+	}
 	if err := insertMembers(tx, roomID, event.UserIDs, api.RoleMember, now); err != nil {
 		return err
 	}
@@ -127,11 +131,5 @@ func announceMemberChange(tx *database.Tx, roomID, actorID string, event api.Sys
 
 // subtractIDs returns the distinct elements of ids that are not in excludedIDs, in their order.
 func subtractIDs(ids, excludedIDs []string) []string {
-	var remainingIDs []string
-	for _, id := range ids {
-		if !slices.Contains(excludedIDs, id) && !slices.Contains(remainingIDs, id) {
-			remainingIDs = append(remainingIDs, id)
-		}
-	}
-	return remainingIDs
+	return slices.DeleteFunc(model.DeduplicateIDs(ids), func(id string) bool { return slices.Contains(excludedIDs, id) })
 }

@@ -47,6 +47,15 @@ func removeMember(tx *database.Tx, roomID, actorID, userID string, code api.Syst
 	if err := releaseWork(tx, roomID, userID, now); err != nil {
 		return err
 	}
+	if err := handover.AnnounceInheritedTasks(tx, roomID); err != nil {
+		return err
+	}
+	if code == api.SystemEventCodeMemberRemoved {
+		// The removed member may know the invite code. GetInviteCode creates the next one.
+		if err := tx.Exec("UPDATE rooms SET invite_code = NULL WHERE id = ?", roomID).Error; err != nil {
+			return err
+		}
+	}
 	if err := changelog.AppendMembershipChanges(tx, roomID, userID); err != nil {
 		return err
 	}

@@ -12,6 +12,7 @@ import (
 	"nangan.app/server/internal/apperror"
 	"nangan.app/server/internal/changelog"
 	"nangan.app/server/internal/database"
+	"nangan.app/server/internal/handover"
 	"nangan.app/server/internal/membership"
 	"nangan.app/server/internal/model"
 )
@@ -95,7 +96,13 @@ func ensureAdmin(tx *database.Tx, roomID, actorID string, now time.Time) error {
 func updateRole(
 	tx *database.Tx, member model.Membership, role api.Role, actorID string, code api.SystemEventCode, now time.Time,
 ) error {
+	if err := handover.AnnounceInheritedTasks(tx, member.RoomID); err != nil {
+		return err
+	}
 	if err := tx.Model(&member).Update("role", role).Error; err != nil {
+		return err
+	}
+	if err := handover.AnnounceInheritedTasks(tx, member.RoomID); err != nil {
 		return err
 	}
 	if err := changelog.AppendMembershipChanges(tx, member.RoomID, member.UserID); err != nil {

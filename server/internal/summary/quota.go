@@ -7,7 +7,6 @@ import (
 
 	"nangan.app/server/api"
 	"nangan.app/server/internal/apperror"
-	"nangan.app/server/internal/database"
 	"nangan.app/server/internal/model"
 )
 
@@ -34,9 +33,9 @@ func loadQuota(tx *gorm.DB, userID string, now time.Time) (quota, error) {
 	return quota{remainingCount: max(maxRequestCount-usage.RequestCount, 0), retryAfter: usage.QuotaUntil.Time().Sub(now)}, err
 }
 
-// reserveQuota stores row as a running request, and returns how many requests remain after it.
-func reserveQuota(tx *database.Tx, row *model.Summary, now time.Time) (int, error) {
-	allowance, err := loadQuota(tx.DB, row.RequestedBy, now)
+// requireQuota returns how many requests remain after one more.
+func requireQuota(tx *gorm.DB, userID string, now time.Time) (int, error) {
+	allowance, err := loadQuota(tx, userID, now)
 	if err != nil {
 		return 0, err
 	}
@@ -46,6 +45,5 @@ func reserveQuota(tx *database.Tx, row *model.Summary, now time.Time) (int, erro
 		quotaError.RetryAfter = allowance.retryAfter
 		return 0, quotaError
 	}
-	row.CreatedAt, row.QuotaUntil = model.NewTimestamp(now), model.NewTimestamp(now.Add(reservationLifetime))
-	return allowance.remainingCount - 1, tx.Create(row).Error
+	return allowance.remainingCount - 1, nil
 }

@@ -66,12 +66,16 @@ func (service *Service) Create(ctx context.Context, callerID, roomID string, req
 		if service.client == nil {
 			return apperror.New(apperror.Conflict, api.ErrorCodeSummaryNotConfigured, "NANGAN_SUMMARIZER_URL is not set")
 		}
+		now := service.clock.Now()
+		if remainingCount, err = requireQuota(tx.DB, callerID, now); err != nil {
+			return err
+		}
 		if input, err = loadTranscript(tx.DB, member, request); err != nil {
 			return err
 		}
 		input.describeRange(&row)
-		remainingCount, err = reserveQuota(tx, &row, service.clock.Now())
-		return err
+		row.CreatedAt, row.QuotaUntil = model.NewTimestamp(now), model.NewTimestamp(now.Add(reservationLifetime))
+		return tx.Create(&row).Error
 	})
 	if err != nil {
 		return api.Summary{}, err

@@ -123,3 +123,13 @@ func TestAServerWithoutASummarizerSaysSo(t *testing.T) {
 
 	crew.postSummary().RequireError(http.StatusConflict, api.ErrorCodeSummaryNotConfigured)
 }
+
+func TestAnExhaustedQuotaIsReportedBeforeTheRangeIsRead(t *testing.T) {
+	crew := startFixture(t)
+	for range 10 {
+		crew.postSummary().RequireOK()
+	}
+	crew.Lek.HideMessage(crew.first.ID)
+
+	crew.postSummary().RequireError(http.StatusTooManyRequests, api.ErrorCodeSummaryQuotaExceeded)
+}

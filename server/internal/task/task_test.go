@@ -54,7 +54,15 @@ func TestCachedTasksPlusChangesEqualAFreshFetch(t *testing.T) {
 		func() { pim.HandOver(pim.CreateDirectRoom(lek), "Order cement", lek) },
 		func() { lek.Block(pim) },
 		func() { lek.Request(http.MethodDelete, "/blocks/"+pim.ID, nil).RequireOK() },
+		func() { handoverID = mali.HandOver(crew.RoomID, "Pump", lek) },
+		func() {
+			lek.PostStep(handoverID, api.HandoverStepRequest{Action: api.HandoverActionDecline, Note: "Sick"}).RequireOK()
+		},
 		func() { mali.LeaveRoom(crew.RoomID) },
+		func() { pim.LeaveRoom(crew.RoomID) },
+		func() {
+			lek.Request(http.MethodPost, roomPath+"/members", api.AddMembersRequest{MemberIDs: apptest.ListIDs(mali)}).RequireOK()
+		},
 	}
 	caches := map[*apptest.Client]*api.TaskList{pim: {}, lek: {}, mali: {}}
 

@@ -15,6 +15,8 @@ import (
 const (
 	thaiSaraAa   = '\u0E32'
 	thaiSaraAm   = '\u0E33'
+	thaiSaraE    = '\u0E40'
+	thaiSaraAe   = '\u0E41'
 	thaiNikhahit = '\u0E4D'
 )
 
@@ -71,14 +73,16 @@ func continuesCluster(first, next rune) bool {
 	if isSpace(first) {
 		return isSpace(next)
 	}
-	return next == thaiSaraAm || unicode.IsMark(next)
+	return next == thaiSaraAm || first == thaiSaraE && next == thaiSaraE || unicode.IsMark(next)
 }
 
 func normalizeCluster(characters []rune) string {
 	if isSpace(characters[0]) {
 		return " "
 	}
-	decomposed := []rune(norm.NFKD.String(string(characters)))
+	// Two sara e look the same as one sara ae.
+	text := strings.ReplaceAll(string(characters), string(thaiSaraE)+string(thaiSaraE), string(thaiSaraAe))
+	decomposed := []rune(norm.NFKD.String(text))
 	slices.SortStableFunc(decomposed[1:], func(left, right rune) int { return getMarkRank(left) - getMarkRank(right) })
 	return norm.NFC.String(strings.Map(foldCharacter, string(decomposed)))
 }

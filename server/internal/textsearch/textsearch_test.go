@@ -40,3 +40,7 @@ func TestASnippetMarksWhereItIsCut(t *testing.T) {
 
 	require.Equal(t, "…"+strings.Repeat("a", 20)+"x"+strings.Repeat("b", 80)+"…", snippet.Text)
 }
+
+func TestTwoSaraEEqualSaraAe(t *testing.T) {
+	require.Equal(t, textsearch.Normalize("\u0E41บบ"), textsearch.Normalize("\u0E40\u0E40บบ"))
+}

@@ -78,7 +78,7 @@ func loadViewerConfirmations(tx *gorm.DB, viewerID string, roomIDs []string) (ma
 			SELECT room_id, message_id, received_at, ROW_NUMBER() OVER (
 				PARTITION BY room_id ORDER BY received_at DESC NULLS LAST, message_id DESC) AS recency
 			FROM important_acks AS ack WHERE user_id = ? AND room_id IN ?
-			AND NOT EXISTS (SELECT 1 FROM hidden_messages WHERE message_id = ack.message_id AND user_id = ack.user_id)
+			AND `+model.BuildVisibilityCondition("ack.message_id", "ack.user_id")+`
 		) WHERE received_at IS NULL OR recency <= ? ORDER BY recency`,
 		viewerID, roomIDs, recentConfirmationCount).Scan(&acks).Error
 	confirmationsByRoom := map[string]viewerConfirmations{}

@@ -9,7 +9,6 @@ import (
 
 	"nangan.app/server/api"
 	"nangan.app/server/internal/apperror"
-	"nangan.app/server/internal/changelog"
 	"nangan.app/server/internal/membership"
 	"nangan.app/server/internal/model"
 )
@@ -88,10 +87,7 @@ func (service *Service) readPage(ctx context.Context, callerID, roomID, conditio
 		for index := range page.Messages {
 			userIDs = append(userIDs, listReferencedUserIDs(&page.Messages[index])...)
 		}
-		if page.Users, err = LoadProfiles(tx, userIDs); err != nil {
-			return page, err
-		}
-		page.Seq, err = changelog.GetRoomSeq(tx, roomID)
+		page.Seq, page.Users, err = loadSeqAndProfiles(tx, roomID, userIDs)
 		return page, err
 	})
 }

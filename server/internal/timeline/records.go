@@ -69,7 +69,7 @@ func exportPage(tx *gorm.DB, file *recordcsv.File, page api.RecordPage) error {
 }
 
 func loadRecordPage(tx *gorm.DB, viewerID, roomID string, params api.ListRecordsParams) (page api.RecordPage, err error) {
-	query := tx.Where("room_id = ? AND NOT EXISTS (SELECT 1 FROM hidden_messages WHERE message_id = entity_id AND user_id = ?)", roomID, viewerID)
+	query := tx.Where("room_id = ?", roomID).Where(model.BuildVisibilityCondition("entity_id", "?"), viewerID)
 	if params.Type != nil {
 		query = query.Where("type = ?", *params.Type)
 	}

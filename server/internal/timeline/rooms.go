@@ -26,7 +26,7 @@ type roomRow struct {
 	LastActivityAt   model.Timestamp
 }
 
-const roomRowColumns = `
+var roomRowColumns = `
 	rooms.id, rooms.type, viewer.role, viewer.muted, viewer.last_read_seq,
 	CASE WHEN rooms.type = 'direct' THEN
 		(SELECT user_id FROM memberships WHERE room_id = rooms.id AND user_id <> viewer.user_id)
@@ -39,9 +39,9 @@ const roomRowColumns = `
 	last_message.id AS last_message_id,
 	COALESCE(last_message.created_at, rooms.created_at) AS last_activity_at`
 
-const isVisibleToViewer = "NOT EXISTS (SELECT 1 FROM hidden_messages WHERE message_id = messages.id AND user_id = viewer.user_id)"
+var isVisibleToViewer = model.BuildVisibilityCondition("messages.id", "viewer.user_id")
 
-const roomRowJoins = `
+var roomRowJoins = `
 	JOIN rooms ON rooms.id = viewer.room_id
 	LEFT JOIN messages AS last_message ON last_message.id =
 		(SELECT id FROM messages WHERE room_id = rooms.id AND ` + isVisibleToViewer + ` ORDER BY seq DESC LIMIT 1)`

@@ -47,15 +47,22 @@ func (service *Service) SearchMessages(ctx context.Context, callerID string, par
 	})
 }
 
-// findMatch prefers the text to a file name.
+// findMatch prefers the text to a card's body, and both to a file name.
 func findMatch(found *api.Message, query string) api.MessageMatch {
 	sources := []string{*cmp.Or(found.Text, new(""))}
+	if found.Handover != nil {
+		sources = append(sources, found.Handover.Details)
+	}
+	if found.Approval != nil {
+		sources = append(sources, found.Approval.Description)
+	}
+	textCount := len(sources)
 	for _, attached := range found.Attachments {
 		sources = append(sources, attached.Name)
 	}
 	for index, source := range sources {
 		if snippet, isFound := textsearch.FindSnippet(source, textsearch.Normalize(source), query); isFound {
-			return api.MessageMatch{Snippet: snippet, IsFileName: index > 0}
+			return api.MessageMatch{Snippet: snippet, IsFileName: index >= textCount}
 		}
 	}
 	return api.MessageMatch{}

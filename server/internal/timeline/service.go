@@ -64,10 +64,7 @@ func (service *Service) ListMembers(ctx context.Context, callerID, roomID string
 			list.Members = append(list.Members, member.ToMember())
 			userIDs = append(userIDs, member.UserID)
 		}
-		if list.Users, err = LoadProfiles(tx, userIDs); err != nil {
-			return list, err
-		}
-		list.Seq, err = changelog.GetRoomSeq(tx, roomID)
+		list.Seq, list.Users, err = loadSeqAndProfiles(tx, roomID, userIDs)
 		return list, err
 	})
 }
@@ -81,6 +78,15 @@ func (service *Service) GetMessage(ctx context.Context, messageID string) (api.M
 		}
 		return *messages[messageID], nil
 	})
+}
+
+// PresentMessage is GetMessage for a row that the caller holds. Plain text needs no query.
+func (service *Service) PresentMessage(ctx context.Context, row model.Message) (api.Message, error) {
+	messages, err := presentMessages(service.db.Reader(ctx), []model.Message{row})
+	if err != nil {
+		return api.Message{}, err
+	}
+	return messages[0], nil
 }
 
 // ListRoomChanges returns one page of the room's changes after afterSeq.
