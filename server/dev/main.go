@@ -11,6 +11,7 @@ import (
 	"net"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"syscall"
 
 	"github.com/caarlos0/env/v11"
@@ -24,6 +25,9 @@ import (
 	"nangan.app/server/internal/config"
 )
 
+// gcPercent makes seeding, which each end-to-end test repeats, collect its small heap less often.
+const gcPercent = 400
+
 //go:embed accounts.json
 var accountsJSON []byte
 
@@ -32,6 +36,7 @@ func main() {
 	dataDirectory := flag.String("data-dir", "data", "data directory; seeded when it has no database")
 	desktopDirectory := flag.String("desktop-dir", "", "built computer client to serve at /app/")
 	flag.Parse()
+	debug.SetGCPercent(gcPercent)
 
 	logger := slog.New(slog.NewTextHandler(os.Stderr, nil))
 	if err := listenAndServe(*address, *dataDirectory, *desktopDirectory, logger); err != nil {
