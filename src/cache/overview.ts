@@ -82,11 +82,10 @@ export function applyUserChange(overview: Overview, change: UserChange): Overvie
 }
 
 function addMessage(room: Room, message: Message, viewerId: string): Room {
-  const { senderId, kind, deletedForAll, mentions = [] } = message;
+  const { senderId, kind, deletedForAll, forwarded, mentions = [] } = message;
   const isUnread = senderId !== viewerId && kind !== 'system' && !deletedForAll;
-  const mentionsViewer = mentions.some(
-    ({ userId }) => userId === viewerId || userId === 'everyone'
-  );
+  const mentionsViewer =
+    !forwarded && mentions.some(({ userId }) => userId === viewerId || userId === 'everyone');
   return {
     ...room,
     lastMessage: message,
@@ -111,6 +110,18 @@ export function applyRoomChange(room: Room, change: RoomChange, viewerId: string
         lastMessage: room.lastMessage && applyMessageUpdate(room.lastMessage, change),
       };
   }
+}
+
+/** A message that the user hid is missing from `unconfirmedMessageIds`, but keeps its task. */
+export function awaitsConfirmation(overview: Overview, roomId: string, messageId: string): boolean {
+  const { rooms, tasks = [] } = overview;
+  return (
+    Boolean(rooms[roomId]?.unconfirmedMessageIds?.includes(messageId)) ||
+    tasks.some(
+      ({ type, group, message }) =>
+        type === 'important' && group === 'for_me' && message.id === messageId
+    )
+  );
 }
 
 /** Returns the rooms with the most recent activity first. */

@@ -1,4 +1,5 @@
 import type { Api } from '../api/api';
+import { awaitsConfirmation } from '../cache/overview';
 import type { AttachmentFields } from '../transfers/uploader';
 import type {
   OutboxEntry,
@@ -90,7 +91,8 @@ async function sendConfirmation(
   { api, cache, sync }: SendContext
 ) {
   await api.messages.confirm(messageId, { confirmedAt });
-  if (cache.getRoom(roomId)?.unconfirmedMessageIds?.includes(messageId)) {
+  const overview = cache.getOverview();
+  if (overview && awaitsConfirmation(overview, roomId, messageId)) {
     await sync.pullUserChanges();
   }
 }

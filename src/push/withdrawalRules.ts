@@ -1,4 +1,4 @@
-import type { Room } from '../api/types';
+import { awaitsConfirmation, type Overview } from '../cache/overview';
 import type { NotificationTarget } from '../native/notifications';
 import type { OutboxEntry } from '../outbox/entries';
 
@@ -32,9 +32,10 @@ export function getQueuedWithdrawals(entries: OutboxEntry[]): Withdrawal[] {
   return entries.filter(entry => entry.kind === 'readMarker' || entry.kind === 'confirmation');
 }
 
-/** Reports whether a freshly fetched `room` shows `target` to be read, confirmed or deleted. */
-export function isObsolete(target: NotificationTarget, room: Room | undefined): boolean {
-  if (!room) {
+/** Reports whether a freshly fetched `overview` shows `target` to be read, confirmed or deleted. */
+export function isObsolete(target: NotificationTarget, overview: Overview | undefined): boolean {
+  const room = overview?.rooms[target.roomId];
+  if (!overview || !room) {
     return true;
   }
   if (room.seq < target.seq) {
@@ -44,7 +45,7 @@ export function isObsolete(target: NotificationTarget, room: Room | undefined): 
     return true;
   }
   if (asksForConfirmation(target)) {
-    return !room.unconfirmedMessageIds?.some(id => id === target.messageId);
+    return !target.messageId || !awaitsConfirmation(overview, room.id, target.messageId);
   }
   return endsWhenRead(target) && (target.seq <= room.lastReadSeq || room.unreadCount === 0);
 }

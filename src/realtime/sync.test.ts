@@ -224,3 +224,18 @@ test('profiles are fetched again when the user was removed and added back', asyn
 
   expect(cache.getProfiles().u2?.displayName).toBe('Renamed');
 });
+
+test.each([
+  { forwarded: false, expected: true },
+  { forwarded: true, expected: false },
+])(
+  'a mention with forwarded=$forwarded sets hasUnreadMention to $expected',
+  async ({ forwarded, expected }) => {
+    const { backend, cache } = await startApp();
+    const mentions = [{ userId: 'me', start: 0, length: 3 }];
+
+    backend.emit(backend.data.addMessage('r1', { senderId: 'u2', forwarded, mentions }));
+
+    expect(cache.getRoom('r1')?.hasUnreadMention).toBe(expected);
+  }
+);

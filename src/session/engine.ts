@@ -53,7 +53,7 @@ export function createEngine(
     onMessageDeleted: removeDeletedContent,
     onRoomRemoved: roomId => void notifier.withdrawMatching(target => target.roomId === roomId),
     onResynced: () =>
-      void notifier.withdrawMatching(target => isObsolete(target, cache.getRoom(target.roomId))),
+      void notifier.withdrawMatching(target => isObsolete(target, cache.getOverview())),
   });
   const transfers = startTransfers(dependencies, api, token);
   const shareReceiver = startShareReceiver(nativeModules.shareIntake, store, transfers);
