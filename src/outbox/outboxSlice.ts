@@ -32,7 +32,11 @@ export const outboxSlice = createSlice({
   name: 'outbox',
   initialState: [] as OutboxEntry[],
   reducers: {
-    outboxRestored: (_entries, action: PayloadAction<OutboxEntry[]>) => action.payload,
+    /** Entries can be queued between a failed read of the stored outbox and its retry. */
+    outboxRestored: (entries, { payload: storedEntries }: PayloadAction<OutboxEntry[]>) => [
+      ...storedEntries,
+      ...entries,
+    ],
     entryQueued(entries, { payload: entry }: PayloadAction<OutboxEntry>) {
       const keptEntries = replacesEarlierEntries(entry)
         ? entries.filter(other => getQueueKey(other) !== getQueueKey(entry))

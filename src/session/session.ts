@@ -3,6 +3,7 @@ import { ApiError, isTransientError } from '../api/errors';
 import type { Schemas, User } from '../api/types';
 import { queueLanguage } from '../outbox/outboxSlice';
 import { storageAccessed } from '../state/deviceSlice';
+import { preferencesChanged } from '../state/preferencesSlice';
 import { accountDataCleared, sessionRevoked, sessionStarted } from '../state/sessionSlice';
 import { createEngine, type Engine, type EngineDependencies } from './engine';
 
@@ -67,6 +68,8 @@ export function createSession(dependencies: EngineDependencies) {
 
   async function startSession({ token, user }: Schemas['Session']) {
     stopEngine();
+    // This repeats a failed read of the stored user, who owns the outbox.
+    await persistence.flush();
     if (store.getState().session.user?.id !== user.id) {
       await clearAccountData();
     }
@@ -97,15 +100,22 @@ export function createSession(dependencies: EngineDependencies) {
         return;
       }
       const { user } = store.getState().session;
+      const isUserUnreadable = store.getState().device.failedStorageKeys.includes('user');
       if (token && user) {
         startEngine(token, user);
-      } else if (token || user) {
+      } else if ((token || user) && !isUserUnreadable) {
         // For example, the iOS keychain outlives an uninstall.
         await clearAccountData();
       }
     },
 
     startSession,
+
+    /** A linked computer adopts the account's language, which the phone's notifications use. */
+    async startLinkedSession(session: Schemas['Session']) {
+      store.dispatch(preferencesChanged({ language: session.user.language }));
+      await startSession(session);
+    },
 
     async signUp(credentials: Credentials) {
       const { language } = store.getState().preferences;

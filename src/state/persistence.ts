@@ -15,7 +15,7 @@ import { createStoredValue, type StoredValueDefinition } from './storedValue';
 
 interface StateDefinition<Value> extends Pick<
   StoredValueDefinition<Value>,
-  'key' | 'formatVersion' | 'writeDelayMs'
+  'key' | 'formatVersion' | 'writeDelayMs' | 'retriesFailedRead'
 > {
   select(state: RootState): Value | undefined;
   createRestoreAction(value: Value): UnknownAction;
@@ -66,6 +66,7 @@ export function createPersistence(storage: KeyValueStorage, store: AppStore, cac
     key: 'user',
     formatVersion: 1,
     writeDelayMs: 0,
+    retriesFailedRead: true,
     select: state => state.session.user ?? undefined,
     createRestoreAction: userRestored,
   });
@@ -88,6 +89,7 @@ export function createPersistence(storage: KeyValueStorage, store: AppStore, cac
     key: 'outbox',
     formatVersion: 1,
     writeDelayMs: 0,
+    retriesFailedRead: true,
     select: state => state.outbox,
     createRestoreAction: outboxRestored,
   });
@@ -126,7 +128,7 @@ export function createPersistence(storage: KeyValueStorage, store: AppStore, cac
     /** Writes every part of the account's data, changed or not. */
     rewriteAccountData() {
       [user, drafts, formDrafts, outbox, pushHistory, storedCache].forEach(value =>
-        value.scheduleWrite()
+        value.scheduleOverwrite()
       );
       return flush();
     },

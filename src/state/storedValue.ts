@@ -8,6 +8,11 @@ export interface StoredValueDefinition<Value> {
   formatVersion: number;
   /** How long changes are collected before one write. */
   writeDelayMs: number;
+  /**
+   * After a failed read, each `flush` repeats the read and writes only once it succeeds.
+   * `restoreValue` must then merge with the current value.
+   */
+  retriesFailedRead?: boolean;
   /** Returns the value to store, or undefined to remove it. */
   getValue(): Value | undefined;
   restoreValue(value: Value): void;
@@ -16,6 +21,8 @@ export interface StoredValueDefinition<Value> {
 export interface StoredValue {
   restore(): Promise<void>;
   scheduleWrite(): void;
+  /** Schedules a write that also replaces a stored value that could not be read. */
+  scheduleOverwrite(): void;
   /** Writes any pending change now. A failure goes to `onAccess` and does not reject. */
   flush(): Promise<void>;
   /** Cancels the scheduled write. */
@@ -24,9 +31,12 @@ export interface StoredValue {
 
 export function createStoredValue<Value>(
   storage: KeyValueStorage,
-  { key, formatVersion, writeDelayMs, getValue, restoreValue }: StoredValueDefinition<Value>,
+  definition: StoredValueDefinition<Value>,
   onAccess: (result: { key: string; hasFailed: boolean }) => void
 ): StoredValue {
+  const { key, formatVersion, writeDelayMs, retriesFailedRead, getValue, restoreValue } =
+    definition;
+  let isReadPending = true;
   let isDirty = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -35,9 +45,30 @@ export function createStoredValue<Value>(
     timer = undefined;
   }
 
+  async function restore() {
+    try {
+      const text = await readChunked(storage, key);
+      const stored = text && (JSON.parse(text) as { formatVersion: number; value: Value });
+      if (isReadPending && stored && stored.formatVersion === formatVersion) {
+        restoreValue(stored.value);
+      }
+      isReadPending = false;
+      onAccess({ key, hasFailed: false });
+    } catch (error) {
+      // Corrupt JSON fails on every read, and would block writes forever.
+      if (!retriesFailedRead || error instanceof SyntaxError) {
+        isReadPending = false;
+      }
+      onAccess({ key, hasFailed: true });
+    }
+  }
+
   const flush = coalesceRuns(async () => {
     stop();
-    if (!isDirty) {
+    if (isReadPending) {
+      await restore();
+    }
+    if (isReadPending || !isDirty) {
       return;
     }
     isDirty = false;
@@ -53,27 +84,23 @@ export function createStoredValue<Value>(
     }
   });
 
+  function scheduleWrite() {
+    isDirty = true;
+    if (writeDelayMs === 0) {
+      void flush();
+    } else {
+      timer ??= setTimeout(() => void flush(), writeDelayMs);
+    }
+  }
+
   return {
     flush,
     stop,
-    async restore() {
-      try {
-        const text = await readChunked(storage, key);
-        const stored = text && (JSON.parse(text) as { formatVersion: number; value: Value });
-        if (stored && stored.formatVersion === formatVersion) {
-          restoreValue(stored.value);
-        }
-      } catch {
-        onAccess({ key, hasFailed: true });
-      }
-    },
-    scheduleWrite() {
-      isDirty = true;
-      if (writeDelayMs === 0) {
-        void flush();
-      } else {
-        timer ??= setTimeout(() => void flush(), writeDelayMs);
-      }
+    restore,
+    scheduleWrite,
+    scheduleOverwrite() {
+      isReadPending = false;
+      scheduleWrite();
     },
   };
 }
