@@ -117,8 +117,11 @@ export type OutboxEntry =
 
 /** Entries of one queue are sent in order, one at a time. Queues do not wait for each other. */
 export function getQueueKey(entry: OutboxEntry): string {
-  if (entry.kind === 'reaction' || entry.kind === 'edit') {
+  if (entry.kind === 'reaction' || entry.kind === 'edit' || entry.kind === 'handoverStep') {
     return `${entry.kind}/${entry.messageId}`;
+  }
+  if (entry.kind === 'tick') {
+    return `${entry.kind}/${entry.itemId}`;
   }
   const prefix = entry.kind === 'message' && entry.files?.length ? 'upload' : entry.kind;
   return 'roomId' in entry ? `${prefix}/${entry.roomId}` : prefix;

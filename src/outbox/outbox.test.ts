@@ -3,7 +3,8 @@ import { createApiError, createRoom } from '../../dev/testing/fixtures';
 import { startTestApp } from '../../dev/testing/startTestApp';
 import type { StubRequest } from '../../dev/testing/stubRouter';
 import { REQUEST_TIMEOUT_MS } from '../api/client';
-import { entryRetried, queueLanguage, queueMessage } from './outboxSlice';
+import { createStepEntry, createTickEntry } from '../work/workEntries';
+import { entryQueued, entryRetried, queueLanguage, queueMessage } from './outboxSlice';
 
 const SEND_ROUTE = 'POST /rooms/{roomId}/messages';
 
@@ -185,4 +186,26 @@ test('a refused message of a room that the user left is dropped at the next star
   await app.restart();
 
   expect(app.services.store.getState().outbox).toEqual([]);
+});
+
+const STEP_FIELDS = { roomId: 'r1', title: 'Pump', action: 'accept' } as const;
+const TICK_FIELDS = { roomId: 'r1', title: 'Scaffold', runId: 'run-1', done: true };
+
+test.each([
+  {
+    route: 'POST /handovers/{messageId}/steps',
+    entries: ['m1', 'm2'].map(messageId => createStepEntry({ ...STEP_FIELDS, messageId })),
+  },
+  {
+    route: 'PUT /checklist-items/{itemId}/tick',
+    entries: ['item-1', 'item-2'].map(itemId => createTickEntry({ ...TICK_FIELDS, itemId })),
+  },
+] as const)('a stalled $route does not hold back another target', async ({ route, entries }) => {
+  const { app } = await startApp();
+  app.backend.setRoute(route, () => createDeferred().promise);
+
+  entries.forEach(entry => app.services.store.dispatch(entryQueued(entry)));
+  await advanceTime();
+
+  expect(app.backend.getRequests(route)).toHaveLength(2);
 });
