@@ -74,3 +74,16 @@ test('a refresh shows a new link', async () => {
 
   expect(result.current.url).toBe('link-2');
 });
+
+test('the computer adopts the language of the account instead of changing it', async () => {
+  const { backend, services } = await renderSignIn();
+
+  backend.setRoute(POLL_ROUTE, () => ({
+    state: 'approved',
+    session: { token: 'new', user: { ...CURRENT_USER, language: 'th' } },
+  }));
+  await act(() => advanceTime(1000));
+
+  expect(services.store.getState().preferences.language).toBe('th');
+  expect(backend.getRequests('PATCH /me')).toEqual([]);
+});

@@ -67,7 +67,7 @@ export function useDesktopSignIn(): LinkState & { refresh(): void } {
       updateState({ url: link.url, expiresAtMs });
       const collected = await waitForSession(session.desktopLinks, link, expiresAtMs, signal);
       if (collected) {
-        await session.startSession(collected);
+        await session.startLinkedSession(collected);
       } else {
         updateState({ isExpired: true });
       }
