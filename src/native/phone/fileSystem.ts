@@ -33,6 +33,11 @@ export function toFileUri(absolutePath: string): string {
   return `file://${absolutePath.split('/').map(encodeURIComponent).join('/')}`;
 }
 
+/** react-native-fs reads `content://` URIs, but does not percent-decode `file://` ones. */
+export function toSourcePath(uri: string): string {
+  return uri.startsWith('file://') ? decodeURIComponent(uri.slice('file://'.length)) : uri;
+}
+
 export async function removeIfPresent(absolutePath: string): Promise<void> {
   if (await exists(absolutePath)) {
     await unlink(absolutePath);

@@ -22,12 +22,8 @@ import {
   replaceFile,
   throwFileError,
   toFileUri,
+  toSourcePath,
 } from './fileSystem';
-
-/** react-native-fs reads `content://` URIs, but does not percent-decode `file://` ones. */
-function toSourcePath(uri: string): string {
-  return uri.startsWith('file://') ? decodeURIComponent(uri.slice('file://'.length)) : uri;
-}
 
 async function getInfo(path: FilePath): Promise<FileInfo | null> {
   const absolutePath = getAbsolutePath(path);

@@ -1,16 +1,27 @@
-import { pick } from '@react-native-documents/picker';
-import { launchImageLibrary, type ImagePickerResponse } from 'react-native-image-picker';
+import { keepLocalCopy, pick, type DocumentPickerResponse } from '@react-native-documents/picker';
+import {
+  launchCamera,
+  launchImageLibrary,
+  type ImagePickerResponse,
+} from 'react-native-image-picker';
 
 import { mediaPicker } from './mediaPicker';
 import NativeMedia from './specs/NativeMedia';
 
 jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
+  keepLocalCopy: jest.fn(),
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
   isErrorWithCode: (error: object) => 'code' in error,
 }));
-jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
-jest.mock('./interruptedCapture', () => ({}));
+jest.mock('react-native-image-picker', () => ({
+  launchCamera: jest.fn(),
+  launchImageLibrary: jest.fn(),
+}));
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  stat: async (path: string) => ({ size: path === '/caches/file' ? 42 : 0 }),
+}));
+jest.mock('./interruptedCapture', () => ({ trackCapture: (capture: () => unknown) => capture() }));
 jest.mock('./specs/NativeMedia', () => ({ convertPhoto: jest.fn(), extractPoster: jest.fn() }));
 
 const jpeg = { uri: 'file:///converted.jpg', bytes: 10, width: 1536, height: 2048 };
@@ -63,4 +74,41 @@ test('returns nothing for a cancelled file picker', async () => {
   jest.mocked(pick).mockRejectedValue({ code: 'OPERATION_CANCELED' });
 
   expect(await mediaPicker.pickFiles()).toEqual([]);
+});
+
+test('limits the duration and quality of a recording', async () => {
+  jest.mocked(launchCamera).mockResolvedValue({ didCancel: true });
+
+  await mediaPicker.capture('video');
+
+  expect(launchCamera).toHaveBeenCalledWith({
+    mediaType: 'video',
+    durationLimit: 180,
+    videoQuality: 'medium',
+  });
+});
+
+describe('a document without a size', () => {
+  const sourceUri = 'content://drive/1';
+
+  beforeEach(() => {
+    const document = { uri: sourceUri, name: 'plan.pdf', size: null } as DocumentPickerResponse;
+    jest.mocked(pick).mockResolvedValue([document]);
+  });
+
+  test('is measured from a local copy', async () => {
+    const localUri = 'file:///caches/file';
+    jest.mocked(keepLocalCopy).mockResolvedValue([{ status: 'success', sourceUri, localUri }]);
+
+    expect(await mediaPicker.pickFiles()).toMatchObject([
+      { uri: localUri, name: 'plan.pdf', bytes: 42 },
+    ]);
+  });
+
+  test('rejects when the copy fails', async () => {
+    const copyError = 'provider is offline';
+    jest.mocked(keepLocalCopy).mockResolvedValue([{ status: 'error', sourceUri, copyError }]);
+
+    await expect(mediaPicker.pickFiles()).rejects.toThrow(copyError);
+  });
 });

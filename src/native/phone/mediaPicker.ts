@@ -1,4 +1,11 @@
-import { errorCodes, isErrorWithCode, pick } from '@react-native-documents/picker';
+import { stat } from '@dr.pogodin/react-native-fs';
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  type DocumentPickerResponse,
+} from '@react-native-documents/picker';
 import {
   launchCamera,
   launchImageLibrary,
@@ -6,12 +13,17 @@ import {
   type ImagePickerResponse,
 } from 'react-native-image-picker';
 
+import { LIMITS } from '../../api/limits';
 import { getJpegName, type MediaPicker, type PickedFile } from '../mediaPicker';
+import { toSourcePath } from './fileSystem';
 import { takeInterruptedPhoto, trackCapture } from './interruptedCapture';
 import NativeMedia from './specs/NativeMedia';
 
 const DEFAULT_MIME = 'application/octet-stream';
 const DEFAULT_NAME = 'file';
+
+/** The default quality, 'high', can exceed `fileMaxBytes`. Android treats 'medium' as 'low'. */
+const VIDEO_OPTIONS = { durationLimit: LIMITS.videoMaxSeconds, videoQuality: 'medium' } as const;
 
 /** The picker's own resizing keeps PNG and other formats, so NativeMedia converts instead. */
 async function prepareAsset(asset: Asset): Promise<PickedFile> {
@@ -48,9 +60,26 @@ async function prepareAssets(response: ImagePickerResponse, maxCount: number) {
   return pickedFiles;
 }
 
+/** A provider can report no size, in which case a local copy is measured. */
+async function prepareDocument(document: DocumentPickerResponse): Promise<PickedFile> {
+  const { uri, name, type, size } = document;
+  const file = { kind: 'file', name: name ?? DEFAULT_NAME, mime: type ?? DEFAULT_MIME } as const;
+  if (size !== null) {
+    return { ...file, uri, bytes: size };
+  }
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName: DEFAULT_NAME }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    throw new Error(`document ${file.name} could not be copied: ${copy.copyError}`);
+  }
+  return { ...file, uri: copy.localUri, bytes: (await stat(toSourcePath(copy.localUri))).size };
+}
+
 export const mediaPicker: MediaPicker = {
   capture: mediaType =>
-    trackCapture(async () => prepareAssets(await launchCamera({ mediaType }), 1)),
+    trackCapture(async () => prepareAssets(await launchCamera({ mediaType, ...VIDEO_OPTIONS }), 1)),
   async recoverCapture() {
     const photo = await takeInterruptedPhoto();
     return photo ? [await prepareAsset(photo)] : [];
@@ -67,13 +96,7 @@ export const mediaPicker: MediaPicker = {
   async pickFiles() {
     try {
       const documents = await pick({ mode: 'import', allowMultiSelection: true });
-      return documents.map(({ uri, name, type, size }) => ({
-        kind: 'file',
-        uri,
-        name: name ?? DEFAULT_NAME,
-        mime: type ?? DEFAULT_MIME,
-        bytes: size ?? 0,
-      }));
+      return await Promise.all(documents.map(prepareDocument));
     } catch (error) {
       if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
         return [];
