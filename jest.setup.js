@@ -1,3 +1,4 @@
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest')
 );
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./dev/testing/MockModal'));

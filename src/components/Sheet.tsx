@@ -7,7 +7,7 @@ import {
   type ComponentRef,
   type ReactNode,
 } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import RawBottomSheet from 'react-native-raw-bottom-sheet';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -66,6 +66,8 @@ function OpenSheet({ onClose, title, footer, children }: Omit<SheetProps, 'visib
     pendingAction?.();
   }
 
+  // iOS presents no picker or dialog until the sheet's modal is dismissed, which only it reports.
+  const awaitsDismissal = Platform.OS === 'ios';
   return (
     <RawBottomSheet
       ref={sheetRef}
@@ -74,8 +76,12 @@ function OpenSheet({ onClose, title, footer, children }: Omit<SheetProps, 'visib
       closeOnPressBack
       openDuration={isMotionReduced ? 0 : durationsMs.normal}
       closeDuration={isMotionReduced ? 0 : durationsMs.fast}
-      onClose={handleClosed}
-      customModalProps={{ statusBarTranslucent: true, navigationBarTranslucent: true }}
+      onClose={awaitsDismissal ? undefined : handleClosed}
+      customModalProps={{
+        statusBarTranslucent: true,
+        navigationBarTranslucent: true,
+        onDismiss: awaitsDismissal ? handleClosed : undefined,
+      }}
       customStyles={{
         wrapper: styles.backdrop,
         container: styles.sheet,
