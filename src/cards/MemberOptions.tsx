@@ -11,6 +11,7 @@ import { ListSkeleton } from '../components/ListSkeleton';
 import { SearchField } from '../components/SearchField';
 import { useCloseSheet } from '../components/Sheet';
 import { Text } from '../components/Text';
+import { sortByName } from '../contacts/nameOrder';
 import { filterByName } from '../contacts/nameSearch';
 import { PERSON_AVATAR_SIZE, PersonRow } from '../contacts/PersonRow';
 import { useMembers } from '../rooms/useRooms';
@@ -36,7 +37,7 @@ export function MemberOptions({
   excludedId,
   onSelect,
 }: MemberOptionsProps) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const closeSheet = useCloseSheet();
   const { currentUserId, getName } = useUserNames();
   const { data: members, error, refetch } = useMembers(roomId);
@@ -56,9 +57,8 @@ export function MemberOptions({
 
   const userIds = members
     .map(({ userId }) => userId)
-    .filter(userId => userId !== currentUserId && userId !== excludedId)
-    .sort((first, second) => getName(first).localeCompare(getName(second)));
-  const matchingIds = filterByName(userIds, query, getName);
+    .filter(userId => userId !== currentUserId && userId !== excludedId);
+  const matchingIds = filterByName(sortByName(userIds, i18n.language, getName), query, getName);
   const isSearchable = userIds.length >= SEARCH_MIN_MEMBER_COUNT;
   return (
     // A constant minimum height keeps the search field and its first results above the keyboard.

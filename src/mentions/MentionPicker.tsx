@@ -8,6 +8,7 @@ import { useUserNames } from '../chat/useUserNames';
 import { Icon } from '../components/Icon';
 import { ListRow } from '../components/ListRow';
 import { Skeleton } from '../components/Skeleton';
+import { sortByName } from '../contacts/nameOrder';
 import { filterByName } from '../contacts/nameSearch';
 import { PersonRow } from '../contacts/PersonRow';
 import { getErrorMessage } from '../i18n/errors';
@@ -40,10 +41,12 @@ export function MentionPicker({ room, query, onSelect }: MentionPickerProps) {
 
   const people = (members ?? [])
     .filter(member => member.userId !== currentUserId)
-    .map(({ userId }) => ({ userId, name: getName(userId) }))
-    .sort((first, second) => first.name.localeCompare(second.name, i18n.language));
+    .map(({ userId }) => ({ userId, name: getName(userId) }));
   const candidates = filterByName(
-    [{ userId: EVERYONE, name: t('mentions.everyone') }, ...people],
+    [
+      { userId: EVERYONE, name: t('mentions.everyone') },
+      ...sortByName(people, i18n.language, ({ name }) => name),
+    ],
     query,
     ({ userId, name }) => (userId === EVERYONE ? `${name} ${EVERYONE}` : name)
   );
