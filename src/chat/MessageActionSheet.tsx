@@ -20,6 +20,7 @@ import { ReactionPicker } from '../reactions/ReactionPicker';
 import { canReactToMessage } from '../rooms/messageRules';
 import { useCurrentUser } from '../session/useSession';
 import { createThemedStyles, spacing } from '../theme';
+import { useProfile } from '../users/useProfiles';
 import { listMessageActions, type MessageAction } from './messageActions';
 import { MessageActionTile } from './MessageActionTile';
 import { MessageExcerpt } from './MessageExcerpt';
@@ -59,8 +60,9 @@ export function MessageActionSheet({
   const styles = useStyles();
   const { t } = useTranslation();
   const currentUserId = useCurrentUser().id;
+  const peer = useProfile(room.peerId);
   const { commands, confirmationDialog, safetySheet } = useMessageCommands(room, composerCommands);
-  const actions = message ? listMessageActions(message, room, currentUserId) : [];
+  const actions = message ? listMessageActions(message, room, currentUserId, peer) : [];
   const tileActions = actions.filter(action => TILE_ACTIONS.includes(action));
   const rowActions = actions.filter(action => !TILE_ACTIONS.includes(action));
 

@@ -1,4 +1,9 @@
-import { createAttachment, createMessage, createRoom } from '../../dev/testing/fixtures';
+import {
+  createAttachment,
+  createMessage,
+  createProfile,
+  createRoom,
+} from '../../dev/testing/fixtures';
 import { createMessagePreview } from '../cache/messagePreview';
 import { listMessageActions } from './messageActions';
 
@@ -48,6 +53,15 @@ test('the pinned message offers Unpin', () => {
 
 test('a message that nobody could confirm cannot be marked', () => {
   expect(listMessageActions(message, createRoom({ type: 'direct' }), 'me')).not.toContain(
+    'markImportant'
+  );
+});
+
+test('a message to a deleted account cannot be marked', () => {
+  const room = createRoom({ type: 'direct', memberCount: 2 });
+  const peer = createProfile({ deleted: true });
+
+  expect(listMessageActions(createMessage({ senderId: 'me' }), room, 'me', peer)).not.toContain(
     'markImportant'
   );
 });

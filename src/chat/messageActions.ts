@@ -1,4 +1,4 @@
-import type { Attachment, Message, Room } from '../api/types';
+import type { Attachment, Message, Profile, Room } from '../api/types';
 import { canEditMessage, canForwardMessage } from '../rooms/messageRules';
 
 export type MessageAction =
@@ -23,12 +23,17 @@ export function listPhotos({ attachments = [] }: Message): Attachment[] {
   return attachments.filter(({ kind }) => kind === 'image');
 }
 
-/** Returns what the user may do with `message`, in the order of the sheet. */
-export function listMessageActions(message: Message, room: Room, userId: string): MessageAction[] {
+/** Returns what the user may do with `message`, in the order of the sheet. `peer` is a direct room's other user. */
+export function listMessageActions(
+  message: Message,
+  room: Room,
+  userId: string,
+  peer?: Profile
+): MessageAction[] {
   if (message.deletedForAll) return ['deleteForMe'];
   const isOwn = message.senderId === userId;
   // The sender and the marker are not recipients, so someone else must be in the room.
-  const hasRecipients = room.memberCount > (isOwn ? 1 : 2);
+  const hasRecipients = !peer?.deleted && room.memberCount > (isOwn ? 1 : 2);
   const canMark = hasRecipients && canManageImportance(message, room, userId);
   const actions: (MessageAction | false)[] = [
     'reply',

@@ -13,6 +13,7 @@ import { Sheet, SheetAction } from '../components/Sheet';
 import { Text } from '../components/Text';
 import { PhotoSourceActions } from '../media/PhotoSourceActions';
 import { useMediaPicker } from '../media/useMediaPicker';
+import { useCurrentUser } from '../session/useSession';
 import { spacing } from '../theme';
 import { useDeleteChecklistItem, useTickItem, type ChecklistRow } from '../work/useChecklist';
 
@@ -37,6 +38,7 @@ export function ChecklistItemSheet({
 }: ChecklistItemSheetProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const currentUserId = useCurrentUser().id;
   const showError = useErrorToast();
   const tickItem = useTickItem(roomId);
   const deleteItem = useDeleteChecklistItem(roomId);
@@ -50,6 +52,7 @@ export function ChecklistItemSheet({
   });
   const index = items.findIndex(({ id }) => id === itemId);
   const item = items[index];
+  const canChangePhoto = !item?.photo || item.doneBy === currentUserId;
 
   function confirmPhotoRemoval({ id, text }: ChecklistRow) {
     requestConfirmation({
@@ -80,8 +83,14 @@ export function ChecklistItemSheet({
               {t('checklist.item.photoTicks')}
             </Text>
           )}
-          <PhotoSourceActions onPick={pickMedia} />
-          {(item.photo ?? item.queuedPhoto) && (
+          {canChangePhoto ? (
+            <PhotoSourceActions onPick={pickMedia} />
+          ) : (
+            <Text variant="secondary" color="textMuted" style={styles.hint}>
+              {t('checklist.item.photoLocked')}
+            </Text>
+          )}
+          {canChangePhoto && (item.photo ?? item.queuedPhoto) && (
             <SheetAction
               icon={ImageOff}
               title={t('media.photo.remove')}

@@ -8,6 +8,7 @@ import { useConfirmation } from '../chat/useConfirmation';
 import { useUserNames } from '../chat/useUserNames';
 import { SheetAction } from '../components/Sheet';
 import { ProfileSheet } from '../contacts/ProfileSheet';
+import { useClearInvite } from '../rooms/useInvite';
 import { useRemoveMember, useSetMemberRole } from '../rooms/useRoomMutations';
 import { canManageGroup } from './membership';
 
@@ -28,10 +29,11 @@ export function MemberSheet({ room, member, onClose }: MemberSheetProps) {
   const { getName } = useUserNames();
   const setMemberRole = useSetMemberRole(room.id);
   const removeMember = useRemoveMember(room.id);
+  const clearInvite = useClearInvite(room.id);
   const { requestConfirmation, confirmationDialog } = useConfirmation();
 
   function runAction(action: MemberAction, userId: string) {
-    if (action === 'remove') return removeMember.mutateAsync(userId);
+    if (action === 'remove') return removeMember.mutateAsync(userId).then(clearInvite);
     return setMemberRole.mutateAsync({ userId, role: action === 'promote' ? 'admin' : 'member' });
   }
 

@@ -14,6 +14,7 @@ import { Sheet } from '../components/Sheet';
 import { useNativeModules } from '../native/NativeModulesContext';
 import { getHandoverActions } from '../work/handovers';
 import { useAddHandoverStep } from '../work/useHandover';
+import { useCanManageHandover } from './useCanManageHandover';
 
 /** From left to right. */
 const ACTION_ORDER: HandoverAction[] = ['cancel', 'decline', 'reassign', 'accept', 'complete'];
@@ -33,6 +34,7 @@ export function HandoverActions({
   const { haptics } = useNativeModules();
   const { currentUserId, getName } = useUserNames();
   const showError = useErrorToast();
+  const canManage = useCanManageHandover(roomId, senderId);
   const addition = useAddHandoverStep();
   const { requestConfirmation, confirmationDialog } = useConfirmation();
   const [isChoosingAssignee, setIsChoosingAssignee] = useState(false);
@@ -73,7 +75,7 @@ export function HandoverActions({
     return isNextStep ? 'primary' : 'secondary';
   }
 
-  const allowedActions = getHandoverActions(handover, senderId, currentUserId);
+  const allowedActions = getHandoverActions(handover, currentUserId, canManage);
   const actions = ACTION_ORDER.filter(action => allowedActions.includes(action)).map(action => ({
     label: t(`handovers.actions.${action}`),
     variant: getVariant(action),

@@ -24,6 +24,12 @@ export function useResetInvite(roomId: string): Mutation<void, void> {
   });
 }
 
+/** Returns a function that drops the cached code, after a change that resets it on the server. */
+export function useClearInvite(roomId: string): () => void {
+  const queryClient = useQueryClient();
+  return () => void queryClient.resetQueries({ queryKey: queryKeys.load(getInviteKey(roomId)) });
+}
+
 export function useInvitePreview(code: string): CachedQuery<InvitePreview> {
   return useFetchedQuery(['invitePreview', code], ({ api }) => api.invites.preview({ code }));
 }

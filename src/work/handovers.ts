@@ -25,12 +25,12 @@ const ACTIONS_BY_STATE: Record<
 
 export function getHandoverActions(
   handover: Handover,
-  senderId: string,
-  viewerId: string
+  viewerId: string,
+  canManage: boolean
 ): HandoverAction[] {
   return [
     ...(viewerId === handover.assigneeId ? handover.assigneeActions : []),
-    ...(viewerId === senderId ? handover.senderActions : []),
+    ...(canManage ? handover.senderActions : []),
   ];
 }
 

@@ -22,6 +22,7 @@ export const checklist = {
     photo: 'Photo of {{text}}',
     queued: 'Waiting to send',
     photoTicks: 'Adding a photo also ticks the item.',
+    photoLocked: 'Only the person who ticked this item can change its photo.',
     moveUp: 'Move up',
     moveDown: 'Move down',
     moved: 'Moved to {{position}} of {{total}}',

@@ -34,7 +34,8 @@ export const groups = {
   remove: {
     action: 'Remove from group',
     title: 'Remove {{name}} from the group?',
-    message: 'They lose access to this chat and its messages straight away.',
+    message:
+      'They lose access to this chat and its messages straight away. The group’s invite link and QR code change too, so the old ones stop working.',
   },
   leave: {
     action: 'Leave group',

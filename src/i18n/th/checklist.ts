@@ -24,6 +24,7 @@ export const checklist: Translation<typeof english> = {
     photo: 'รูปของ {{text}}',
     queued: 'รอส่ง',
     photoTicks: 'เมื่อแนบรูป รายการนี้จะถูกติ๊กด้วย',
+    photoLocked: 'เปลี่ยนรูปได้เฉพาะคนที่ติ๊กรายการนี้',
     moveUp: 'เลื่อนขึ้น',
     moveDown: 'เลื่อนลง',
     moved: 'ย้ายไปลำดับที่ {{position}} จาก {{total}}',
