@@ -1,6 +1,6 @@
 import type { Channel } from '../realtime/channel';
 
-export const SOCKET_TIMEOUT_MS = 5000;
+const SOCKET_TIMEOUT_MS = 5000;
 
 /**
  * Resolves once the socket is connected, or after `SOCKET_TIMEOUT_MS`. The socket is replaced on

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
 
 import { useFormSubmit } from '../components/useFormSubmit';
 import type { PickedFile } from '../native/mediaPicker';
+import { useCloseScreen } from '../navigation/useCloseScreen';
 import type { QueuedMessage } from '../outbox/entries';
 import { useOutbox } from '../outbox/useOutbox';
 import { useServices } from '../state/ServicesContext';
@@ -41,7 +41,7 @@ export function useDraftForm<Values extends FieldValues>({
   refusedCard,
   onSubmit,
 }: DraftFormOptions<Values>) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { store } = useServices();
   const { discardEntry } = useOutbox();
   const key = refusedCard?.id ?? draftKey;
@@ -76,7 +76,7 @@ export function useDraftForm<Values extends FieldValues>({
   const submission = useFormSubmit(form, async values => {
     await onSubmit(values, await draftFiles.getPickedFiles());
     if (refusedCard) discardEntry(refusedCard.id);
-    navigation.goBack();
+    closeScreen();
     clearDraft();
   });
   return {

@@ -26,6 +26,7 @@ import { VoiceComposer } from '../voice/VoiceComposer';
 import { AttachButton } from './AttachButton';
 import { EditBar } from './EditBar';
 import { ReplyBar } from './ReplyBar';
+import { useConfirmation } from './useConfirmation';
 import { useMessageQueuedEffect } from './useMessageQueuedEffect';
 
 const MAX_VISIBLE_LINE_COUNT = 5;
@@ -58,6 +59,7 @@ export function Composer({ ref, room, onSend }: ComposerProps) {
     content,
     edit ? updateEdit : changeDraftText
   );
+  const { requestConfirmation, confirmationDialog } = useConfirmation();
   const { sendMessage } = useOutbox();
   const { pickMedia, permissionDialog } = useRoomMediaPicker(room.id, { important });
 
@@ -76,22 +78,33 @@ export function Composer({ ref, room, onSend }: ComposerProps) {
     requestAnimationFrame(() => inputRef.current?.focus());
   }
 
+  /** Asks before running `action` if the edit in progress differs from its original. */
+  function replaceEdit(action: () => void) {
+    if (!edit || edit.text === edit.original.text) return action();
+    requestConfirmation({
+      title: t('common.discardTitle'),
+      message: t('editing.unsaved'),
+      confirmLabel: t('editing.discard'),
+      destructive: true,
+      onConfirm: action,
+    });
+  }
+
   useImperativeHandle(ref, () => ({
-    startEdit(message) {
-      editActions.startEdit(message);
-      focusInput();
-    },
-    startReply(message) {
-      editActions.cancelEdit();
-      updateDraft({ replyTo: createMessagePreview(message) });
-      focusInput();
-    },
+    startEdit: message =>
+      replaceEdit(() => {
+        editActions.startEdit(message);
+        focusInput();
+      }),
+    startReply: message =>
+      replaceEdit(() => {
+        editActions.cancelEdit();
+        updateDraft({ replyTo: createMessagePreview(message) });
+        focusInput();
+      }),
   }));
 
-  useMessageQueuedEffect(room.id, () => {
-    if (important) updateDraft({ important: false });
-    onSend();
-  });
+  useMessageQueuedEffect(room.id, onSend);
 
   function startImportantMessage() {
     updateDraft({ important: true });
@@ -153,6 +166,7 @@ export function Composer({ ref, room, onSend }: ComposerProps) {
         </VoiceComposer>
       </View>
       {permissionDialog}
+      {confirmationDialog}
     </>
   );
 }

@@ -1,4 +1,5 @@
-import { Pressable } from 'react-native';
+import { useState } from 'react';
+import { Keyboard, Pressable } from 'react-native';
 
 import { CallCard } from '../calls/CallCard';
 import { MessageCard } from '../cards/MessageCard';
@@ -10,6 +11,7 @@ import { createThemedStyles, radii } from '../theme';
 import { ATTACHMENT_INSET, MessageBody } from './MessageBody';
 import { useMessageHandlers } from './MessageHandlers';
 import { MessageStatus } from './MessageStatus';
+import { QueuedMessageSheet } from './QueuedMessageSheet';
 import { hasAttachments, isImportant, isQueued, type TimelineMessage } from './timelineRows';
 
 const TAIL_RADIUS = 4;
@@ -26,15 +28,23 @@ interface MessageBubbleProps {
 
 export function MessageBubble({ message, isOwn }: MessageBubbleProps) {
   const styles = useStyles();
-  const { shortcuts } = useNativeModules();
+  const { haptics, shortcuts } = useNativeModules();
   const handlers = useMessageHandlers();
   const attachmentWidth = useAttachmentWidth();
-  const openActions = isQueued(message) ? undefined : () => handlers?.openActions(message.id);
+  // An id, because the list recycles this component for other messages.
+  const [sheetMessageId, setSheetMessageId] = useState<string>();
   const { call, game } = isQueued(message) || message.deletedForAll ? {} : message;
   const isCard = Boolean(message.handover ?? message.approval ?? call ?? game);
   const status = (
     <MessageStatus message={message} showsReceipt={isOwn && !isCard} onOpenActions={openActions} />
   );
+
+  function openActions() {
+    if (!isQueued(message)) return handlers?.openActions(message.id);
+    haptics.trigger('longPress');
+    Keyboard.dismiss();
+    setSheetMessageId(message.id);
+  }
 
   function renderContent() {
     if (call) return <CallCard call={call} status={status} />;
@@ -50,27 +60,37 @@ export function MessageBubble({ message, isOwn }: MessageBubbleProps) {
   }
 
   return (
-    // The links and buttons inside must stay reachable for screen readers.
-    <Pressable
-      accessible={false}
-      delayLongPress={LONG_PRESS_DELAY_MS}
-      unstable_pressDelay={PRESS_DELAY_MS}
-      onLongPress={openActions}
-      {...(openActions && shortcuts.bindSecondaryClick(openActions))}
-      style={({ pressed }) => [
-        styles.bubble,
-        isOwn ? styles.own : styles.incoming,
-        isCard && styles.card,
-        isImportant(message) && styles.important,
-        !isCard &&
-          hasAttachments(message) && {
-            width: attachmentWidth + 2 * (ATTACHMENT_INSET + BORDER_WIDTH),
-          },
-        pressed && openActions && styles.pressed,
-      ]}
-    >
-      {renderContent()}
-    </Pressable>
+    <>
+      {/* The links and buttons inside must stay reachable for screen readers. */}
+      <Pressable
+        accessible={false}
+        delayLongPress={LONG_PRESS_DELAY_MS}
+        unstable_pressDelay={PRESS_DELAY_MS}
+        onLongPress={openActions}
+        {...shortcuts.bindSecondaryClick(openActions)}
+        style={({ pressed }) => [
+          styles.bubble,
+          isOwn ? styles.own : styles.incoming,
+          isCard && styles.card,
+          isImportant(message) && styles.important,
+          !isCard &&
+            hasAttachments(message) && {
+              width: attachmentWidth + 2 * (ATTACHMENT_INSET + BORDER_WIDTH),
+            },
+          pressed && styles.pressed,
+        ]}
+      >
+        {renderContent()}
+      </Pressable>
+      {isQueued(message) && (
+        <QueuedMessageSheet
+          key={message.id}
+          message={message}
+          visible={sheetMessageId === message.id}
+          onClose={() => setSheetMessageId(undefined)}
+        />
+      )}
+    </>
   );
 }
 

@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Message, Room } from '../api/types';
-import { useToast } from '../components/Toast';
-import { useNativeModules } from '../native/NativeModulesContext';
 import {
   useDeleteMessage,
   useHideMessage,
@@ -13,10 +11,9 @@ import {
 } from '../rooms/useMessageMutations';
 import { useSafetySheet } from '../safety/useSafetySheet';
 import { listPhotos, type MessageAction } from './messageActions';
-import { resolveMentions } from './previewText';
 import { useConfirmation } from './useConfirmation';
+import { useCopyMessage } from './useCopyMessage';
 import { useErrorToast } from './useErrorToast';
-import { useUserNames } from './useUserNames';
 
 export interface ComposerCommands {
   onReply: (message: Message) => void;
@@ -27,9 +24,7 @@ export interface ComposerCommands {
 export function useMessageCommands(room: Room, { onReply, onEdit }: ComposerCommands) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { clipboard } = useNativeModules();
-  const userNames = useUserNames();
-  const showToast = useToast();
+  const copyMessage = useCopyMessage();
   const showError = useErrorToast();
   const { requestConfirmation, confirmationDialog } = useConfirmation();
   const { openSafetySheet, safetySheet } = useSafetySheet();
@@ -41,11 +36,7 @@ export function useMessageCommands(room: Room, { onReply, onEdit }: ComposerComm
 
   const commands: Record<MessageAction, (message: Message) => void> = {
     reply: onReply,
-    copy(message) {
-      clipboard
-        .setText(resolveMentions(message, userNames, t))
-        .then(() => showToast(t('chat.message.copied')), showError);
-    },
+    copy: copyMessage,
     forward: message => navigation.navigate('Forward', { message }),
     edit: onEdit,
     saveToAlbum: message =>

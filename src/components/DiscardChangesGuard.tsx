@@ -16,7 +16,7 @@ export function DiscardChangesGuard({ hasChanges }: DiscardChangesGuardProps) {
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
   return (
     <ConfirmDialog
-      visible={blockedAction !== undefined}
+      visible={hasChanges && blockedAction !== undefined}
       title={t('common.discardTitle')}
       confirmLabel={t('common.discard')}
       destructive

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useGuardedExit } from '../navigation/useGuardedExit';
 import { Button } from './Button';
 import { DiscardChangesGuard } from './DiscardChangesGuard';
 import { FieldError } from './FieldError';
@@ -10,7 +11,7 @@ import { FormTextField } from './FormTextField';
 import { createTextRules, type TextConstraints } from './textRules';
 import { useFormSubmit } from './useFormSubmit';
 
-interface SingleFieldFormProps extends TextConstraints {
+export interface SingleFieldFormProps<Result> extends TextConstraints {
   /** The request's field name, under which the server reports a refusal. */
   name: string;
   label: string;
@@ -18,28 +19,35 @@ interface SingleFieldFormProps extends TextConstraints {
   initialText?: string;
   submitLabel: string;
   /** Receives the trimmed text. */
-  onSubmit: (text: string) => Promise<void>;
+  onSubmit: (text: string) => Promise<Result>;
+  /** Leaves the screen with the result of `onSubmit`. The default goes back. */
+  onSaved?: (result: Result) => void;
   /** A second way to submit, after which the field is cleared for the next entry. */
   repeatAction?: { label: string; onSubmit: (text: string) => Promise<void> };
   /** Shown below the field. */
   children?: ReactNode;
 }
 
-export function SingleFieldForm({
+export function SingleFieldForm<Result>({
   name,
   label,
   hint,
   initialText = '',
   submitLabel,
   onSubmit,
+  onSaved,
   repeatAction,
   children,
   ...constraints
-}: SingleFieldFormProps) {
+}: SingleFieldFormProps<Result>) {
   const { t } = useTranslation();
+  const { isExiting, exitScreen } = useGuardedExit();
   const form = useForm({ defaultValues: { [name]: initialText } });
   const getText = () => form.getValues(name).trim();
-  const { submit, isSubmitting, formError } = useFormSubmit(form, () => onSubmit(getText()));
+  const { submit, isSubmitting, formError } = useFormSubmit(form, async () => {
+    const result = await onSubmit(getText());
+    exitScreen(onSaved && (() => onSaved(result)));
+  });
   const { submit: submitAndClear } = useFormSubmit(form, async () => {
     await repeatAction?.onSubmit(getText());
     form.resetField(name);
@@ -74,7 +82,7 @@ export function SingleFieldForm({
         onSubmitEditing={isSubmitting ? undefined : submit}
       />
       {children}
-      <DiscardChangesGuard hasChanges={form.formState.isDirty && !isSubmitting} />
+      <DiscardChangesGuard hasChanges={form.formState.isDirty && !isExiting} />
     </FormLayout>
   );
 }

@@ -1,18 +1,16 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LIMITS } from '../api/limits';
-import { SingleFieldForm } from '../components/SingleFieldForm';
+import { SingleFieldForm, type SingleFieldFormProps } from '../components/SingleFieldForm';
 
-interface GroupNameFormProps {
+interface GroupNameFormProps<Result> extends Pick<
+  SingleFieldFormProps<Result>,
+  'submitLabel' | 'onSubmit' | 'onSaved' | 'children'
+> {
   initialName?: string;
-  submitLabel: string;
-  onSubmit: (name: string) => Promise<void>;
-  /** Shown below the field. */
-  children?: ReactNode;
 }
 
-export function GroupNameForm({ initialName, ...formProps }: GroupNameFormProps) {
+export function GroupNameForm<Result>({ initialName, ...formProps }: GroupNameFormProps<Result>) {
   const { t } = useTranslation();
   return (
     <SingleFieldForm

@@ -11,19 +11,18 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useRoomNavigation } from '../chat/useRoomNavigation';
 import { Icon } from '../components/Icon';
-import { useNotificationTarget } from '../push/useNotificationTarget';
 import { useLinkNavigation } from '../scanner/useLinkNavigation';
 import { ChatListScreen } from '../screens/ChatListScreen';
 import { ContactsScreen } from '../screens/ContactsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { TasksScreen } from '../screens/TasksScreen';
 import { useShareNavigation } from '../sharing/useShareNavigation';
-import { useRefusedEntryCount } from '../tasks/useRefusedEntryCount';
 import { createThemedStyles, fontFamilies, radii, typography, useTheme } from '../theme';
+import { useRefusedEntries } from '../work/useRefusedEntries';
 import { useTaskBadgeCount } from '../work/useTasks';
 import type { TabParams } from './routes';
+import { useNotificationNavigation } from './useNotificationNavigation';
 
 /** The height of the tab bar without its label and the bottom inset. */
 const ICON_AREA_HEIGHT = 48;
@@ -38,12 +37,11 @@ export function TabNavigator() {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const taskCount = useTaskBadgeCount() + useRefusedEntryCount();
+  const taskCount = useTaskBadgeCount() + useRefusedEntries().length;
   const height = ICON_AREA_HEIGHT + typography.caption.lineHeight * fontScale + insets.bottom;
 
   // The tabs stay mounted below every signed-in screen, so they route what arrives from the system.
-  const { openRoom } = useRoomNavigation();
-  useNotificationTarget(({ roomId, seq }) => openRoom(roomId, seq));
+  useNotificationNavigation();
   useShareNavigation();
   useLinkNavigation();
 

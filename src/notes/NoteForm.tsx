@@ -19,10 +19,18 @@ export type NoteValues = Pick<Note, 'title' | 'body'>;
 
 interface NoteFormProps extends FormSubmit {
   form: UseFormReturn<NoteValues>;
+  isSaved: boolean;
   autoFocus?: boolean;
 }
 
-export function NoteForm({ form, autoFocus, submit, isSubmitting, formError }: NoteFormProps) {
+export function NoteForm({
+  form,
+  isSaved,
+  autoFocus,
+  submit,
+  isSubmitting,
+  formError,
+}: NoteFormProps) {
   const { t } = useTranslation();
   return (
     <FormLayout
@@ -55,7 +63,7 @@ export function NoteForm({ form, autoFocus, submit, isSubmitting, formError }: N
         textAlignVertical="top"
         style={styles.body}
       />
-      <DiscardChangesGuard hasChanges={form.formState.isDirty && !isSubmitting} />
+      <DiscardChangesGuard hasChanges={form.formState.isDirty && !isSaved} />
     </FormLayout>
   );
 }

@@ -16,7 +16,7 @@ import { useFormSubmit } from '../components/useFormSubmit';
 import { RoomToolFrame } from '../groups/RoomToolFrame';
 import { AttachmentThumbnail } from '../media/AttachmentThumbnail';
 import type { RootScreenProps } from '../navigation/routes';
-import { useCloseScreen } from '../navigation/useCloseScreen';
+import { useGuardedExit } from '../navigation/useGuardedExit';
 import { spacing } from '../theme';
 import { useAddAlbumPhotos } from '../work/useAlbums';
 
@@ -25,13 +25,13 @@ const THUMBNAIL_SIZE = 80;
 export function AddAlbumPhotosScreen({ route }: RootScreenProps<'AddAlbumPhotos'>) {
   const { roomId, albumId, files } = route.params;
   const { t } = useTranslation();
-  const closeScreen = useCloseScreen();
+  const { isExiting, exitScreen } = useGuardedExit();
   const addPhotos = useAddAlbumPhotos(roomId);
   const form = useForm({ defaultValues: { drafts: files.map(file => ({ file, caption: '' })) } });
   const { fields, remove } = useFieldArray({ control: form.control, name: 'drafts' });
   const { submit, isSubmitting, formError } = useFormSubmit(form, async ({ drafts }) => {
     await addPhotos.mutateAsync({ albumId, photos: drafts });
-    closeScreen();
+    exitScreen();
   });
 
   return (
@@ -73,7 +73,7 @@ export function AddAlbumPhotosScreen({ route }: RootScreenProps<'AddAlbumPhotos'
           </View>
         ))}
       </FormLayout>
-      <DiscardChangesGuard hasChanges={!isSubmitting} />
+      <DiscardChangesGuard hasChanges={!isExiting} />
     </RoomToolFrame>
   );
 }

@@ -7,6 +7,7 @@ import { ScreenHeader } from '../components/ScreenHeader';
 import { MemberPicker } from '../groups/MemberPicker';
 import { getErrorMessage } from '../i18n/errors';
 import type { RootScreenProps } from '../navigation/routes';
+import { useCloseScreen } from '../navigation/useCloseScreen';
 import { useAddMembers } from '../rooms/useRoomMutations';
 import { useMembers } from '../rooms/useRooms';
 
@@ -14,6 +15,7 @@ export function AddMembersScreen({ navigation, route }: RootScreenProps<'AddMemb
   const { roomId } = route.params;
   const { t } = useTranslation();
   const { data: members, error, refetch } = useMembers(roomId);
+  const closeScreen = useCloseScreen();
   const addMembers = useAddMembers(roomId);
   const title = t('groups.picker.addMembers');
 
@@ -33,7 +35,7 @@ export function AddMembersScreen({ navigation, route }: RootScreenProps<'AddMemb
         submitLabel={t('groups.picker.add')}
         isSubmitting={addMembers.isPending}
         errorMessage={addMembers.error ? getErrorMessage(addMembers.error, t) : undefined}
-        onSubmit={userIds => addMembers.mutate(userIds, { onSuccess: () => navigation.goBack() })}
+        onSubmit={userIds => addMembers.mutate(userIds, { onSuccess: closeScreen })}
       />
     </Screen>
   );

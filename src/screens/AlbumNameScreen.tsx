@@ -4,26 +4,24 @@ import { LIMITS } from '../api/limits';
 import { SingleFieldForm } from '../components/SingleFieldForm';
 import { RoomToolFrame } from '../groups/RoomToolFrame';
 import type { RootScreenProps } from '../navigation/routes';
-import { useCloseScreen } from '../navigation/useCloseScreen';
 import { useCreateAlbum, useRenameAlbum } from '../work/useAlbums';
 
 export function AlbumNameScreen({ navigation, route }: RootScreenProps<'AlbumName'>) {
   const { roomId, album, photos } = route.params;
   const { t } = useTranslation();
-  const closeScreen = useCloseScreen();
   const createAlbum = useCreateAlbum(roomId);
   const renameAlbum = useRenameAlbum(roomId);
 
+  /** Returns the album's id. */
   async function saveName(name: string) {
-    if (album) {
-      await renameAlbum.mutateAsync({ albumId: album.id, name });
-      closeScreen();
-    } else {
-      const { id: albumId } = await createAlbum.mutateAsync(name);
-      if (!navigation.isFocused()) return;
-      if (photos) navigation.popTo('SaveToAlbum', { roomId, photos, albumId });
-      else navigation.replace('Album', { roomId, albumId });
-    }
+    if (!album) return (await createAlbum.mutateAsync(name)).id;
+    await renameAlbum.mutateAsync({ albumId: album.id, name });
+    return album.id;
+  }
+
+  function openCreatedAlbum(albumId: string) {
+    if (photos) navigation.popTo('SaveToAlbum', { roomId, photos, albumId });
+    else navigation.replace('Album', { roomId, albumId });
   }
 
   return (
@@ -37,6 +35,7 @@ export function AlbumNameScreen({ navigation, route }: RootScreenProps<'AlbumNam
         requiredMessage={t('albums.name.required')}
         submitLabel={t(album ? 'common.save' : 'albums.name.create')}
         onSubmit={saveName}
+        onSaved={album ? undefined : openCreatedAlbum}
       />
     </RoomToolFrame>
   );

@@ -7,17 +7,19 @@ import { Text } from '../components/Text';
 import { useToast } from '../components/Toast';
 import { useFormSubmit } from '../components/useFormSubmit';
 import type { RootScreenProps } from '../navigation/routes';
+import { useCloseScreen } from '../navigation/useCloseScreen';
 import { useChangePassword } from '../session/useAccountMutations';
 
 export function ChangePasswordScreen({ navigation }: RootScreenProps<'ChangePassword'>) {
   const { t } = useTranslation();
   const showToast = useToast();
+  const closeScreen = useCloseScreen();
   const passwordChange = useChangePassword();
   const form = useForm({ defaultValues: { currentPassword: '', newPassword: '' } });
   const submission = useFormSubmit(
     form,
     async values => {
-      await passwordChange.mutateAsync(values, { onSuccess: () => navigation.goBack() });
+      await passwordChange.mutateAsync(values, { onSuccess: closeScreen });
       showToast(t('settings.password.done'));
     },
     { password_incorrect: 'currentPassword' }

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +18,7 @@ import { Text } from '../components/Text';
 import { useToast } from '../components/Toast';
 import { useFormSubmit } from '../components/useFormSubmit';
 import type { RootScreenProps } from '../navigation/routes';
+import { useGuardedExit } from '../navigation/useGuardedExit';
 import { useStartPhoneChange } from '../session/useAccountMutations';
 import { useCurrentUser } from '../session/useSession';
 
@@ -29,6 +31,10 @@ export function ChangePhoneScreen({ navigation }: RootScreenProps<'ChangePhone'>
   const form = useForm({ defaultValues: { phone: emptyPhoneInput, password: '' } });
   const [lastSent, setLastSent] = useState<{ phone: string; password: string; sentAtMs: number }>();
   const [isEnteringCode, setIsEnteringCode] = useState(false);
+  const { isExiting, exitScreen } = useGuardedExit();
+
+  // Android Back returns to the number step, as the header's Back does.
+  usePreventRemove(isEnteringCode && !isExiting, () => setIsEnteringCode(false));
 
   async function sendCode({ phone: input, password }: { phone: PhoneInput; password: string }) {
     const phone = convertToE164(input);
@@ -59,7 +65,7 @@ export function ChangePhoneScreen({ navigation }: RootScreenProps<'ChangePhone'>
         onResend={() => phoneChange.mutateAsync({ phone, password })}
         onConfirmed={() => {
           showToast(t('settings.phone.done', { phone: formatPhoneNumber(phone) }));
-          navigation.goBack();
+          exitScreen();
         }}
       />
     );

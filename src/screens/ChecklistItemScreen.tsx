@@ -5,20 +5,17 @@ import { SingleFieldForm } from '../components/SingleFieldForm';
 import { useToast } from '../components/Toast';
 import { RoomToolFrame } from '../groups/RoomToolFrame';
 import type { RootScreenProps } from '../navigation/routes';
-import { useCloseScreen } from '../navigation/useCloseScreen';
 import { useAddChecklistItem, useEditChecklistItem } from '../work/useChecklist';
 
 export function ChecklistItemScreen({ route }: RootScreenProps<'ChecklistItem'>) {
   const { roomId, item } = route.params;
   const { t } = useTranslation();
-  const closeScreen = useCloseScreen();
   const showToast = useToast();
   const addItem = useAddChecklistItem(roomId);
   const editItem = useEditChecklistItem(roomId);
 
-  async function saveAndClose(text: string) {
-    await (item ? editItem.mutateAsync({ itemId: item.id, text }) : addItem.mutateAsync(text));
-    closeScreen();
+  function saveItem(text: string) {
+    return item ? editItem.mutateAsync({ itemId: item.id, text }) : addItem.mutateAsync(text);
   }
 
   async function addAndContinue(text: string) {
@@ -36,7 +33,7 @@ export function ChecklistItemScreen({ route }: RootScreenProps<'ChecklistItem'>)
         limit={LIMITS.titleMaxLength}
         requiredMessage={t('checklist.item.required')}
         submitLabel={t('common.save')}
-        onSubmit={saveAndClose}
+        onSubmit={saveItem}
         repeatAction={
           item ? undefined : { label: t('checklist.item.addAnother'), onSubmit: addAndContinue }
         }

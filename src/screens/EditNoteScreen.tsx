@@ -7,7 +7,7 @@ import { getErrorCode } from '../api/errors';
 import { useFormSubmit } from '../components/useFormSubmit';
 import { RoomToolFrame } from '../groups/RoomToolFrame';
 import type { RootScreenProps } from '../navigation/routes';
-import { useCloseScreen } from '../navigation/useCloseScreen';
+import { useGuardedExit } from '../navigation/useGuardedExit';
 import { NoteConflictDialog } from '../notes/NoteConflictDialog';
 import { NoteForm, type NoteValues } from '../notes/NoteForm';
 import { useCreateNote, useNote, useUpdateNote } from '../work/useNotes';
@@ -15,7 +15,7 @@ import { useCreateNote, useNote, useUpdateNote } from '../work/useNotes';
 export function EditNoteScreen({ navigation, route }: RootScreenProps<'EditNote'>) {
   const { id: noteId, roomId, title, body, version: initialVersion } = route.params.note;
   const { t } = useTranslation();
-  const closeScreen = useCloseScreen();
+  const { isExiting, exitScreen } = useGuardedExit();
   const { data: latestNote } = useNote(roomId, noteId);
   const updateNote = useUpdateNote(roomId);
   const createNote = useCreateNote(roomId);
@@ -25,7 +25,7 @@ export function EditNoteScreen({ navigation, route }: RootScreenProps<'EditNote'
   async function saveOverVersion(values: NoteValues, version = initialVersion) {
     try {
       await updateNote.mutateAsync({ ...values, noteId, version });
-      closeScreen();
+      exitScreen();
     } catch (error) {
       const code = getErrorCode(error);
       if (code !== 'note_conflict' && code !== 'note_not_found') throw error;
@@ -38,12 +38,12 @@ export function EditNoteScreen({ navigation, route }: RootScreenProps<'EditNote'
   const overwriting = useFormSubmit(form, values => saveOverVersion(values, latestNote?.version));
   const savingAsNew = useFormSubmit(form, async values => {
     const note = await createNote.mutateAsync(values);
-    if (navigation.isFocused()) navigation.popTo('Note', { roomId, noteId: note.id });
+    exitScreen(() => navigation.popTo('Note', { roomId, noteId: note.id }));
   });
 
   return (
     <RoomToolFrame roomId={roomId} title={t('notes.edit')}>
-      <NoteForm form={form} {...saving} />
+      <NoteForm form={form} isSaved={isExiting} {...saving} />
       <NoteConflictDialog
         visible={hasConflict}
         latestNote={latestNote}

@@ -18,15 +18,14 @@ export function NameGroupScreen({ navigation, route }: RootScreenProps<'NameGrou
   const createRoom = useCreateRoom();
   const { openRoom } = useRoomNavigation();
 
-  async function createGroup(name: string) {
-    const room = await createRoom.mutateAsync({ type: 'group', name, memberIds });
-    openRoom(room.id);
-  }
-
   return (
     <Screen>
       <ScreenHeader title={t('groups.newGroup')} onBack={navigation.goBack} />
-      <GroupNameForm submitLabel={t('groups.name.create')} onSubmit={createGroup}>
+      <GroupNameForm
+        submitLabel={t('groups.name.create')}
+        onSubmit={name => createRoom.mutateAsync({ type: 'group', name, memberIds })}
+        onSaved={room => openRoom(room.id)}
+      >
         <SectionLabel>{t('groups.memberCount', { count: memberIds.length + 1 })}</SectionLabel>
         <Card divided>
           <PersonRow userId={currentUser.id} subtitle={t('chat.you')} value={t('groups.admin')} />

@@ -4,23 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { useFormSubmit } from '../components/useFormSubmit';
 import { RoomToolFrame } from '../groups/RoomToolFrame';
 import type { RootScreenProps } from '../navigation/routes';
-import { useCloseScreen } from '../navigation/useCloseScreen';
+import { useGuardedExit } from '../navigation/useGuardedExit';
 import { NoteForm, type NoteValues } from '../notes/NoteForm';
 import { useCreateNote } from '../work/useNotes';
 
 export function NewNoteScreen({ route }: RootScreenProps<'NewNote'>) {
   const { roomId } = route.params;
   const { t } = useTranslation();
-  const closeScreen = useCloseScreen();
+  const { isExiting, exitScreen } = useGuardedExit();
   const createNote = useCreateNote(roomId);
   const form = useForm<NoteValues>({ defaultValues: { title: '', body: '' } });
   const formSubmit = useFormSubmit(form, async values => {
     await createNote.mutateAsync(values);
-    closeScreen();
+    exitScreen();
   });
   return (
     <RoomToolFrame roomId={roomId} title={t('notes.create')}>
-      <NoteForm autoFocus form={form} {...formSubmit} />
+      <NoteForm autoFocus form={form} isSaved={isExiting} {...formSubmit} />
     </RoomToolFrame>
   );
 }

@@ -6,7 +6,6 @@ import { SingleFieldForm } from '../components/SingleFieldForm';
 import { RoomToolFrame } from '../groups/RoomToolFrame';
 import { AttachmentThumbnail } from '../media/AttachmentThumbnail';
 import type { RootScreenProps } from '../navigation/routes';
-import { useCloseScreen } from '../navigation/useCloseScreen';
 import { useSetPhotoCaption } from '../work/useAlbums';
 
 const PREVIEW_SIZE = 200;
@@ -14,7 +13,6 @@ const PREVIEW_SIZE = 200;
 export function PhotoCaptionScreen({ route }: RootScreenProps<'PhotoCaption'>) {
   const { roomId, photo } = route.params;
   const { t } = useTranslation();
-  const closeScreen = useCloseScreen();
   const setCaption = useSetPhotoCaption(roomId);
   return (
     <RoomToolFrame roomId={roomId} title={t('albums.caption.edit')}>
@@ -25,9 +23,7 @@ export function PhotoCaptionScreen({ route }: RootScreenProps<'PhotoCaption'>) {
         initialText={photo.caption}
         limit={LIMITS.captionMaxLength}
         submitLabel={t('common.save')}
-        onSubmit={caption =>
-          setCaption.mutateAsync({ photoId: photo.id, caption }).then(closeScreen)
-        }
+        onSubmit={caption => setCaption.mutateAsync({ photoId: photo.id, caption })}
       >
         <View style={styles.preview}>
           <AttachmentThumbnail attachment={photo.attachment} size={PREVIEW_SIZE} />

@@ -15,7 +15,7 @@ export function RenameGroupScreen({ navigation, route }: RootScreenProps<'Rename
       <GroupNameForm
         initialName={route.params.name}
         submitLabel={t('common.save')}
-        onSubmit={name => renameRoom.mutateAsync(name, { onSuccess: () => navigation.goBack() })}
+        onSubmit={name => renameRoom.mutateAsync(name)}
       />
     </Screen>
   );

@@ -1,5 +1,5 @@
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -17,6 +17,7 @@ import { SelectionPreview } from '../media/preview/SelectionPreview';
 import { useSelection } from '../media/preview/useSelection';
 import { useMediaPicker } from '../media/useMediaPicker';
 import type { RootScreenProps } from '../navigation/routes';
+import { useGuardedExit } from '../navigation/useGuardedExit';
 import { useDraft } from '../rooms/useDraft';
 import { useRoom } from '../rooms/useRooms';
 import { useSendFiles } from '../transfers/useSendFiles';
@@ -27,6 +28,7 @@ export function SendMediaScreen({ navigation, route }: RootScreenProps<'SendMedi
   const { data: room } = useRoom(roomId);
   const userNames = useUserNames();
   const [{ replyTo }, updateDraft] = useDraft(roomId);
+  const { isExiting, exitScreen } = useGuardedExit();
   const sendFiles = useSendFiles();
   const selection = useSelection(pickedFiles);
   const [caption, setCaption] = useState('');
@@ -41,15 +43,15 @@ export function SendMediaScreen({ navigation, route }: RootScreenProps<'SendMedi
     onPicked: selection.addFiles,
   });
 
-  // Leaving waits for the render that disables `DiscardChangesGuard`.
-  useEffect(() => {
-    if (sendFiles.isSuccess) navigation.goBack();
-  }, [sendFiles.isSuccess, navigation]);
+  function handleQueued() {
+    updateDraft({ replyTo: undefined, important: false });
+    exitScreen();
+  }
 
   function sendSelection() {
     sendFiles.mutate(
       { roomIds: [roomId], files, text, replyTo, important },
-      { onSuccess: () => updateDraft({ replyTo: undefined }) }
+      { onSuccess: handleQueued }
     );
   }
 
@@ -94,7 +96,7 @@ export function SendMediaScreen({ navigation, route }: RootScreenProps<'SendMedi
         onPick={pickMedia}
       />
       {permissionDialog}
-      <DiscardChangesGuard hasChanges={text !== '' && !sendFiles.isSuccess} />
+      <DiscardChangesGuard hasChanges={files.length > 0 && !isExiting} />
     </Screen>
   );
 }

@@ -7,5 +7,6 @@ export const editing: Translation<typeof english> = {
   save: 'บันทึกการแก้ไข',
   label: 'แก้ไขแล้ว',
   refused: 'แก้ไขไม่สำเร็จ {{reason}}',
+  unsaved: 'ข้อความที่กำลังแก้ไขยังไม่ได้บันทึก',
   discard: 'ทิ้งการแก้ไข',
 };

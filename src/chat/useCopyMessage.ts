@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '../components/Toast';
+import { useNativeModules } from '../native/NativeModulesContext';
+import { resolveMentions } from './previewText';
+import type { TimelineMessage } from './timelineRows';
+import { useErrorToast } from './useErrorToast';
+import { useUserNames } from './useUserNames';
+
+/** Returns a function that copies a message's text, with the present names of mentioned users. */
+export function useCopyMessage(): (message: TimelineMessage) => void {
+  const { t } = useTranslation();
+  const { clipboard } = useNativeModules();
+  const userNames = useUserNames();
+  const showToast = useToast();
+  const showError = useErrorToast();
+  return message => {
+    clipboard
+      .setText(resolveMentions(message, userNames, t))
+      .then(() => showToast(t('chat.message.copied')), showError);
+  };
+}

@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useRoomNavigation } from '../chat/useRoomNavigation';
+import { useNotificationTarget } from '../push/useNotificationTarget';
+
+/** Opens the room of a tapped notification. Other rooms close; a form or a share stays below it. */
+export function useNotificationNavigation(): void {
+  const navigation = useNavigation();
+  const { openRoom } = useRoomNavigation();
+
+  useNotificationTarget(({ roomId, seq }) => {
+    const routes: { name: string }[] = navigation.getState()?.routes ?? [];
+    const hasOtherScreens = routes.some(({ name }) => name !== 'Tabs' && name !== 'Room');
+    if (hasOtherScreens) navigation.navigate('Room', { roomId, seq });
+    else openRoom(roomId, seq);
+  });
+}
