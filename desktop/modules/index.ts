@@ -10,7 +10,7 @@ import { network } from './network';
 import { createNotifications } from './notifications';
 import { permissions } from './permissions';
 import { shortcuts } from './shortcuts';
-import { createStorage, createTokenStore } from './storage';
+import { createStorage, createTokenStore, SIGNED_OUT_TOKEN_KEY } from './storage';
 import { VideoPlayer } from './VideoPlayer';
 import { createVoicePlayer } from './voicePlayer';
 import { voiceRecorder } from './voiceRecorder';
@@ -39,6 +39,7 @@ export function createDesktopModules(): NativeModules {
   return {
     storage: createStorage('nangan-storage'),
     tokenStore: createTokenStore(localStorage),
+    signedOutTokenStore: createTokenStore(localStorage, SIGNED_OUT_TOKEN_KEY),
     network,
     device: getDeviceInfo(),
     clipboard,

@@ -4,6 +4,7 @@ import type { KeyValueStorage } from '../../src/native/storage';
 import type { TokenStore } from '../../src/native/tokenStore';
 
 export const TOKEN_KEY = 'token';
+export const SIGNED_OUT_TOKEN_KEY = 'signedOutTokens';
 
 /** Uses the IndexedDB database `databaseName`, because the cache outgrows localStorage's 5 MB. */
 export function createStorage(databaseName: string): KeyValueStorage {
@@ -17,10 +18,10 @@ export function createStorage(databaseName: string): KeyValueStorage {
 }
 
 /** A browser has no keychain. The Content-Security-Policy keeps other scripts off the origin. */
-export function createTokenStore(webStorage: Storage): TokenStore {
+export function createTokenStore(webStorage: Storage, key = TOKEN_KEY): TokenStore {
   return {
-    getToken: async () => webStorage.getItem(TOKEN_KEY),
-    setToken: async token => webStorage.setItem(TOKEN_KEY, token),
-    clearToken: async () => webStorage.removeItem(TOKEN_KEY),
+    getToken: async () => webStorage.getItem(key),
+    setToken: async token => webStorage.setItem(key, token),
+    clearToken: async () => webStorage.removeItem(key),
   };
 }

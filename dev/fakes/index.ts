@@ -47,6 +47,7 @@ export function createFakeNativeModules(): FakeNativeModules {
   return {
     storage: createFakeStorage(),
     tokenStore: createFakeTokenStore(),
+    signedOutTokenStore: createFakeTokenStore(),
     network: createFakeNetworkMonitor(),
     device: { name: 'Test phone', platform: 'android', preferredLanguage: 'en-US' },
     haptics: createFakeHaptics(),

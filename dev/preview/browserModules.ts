@@ -3,7 +3,7 @@ import { createExternalApps } from '../../desktop/modules/externalApps';
 import { createFiles } from '../../desktop/modules/files';
 import { mediaPicker } from '../../desktop/modules/mediaPicker';
 import { network } from '../../desktop/modules/network';
-import { createTokenStore } from '../../desktop/modules/storage';
+import { createTokenStore, SIGNED_OUT_TOKEN_KEY } from '../../desktop/modules/storage';
 import { VideoPlayer } from '../../desktop/modules/VideoPlayer';
 import { createVoicePlayer } from '../../desktop/modules/voicePlayer';
 import { voiceRecorder } from '../../desktop/modules/voiceRecorder';
@@ -43,6 +43,7 @@ export async function createBrowserModules(): Promise<NativeModules> {
   return {
     storage: limitValueSize(storage),
     tokenStore: createTokenStore(sessionStorage),
+    signedOutTokenStore: createTokenStore(sessionStorage, SIGNED_OUT_TOKEN_KEY),
     network,
     device: { name: 'Browser preview', platform: 'web', preferredLanguage: navigator.language },
     clipboard,

@@ -24,6 +24,8 @@ import type { WebRtc } from './webRtc';
 export interface NativeModules {
   storage: KeyValueStorage;
   tokenStore: TokenStore;
+  /** Holds the tokens of sign-outs that the server has not received. */
+  signedOutTokenStore: TokenStore;
   network: NetworkMonitor;
   device: DeviceInfo;
   haptics: Haptics;

@@ -1,4 +1,4 @@
-/** Encrypted storage for this device's session token. */
+/** Encrypted storage for one secret. */
 export interface TokenStore {
   getToken(): Promise<string | null>;
   setToken(token: string): Promise<void>;

@@ -74,6 +74,20 @@ test('an offline sign-out revokes the token once the connection returns', async 
   expect(app.backend.getRequests('POST /auth/logout')).toHaveLength(1);
 });
 
+test('an offline sign-out revokes the token after a restart, and then forgets it', async () => {
+  const app = await startAppWithData();
+  await app.services.session.signOut();
+  await advanceTime();
+  app.services.stop();
+  app.nativeModules.network.setOnline(true);
+
+  await app.restart();
+  await advanceTime();
+
+  expect(app.backend.getRequests('POST /auth/logout')).toHaveLength(1);
+  expect(await app.nativeModules.signedOutTokenStore.getToken()).toBeNull();
+});
+
 test('deleting the account wipes the data and is not reported as a revocation', async () => {
   const app = await startAppWithData();
   app.nativeModules.network.setOnline(true);

@@ -1,11 +1,12 @@
 import { createApi } from '../api/api';
-import { ApiError, isTransientError } from '../api/errors';
+import { ApiError } from '../api/errors';
 import type { Schemas, User } from '../api/types';
 import { queueLanguage } from '../outbox/outboxSlice';
 import { storageAccessed } from '../state/deviceSlice';
 import { preferencesChanged } from '../state/preferencesSlice';
 import { accountDataCleared, sessionRevoked, sessionStarted } from '../state/sessionSlice';
 import { createEngine, type Engine, type EngineDependencies } from './engine';
+import { createTokenRevoker } from './tokenRevoker';
 
 export interface Credentials {
   email: string;
@@ -15,11 +16,12 @@ export interface Credentials {
 /** Starts and ends sessions, and holds the current one's engine. */
 export function createSession(dependencies: EngineDependencies) {
   const { nativeModules, serverUrl, fetch, store, cache, persistence, notifier } = dependencies;
-  const { tokenStore, device, files, shareIntake } = nativeModules;
+  const { tokenStore, signedOutTokenStore, device, files, shareIntake } = nativeModules;
   const publicApi = createApi({ serverUrl, fetch });
   const deviceFields = { deviceName: device.name, platform: device.platform };
-  /** The tokens of sign-outs that the server has not received. They are never stored. */
-  const unrevokedTokens = new Set<string>();
+  const tokenRevoker = createTokenRevoker(signedOutTokenStore, token =>
+    createApi({ serverUrl, fetch, token }).auth.signOut()
+  );
   let current: { token: string; engine: Engine } | undefined;
 
   function reportTokenAccess(hasFailed: boolean) {
@@ -52,15 +54,6 @@ export function createSession(dependencies: EngineDependencies) {
     ]);
   }
 
-  function revokeTokens() {
-    for (const token of [...unrevokedTokens]) {
-      unrevokedTokens.delete(token);
-      createApi({ serverUrl, fetch, token })
-        .auth.signOut()
-        .catch((error: unknown) => isTransientError(error) && unrevokedTokens.add(token));
-    }
-  }
-
   function handleRevocation() {
     void clearAccountData();
     store.dispatch(sessionRevoked());
@@ -81,7 +74,7 @@ export function createSession(dependencies: EngineDependencies) {
     }
     reportTokenAccess(false);
     startEngine(token, user);
-    revokeTokens();
+    tokenRevoker.revokePendingTokens();
     const { language } = store.getState().preferences;
     if (language !== user.language) {
       store.dispatch(queueLanguage(language));
@@ -91,6 +84,7 @@ export function createSession(dependencies: EngineDependencies) {
   return {
     /** Resumes the stored session, if there is one. */
     async restore() {
+      tokenRevoker.revokePendingTokens();
       let token: string | null;
       try {
         token = await tokenStore.getToken();
@@ -128,15 +122,9 @@ export function createSession(dependencies: EngineDependencies) {
       await startSession(await publicApi.auth.signIn({ ...credentials, ...deviceFields }));
     },
 
-    /** Works offline. If the process ends before a connection returns, the device stays listed. */
+    /** Works offline. The token is revoked when a connection returns, also after a restart. */
     async signOut() {
-      const token = current?.token;
-      const cleared = clearAccountData();
-      if (token) {
-        unrevokedTokens.add(token);
-        revokeTokens();
-      }
-      await cleared;
+      await Promise.all([current && tokenRevoker.addToken(current.token), clearAccountData()]);
     },
 
     async deleteAccount(body: Schemas['DeleteAccountRequest']) {
@@ -158,7 +146,7 @@ export function createSession(dependencies: EngineDependencies) {
 
     findEngine: (): Engine | undefined => current?.engine,
     reconnect() {
-      revokeTokens();
+      tokenRevoker.revokePendingTokens();
       current?.engine.reconnect();
     },
     stop: stopEngine,

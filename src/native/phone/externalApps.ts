@@ -1,10 +1,10 @@
-import { copyFile, TemporaryDirectoryPath } from '@dr.pogodin/react-native-fs';
+import { copyFile } from '@dr.pogodin/react-native-fs';
 import { viewDocument } from '@react-native-documents/viewer';
 import { Linking } from 'react-native';
 import Share from 'react-native-share';
 
 import type { ExportedFile, ExternalApps } from '../externalApps';
-import { getExistingPath, replaceFile, toFileUri } from './fileSystem';
+import { EXPORTS_PATH, getExistingPath, replaceFile, toFileUri } from './fileSystem';
 
 const APPLICATION_ID = 'app.nangan';
 
@@ -26,7 +26,7 @@ export function sanitizeFileName(name: string): string {
  */
 async function exportFile({ path, name }: ExportedFile): Promise<string> {
   const sourcePath = await getExistingPath(path);
-  const exportPath = `${TemporaryDirectoryPath}/exports/${path}/${sanitizeFileName(name)}`;
+  const exportPath = `${EXPORTS_PATH}/${path}/${sanitizeFileName(name)}`;
   await replaceFile(exportPath, target => copyFile(sourcePath, target));
   return toFileUri(exportPath);
 }

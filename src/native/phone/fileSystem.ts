@@ -3,6 +3,7 @@ import {
   DocumentDirectoryPath,
   exists,
   mkdir,
+  TemporaryDirectoryPath,
   unlink,
 } from '@dr.pogodin/react-native-fs';
 
@@ -15,6 +16,9 @@ export const directoryPaths: Record<FileDirectory, string> = {
   staging: `${DocumentDirectoryPath}/staging`,
   cache: `${CachesDirectoryPath}/media`,
 };
+
+/** Holds the copies that other apps read, in one subdirectory for each source `FilePath`. */
+export const EXPORTS_PATH = `${TemporaryDirectoryPath}/exports`;
 
 export function getAbsolutePath(path: FilePath): string {
   const [directory, name] = path.split('/') as [FileDirectory, string];

@@ -1,7 +1,7 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 
 import { externalApps, sanitizeFileName } from './externalApps';
-import { files } from './files';
+import { files, removeExportedFiles } from './files';
 
 const mockPaths = new Set<string>();
 const mockViewDocument = jest.fn();
@@ -123,4 +123,20 @@ test.each([
   [`${'ก'.repeat(200)}.pdf`, `${'ก'.repeat(56)}.pdf`],
 ])('sanitizes file name %#', (name, expectedName) => {
   expect(sanitizeFileName(name)).toBe(expectedName);
+});
+
+test('removing a file also removes its exported copy', async () => {
+  mockPaths.add('/caches/media/a').add('/tmp/exports/cache/a');
+
+  await files.remove('cache/a');
+
+  expect([...mockPaths]).toEqual([]);
+});
+
+test('removing the exported copies keeps their sources', async () => {
+  mockPaths.add('/caches/media/a').add('/tmp/exports');
+
+  await removeExportedFiles();
+
+  expect([...mockPaths]).toEqual(['/caches/media/a']);
 });

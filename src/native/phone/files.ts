@@ -16,6 +16,7 @@ import { uploadWithXhr } from '../xhrTransfer';
 import { download } from './download';
 import {
   directoryPaths,
+  EXPORTS_PATH,
   getAbsolutePath,
   getExistingPath,
   removeIfPresent,
@@ -46,6 +47,16 @@ async function listFiles(directory: FileDirectory): Promise<FileInfo[]> {
   }));
 }
 
+async function removeFile(path: FilePath): Promise<void> {
+  await removeIfPresent(`${EXPORTS_PATH}/${path}`);
+  await removeIfPresent(getAbsolutePath(path));
+}
+
+/** Removes the copies that an earlier process passed to other apps. */
+export function removeExportedFiles(): Promise<void> {
+  return removeIfPresent(EXPORTS_PATH);
+}
+
 async function wipeFiles(): Promise<void> {
   await Promise.all(Object.values(directoryPaths).map(removeIfPresent));
   // The system owns some temporary entries and refuses their removal.
@@ -67,7 +78,7 @@ export const files: Files = {
   getUri: async path => toFileUri(await getExistingPath(path)),
   touch: async path => touch(await getExistingPath(path), new Date()).catch(throwFileError),
   list: listFiles,
-  remove: path => removeIfPresent(getAbsolutePath(path)).catch(throwFileError),
+  remove: path => removeFile(path).catch(throwFileError),
   wipe: () => wipeFiles().catch(throwFileError),
   // The uploadFiles of react-native-fs does not keep the order of fields. On Android it also
   // corrupts non-ASCII values and ignores cancellation.

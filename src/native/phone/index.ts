@@ -5,7 +5,7 @@ import { createCallNotification } from './callNotification';
 import { clipboard } from './clipboard';
 import { getDeviceInfo } from './device';
 import { externalApps } from './externalApps';
-import { files } from './files';
+import { files, removeExportedFiles } from './files';
 import { createForegroundService } from './foregroundService';
 import { haptics } from './haptics';
 import { createIncomingLinks } from './incomingLinks';
@@ -17,19 +17,26 @@ import { permissions } from './permissions';
 import { QrScanner } from './QrScanner';
 import { shareIntake } from './shareIntake';
 import { appStorage, installationStorage } from './storage';
-import { keychainTokenStore } from './tokenStore';
+import { createKeychainTokenStore } from './tokenStore';
 import { createVideoPlayer } from './VideoPlayer';
 import { createVoicePlayer } from './voicePlayer';
 import { voiceRecorder } from './voiceRecorder';
 import { webRtc } from './webRtc';
 
 export function createPhoneModules() {
+  removeExportedFiles().catch((error: unknown) =>
+    console.warn('exported files were not removed', error)
+  );
   const foregroundService = createForegroundService();
   const callNotification = createCallNotification();
   const callAudio = createCallAudio(foregroundService, callNotification);
   return {
     storage: appStorage,
-    tokenStore: scopeToInstallation(keychainTokenStore, installationStorage),
+    tokenStore: scopeToInstallation(
+      createKeychainTokenStore('app.nangan.session'),
+      installationStorage
+    ),
+    signedOutTokenStore: createKeychainTokenStore('app.nangan.signedOut'),
     network: createNetworkMonitor(),
     device: getDeviceInfo(),
     haptics,

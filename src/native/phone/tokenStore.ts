@@ -8,29 +8,30 @@ import {
 
 import type { TokenStore } from '../tokenStore';
 
-const SERVICE = 'app.nangan.session';
 const USERNAME = 'session';
 
-export const keychainTokenStore: TokenStore = {
-  async getToken() {
-    const credentials = await getGenericPassword({ service: SERVICE });
-    return credentials ? credentials.password : null;
-  },
+export function createKeychainTokenStore(service: string): TokenStore {
+  return {
+    async getToken() {
+      const credentials = await getGenericPassword({ service });
+      return credentials ? credentials.password : null;
+    },
 
-  async setToken(token) {
-    const result = await setGenericPassword(USERNAME, token, {
-      service: SERVICE,
-      // The system can start the app while the phone is locked. A session belongs to one device,
-      // so a backup must not carry it to another.
-      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-      storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
-    });
-    if (!result) {
-      throw new Error(`the keychain did not store the token of service "${SERVICE}"`);
-    }
-  },
+    async setToken(token) {
+      const result = await setGenericPassword(USERNAME, token, {
+        service,
+        // The system can start the app while the phone is locked. A session belongs to one device,
+        // so a backup must not carry it to another.
+        accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+        storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
+      });
+      if (!result) {
+        throw new Error(`the keychain did not store the token of service "${service}"`);
+      }
+    },
 
-  async clearToken() {
-    await resetGenericPassword({ service: SERVICE });
-  },
-};
+    async clearToken() {
+      await resetGenericPassword({ service });
+    },
+  };
+}
