@@ -2,7 +2,6 @@ import { createApi } from '../api/api';
 import type { Message, User } from '../api/types';
 import type { Cache } from '../cache/cache';
 import { createCallEngine } from '../calls/callEngine';
-import { removeAbandonedEntries } from '../outbox/abandonedEntries';
 import { startOutboxWorker } from '../outbox/outboxWorker';
 import { sendEntry } from '../outbox/sendEntry';
 import type { Notifier } from '../push/notifier';
@@ -150,7 +149,6 @@ export function createEngine(
   }
 
   addOwnProfile(user);
-  removeAbandonedEntries(store, cache);
 
   return {
     api,

@@ -2,13 +2,14 @@ import { RefusedEntryNotice } from '../cards/RefusedEntryNotice';
 import { UnsentBadge } from '../cards/UnsentBadge';
 import { RefusalNotice } from '../chat/RefusalNotice';
 import { HandoverFacts } from '../handovers/HandoverFacts';
-import type { QueuedHandoverStep, QueuedMessage, QueuedTick } from '../outbox/entries';
 import { useCurrentUser } from '../session/useSession';
+import type { TaskEntry } from '../work/useRefusedEntries';
+import { RefusedTextCard } from './RefusedTextCard';
 import { TaskFrame } from './TaskFrame';
 
 interface OutboxCardProps {
-  /** An unsent handover or approval request, or a refused step or tick. */
-  entry: QueuedMessage | QueuedHandoverStep | QueuedTick;
+  /** An unsent handover or approval request, or a refused step, tick or text. */
+  entry: TaskEntry;
 }
 
 export function OutboxCard({ entry }: OutboxCardProps) {
@@ -19,6 +20,9 @@ export function OutboxCard({ entry }: OutboxCardProps) {
     badge: <UnsentBadge isRefused={Boolean(errorCode)} />,
   };
 
+  if (entry.kind === 'edit' || (entry.kind === 'message' && !entry.handover && !entry.approval)) {
+    return <RefusedTextCard entry={entry} />;
+  }
   if (entry.kind !== 'message') {
     return (
       <TaskFrame

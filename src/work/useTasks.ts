@@ -3,18 +3,19 @@ import { useMemo } from 'react';
 import type { Cache } from '../cache/cache';
 import { useUserList, type CachedQuery } from '../cache/useCachedQuery';
 import { useCurrentTime } from '../components/useCurrentTime';
-import type { QueuedHandoverStep, QueuedMessage, QueuedTick } from '../outbox/entries';
+import type { QueuedMessage } from '../outbox/entries';
 import { useCurrentUser } from '../session/useSession';
 import { useAppSelector } from '../state/hooks';
 import { useServices } from '../state/ServicesContext';
 import { compareTasks, createTaskItem, type TaskItem } from './tasks';
+import { useRefusedEntries, type TaskEntry } from './useRefusedEntries';
 
 export type { TaskItem };
 
 interface Tasks extends CachedQuery<TaskItem[]> {
-  /** The user's handovers and approval requests that the server does not have. */
+  /** The user's handovers and approval requests that are waiting to be sent. */
   queuedCards: QueuedMessage[];
-  refusedEntries: (QueuedHandoverStep | QueuedTick)[];
+  refusedEntries: TaskEntry[];
 }
 
 /** A card's task can arrive before the response that removes its outbox entry. */
@@ -29,20 +30,19 @@ export function useTasks(): Tasks {
   const userId = useCurrentUser().id;
   const { data: tasks, ...status } = useUserList('tasks');
   const outbox = useAppSelector(state => state.outbox);
+  const refusedEntries = useRefusedEntries();
   const nowMs = useCurrentTime();
   const lists = useMemo(
     () => ({
       data: tasks?.map(task => createTaskItem(task, outbox, userId, nowMs)).sort(compareTasks),
       queuedCards: outbox
         .filter(entry => entry.kind === 'message')
+        .filter(entry => !entry.errorCode)
         .filter(entry => (entry.handover ?? entry.approval) && !isDelivered(entry, cache)),
-      refusedEntries: outbox
-        .filter(entry => entry.kind === 'handoverStep' || entry.kind === 'tick')
-        .filter(entry => entry.errorCode),
     }),
     [tasks, outbox, userId, nowMs, cache]
   );
-  return { ...status, ...lists };
+  return { ...status, ...lists, refusedEntries };
 }
 
 /** Counts the tasks on which the user still has to act. */

@@ -5,6 +5,10 @@ export const tasks = {
     waiting: 'Waiting on others',
   },
   attachments: 'Attached in the chat: {{summary}}',
+  refused: {
+    message: 'Your message',
+    edit: 'Your edit to a message',
+  },
   empty: {
     for_me: {
       title: 'You’re all caught up',

@@ -8,6 +8,10 @@ export const tasks: Translation<typeof english> = {
     waiting: 'รอคนอื่น',
   },
   attachments: 'ไฟล์แนบในแชท: {{summary}}',
+  refused: {
+    message: 'ข้อความของคุณ',
+    edit: 'ข้อความที่คุณแก้ไข',
+  },
   empty: {
     for_me: {
       title: 'ไม่มีงานค้าง',
