@@ -23,8 +23,10 @@ interface Crew {
 }
 
 export const test = computerTest.extend<{ crew: Crew }>({
-  crew: async ({ api }, use) => {
+  crew: async ({ api, language }, use) => {
     const [owner, member] = await Promise.all([api.signIn(accounts[0]), api.signIn(accounts[1])]);
+    // A linked computer adopts the account's language.
+    await getResponseData(owner.client.PATCH('/me', { body: { language } }));
     const room = await owner.createGroup(ROOM_NAME, [member]);
     await use({ owner, member, roomId: room.id });
   },
