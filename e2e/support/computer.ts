@@ -1,5 +1,6 @@
 import { devices, expect, type BrowserContext, type Page } from '@playwright/test';
 
+import { expectLabelledControls } from './accessibleNames';
 import { LOCALES } from './app';
 import { observeMedia } from './audio';
 import { collectErrors } from './consoleErrors';
@@ -25,6 +26,7 @@ export const test = phoneTest.extend<ComputerFixtures>({
     const errorLists: string[][] = [];
     context.on('page', page => errorLists.push(collectErrors(page, [])));
     await use(context);
+    await expectLabelledControls(context.pages());
     await context.close();
     expect(errorLists.flat(), 'unexpected console errors').toEqual([]);
   },

@@ -7,6 +7,7 @@ import path from 'node:path';
 import type { PermissionStatuses } from '../../dev/fakes/permissions';
 import { createI18n } from '../../src/i18n/createI18n';
 import type { Language } from '../../src/i18n/language';
+import { expectLabelledControls } from './accessibleNames';
 import { Api, getResponseData, type Credentials } from './api';
 import { launchApp, type AppearanceOptions, type AppPage, type RunningApp } from './app';
 import { DevServer } from './devServer';
@@ -27,11 +28,14 @@ interface Fixtures extends AppearanceOptions {
   /** A freshly seeded dev server of this test. */
   server: DevServer;
   api: Api;
-  /** Opens the app on a new device. An unexpected console error on it fails the test. */
+  /**
+   * Opens the app on a new device. An unexpected console error on it fails the test, as does an
+   * unlabelled control on its last screen.
+   */
   openApp: (options?: OpenAppOptions) => Promise<AppPage>;
   /** Translates into the project's language. */
   t: TFunction;
-  /** Writes build/screenshots/<name>.<language>.<theme>.png. */
+  /** Writes build/screenshots/<name>.<language>.<theme>.png. An unlabelled control fails the test. */
   capture: (page: Page, name: string) => Promise<void>;
 }
 
@@ -78,6 +82,7 @@ export const test = base.extend<Fixtures>({
       return app.page;
     });
 
+    await expectLabelledControls(apps.map(app => app.page));
     const errors = apps.flatMap(app => app.errors);
     await Promise.all(apps.map(app => app.close()));
     expect(errors, 'unexpected console errors').toEqual([]);
@@ -86,5 +91,8 @@ export const test = base.extend<Fixtures>({
   t: ({ language }, use) => use(createI18n(language).t),
 
   capture: ({ language, theme }, use) =>
-    use((page, name) => captureScreenshot(page, `${name}.${language}.${theme}.png`)),
+    use(async (page, name) => {
+      await captureScreenshot(page, `${name}.${language}.${theme}.png`);
+      await expectLabelledControls([page]);
+    }),
 });
