@@ -2,7 +2,7 @@ import { act } from '@testing-library/react-native';
 
 import { createRoom } from '../../dev/testing/fixtures';
 import { flushUpdates, renderHookWithApp } from '../../dev/testing/renderWithApp';
-import { useInvite, useJoinByInvite, useResetInvite } from './useInvite';
+import { useClearInvite, useInvite, useJoinByInvite, useResetInvite } from './useInvite';
 import { useRoom } from './useRooms';
 
 jest.useFakeTimers();
@@ -23,6 +23,20 @@ test('a reset replaces the shown code', async () => {
   await flushUpdates();
 
   expect(result.current.data?.code).toBe('NEW');
+});
+
+test('a cleared code is not shown offline', async () => {
+  const { result, setOnline } = await renderHookWithApp(
+    () => ({ ...useInvite('r1'), clearInvite: useClearInvite('r1') }),
+    { routes: { 'GET /rooms/r1/invite': () => ({ code: 'OLD' }) } }
+  );
+  await flushUpdates();
+  await setOnline(false);
+
+  act(() => result.current.clearInvite());
+  await flushUpdates();
+
+  expect(result.current.data).toBeUndefined();
 });
 
 test('a joined group is listed without a socket event', async () => {

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createMessage, createNotification, createRoom } from '../../dev/testing/fixtures';
 import { pressButton, renderChatApp, renderRoom } from '../../dev/testing/renderChatApp';
+import { flushUpdates } from '../../dev/testing/renderWithApp';
 
 // On real timers, lists and animations update at an arbitrary point outside `act`.
 jest.useFakeTimers();
@@ -107,7 +108,8 @@ test('a queued message can be deleted', async () => {
 
   await pressButton('Delete');
   await screen.findByRole('button', { name: 'Cancel' });
-  await pressButton('Delete');
+  fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+  await flushUpdates();
 
   await waitFor(() => expect(screen.queryByText('Gate 4')).toBeNull());
 });
@@ -123,7 +125,24 @@ test('cancelling the question of Reply during an edit keeps the edited text', as
 test('confirming the question of Reply during an edit discards the edited text', async () => {
   await replyDuringEdit();
 
-  await pressButton('Discard edit');
+  fireEvent.press(await screen.findByRole('button', { name: 'Discard edit' }));
+  await flushUpdates();
 
   await waitFor(() => expect(screen.queryByDisplayValue('Gate 4')).toBeNull());
+});
+
+test('a forward to the room keeps its draft important', async () => {
+  const app = await renderRoom();
+  await app.setOnline(false);
+  await pressButton('Attach');
+  await pressButton('Important');
+  await screen.findByText('Important message');
+  fireEvent(screen.getByText('Message 1'), 'longPress');
+  await pressButton('Forward');
+  fireEvent.press(await screen.findByRole('checkbox', { name: /^Tower B/ }));
+
+  await pressButton(/^Send/);
+  await screen.findByLabelText('Waiting to send');
+
+  expect(screen.getByText('Important message')).toBeVisible();
 });
