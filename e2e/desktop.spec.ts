@@ -171,8 +171,17 @@ test.describe('a linked computer', () => {
     await expect(getChatRow(computer, ROOM_NAME)).toBeVisible();
 
     await crew.member.sendMessage(crew.roomId, TEXT);
-    await expect.poll(() => notifications.evaluate(([first]) => first?.body)).toContain(TEXT);
-    await notifications.evaluate(([first]) => first!.dispatchEvent(new Event('click')));
+    // The demo crew's unread rooms notify a new device too.
+    const findIndex = () =>
+      notifications.evaluate(
+        (shown, text) => shown.findIndex(({ body }) => body.includes(text)),
+        TEXT
+      );
+    await expect.poll(findIndex).not.toBe(-1);
+    await notifications.evaluate(
+      (shown, index) => shown[index]!.dispatchEvent(new Event('click')),
+      await findIndex()
+    );
 
     await expect(getHeading(computer, ROOM_NAME)).toBeVisible();
   });
