@@ -1,6 +1,6 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 
 import { useCurrentUser } from '../session/useSession';
 import { spacing } from '../theme';
@@ -10,14 +10,19 @@ import { MessageRow } from './MessageRow';
 import { PageLoadStatus } from './PageLoadStatus';
 import { DaySeparator, SystemMessage, UnreadSeparator } from './TimelineMarkers';
 import { getIncomingMessages, getRowSeq, type TimelineRow } from './timelineRows';
+import { useEndFollowing } from './useEndFollowing';
 import { useJumpAlignment } from './useJumpAlignment';
 import type { ListPosition } from './useListPosition';
 import { AUTOSCROLL_THRESHOLD, useScrollProgress } from './useScrollProgress';
+import { useStableCallback } from './useStableCallback';
 import type { Timeline } from './useTimeline';
 
+/** FlashList's default on phones. Its default in a browser mounts twice as many hidden rows. */
+const DRAW_DISTANCE = 250;
 const FOLLOWING_CONTENT_POSITION = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: AUTOSCROLL_THRESHOLD,
+  animateAutoScrollToBottom: false,
 };
 /** A page that is appended to an old range must not carry the viewport along. */
 const FIXED_CONTENT_POSITION = { startRenderingFromBottom: true };
@@ -41,7 +46,17 @@ export function MessageList({
   const { listRef, initialIndex, highlightedSeq, keepPosition, showLatest } = position;
   const alignmentProps = useJumpAlignment(position);
   const currentUserId = useCurrentUser().id;
-  const { isAtEnd, seenSeq, ...scrollHandlers } = useScrollProgress(rows, initialSeenSeq);
+  const { isAtEnd, seenSeq, trackScroll, onViewableItemsChanged } = useScrollProgress(
+    rows,
+    initialSeenSeq
+  );
+  const trackFollowing = useEndFollowing(position, timeline);
+  const handleScroll = useStableCallback(
+    ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+      trackScroll(nativeEvent);
+      trackFollowing(nativeEvent);
+    }
+  );
 
   const renderRow = useCallback(
     ({ item: row }: ListRenderItemInfo<TimelineRow>) => {
@@ -70,13 +85,13 @@ export function MessageList({
   return (
     <View style={styles.container}>
       <FlashList
-        {...scrollHandlers}
         {...alignmentProps}
         ref={listRef}
         data={rows}
         renderItem={renderRow}
         keyExtractor={row => row.key}
         getItemType={row => row.type}
+        drawDistance={DRAW_DISTANCE}
         initialScrollIndex={initialIndex}
         maintainVisibleContentPosition={
           hasNewer ? FIXED_CONTENT_POSITION : FOLLOWING_CONTENT_POSITION
@@ -84,6 +99,8 @@ export function MessageList({
         onStartReached={loadOlder}
         onStartReachedThreshold={1}
         onEndReached={hasNewer ? loadNewer : undefined}
+        onScroll={handleScroll}
+        onViewableItemsChanged={onViewableItemsChanged}
         onScrollBeginDrag={keepPosition}
         ListHeaderComponent={
           <PageLoadStatus

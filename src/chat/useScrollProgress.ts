@@ -1,11 +1,17 @@
 import type { ViewToken } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import type { NativeScrollEvent } from 'react-native';
 
 import { getRowSeq, type TimelineRow } from './timelineRows';
 
 /** The distance from the end, in viewport heights, within which the list follows new messages. */
 export const AUTOSCROLL_THRESHOLD = 0.2;
+
+export function isScrolledToEnd(event: NativeScrollEvent): boolean {
+  const viewportHeight = event.layoutMeasurement.height;
+  const distance = event.contentSize.height - event.contentOffset.y - viewportHeight;
+  return distance <= viewportHeight * AUTOSCROLL_THRESHOLD;
+}
 
 /** Tracks whether a message list is at its end, and the highest `seq` that it has displayed. */
 export function useScrollProgress(rows: TimelineRow[], initialSeenSeq: number) {
@@ -13,11 +19,7 @@ export function useScrollProgress(rows: TimelineRow[], initialSeenSeq: number) {
   const [viewableKeys, setViewableKeys] = useState<string[]>([]);
   const [seenSeq, setSeenSeq] = useState(initialSeenSeq);
 
-  const onScroll = useCallback(({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
-    const viewportHeight = nativeEvent.layoutMeasurement.height;
-    const distance = nativeEvent.contentSize.height - nativeEvent.contentOffset.y - viewportHeight;
-    setIsNearEnd(distance <= viewportHeight * AUTOSCROLL_THRESHOLD);
-  }, []);
+  const trackScroll = (event: NativeScrollEvent) => setIsNearEnd(isScrolledToEnd(event));
 
   const onViewableItemsChanged = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<TimelineRow>[] }) => {
@@ -30,5 +32,5 @@ export function useScrollProgress(rows: TimelineRow[], initialSeenSeq: number) {
 
   // A resize can bring the last row into view without a scroll event.
   const isAtEnd = isNearEnd || viewableKeys.includes(rows[rows.length - 1]?.key ?? '');
-  return { isAtEnd, seenSeq, onScroll, onViewableItemsChanged };
+  return { isAtEnd, seenSeq, trackScroll, onViewableItemsChanged };
 }

@@ -1,0 +1,79 @@
+import type { Page } from '@playwright/test';
+
+import type { Message } from '../src/api/types';
+import { getVisibleText, openRoom, scrollList, sendNumberedMessages } from './flows/chat';
+import { createGameRoom, inviter, opponent, postInvitation } from './flows/games';
+import { CREW_NAME } from './flows/messages';
+import { expect, test } from './support';
+
+const HISTORY_LENGTH = 10_000;
+/** Larger than the server's page size, so that few requests load the whole history. */
+const STUB_PAGE_SIZE = 2000;
+const MAX_MOUNTED_ROW_COUNT = 100;
+
+/** Serves "Load 1" to "Load `HISTORY_LENGTH`" from `senderId` as the history of every room. */
+async function stubHistory(page: Page, senderId: string) {
+  const createdAt = new Date().toISOString();
+  await page.route(/\/rooms\/[^/]+\/messages(\?|$)/, route => {
+    const url = new URL(route.request().url());
+    const roomId = url.pathname.split('/').at(-2)!;
+    const endSeq = Number(url.searchParams.get('before') ?? HISTORY_LENGTH + 1);
+    const startSeq = Math.max(1, endSeq - STUB_PAGE_SIZE);
+    const messages = Array.from({ length: endSeq - startSeq }, (_, index): Message => {
+      const seq = startSeq + index;
+      const text = `Load ${seq}`;
+      return {
+        id: `${roomId}-${seq}`,
+        roomId,
+        seq,
+        senderId,
+        kind: 'text',
+        text,
+        links: [],
+        createdAt,
+      };
+    });
+    const json = { messages, hasMore: startSeq > 1, seq: HISTORY_LENGTH, users: [] };
+    return route.fulfill({ json });
+  });
+}
+
+test('a room of 10,000 messages mounts a bounded number of rows', async ({ openApp, api }) => {
+  const owner = await api.signIn(opponent);
+  const page = await openApp({ account: opponent });
+  await stubHistory(page, owner.user.id);
+  await owner.createGroup(CREW_NAME, [await api.signIn(inviter)]);
+  await openRoom(page, CREW_NAME);
+  await expect(getVisibleText(page, `Load ${HISTORY_LENGTH}`)).toBeInViewport();
+  const mountedRowCounts: number[] = [];
+
+  await expect(async () => {
+    // FlashList ignores scroll events just after a page is prepended, so each attempt causes two.
+    await scrollList(page, 200);
+    await scrollList(page, -100_000);
+    mountedRowCounts.push(await page.getByText(/^Load \d+$/).count());
+    await expect(getVisibleText(page, 'Load 1')).toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 60_000, intervals: [0] });
+
+  expect(Math.max(...mountedRowCounts)).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
+});
+
+test('a room opened at its unread marker follows a burst of tall messages', async ({
+  openApp,
+  api,
+}) => {
+  const room = await createGameRoom(api);
+  const [sender] = room.players;
+  await postInvitation(room, 'checkers');
+  await sendNumberedMessages(sender, room.roomId, 9);
+  const page = await openApp({ account: opponent });
+  await openRoom(page, CREW_NAME);
+  await expect(getVisibleText(page, 'Load 9')).toBeInViewport();
+
+  for (const name of ['gomoku', 'tic_tac_toe', 'connect_four', 'othello'] as const) {
+    await postInvitation(room, name);
+  }
+  await sender.sendMessage(room.roomId, 'Pick a game');
+
+  await expect(getVisibleText(page, 'Pick a game')).toBeInViewport();
+});
