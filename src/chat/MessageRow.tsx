@@ -1,21 +1,17 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Text } from '../components/Text';
-import { Avatar } from '../media/Avatar';
+import { useQueuedEdit } from '../outbox/useOutbox';
 import { ReactionChips } from '../reactions/ReactionChips';
 import { CollapsedMessage } from '../safety/CollapsedMessage';
 import { useCurrentUser } from '../session/useSession';
-import { createThemedStyles, opacities, spacing } from '../theme';
+import { createThemedStyles, spacing } from '../theme';
 import { useIsBlocked } from '../users/useBlocks';
-import { useProfile } from '../users/useProfiles';
 import { MessageBubble } from './MessageBubble';
+import { SENDER_AVATAR_SIZE, SenderAvatar, SenderName } from './MessageSender';
 import { RefusalNotice } from './RefusalNotice';
 import { RefusedEditNotice } from './RefusedEditNotice';
 import { isImportant, isQueued, type TimelineMessage } from './timelineRows';
-
-const AVATAR_SIZE = 32;
 
 interface MessageRowProps {
   message: TimelineMessage;
@@ -35,16 +31,14 @@ export const MessageRow = memo(function MessageRow({
   onSenderPress,
 }: MessageRowProps) {
   const styles = useStyles();
-  const { t } = useTranslation();
   const isOwn = useCurrentUser().id === senderId;
-  const sender = useProfile(senderId);
-  const senderName = sender?.displayName ?? t('chat.unknownUser');
   const showsSender = !isOwn && onSenderPress !== undefined;
   const isSenderBlocked = useIsBlocked(senderId);
+  const queuedEdit = useQueuedEdit(message.id);
   const bubble = (
     <>
       <MessageBubble message={message} isOwn={isOwn} />
-      {!isQueued(message) && <ReactionChips message={message} isOwn={isOwn} />}
+      {!isQueued(message) && message.reactions && <ReactionChips message={message} isOwn={isOwn} />}
     </>
   );
 
@@ -59,22 +53,10 @@ export const MessageRow = memo(function MessageRow({
     >
       {showsSender && !isFirstInGroup && <View style={styles.avatar} />}
       {showsSender && isFirstInGroup && (
-        <Pressable
-          role="button"
-          aria-label={t('chat.room.openProfile', { name: senderName })}
-          hitSlop={spacing.sm}
-          onPress={() => onSenderPress(senderId)}
-          style={({ pressed }) => [styles.avatar, pressed && styles.pressed]}
-        >
-          <Avatar id={senderId} name={senderName} photoId={sender?.avatarId} size={AVATAR_SIZE} />
-        </Pressable>
+        <SenderAvatar senderId={senderId} onPress={onSenderPress} />
       )}
       <View style={[styles.content, isOwn && styles.ownContent]}>
-        {showsSender && isFirstInGroup && (
-          <Text variant="caption" weight="semiBold" color="textMuted" numberOfLines={1}>
-            {senderName}
-          </Text>
-        )}
+        {showsSender && isFirstInGroup && <SenderName senderId={senderId} />}
         {isSenderBlocked ? (
           <CollapsedMessage key={message.id} isImportant={isImportant(message)}>
             {bubble}
@@ -85,7 +67,13 @@ export const MessageRow = memo(function MessageRow({
         {isQueued(message) && message.errorCode && (
           <RefusalNotice entryId={message.id} errorCode={message.errorCode} />
         )}
-        {isOwn && <RefusedEditNotice messageId={message.id} />}
+        {queuedEdit?.errorCode && (
+          <RefusedEditNotice
+            entryId={queuedEdit.id}
+            errorCode={queuedEdit.errorCode}
+            text={queuedEdit.text}
+          />
+        )}
       </View>
     </View>
   );
@@ -103,8 +91,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   ownRow: { paddingLeft: spacing.xxl + spacing.xl, paddingRight: spacing.md },
   firstRow: { marginTop: spacing.sm },
   highlighted: { backgroundColor: colors.highlight },
-  avatar: { width: AVATAR_SIZE },
-  pressed: { opacity: opacities.pressed },
+  avatar: { width: SENDER_AVATAR_SIZE },
   content: { flex: 1, alignItems: 'flex-start', gap: 2 },
   ownContent: { alignItems: 'flex-end' },
 }));
