@@ -35,9 +35,15 @@ export default defineConfig<AppearanceOptions>({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: ['e2e/screenshots/**', 'e2e/callChecks/**'] },
+    {
+      name: 'e2e',
+      testDir: 'e2e',
+      testIgnore: ['e2e/screenshots/**', 'e2e/callChecks/**', 'e2e/performance/**'],
+    },
     // Not part of `npm test`: one spec needs coturn's `turnserver`, and the other measures time.
     { name: 'call-checks', testDir: 'e2e/callChecks' },
+    // Not part of `npm test`: it measures time, so it needs an idle machine.
+    { name: 'performance', testDir: 'e2e/performance', workers: 1 },
     ...languages.flatMap(language =>
       themes.map(theme => ({
         name: `screenshots-${language}-${theme}`,
