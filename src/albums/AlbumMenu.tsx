@@ -6,9 +6,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Album } from '../api/types';
-import { useConfirmation } from '../chat/useConfirmation';
 import { IconButton } from '../components/IconButton';
 import { Sheet, SheetAction } from '../components/Sheet';
+import { useConfirmDialog } from '../components/useConfirmDialog';
 import { useCloseScreen } from '../navigation/useCloseScreen';
 import { useDeleteAlbum } from '../work/useAlbums';
 
@@ -19,7 +19,7 @@ export function AlbumMenu({ album }: { album: Album }) {
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
   const deleteAlbum = useDeleteAlbum(roomId);
-  const { requestConfirmation, confirmationDialog } = useConfirmation();
+  const { requestConfirmation, confirmationDialog } = useConfirmDialog();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function confirmDeletion() {

@@ -7,10 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Album, AlbumPhoto } from '../api/types';
-import { useConfirmation } from '../chat/useConfirmation';
 import { IconButton } from '../components/IconButton';
 import { Sheet, SheetAction } from '../components/Sheet';
 import { Text } from '../components/Text';
+import { useConfirmDialog } from '../components/useConfirmDialog';
 import { useEditPermission } from '../groups/useEditPermission';
 import { MediaTile } from '../media/MediaTile';
 import { sizes, spacing } from '../theme';
@@ -29,7 +29,7 @@ export function AlbumPhotoGrid({ album, photos, onOpenPhoto }: AlbumPhotoGridPro
   const navigation = useNavigation();
   const canEdit = useEditPermission(roomId);
   const deletePhoto = useDeleteAlbumPhoto(roomId);
-  const { requestConfirmation, confirmationDialog } = useConfirmation();
+  const { requestConfirmation, confirmationDialog } = useConfirmDialog();
   const [selectedPhoto, setSelectedPhoto] = useState<AlbumPhoto>();
 
   function confirmRemoval({ id }: AlbumPhoto) {

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Approval } from '../api/types';
 import { Log, LogEntry } from '../cards/LogEntry';
-import { useUserNames } from '../chat/useUserNames';
 import { formatDateTime } from '../i18n/dateFormats';
+import { useUserNames } from '../users/useUserNames';
 
 /** The decisions in the order in which they were made, then the approvers who made none. */
 export function ApprovalLog({

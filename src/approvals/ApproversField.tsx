@@ -6,11 +6,11 @@ import { Keyboard, StyleSheet } from 'react-native';
 
 import { MemberOptions } from '../cards/MemberOptions';
 import { PickerField } from '../cards/PickerField';
-import { useUserNames } from '../chat/useUserNames';
 import { Button } from '../components/Button';
 import { Sheet, useCloseSheet } from '../components/Sheet';
 import { useMembers } from '../rooms/useRooms';
 import { spacing } from '../theme';
+import { useUserNames } from '../users/useUserNames';
 
 export interface ApprovalValues {
   subject: string;

@@ -148,7 +148,7 @@ export function createCache(queryClient: QueryClient) {
     },
 
     /** Repeats each request under `queryKeys.load` that a mounted screen still uses. */
-    retryFailedLoads() {
+    refetchActiveLoads() {
       void queryClient.refetchQueries(
         { queryKey: queryKeys.load(), type: 'active' },
         { cancelRefetch: false }

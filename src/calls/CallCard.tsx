@@ -8,13 +8,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Call } from '../api/types';
-import { useUserNames } from '../chat/useUserNames';
 import { Button } from '../components/Button';
 import { IconButton } from '../components/IconButton';
 import { IconCircle } from '../components/IconCircle';
 import { Text } from '../components/Text';
 import { useAppSelector } from '../state/hooks';
 import { sizes, spacing } from '../theme';
+import { useUserNames } from '../users/useUserNames';
 import { isLive } from './callSlice';
 import { describeCall } from './callText';
 import { useCallActions } from './useCall';

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Schemas } from '../api/types';
-import { useUserNames } from '../chat/useUserNames';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Avatar } from '../media/Avatar';
 import { createThemedStyles, opacities, radii, sizes, spacing } from '../theme';
+import { useUserNames } from '../users/useUserNames';
 import type { CurrentCall } from './callSlice';
 
 /** More tiles than this are compact, so that all eight fit on a phone. */

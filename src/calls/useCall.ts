@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useErrorToast } from '../chat/useErrorToast';
 import { useToast } from '../components/Toast';
+import { useErrorToast } from '../components/useErrorToast';
 import { useCreateRoom } from '../rooms/useRoomMutations';
 import { useAppSelector } from '../state/hooks';
 import { useServices } from '../state/ServicesContext';

@@ -2,11 +2,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirmation } from '../chat/useConfirmation';
 import { Button } from '../components/Button';
 import { FieldError } from '../components/FieldError';
 import { FormLayout } from '../components/FormLayout';
 import { IconButton } from '../components/IconButton';
+import { useConfirmDialog } from '../components/useConfirmDialog';
 import type { FormSubmit } from '../components/useFormSubmit';
 import { RoomToolFrame } from '../groups/RoomToolFrame';
 
@@ -27,7 +27,7 @@ export function DraftFormScreen({
   children,
 }: DraftFormScreenProps) {
   const { t } = useTranslation();
-  const { requestConfirmation, confirmationDialog } = useConfirmation();
+  const { requestConfirmation, confirmationDialog } = useConfirmDialog();
 
   function confirmClearing() {
     requestConfirmation({

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useUserNames } from '../chat/useUserNames';
 import { Checkbox } from '../components/Checkbox';
 import { ErrorState } from '../components/ErrorState';
 import { Icon } from '../components/Icon';
@@ -16,6 +15,7 @@ import { filterByName } from '../contacts/nameSearch';
 import { PERSON_AVATAR_SIZE, PersonRow } from '../contacts/PersonRow';
 import { useMembers } from '../rooms/useRooms';
 import { spacing } from '../theme';
+import { useUserNames } from '../users/useUserNames';
 
 const SEARCH_MIN_MEMBER_COUNT = 8;
 

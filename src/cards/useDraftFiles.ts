@@ -2,18 +2,18 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
-import { useErrorToast } from '../chat/useErrorToast';
-import { useStableCallback } from '../chat/useStableCallback';
+import { useErrorToast } from '../components/useErrorToast';
+import { useStableCallback } from '../components/useStableCallback';
 import { translateErrorCode } from '../i18n/errors';
 import type { FilePath } from '../native/files';
 import type { PickedFile } from '../native/mediaPicker';
 import { useNativeModules } from '../native/NativeModulesContext';
+import { formDraftChanged, type FormDraft } from '../state/formDraftsSlice';
 import { useAppSelector } from '../state/hooks';
 import { useServices } from '../state/ServicesContext';
 import { getFileErrorCode } from '../transfers/fileLimits';
 import { getExtension, type StagedFile } from '../transfers/stagedFile';
 import { convertFileError } from '../transfers/transferClient';
-import { formDraftChanged, type FormDraft } from './formDraftsSlice';
 
 function getFileDetails({ name, mime, bytes, kind, width, height }: PickedFile | StagedFile) {
   return { name, mime, bytes, kind, width, height };

@@ -6,8 +6,8 @@ import type { PickedFile } from '../native/mediaPicker';
 import { useCloseScreen } from '../navigation/useCloseScreen';
 import type { QueuedMessage } from '../outbox/entries';
 import { useOutbox } from '../outbox/useOutbox';
+import { formDraftChanged, formDraftCleared } from '../state/formDraftsSlice';
 import { useServices } from '../state/ServicesContext';
-import { formDraftChanged, formDraftCleared } from './formDraftsSlice';
 import { useDraftFiles } from './useDraftFiles';
 
 interface DraftFormOptions<Values> {

@@ -1,6 +1,6 @@
 import { getRoomTitle } from '../chat/roomTitle';
-import { useUserNames } from '../chat/useUserNames';
 import { useRoom } from '../rooms/useRooms';
+import { useUserNames } from '../users/useUserNames';
 
 /** Returns '' while the room is unknown. */
 export function useRoomTitle(roomId: string): string {

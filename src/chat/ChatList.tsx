@@ -9,14 +9,14 @@ import { EmptyState } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
 import { ListSkeleton } from '../components/ListSkeleton';
 import { filterByName } from '../contacts/nameSearch';
+import { useRoomNavigation } from '../navigation/useRoomNavigation';
 import { useScanAction } from '../scanner/useScanAction';
 import { MessageSearchResults } from '../search/MessageSearchResults';
+import { useUserNames } from '../users/useUserNames';
 import { ChatListRow } from './ChatListRow';
 import { ChatListSheet } from './ChatListSheet';
 import { getRoomTitle } from './roomTitle';
 import { useListedRooms } from './useListedRooms';
-import { useRoomNavigation } from './useRoomNavigation';
-import { useUserNames } from './useUserNames';
 
 interface ChatListProps {
   query: string;

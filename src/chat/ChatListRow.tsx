@@ -10,6 +10,7 @@ import type { Room } from '../api/types';
 import { Badge } from '../components/Badge';
 import { Icon } from '../components/Icon';
 import { Text, type TextProps } from '../components/Text';
+import { useToday } from '../components/useToday';
 import { formatListTime } from '../i18n/dateFormats';
 import { useNativeModules } from '../native/NativeModulesContext';
 import { useQueuedMessages } from '../outbox/useOutbox';
@@ -18,11 +19,10 @@ import { useDraft } from '../rooms/useDraft';
 import { getPreviewSenderId } from '../safety/previewSender';
 import { createThemedStyles, radii, sizes, spacing } from '../theme';
 import { useIsBlocked } from '../users/useBlocks';
+import { useUserNames } from '../users/useUserNames';
 import { RoomAvatar } from './RoomAvatar';
 import { getRoomPreview, type RoomPreview } from './roomPreview';
 import { getRoomTitle } from './roomTitle';
-import { useToday } from './useToday';
-import { useUserNames } from './useUserNames';
 
 const PREFIX_STYLES: Record<RoomPreview['state'], Pick<TextProps, 'color' | 'weight'>> = {
   sent: { color: 'textMuted' },

@@ -9,6 +9,7 @@ import type { Message, Room } from '../api/types';
 import { createMessagePreview } from '../cache/messagePreview';
 import { FieldError } from '../components/FieldError';
 import { IconButton } from '../components/IconButton';
+import { useConfirmDialog } from '../components/useConfirmDialog';
 import { ImportantBar } from '../important/ImportantBar';
 import { CameraButton } from '../media/CameraButton';
 import { useRoomMediaPicker } from '../media/useRoomMediaPicker';
@@ -26,7 +27,6 @@ import { VoiceComposer } from '../voice/VoiceComposer';
 import { AttachButton } from './AttachButton';
 import { EditBar } from './EditBar';
 import { ReplyBar } from './ReplyBar';
-import { useConfirmation } from './useConfirmation';
 import { useMessageQueuedEffect } from './useMessageQueuedEffect';
 
 const MAX_VISIBLE_LINE_COUNT = 5;
@@ -59,7 +59,7 @@ export function Composer({ ref, room, onSend }: ComposerProps) {
     content,
     edit ? updateEdit : changeDraftText
   );
-  const { requestConfirmation, confirmationDialog } = useConfirmation();
+  const { requestConfirmation, confirmationDialog } = useConfirmDialog();
   const { sendMessage } = useOutbox();
   const { pickMedia, permissionDialog } = useRoomMediaPicker(room.id, { important });
 

@@ -5,8 +5,8 @@ import type { MessagePreview } from '../api/types';
 import { Text } from '../components/Text';
 import { AttachmentThumbnail } from '../media/AttachmentThumbnail';
 import { spacing } from '../theme';
+import { useUserNames } from '../users/useUserNames';
 import { getPreviewText } from './previewText';
-import { useUserNames } from './useUserNames';
 
 const THUMBNAIL_SIZE = 40;
 

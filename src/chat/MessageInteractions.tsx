@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { Message, Room } from '../api/types';
+import { useStableCallback } from '../components/useStableCallback';
 import { ConfirmationsSheet } from '../important/ConfirmationsSheet';
 import { useLinkOpening } from '../links/useLinkOpening';
 import { useMentionOpening } from '../mentions/useMentionOpening';
@@ -10,7 +11,6 @@ import { ReactionsSheet } from '../reactions/ReactionsSheet';
 import { ReadersSheet } from '../receipts/ReadersSheet';
 import { MessageActionSheet } from './MessageActionSheet';
 import { MessageHandlersContext, type MessageHandlers } from './MessageHandlers';
-import { useStableCallback } from './useStableCallback';
 
 interface MessageInteractionsProps {
   room: Room;

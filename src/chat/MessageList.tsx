@@ -2,6 +2,7 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback } from 'react';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 
+import { useStableCallback } from '../components/useStableCallback';
 import { useCurrentUser } from '../session/useSession';
 import { spacing } from '../theme';
 import { JumpIndicator } from './JumpIndicator';
@@ -14,7 +15,6 @@ import { useEndFollowing } from './useEndFollowing';
 import { useJumpAlignment } from './useJumpAlignment';
 import type { ListPosition } from './useListPosition';
 import { AUTOSCROLL_THRESHOLD, useScrollProgress } from './useScrollProgress';
-import { useStableCallback } from './useStableCallback';
 import type { Timeline } from './useTimeline';
 
 /** FlashList's default on phones. Its default in a browser mounts twice as many hidden rows. */

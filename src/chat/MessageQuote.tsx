@@ -5,10 +5,10 @@ import type { MessagePreview } from '../api/types';
 import { Text } from '../components/Text';
 import { createThemedStyles, opacities, sizes, spacing } from '../theme';
 import { useIsBlocked } from '../users/useBlocks';
+import { useUserNames } from '../users/useUserNames';
 import { MessageExcerpt } from './MessageExcerpt';
 import { useMessageHandlers } from './MessageHandlers';
 import { getPreviewText } from './previewText';
-import { useUserNames } from './useUserNames';
 
 interface MessageQuoteProps {
   preview: MessagePreview;

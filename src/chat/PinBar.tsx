@@ -8,8 +8,8 @@ import { Text } from '../components/Text';
 import { AttachmentThumbnail } from '../media/AttachmentThumbnail';
 import { createThemedStyles, sizes, spacing } from '../theme';
 import { useIsBlocked } from '../users/useBlocks';
+import { useUserNames } from '../users/useUserNames';
 import { getPreviewText } from './previewText';
-import { useUserNames } from './useUserNames';
 
 interface PinBarProps {
   preview: MessagePreview;

@@ -2,9 +2,9 @@ import Reply from 'lucide-react-native/icons/reply';
 import { useTranslation } from 'react-i18next';
 
 import type { MessagePreview } from '../api/types';
+import { useUserNames } from '../users/useUserNames';
 import { ComposerBar } from './ComposerBar';
 import { MessageExcerpt } from './MessageExcerpt';
-import { useUserNames } from './useUserNames';
 
 interface ReplyBarProps {
   preview: MessagePreview;

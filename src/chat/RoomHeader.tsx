@@ -7,10 +7,10 @@ import { RoomCallButton } from '../calls/RoomCallButton';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { useTypingLabel } from '../receipts/useTypingLabel';
 import { opacities, sizes } from '../theme';
+import { useUserNames } from '../users/useUserNames';
 import { RoomAvatar } from './RoomAvatar';
 import { RoomMenu } from './RoomMenu';
 import { getRoomTitle } from './roomTitle';
-import { useUserNames } from './useUserNames';
 
 const AVATAR_SIZE = 40;
 

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 
 import type { Message } from '../api/types';
 import { Text } from '../components/Text';
+import { useToday } from '../components/useToday';
 import { formatDayLabel } from '../i18n/dateFormats';
 import { createThemedStyles, radii, spacing } from '../theme';
+import { useUserNames } from '../users/useUserNames';
 import { formatSystemMessage } from './systemMessages';
-import { useToday } from './useToday';
-import { useUserNames } from './useUserNames';
 
 export const DaySeparator = memo(function DaySeparator({ createdAt }: { createdAt: string }) {
   const styles = useStyles();

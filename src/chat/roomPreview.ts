@@ -2,9 +2,9 @@ import type { TFunction } from 'i18next';
 
 import type { Room } from '../api/types';
 import type { QueuedMessage } from '../outbox/entries';
+import { getFirstName, type UserNames } from '../users/useUserNames';
 import { formatSingleLine, getPreviewText } from './previewText';
 import { formatSystemMessage } from './systemMessages';
-import { getFirstName, type UserNames } from './useUserNames';
 
 export interface RoomPreview {
   state: 'sent' | 'queued' | 'refused' | 'draft' | 'unconfirmed';

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Message } from '../api/types';
-import type { UserNames } from './useUserNames';
+import type { UserNames } from '../users/useUserNames';
 
 const MAX_LISTED_NAME_COUNT = 3;
 

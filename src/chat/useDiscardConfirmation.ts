@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import { useConfirmDialog } from '../components/useConfirmDialog';
 import { useOutbox } from '../outbox/useOutbox';
-import { useConfirmation } from './useConfirmation';
 
 /** Asks before deleting an unsent message. The caller renders `confirmationDialog`. */
 export function useDiscardConfirmation(entryId: string) {
   const { t } = useTranslation();
   const { discardEntry } = useOutbox();
-  const { requestConfirmation, confirmationDialog } = useConfirmation();
+  const { requestConfirmation, confirmationDialog } = useConfirmDialog();
 
   function confirmDiscard() {
     requestConfirmation({

@@ -3,8 +3,8 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../components/Toast';
+import { useErrorToast } from '../components/useErrorToast';
 import { findRowIndex, getRowSeq, type TimelineRow } from './timelineRows';
-import { useErrorToast } from './useErrorToast';
 import { useInitialRowIndex } from './useInitialRowIndex';
 import type { Timeline } from './useTimeline';
 

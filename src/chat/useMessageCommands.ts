@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Message, Room } from '../api/types';
+import { useConfirmDialog } from '../components/useConfirmDialog';
+import { useErrorToast } from '../components/useErrorToast';
 import {
   useDeleteMessage,
   useHideMessage,
@@ -11,9 +13,7 @@ import {
 } from '../rooms/useMessageMutations';
 import { useSafetySheet } from '../safety/useSafetySheet';
 import { listPhotos, type MessageAction } from './messageActions';
-import { useConfirmation } from './useConfirmation';
 import { useCopyMessage } from './useCopyMessage';
-import { useErrorToast } from './useErrorToast';
 
 export interface ComposerCommands {
   onReply: (message: Message) => void;
@@ -26,7 +26,7 @@ export function useMessageCommands(room: Room, { onReply, onEdit }: ComposerComm
   const navigation = useNavigation();
   const copyMessage = useCopyMessage();
   const showError = useErrorToast();
-  const { requestConfirmation, confirmationDialog } = useConfirmation();
+  const { requestConfirmation, confirmationDialog } = useConfirmDialog();
   const { openSafetySheet, safetySheet } = useSafetySheet();
   const pinning = usePinMessage(room.id);
   const unpinning = useUnpinMessage(room.id);

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { useConfirmation } from '../chat/useConfirmation';
-import { useErrorToast } from '../chat/useErrorToast';
-import { useStableCallback } from '../chat/useStableCallback';
+import { useConfirmDialog } from '../components/useConfirmDialog';
+import { useErrorToast } from '../components/useErrorToast';
+import { useStableCallback } from '../components/useStableCallback';
 import { useMediaViewer } from '../media/useMediaViewer';
 import { useNativeModules } from '../native/NativeModulesContext';
 import type { QueuedTick } from '../outbox/entries';
@@ -32,7 +32,7 @@ export function ChecklistContent({ roomId, items, refusedTicks, canEdit }: Check
   const openViewer = useMediaViewer();
   const tickItem = useTickItem(roomId);
   const moveItem = useMoveChecklistItem(roomId);
-  const { requestConfirmation, confirmationDialog } = useConfirmation();
+  const { requestConfirmation, confirmationDialog } = useConfirmDialog();
   const [selectedItem, setSelectedItem] = useState<ChecklistRow>();
 
   const toggleItem = useStableCallback((item: ChecklistRow) => {

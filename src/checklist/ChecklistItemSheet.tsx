@@ -7,10 +7,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useConfirmation } from '../chat/useConfirmation';
-import { useErrorToast } from '../chat/useErrorToast';
 import { Sheet, SheetAction } from '../components/Sheet';
 import { Text } from '../components/Text';
+import { useConfirmDialog } from '../components/useConfirmDialog';
+import { useErrorToast } from '../components/useErrorToast';
 import { PhotoSourceActions } from '../media/PhotoSourceActions';
 import { useMediaPicker } from '../media/useMediaPicker';
 import { useCurrentUser } from '../session/useSession';
@@ -42,7 +42,7 @@ export function ChecklistItemSheet({
   const showError = useErrorToast();
   const tickItem = useTickItem(roomId);
   const deleteItem = useDeleteChecklistItem(roomId);
-  const { requestConfirmation, confirmationDialog } = useConfirmation();
+  const { requestConfirmation, confirmationDialog } = useConfirmDialog();
   const { pickMedia, permissionDialog } = useMediaPicker({
     maxCount: 1,
     allowsVideos: false,

@@ -2,7 +2,7 @@ import { useCallback, useRef, useState } from 'react';
 import type { ReorderableListReorderEvent } from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { useStableCallback } from '../chat/useStableCallback';
+import { useStableCallback } from '../components/useStableCallback';
 import { durationsMs } from '../theme';
 
 const DROP_DURATION_MS = durationsMs.normal;

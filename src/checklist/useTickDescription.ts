@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ChecklistItem } from '../api/types';
-import { useToday } from '../chat/useToday';
-import { useUserNames } from '../chat/useUserNames';
+import { useToday } from '../components/useToday';
 import { formatDayLabel, formatTime, isSameDay } from '../i18n/dateFormats';
+import { useUserNames } from '../users/useUserNames';
 
 /** Returns a function that describes who ticked an item and when, or gives `undefined` if nobody has. */
 export function useTickDescription(): (item: ChecklistItem) => string | undefined {

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useGuardedExit } from '../navigation/useGuardedExit';
 import { Button } from './Button';
 import { DiscardChangesGuard } from './DiscardChangesGuard';
 import { FieldError } from './FieldError';
@@ -10,6 +9,7 @@ import { FormLayout } from './FormLayout';
 import { FormTextField } from './FormTextField';
 import { createTextRules, type TextConstraints } from './textRules';
 import { useFormSubmit } from './useFormSubmit';
+import { useGuardedExit } from './useGuardedExit';
 
 export interface SingleFieldFormProps<Result> extends TextConstraints {
   /** The request's field name, under which the server reports a refusal. */

@@ -3,8 +3,8 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useTranslation } from 'react-i18next';
 
 import type { Profile } from '../api/types';
-import { useDirectChat } from '../chat/useDirectChat';
 import { Button } from '../components/Button';
+import { useDirectChat } from '../navigation/useDirectChat';
 import { useContactActions } from './useContactActions';
 import { useIsContact } from './useIsContact';
 

@@ -7,8 +7,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCallUser } from '../calls/useCall';
-import { useDirectChat } from '../chat/useDirectChat';
 import { Sheet, SheetAction } from '../components/Sheet';
+import { useDirectChat } from '../navigation/useDirectChat';
 import { useSafetySheet } from '../safety/useSafetySheet';
 import { useIsBlocked } from '../users/useBlocks';
 import { useProfile } from '../users/useProfiles';

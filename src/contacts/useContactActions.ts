@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Profile } from '../api/types';
-import { useConfirmation } from '../chat/useConfirmation';
-import { useErrorToast } from '../chat/useErrorToast';
 import { useToast } from '../components/Toast';
+import { useConfirmDialog } from '../components/useConfirmDialog';
+import { useErrorToast } from '../components/useErrorToast';
 import { useAddContact, useRemoveContact } from '../users/useContacts';
 
 /** Adds and removes contacts with feedback. The caller renders `confirmationDialog`. */
@@ -13,7 +13,7 @@ export function useContactActions() {
   const showError = useErrorToast();
   const addition = useAddContact();
   const removal = useRemoveContact();
-  const { requestConfirmation, confirmationDialog } = useConfirmation();
+  const { requestConfirmation, confirmationDialog } = useConfirmDialog();
 
   // The caller can unmount before the response, after which the callbacks of `mutate` do not run.
   function addContact({ id, displayName }: Profile) {

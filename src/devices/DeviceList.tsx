@@ -2,12 +2,12 @@ import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import { useTranslation } from 'react-i18next';
 
 import type { Device } from '../api/types';
-import { useConfirmation } from '../chat/useConfirmation';
 import { Card } from '../components/Card';
 import { IconCircle } from '../components/IconCircle';
 import { SectionLabel } from '../components/SectionLabel';
 import { Text } from '../components/Text';
 import { useToast } from '../components/Toast';
+import { useConfirmDialog } from '../components/useConfirmDialog';
 import { IdentitySummary, SUMMARY_AVATAR_SIZE } from '../contacts/IdentitySummary';
 import { useRevokeDevice } from '../session/useDevices';
 import { DeviceRow } from './DeviceRow';
@@ -20,7 +20,7 @@ export function DeviceList({ devices }: DeviceListProps) {
   const { t } = useTranslation();
   const showToast = useToast();
   const revocation = useRevokeDevice();
-  const { requestConfirmation, confirmationDialog } = useConfirmation();
+  const { requestConfirmation, confirmationDialog } = useConfirmDialog();
   const otherDevices = devices.filter(device => !device.current);
 
   function confirmSignOut({ id, name }: Device) {

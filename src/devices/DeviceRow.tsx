@@ -4,10 +4,10 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 
 import type { Device } from '../api/types';
-import { useToday } from '../chat/useToday';
 import { IconButton } from '../components/IconButton';
 import { IconCircle } from '../components/IconCircle';
 import { ListRow } from '../components/ListRow';
+import { useToday } from '../components/useToday';
 import { PERSON_AVATAR_SIZE } from '../contacts/PersonRow';
 import { formatDayLabel, formatTime } from '../i18n/dateFormats';
 

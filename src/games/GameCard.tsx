@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Game } from '../api/types';
-import { useUserNames } from '../chat/useUserNames';
 import { Button } from '../components/Button';
 import { Text } from '../components/Text';
 import { spacing } from '../theme';
+import { useUserNames } from '../users/useUserNames';
 import { getGameTitle } from './boards/gameTexts';
 import { GameDrawing } from './drawings/GameDrawing';
 import { describeGameStatus, getOtherPlayerId } from './gameStatus';

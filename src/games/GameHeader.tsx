@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Game } from '../api/types';
-import { useConfirmation } from '../chat/useConfirmation';
-import { useUserNames } from '../chat/useUserNames';
 import { IconButton } from '../components/IconButton';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { Sheet } from '../components/Sheet';
+import { useConfirmDialog } from '../components/useConfirmDialog';
 import { SafetyButton } from '../safety/SafetyButton';
 import { spacing } from '../theme';
+import { useUserNames } from '../users/useUserNames';
 import { getGameTitle } from './boards/gameTexts';
 import { useGameAction } from './data/useGame';
 import { GameRules } from './GameRules';
@@ -24,7 +24,7 @@ export function GameHeader({ game }: { game: Game }) {
   const navigation = useNavigation();
   const { currentUserId, getName } = useUserNames();
   const gameAction = useGameAction(game.id);
-  const { requestConfirmation, confirmationDialog } = useConfirmation();
+  const { requestConfirmation, confirmationDialog } = useConfirmDialog();
   const [areRulesVisible, setAreRulesVisible] = useState(false);
   const otherPlayerId = getOtherPlayerId(game, currentUserId);
 

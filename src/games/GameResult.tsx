@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Game } from '../api/types';
-import { useUserNames } from '../chat/useUserNames';
 import { IconCircle } from '../components/IconCircle';
 import { Text } from '../components/Text';
 import { createThemedStyles, radii, sizes, spacing } from '../theme';
+import { useUserNames } from '../users/useUserNames';
 import { getOutcomeReasonText } from './boards/gameTexts';
 import { describeGameStatus } from './gameStatus';
 import { RematchButton } from './RematchButton';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Game } from '../api/types';
 import { ActionButtons } from '../cards/ActionButtons';
-import { useErrorToast } from '../chat/useErrorToast';
+import { useErrorToast } from '../components/useErrorToast';
 import { useCurrentUser } from '../session/useSession';
 import { useGameAction } from './data/useGame';
 

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Game } from '../api/types';
-import { useUserNames } from '../chat/useUserNames';
 import { Button } from '../components/Button';
 import { FormLayout } from '../components/FormLayout';
 import { Text } from '../components/Text';
 import { spacing } from '../theme';
+import { useUserNames } from '../users/useUserNames';
 import { GameDrawing } from './drawings/GameDrawing';
 import { describeGameStatus } from './gameStatus';
 import { InvitationActions } from './InvitationActions';

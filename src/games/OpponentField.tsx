@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { MemberOptions } from '../cards/MemberOptions';
 import { PickerField } from '../cards/PickerField';
-import { useUserNames } from '../chat/useUserNames';
 import { Sheet } from '../components/Sheet';
+import { useUserNames } from '../users/useUserNames';
 
 interface OpponentFieldProps {
   roomId: string;

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Game } from '../api/types';
-import { useErrorToast } from '../chat/useErrorToast';
-import { useUserNames } from '../chat/useUserNames';
 import { Banner } from '../components/Banner';
+import { useErrorToast } from '../components/useErrorToast';
 import { useIsOffline } from '../realtime/useIsOffline';
 import { spacing } from '../theme';
 import { useIsBlocked } from '../users/useBlocks';
+import { useUserNames } from '../users/useUserNames';
 import { GameBoard } from './boards/GameBoard';
 import { useGameMove } from './data/useGame';
 import { getOtherPlayerId } from './gameStatus';

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Game } from '../api/types';
-import { useUserNames } from '../chat/useUserNames';
 import { Text } from '../components/Text';
 import { Avatar } from '../media/Avatar';
 import { createThemedStyles, radii, sizes, spacing } from '../theme';
+import { useUserNames } from '../users/useUserNames';
 import { getSideName } from './boards/gameTexts';
 import { SideSwatch } from './boards/SideSwatch';
 import { getPlayerStatusKey, isFleetPlacement } from './playerStatus';

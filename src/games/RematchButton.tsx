@@ -2,8 +2,8 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
 
 import type { Game } from '../api/types';
-import { useErrorToast } from '../chat/useErrorToast';
 import { Button } from '../components/Button';
+import { useErrorToast } from '../components/useErrorToast';
 import { useCurrentUser } from '../session/useSession';
 import { useGame, useRematch } from './data/useGame';
 import { getViewerStatus } from './gameStatus';

@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 
 import type { Game } from '../api/types';
-import type { UserNames } from '../chat/useUserNames';
 import type { ColorName } from '../theme';
+import type { UserNames } from '../users/useUserNames';
 import { getGameTitle } from './boards/gameTexts';
 
 const STATUS_COLORS = {

@@ -4,12 +4,12 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
 
 import type { Member, Room } from '../api/types';
-import { useConfirmation } from '../chat/useConfirmation';
-import { useUserNames } from '../chat/useUserNames';
 import { SheetAction } from '../components/Sheet';
+import { useConfirmDialog } from '../components/useConfirmDialog';
 import { ProfileSheet } from '../contacts/ProfileSheet';
 import { useClearInvite } from '../rooms/useInvite';
 import { useRemoveMember, useSetMemberRole } from '../rooms/useRoomMutations';
+import { useUserNames } from '../users/useUserNames';
 import { canManageGroup } from './membership';
 
 type MemberAction = 'promote' | 'demote' | 'remove';
@@ -30,7 +30,7 @@ export function MemberSheet({ room, member, onClose }: MemberSheetProps) {
   const setMemberRole = useSetMemberRole(room.id);
   const removeMember = useRemoveMember(room.id);
   const clearInvite = useClearInvite(room.id);
-  const { requestConfirmation, confirmationDialog } = useConfirmation();
+  const { requestConfirmation, confirmationDialog } = useConfirmDialog();
 
   function runAction(action: MemberAction, userId: string) {
     if (action === 'remove') return removeMember.mutateAsync(userId).then(clearInvite);

@@ -9,12 +9,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Member, Room } from '../api/types';
-import { useConfirmation } from '../chat/useConfirmation';
-import { useErrorToast } from '../chat/useErrorToast';
-import { useRoomNavigation } from '../chat/useRoomNavigation';
 import { Card } from '../components/Card';
 import { ListRow } from '../components/ListRow';
 import { SwitchRow } from '../components/SwitchRow';
+import { useConfirmDialog } from '../components/useConfirmDialog';
+import { useErrorToast } from '../components/useErrorToast';
+import { useRoomNavigation } from '../navigation/useRoomNavigation';
 import { useLeaveRoom, useSetRoomMuted } from '../rooms/useRoomMutations';
 import { useSafetySheet } from '../safety/useSafetySheet';
 import { spacing } from '../theme';
@@ -32,7 +32,7 @@ export function RoomActions({ room, members }: RoomActionsProps) {
   const showError = useErrorToast();
   const setMuted = useSetRoomMuted(room.id);
   const leaveRoom = useLeaveRoom(room.id);
-  const { requestConfirmation, confirmationDialog } = useConfirmation();
+  const { requestConfirmation, confirmationDialog } = useConfirmDialog();
   const { openSafetySheet, safetySheet } = useSafetySheet();
   const { id: roomId, name = '', peerId } = room;
 

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 
 import type { Member, Room } from '../api/types';
 import { getRoomTitle } from '../chat/roomTitle';
-import { useUserNames } from '../chat/useUserNames';
 import { ErrorState } from '../components/ErrorState';
 import { ListSkeleton } from '../components/ListSkeleton';
 import { SectionLabel } from '../components/SectionLabel';
@@ -13,6 +12,7 @@ import { IdentitySummary } from '../contacts/IdentitySummary';
 import { PERSON_AVATAR_SIZE, PersonRow } from '../contacts/PersonRow';
 import { useMembers } from '../rooms/useRooms';
 import { spacing } from '../theme';
+import { useUserNames } from '../users/useUserNames';
 import { MemberSheet } from './MemberSheet';
 import { sortMembers } from './membership';
 import { RoomActions } from './RoomActions';

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { getRoomTitle } from '../chat/roomTitle';
-import { useUserNames } from '../chat/useUserNames';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { ConnectionBanners, type ConnectionBannersProps } from '../connection/ConnectionBanners';
 import { useRoom } from '../rooms/useRooms';
+import { useUserNames } from '../users/useUserNames';
 
 interface RoomToolFrameProps extends ConnectionBannersProps {
   roomId: string;

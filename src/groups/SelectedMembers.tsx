@@ -2,12 +2,12 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Pressable } from 'react-native';
 
-import { useUserNames } from '../chat/useUserNames';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Avatar } from '../media/Avatar';
 import { createThemedStyles, opacities, radii, sizes, spacing } from '../theme';
 import { useProfiles } from '../users/useProfiles';
+import { useUserNames } from '../users/useUserNames';
 
 interface SelectedMembersProps {
   userIds: string[];

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Handover } from '../api/types';
-import { useToday } from '../chat/useToday';
-import { useUserNames } from '../chat/useUserNames';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
+import { useToday } from '../components/useToday';
 import { sizes, spacing } from '../theme';
+import { useUserNames } from '../users/useUserNames';
 import { formatDueTime } from './dueTime';
 
 /** The assignee and the due time. */

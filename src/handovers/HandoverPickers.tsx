@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 
 import { MemberOptions } from '../cards/MemberOptions';
 import { PickerField } from '../cards/PickerField';
-import { useToday } from '../chat/useToday';
-import { useUserNames } from '../chat/useUserNames';
 import { Sheet } from '../components/Sheet';
+import { useToday } from '../components/useToday';
+import { useUserNames } from '../users/useUserNames';
 import { formatDueTime, validateDueTime } from './dueTime';
 import { DueTimePicker } from './DueTimePicker';
 

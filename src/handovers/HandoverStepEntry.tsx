@@ -11,11 +11,11 @@ import { useTranslation } from 'react-i18next';
 import type { HandoverStep } from '../api/types';
 import { CardAttachments } from '../cards/CardAttachments';
 import { LogEntry } from '../cards/LogEntry';
-import { useUserNames } from '../chat/useUserNames';
 import { formatTime } from '../i18n/dateFormats';
 import { describeTapTime } from '../important/confirmationText';
 import type { QueuedHandoverStep } from '../outbox/entries';
 import type { ColorName } from '../theme';
+import { useUserNames } from '../users/useUserNames';
 
 const APPEARANCES: Record<HandoverStep['type'], { icon: LucideIcon; color: ColorName }> = {
   create: { icon: ArrowLeftRight, color: 'textMuted' },

@@ -2,10 +2,10 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useTranslation } from 'react-i18next';
 
 import type { Message } from '../api/types';
-import { useErrorToast } from '../chat/useErrorToast';
 import { Button } from '../components/Button';
 import { Text } from '../components/Text';
 import { useToast } from '../components/Toast';
+import { useErrorToast } from '../components/useErrorToast';
 import { useRestartReminders } from '../rooms/useMessageMutations';
 import type { ConfirmationProgress } from './importance';
 

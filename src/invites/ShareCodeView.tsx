@@ -8,8 +8,6 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { ShareCode } from '../api/types';
 import type { CachedQuery } from '../cache/useCachedQuery';
-import { useConfirmation } from '../chat/useConfirmation';
-import { useErrorToast } from '../chat/useErrorToast';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { ErrorState } from '../components/ErrorState';
@@ -19,6 +17,8 @@ import { QrCode } from '../components/QrCode';
 import { Skeleton } from '../components/Skeleton';
 import { Text } from '../components/Text';
 import { useToast } from '../components/Toast';
+import { useConfirmDialog } from '../components/useConfirmDialog';
+import { useErrorToast } from '../components/useErrorToast';
 import { useNativeModules } from '../native/NativeModulesContext';
 import { radii, spacing } from '../theme';
 
@@ -39,7 +39,7 @@ export function ShareCodeView({ kind, name, avatar, query, onReset }: ShareCodeV
   const { clipboard, externalApps } = useNativeModules();
   const showToast = useToast();
   const showError = useErrorToast();
-  const { requestConfirmation, confirmationDialog } = useConfirmation();
+  const { requestConfirmation, confirmationDialog } = useConfirmDialog();
   const size = Math.min(MAX_CODE_SIZE, Math.round(useSafeAreaFrame().width * CODE_WIDTH_RATIO));
   const url = query.data?.webUrl;
 

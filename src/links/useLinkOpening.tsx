@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Link } from '../api/types';
-import { useConfirmation } from '../chat/useConfirmation';
 import { useToast } from '../components/Toast';
+import { useConfirmDialog } from '../components/useConfirmDialog';
 import { useNativeModules } from '../native/NativeModulesContext';
 import { getWarningReason } from './linkWarnings';
 
@@ -11,7 +11,7 @@ export function useLinkOpening() {
   const { t } = useTranslation();
   const { externalApps } = useNativeModules();
   const showToast = useToast();
-  const { requestConfirmation, confirmationDialog } = useConfirmation();
+  const { requestConfirmation, confirmationDialog } = useConfirmDialog();
 
   function openUrl(url: string) {
     externalApps.openUrl(url).catch(() => showToast(t('links.openFailed')));

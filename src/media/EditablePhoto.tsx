@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 
 import type { ApiError } from '../api/errors';
-import { useErrorToast } from '../chat/useErrorToast';
 import { Icon } from '../components/Icon';
 import { Sheet, SheetAction } from '../components/Sheet';
+import { useErrorToast } from '../components/useErrorToast';
 import type { PickedFile } from '../native/mediaPicker';
 import { createThemedStyles, opacities, radii, sizes, useTheme } from '../theme';
 import { PhotoSourceActions } from './PhotoSourceActions';

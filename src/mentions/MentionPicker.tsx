@@ -4,7 +4,6 @@ import { FlatList, View } from 'react-native';
 
 import { LIMITS } from '../api/limits';
 import type { Room } from '../api/types';
-import { useUserNames } from '../chat/useUserNames';
 import { Icon } from '../components/Icon';
 import { ListRow } from '../components/ListRow';
 import { Skeleton } from '../components/Skeleton';
@@ -14,6 +13,7 @@ import { PersonRow } from '../contacts/PersonRow';
 import { getErrorMessage } from '../i18n/errors';
 import { useMembers } from '../rooms/useRooms';
 import { createThemedStyles, radii, spacing } from '../theme';
+import { useUserNames } from '../users/useUserNames';
 import { canMentionEveryone } from './mentionQuery';
 import { EVERYONE } from './mentionRanges';
 

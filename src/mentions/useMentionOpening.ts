@@ -1,5 +1,5 @@
-import { useDirectChat } from '../chat/useDirectChat';
 import { useContactActions } from '../contacts/useContactActions';
+import { useDirectChat } from '../navigation/useDirectChat';
 import { useContacts } from '../users/useContacts';
 import { useProfiles } from '../users/useProfiles';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useRoomNavigation } from '../chat/useRoomNavigation';
 import { useNotificationTarget } from '../push/useNotificationTarget';
+import { useRoomNavigation } from './useRoomNavigation';
 
 /** Opens the room of a tapped notification. Other rooms close; a form or a share stays below it. */
 export function useNotificationNavigation(): void {

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 
 import type { NoteSummary } from '../api/types';
-import { useToday } from '../chat/useToday';
-import { useUserNames } from '../chat/useUserNames';
 import { Card } from '../components/Card';
 import { Text } from '../components/Text';
+import { useToday } from '../components/useToday';
 import { formatListTime } from '../i18n/dateFormats';
 import { opacities, spacing } from '../theme';
+import { useUserNames } from '../users/useUserNames';
 
 interface NoteCardProps {
   note: NoteSummary;

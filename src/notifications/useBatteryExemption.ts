@@ -1,8 +1,8 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { useErrorToast } from '../chat/useErrorToast';
-import { subscribeToAppState } from '../chat/useIsForeground';
+import { useErrorToast } from '../components/useErrorToast';
+import { subscribeToAppState } from '../components/useIsAppActive';
 import { useNativeModules } from '../native/NativeModulesContext';
 
 const DISMISSAL_KEY = 'batteryOfferDismissed';

@@ -75,7 +75,7 @@ export function createSync(options: SyncOptions) {
 
   async function refreshAll() {
     await userSync.refreshOverview();
-    cache.retryFailedLoads();
+    cache.refetchActiveLoads();
     onResynced();
     if (!isAccountFresh) {
       // The account is stored apart from the overview, so it can be older than the overview's `seq`.

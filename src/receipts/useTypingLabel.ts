@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Room } from '../api/types';
-import { getFirstName, useUserNames } from '../chat/useUserNames';
 import { useTypingUserIds } from '../rooms/useTyping';
+import { getFirstName, useUserNames } from '../users/useUserNames';
 
 /** Returns who is typing in `room`, in words short enough for its header. */
 export function useTypingLabel(room: Room): string | undefined {

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ChecklistItem } from '../api/types';
 import { Log, LogEntry } from '../cards/LogEntry';
-import { useUserNames } from '../chat/useUserNames';
 import { describeTapTime } from '../important/confirmationText';
 import { MediaTile } from '../media/MediaTile';
 import { useMediaViewer } from '../media/useMediaViewer';
+import { useUserNames } from '../users/useUserNames';
 
 export function ChecklistRunLog({ items }: { items: ChecklistItem[] }) {
   const { t } = useTranslation();

@@ -6,8 +6,8 @@ import { CardSummary } from '../cards/CardSummary';
 import { ListCard } from '../cards/ListCard';
 import { StateBadge } from '../cards/StateBadge';
 import { getPreviewText } from '../chat/previewText';
-import { useUserNames } from '../chat/useUserNames';
 import { formatDateTime } from '../i18n/dateFormats';
+import { useUserNames } from '../users/useUserNames';
 import { RecordDetails } from './RecordDetails';
 
 export function RecordCard({ record }: { record: WorkRecord }) {

@@ -5,12 +5,12 @@ import type { WorkRecord } from '../api/types';
 import { ApprovalLog } from '../approvals/ApprovalLog';
 import { CardAttachments } from '../cards/CardAttachments';
 import { CardText } from '../cards/CardText';
-import { useRoomNavigation } from '../chat/useRoomNavigation';
 import { Button } from '../components/Button';
 import { Text } from '../components/Text';
 import { HandoverFacts } from '../handovers/HandoverFacts';
 import { HandoverHistory } from '../handovers/HandoverHistory';
 import { ConfirmationList } from '../important/ConfirmationList';
+import { useRoomNavigation } from '../navigation/useRoomNavigation';
 import { spacing } from '../theme';
 import { ChecklistRunLog } from './ChecklistRunLog';
 

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirmation } from '../chat/useConfirmation';
-import { useRoomNavigation } from '../chat/useRoomNavigation';
-import { useUserNames } from '../chat/useUserNames';
 import { useToast } from '../components/Toast';
+import { useConfirmDialog } from '../components/useConfirmDialog';
+import { useRoomNavigation } from '../navigation/useRoomNavigation';
 import { useRooms } from '../rooms/useRooms';
 import { useBlockUser, useUnblockUser } from '../users/useBlocks';
+import { useUserNames } from '../users/useUserNames';
 
 /** Blocks and unblocks after a confirmation. The caller renders `confirmationDialog`. */
 export function useBlockActions() {
@@ -18,7 +18,7 @@ export function useBlockActions() {
   const showToast = useToast();
   const blocking = useBlockUser();
   const unblocking = useUnblockUser();
-  const { requestConfirmation, confirmationDialog } = useConfirmation();
+  const { requestConfirmation, confirmationDialog } = useConfirmDialog();
 
   function isDirectRoomOpen(userId: string): boolean {
     const room = rooms?.find(({ peerId }) => peerId === userId);

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { useIsForeground } from '../chat/useIsForeground';
 import { IconButton } from '../components/IconButton';
+import { useIsAppActive } from '../components/useIsAppActive';
 import type { QrScanner, QrScannerProps } from '../native/qrScanner';
 import { createThemedStyles, radii, spacing, useTheme } from '../theme';
 
@@ -24,7 +24,7 @@ export function Viewfinder({ Scanner, onScan, onError }: ViewfinderProps) {
   const { colors } = useTheme();
   const { t } = useTranslation();
   const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
+  const isForeground = useIsAppActive();
   const [hasTorch, setHasTorch] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
   return (

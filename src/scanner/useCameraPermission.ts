@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 
-import { useIsForeground } from '../chat/useIsForeground';
+import { useIsAppActive } from '../components/useIsAppActive';
 import { useNativeModules } from '../native/NativeModulesContext';
 import type { PermissionStatus } from '../native/permissions';
 
 /** Requests the camera on mount. `status` is undefined until the user has answered. */
 export function useCameraPermission() {
   const { permissions } = useNativeModules();
-  const isForeground = useIsForeground();
+  const isForeground = useIsAppActive();
   const [status, setStatus] = useState<PermissionStatus>();
 
   useEffect(() => {

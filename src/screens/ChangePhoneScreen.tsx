@@ -17,8 +17,8 @@ import {
 import { Text } from '../components/Text';
 import { useToast } from '../components/Toast';
 import { useFormSubmit } from '../components/useFormSubmit';
+import { useGuardedExit } from '../components/useGuardedExit';
 import type { RootScreenProps } from '../navigation/routes';
-import { useGuardedExit } from '../navigation/useGuardedExit';
 import { useStartPhoneChange } from '../session/useAccountMutations';
 import { useCurrentUser } from '../session/useSession';
 

@@ -3,10 +3,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirmation } from '../chat/useConfirmation';
 import { ChecklistContent } from '../checklist/ChecklistContent';
 import { EmptyState } from '../components/EmptyState';
 import { IconButton } from '../components/IconButton';
+import { useConfirmDialog } from '../components/useConfirmDialog';
 import { ContentFallback } from '../groups/ContentFallback';
 import { FooterButton } from '../groups/FooterButton';
 import { RoomToolFrame } from '../groups/RoomToolFrame';
@@ -19,7 +19,7 @@ export function ChecklistScreen({ navigation, route }: RootScreenProps<'Checklis
   const { t } = useTranslation();
   const query = useChecklist(roomId);
   const resetChecklist = useResetChecklist(roomId);
-  const { requestConfirmation, confirmationDialog } = useConfirmation();
+  const { requestConfirmation, confirmationDialog } = useConfirmDialog();
   const canEdit = useRoom(roomId).data?.role === 'admin';
   const { data: checklist, refusedTicks } = query;
 

@@ -5,9 +5,9 @@ import { Keyboard } from 'react-native';
 
 import { getErrorCode } from '../api/errors';
 import { useFormSubmit } from '../components/useFormSubmit';
+import { useGuardedExit } from '../components/useGuardedExit';
 import { RoomToolFrame } from '../groups/RoomToolFrame';
 import type { RootScreenProps } from '../navigation/routes';
-import { useGuardedExit } from '../navigation/useGuardedExit';
 import { NoteConflictDialog } from '../notes/NoteConflictDialog';
 import { NoteForm, type NoteValues } from '../notes/NoteForm';
 import { useCreateNote, useNote, useUpdateNote } from '../work/useNotes';

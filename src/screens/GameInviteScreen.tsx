@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { GameVariant } from '../api/types';
 import { useRoomTitle } from '../cards/useRoomTitle';
-import { useRoomNavigation } from '../chat/useRoomNavigation';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { FieldError } from '../components/FieldError';
@@ -21,6 +20,7 @@ import { GameDrawing } from '../games/drawings/GameDrawing';
 import { GameRules } from '../games/GameRules';
 import { OpponentField } from '../games/OpponentField';
 import type { RootScreenProps } from '../navigation/routes';
+import { useRoomNavigation } from '../navigation/useRoomNavigation';
 import { useRoom } from '../rooms/useRooms';
 import { spacing } from '../theme';
 

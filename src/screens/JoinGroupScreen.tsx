@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import type { InvitePreview } from '../api/types';
-import { useRoomNavigation } from '../chat/useRoomNavigation';
 import { Button } from '../components/Button';
 import { FieldError } from '../components/FieldError';
 import { FormLayout } from '../components/FormLayout';
 import { getErrorMessage } from '../i18n/errors';
 import { InviteSummary } from '../invites/InviteSummary';
 import type { RootScreenProps } from '../navigation/routes';
+import { useRoomNavigation } from '../navigation/useRoomNavigation';
 import { useInvitePreview, useJoinByInvite } from '../rooms/useInvite';
 import { CodeResult, isInvalidCodeError } from '../scanner/CodeResult';
 

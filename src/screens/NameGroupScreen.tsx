@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { useRoomNavigation } from '../chat/useRoomNavigation';
 import { Card } from '../components/Card';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
@@ -8,6 +7,7 @@ import { SectionLabel } from '../components/SectionLabel';
 import { PersonRow } from '../contacts/PersonRow';
 import { GroupNameForm } from '../groups/GroupNameForm';
 import type { RootScreenProps } from '../navigation/routes';
+import { useRoomNavigation } from '../navigation/useRoomNavigation';
 import { useCreateRoom } from '../rooms/useRoomMutations';
 import { useCurrentUser } from '../session/useSession';
 

@@ -3,7 +3,6 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { useDirectChat } from '../chat/useDirectChat';
 import { IconCircle } from '../components/IconCircle';
 import { ListRow } from '../components/ListRow';
 import { Screen } from '../components/Screen';
@@ -13,6 +12,7 @@ import { ConnectionBanners } from '../connection/ConnectionBanners';
 import { ContactList } from '../contacts/ContactList';
 import { PERSON_AVATAR_SIZE, PersonRow } from '../contacts/PersonRow';
 import type { RootScreenProps } from '../navigation/routes';
+import { useDirectChat } from '../navigation/useDirectChat';
 import { spacing, useTheme } from '../theme';
 
 export function NewChatScreen({ navigation }: RootScreenProps<'NewChat'>) {

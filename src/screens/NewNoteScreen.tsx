@@ -2,9 +2,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFormSubmit } from '../components/useFormSubmit';
+import { useGuardedExit } from '../components/useGuardedExit';
 import { RoomToolFrame } from '../groups/RoomToolFrame';
 import type { RootScreenProps } from '../navigation/routes';
-import { useGuardedExit } from '../navigation/useGuardedExit';
 import { NoteForm, type NoteValues } from '../notes/NoteForm';
 import { useCreateNote } from '../work/useNotes';
 

@@ -3,10 +3,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useConfirmation } from '../chat/useConfirmation';
-import { useUserNames } from '../chat/useUserNames';
 import { IconButton } from '../components/IconButton';
 import { Text } from '../components/Text';
+import { useConfirmDialog } from '../components/useConfirmDialog';
 import { ContentFallback } from '../groups/ContentFallback';
 import { FooterButton } from '../groups/FooterButton';
 import { RoomToolFrame } from '../groups/RoomToolFrame';
@@ -15,6 +14,7 @@ import { formatDateTime } from '../i18n/dateFormats';
 import type { RootScreenProps } from '../navigation/routes';
 import { useCloseScreen } from '../navigation/useCloseScreen';
 import { spacing } from '../theme';
+import { useUserNames } from '../users/useUserNames';
 import { useDeleteNote, useNote } from '../work/useNotes';
 
 export function NoteScreen({ navigation, route }: RootScreenProps<'Note'>) {
@@ -25,7 +25,7 @@ export function NoteScreen({ navigation, route }: RootScreenProps<'Note'>) {
   const query = useNote(roomId, noteId);
   const deleteNote = useDeleteNote(roomId);
   const canEdit = useEditPermission(roomId);
-  const { requestConfirmation, confirmationDialog } = useConfirmation();
+  const { requestConfirmation, confirmationDialog } = useConfirmDialog();
   const note = query.data;
   const isEditable = note && canEdit(note.authorId);
 

@@ -6,10 +6,10 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { LIMITS } from '../api/limits';
 import { getRoomTitle } from '../chat/roomTitle';
-import { useUserNames } from '../chat/useUserNames';
 import { DiscardChangesGuard } from '../components/DiscardChangesGuard';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
+import { useGuardedExit } from '../components/useGuardedExit';
 import { getErrorMessage } from '../i18n/errors';
 import { AttachSheet } from '../media/AttachSheet';
 import { CaptionBar } from '../media/preview/CaptionBar';
@@ -17,10 +17,10 @@ import { SelectionPreview } from '../media/preview/SelectionPreview';
 import { useSelection } from '../media/preview/useSelection';
 import { useMediaPicker } from '../media/useMediaPicker';
 import type { RootScreenProps } from '../navigation/routes';
-import { useGuardedExit } from '../navigation/useGuardedExit';
 import { useDraft } from '../rooms/useDraft';
 import { useRoom } from '../rooms/useRooms';
 import { useSendFiles } from '../transfers/useSendFiles';
+import { useUserNames } from '../users/useUserNames';
 
 export function SendMediaScreen({ navigation, route }: RootScreenProps<'SendMedia'>) {
   const { roomId, files: pickedFiles, important } = route.params;

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import { useRoomNavigation } from '../chat/useRoomNavigation';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { useToast } from '../components/Toast';
@@ -13,6 +12,7 @@ import { CaptionBar } from '../media/preview/CaptionBar';
 import { SelectionPreview } from '../media/preview/SelectionPreview';
 import { useSelection } from '../media/preview/useSelection';
 import type { RootScreenProps } from '../navigation/routes';
+import { useRoomNavigation } from '../navigation/useRoomNavigation';
 import { ChatPicker } from '../sharing/ChatPicker';
 import { ShareSummary } from '../sharing/ShareSummary';
 import { useDismissShare } from '../transfers/usePendingShare';

@@ -6,13 +6,13 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import type { Task } from '../api/types';
 import { CardListSkeleton } from '../cards/CardListSkeleton';
-import { useRoomNavigation } from '../chat/useRoomNavigation';
 import { EmptyState } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { ConnectionBanners } from '../connection/ConnectionBanners';
+import { useRoomNavigation } from '../navigation/useRoomNavigation';
 import { OutboxCard } from '../tasks/OutboxCard';
 import { TaskCard } from '../tasks/TaskCard';
 import { spacing } from '../theme';

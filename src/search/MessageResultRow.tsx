@@ -5,15 +5,15 @@ import { Pressable, View } from 'react-native';
 import type { Room } from '../api/types';
 import { RoomAvatar } from '../chat/RoomAvatar';
 import { getRoomTitle } from '../chat/roomTitle';
-import { useToday } from '../chat/useToday';
-import { useUserNames } from '../chat/useUserNames';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
+import { useToday } from '../components/useToday';
 import { formatListTime } from '../i18n/dateFormats';
 import { Avatar } from '../media/Avatar';
 import type { MessageSearchResult } from '../rooms/useMessageSearch';
 import { createThemedStyles, sizes, spacing, typography } from '../theme';
 import { useIsBlocked } from '../users/useBlocks';
+import { useUserNames } from '../users/useUserNames';
 import { HighlightedText } from './HighlightedText';
 
 const AVATAR_SIZE = 52;

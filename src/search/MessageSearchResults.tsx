@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import type { Room } from '../api/types';
-import { useRoomNavigation } from '../chat/useRoomNavigation';
 import { SectionLabel } from '../components/SectionLabel';
+import { useRoomNavigation } from '../navigation/useRoomNavigation';
 import { useMessageSearch } from '../rooms/useMessageSearch';
 import { useRooms } from '../rooms/useRooms';
 import { spacing } from '../theme';

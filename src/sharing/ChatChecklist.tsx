@@ -8,7 +8,6 @@ import { StyleSheet } from 'react-native';
 import type { Room } from '../api/types';
 import { RoomAvatar } from '../chat/RoomAvatar';
 import { getRoomTitle } from '../chat/roomTitle';
-import { useUserNames } from '../chat/useUserNames';
 import { Checkbox } from '../components/Checkbox';
 import { EmptyState } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
@@ -19,6 +18,7 @@ import { filterByName } from '../contacts/nameSearch';
 import { PERSON_AVATAR_SIZE } from '../contacts/PersonRow';
 import { useRooms } from '../rooms/useRooms';
 import { spacing } from '../theme';
+import { useUserNames } from '../users/useUserNames';
 
 interface ChatChecklistProps {
   selectedIds: string[];

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import type { UserStatus } from '../api/types';
-import { useErrorToast } from '../chat/useErrorToast';
 import { statusColors } from '../components/AvatarStatusDot';
 import { Text } from '../components/Text';
+import { useErrorToast } from '../components/useErrorToast';
 import { useNativeModules } from '../native/NativeModulesContext';
 import { useSetStatus } from '../session/useAccountMutations';
 import { useCurrentUser, usePickedStatus } from '../session/useSession';

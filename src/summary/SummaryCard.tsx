@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Summary } from '../api/types';
-import { useErrorToast } from '../chat/useErrorToast';
 import { Card } from '../components/Card';
 import { Icon } from '../components/Icon';
 import { IconButton } from '../components/IconButton';
 import { Text } from '../components/Text';
 import { useToast } from '../components/Toast';
+import { useErrorToast } from '../components/useErrorToast';
 import { formatDateTime } from '../i18n/dateFormats';
 import { useNativeModules } from '../native/NativeModulesContext';
 import { spacing } from '../theme';

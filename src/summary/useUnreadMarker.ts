@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import type { Room } from '../api/types';
 import type { UnreadMarker } from '../chat/timelineRows';
 import { useAppDispatch } from '../state/hooks';
-import { roomOpened } from './unreadMarkersSlice';
+import { roomOpened } from '../state/unreadMarkersSlice';
 
 /** Returns what was unread on mount, and records it for summaries, since the room then gets read. */
 export function useUnreadMarker({ id: roomId, lastReadSeq, unreadCount }: Room): UnreadMarker {

@@ -3,10 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getPreviewText } from '../chat/previewText';
-import { useToday } from '../chat/useToday';
-import { useUserNames } from '../chat/useUserNames';
 import { Button } from '../components/Button';
 import { Text } from '../components/Text';
+import { useToday } from '../components/useToday';
 import { formatListTime } from '../i18n/dateFormats';
 import { ConfirmationsSheet } from '../important/ConfirmationsSheet';
 import { OwnConfirmation } from '../important/OwnConfirmation';
@@ -14,6 +13,7 @@ import { ProgressButton } from '../important/ProgressButton';
 import { ReminderRestart } from '../important/ReminderRestart';
 import { useNativeModules } from '../native/NativeModulesContext';
 import { useOutbox } from '../outbox/useOutbox';
+import { useUserNames } from '../users/useUserNames';
 import type { TaskItem } from '../work/useTasks';
 import { TaskFrame } from './TaskFrame';
 

@@ -5,7 +5,7 @@ import type { RecordType } from '../api/types';
 import { CardSummary } from '../cards/CardSummary';
 import { ListCard } from '../cards/ListCard';
 import { useRoomTitle } from '../cards/useRoomTitle';
-import { useUserNames } from '../chat/useUserNames';
+import { useUserNames } from '../users/useUserNames';
 
 interface TaskFrameProps {
   type: RecordType;

@@ -3,9 +3,9 @@ import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
-import { useErrorToast } from '../chat/useErrorToast';
-import { useStableCallback } from '../chat/useStableCallback';
 import { useToast } from '../components/Toast';
+import { useErrorToast } from '../components/useErrorToast';
+import { useStableCallback } from '../components/useStableCallback';
 import { usePermissionRequest } from '../media/usePermissionRequest';
 import { useNativeModules } from '../native/NativeModulesContext';
 import { useDraft } from '../rooms/useDraft';

@@ -57,7 +57,11 @@ export const WORK_OPERATIONS: Record<string, Operation> = {
       const task = selectTask(step, 'handover');
       const actions =
         task?.handover &&
-        getHandoverActions(task.handover, task.message.senderId, step.device.userId);
+        getHandoverActions(
+          task.handover,
+          step.device.userId,
+          task.message.senderId === step.device.userId
+        );
       const action = actions?.at(step.flag ? 0 : -1);
       if (!task || !action) {
         return undefined;

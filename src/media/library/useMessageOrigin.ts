@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Message } from '../../api/types';
-import { useToday } from '../../chat/useToday';
-import { useUserNames } from '../../chat/useUserNames';
+import { useToday } from '../../components/useToday';
 import { formatListTime } from '../../i18n/dateFormats';
+import { useUserNames } from '../../users/useUserNames';
 
 /** Returns a function that describes who sent a message and when. */
 export function useMessageOrigin(): (message: Message) => string {

@@ -6,6 +6,6 @@ export function subscribeToAppState(onChange: () => void): () => void {
   return () => subscription.remove();
 }
 
-export function useIsForeground(): boolean {
+export function useIsAppActive(): boolean {
   return useSyncExternalStore(subscribeToAppState, () => AppState.currentState === 'active');
 }

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '../components/ConfirmDialog';
 import { getErrorMessage } from '../i18n/errors';
+import { ConfirmDialog } from './ConfirmDialog';
 
 interface ConfirmationRequest {
   title: string;
@@ -16,7 +16,7 @@ interface ConfirmationRequest {
  * Asks before running an action. The caller renders `confirmationDialog`, which stays open with
  * the cause when `onConfirm` rejects.
  */
-export function useConfirmation() {
+export function useConfirmDialog() {
   const { t } = useTranslation();
   // The request outlives `status`, so that the dialog keeps its text while it fades out.
   const [request, setRequest] = useState<ConfirmationRequest>();

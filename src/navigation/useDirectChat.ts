@@ -1,6 +1,6 @@
+import { useErrorToast } from '../components/useErrorToast';
 import { useCreateRoom } from '../rooms/useRoomMutations';
 import { useRooms } from '../rooms/useRooms';
-import { useErrorToast } from './useErrorToast';
 import { useRoomNavigation } from './useRoomNavigation';
 
 /** Opens the direct room with a user. Only a room that does not exist yet needs a connection. */

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
-import { subscribeToAppState } from './useIsForeground';
+import { subscribeToAppState } from './useIsAppActive';
 
 function getStartOfToday(): number {
   return new Date().setHours(0, 0, 0, 0);

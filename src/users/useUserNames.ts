@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ProfileDirectory } from '../cache/profiles';
 import { useCurrentUser } from '../session/useSession';
-import { useProfiles } from '../users/useProfiles';
+import { useProfiles } from './useProfiles';
 
 export interface UserNames {
   currentUserId: string;
