@@ -1,8 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import type { Message } from '../src/api/types';
-import { getVisibleText, openRoom, scrollList, sendNumberedMessages } from './flows/chat';
-import { createGameRoom, inviter, opponent, postInvitation } from './flows/games';
+import { getVisibleText, goBack, openRoom, scrollList, sendNumberedMessages } from './flows/chat';
+import {
+  createGameRoom,
+  inviter,
+  openCardBoard,
+  opponent,
+  postInvitation,
+  startGame,
+} from './flows/games';
 import { CREW_NAME } from './flows/messages';
 import { expect, test } from './support';
 
@@ -76,4 +83,23 @@ test('a room opened at its unread marker follows a burst of tall messages', asyn
   await sender.sendMessage(room.roomId, 'Pick a game');
 
   await expect(getVisibleText(page, 'Pick a game')).toBeInViewport();
+});
+
+test('a room at its end follows messages after a visit to another screen', async ({
+  openApp,
+  api,
+  t,
+}) => {
+  const room = await createGameRoom(api);
+  const [sender] = room.players;
+  await sendNumberedMessages(sender, room.roomId, 30);
+  await startGame(room, 'gomoku');
+  const page = await openApp({ account: inviter });
+  await openRoom(page, CREW_NAME);
+  await openCardBoard(page);
+  await goBack(page, t);
+
+  await room.players[1].sendMessage(room.roomId, 'Your move');
+
+  await expect(getVisibleText(page, 'Your move')).toBeInViewport();
 });
