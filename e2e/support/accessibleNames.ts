@@ -17,17 +17,22 @@ const MAX_MARKUP_LENGTH = 300;
 function findUnlabelledControls(page: Page): Promise<string[]> {
   return page.evaluate(
     ([selector, maxLength]) => {
-      function getName(node: Node): string {
+      function getName(node: Node, control: Node): string {
         if (!(node instanceof Element)) return node.textContent?.trim() ?? '';
         if (node.ariaHidden === 'true') return '';
-        const labels = node.ariaLabelledByElements ?? [];
+        const formLabels = node instanceof HTMLInputElement ? node.labels : null;
+        const labels = node.ariaLabelledByElements ?? Array.from(formLabels ?? []);
         const content = node.matches('textarea') ? [] : Array.from(node.childNodes);
-        return node.ariaLabel?.trim() || [...labels, ...content].map(getName).join('');
+        // A label can contain its own control.
+        const sources = [...labels, ...content].filter(source => source !== control);
+        return node.ariaLabel?.trim() || sources.map(source => getName(source, control)).join('');
       }
 
       return Array.from(document.querySelectorAll(selector))
         .filter(control => control.checkVisibility({ visibilityProperty: true }))
-        .filter(control => !control.closest('[aria-hidden=true]') && getName(control) === '')
+        .filter(
+          control => !control.closest('[aria-hidden=true]') && getName(control, control) === ''
+        )
         .map(control => control.outerHTML.replace(/ (class|style)="[^"]*"/g, ''))
         .map(markup => markup.slice(0, maxLength));
     },
