@@ -9,6 +9,11 @@ const HERMESC_PATHS = {
   win32: 'win64-bin/hermesc.exe',
 };
 
+// Gradle's default flags. Xcode passes the same ones when SOURCEMAP_FILE is set, as ios/.xcode.env
+// does. -output-source-map moves the debug information from the bytecode into the source map.
+const HERMESC_FLAGS = ['-w', '-emit-binary', '-O', '-output-source-map'];
+const MAX_BYTECODE_MEGABYTES = 8;
+
 const hermescPath = `node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`;
 
 // These bundles are not shipped, so a reserved domain serves when the setting is absent.
@@ -30,9 +35,14 @@ for (const platform of ['android', 'ios']) {
     `--assets-dest=${outputDirectory}`,
   ];
   execFileSync('react-native', bundleArgs, { env, stdio: 'inherit' });
-  execFileSync(hermescPath, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath], {
+  execFileSync(hermescPath, [...HERMESC_FLAGS, '-out', bytecodePath, bundlePath], {
     stdio: 'inherit',
   });
 
-  console.log(`${bytecodePath}: ${(statSync(bytecodePath).size / 1e6).toFixed(1)} MB`);
+  const megabytes = statSync(bytecodePath).size / 1e6;
+  console.log(`${bytecodePath}: ${megabytes.toFixed(2)} MB`);
+  if (megabytes >= MAX_BYTECODE_MEGABYTES) {
+    console.error(`${bytecodePath} must be smaller than ${MAX_BYTECODE_MEGABYTES} MB`);
+    process.exitCode = 1;
+  }
 }
