@@ -24,6 +24,7 @@ export default defineConfig<AppearanceOptions>({
   outputDir: `build/test-results/${runId}`,
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
+  workers: '100%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
