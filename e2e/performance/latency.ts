@@ -51,7 +51,7 @@ export function reportMedian(label: string, latenciesMs: number[]): number {
   const roundedMs = latenciesMs.map(Math.round);
   const medianMs = roundedMs.toSorted((first, second) => first - second)[
     (roundedMs.length - 1) / 2
-  ];
+  ]!;
   console.log(`${label}: ${roundedMs.join(', ')} ms (median ${medianMs} ms)`);
   return medianMs;
 }

@@ -168,11 +168,11 @@ test('settings', async ({ openApp, t, capture }) => {
 
   await page.getByRole('button', { name: t('settings.language') }).click();
   await capture(page, 'settings-language');
-  await page.getByRole('radio', { checked: true }).click();
+  await page.getByRole('dialog').getByRole('radio', { checked: true }).click();
 
   await page.getByRole('button', { name: t('settings.theme') }).click();
   await capture(page, 'settings-theme');
-  await page.getByRole('radio', { checked: true }).click();
+  await page.getByRole('dialog').getByRole('radio', { checked: true }).click();
 
   await pressButton(page, t('auth.signOut.action'));
   await captureBothSizes(capture, page, 'settings-sign-out');

@@ -69,8 +69,10 @@ test('editing in a direct room', async ({ api, openApp, capture, t }) => {
   const [sender, reader] = await Promise.all([api.signIn(lek), api.signIn(pim)]);
   const { id: roomId } = await sender.createDirectRoom(reader);
   const message = await sender.sendMessage(roomId, TEXT);
-  await putReadMarker(reader, message);
   const page = await openApp({ account: lek, allowedErrors: [/409/] });
+  await openRoom(page, pim.displayName);
+  await putReadMarker(reader, message);
+  await goBack(page, t);
   await expect(getChatRow(page, pim.displayName).getByLabel(t('receipts.read'))).toBeVisible();
   await capture(page, 'features-chat-list');
   await openRoom(page, pim.displayName);
