@@ -255,7 +255,7 @@ test('summary', async ({
   await capture(page, 'summary-quota');
   await goBack(page, t);
   await page.setAirplaneMode(true);
-  await pressButton(page, t('summary.title'));
+  await openSummary(page, t);
   await expect(getHeading(page, t('summary.offline.title'))).toBeVisible();
   await capture(page, 'summary-offline');
   await stubUnconfiguredSummaries(page);
