@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
@@ -33,11 +33,6 @@ export function MessageSearchResults({
   const { data: rooms = [] } = useRooms();
   const search = useMessageSearch(query, roomId);
   const { data: results = [], error, moreError, refetch, loadMore } = search;
-  const listRef = useRef<FlashListRef<SearchRow>>(null);
-
-  useEffect(() => {
-    listRef.current?.scrollToTop();
-  }, [query]);
 
   function openMessage(messageRoomId: string, seq: number) {
     Keyboard.dismiss();
@@ -62,7 +57,9 @@ export function MessageSearchResults({
   if (rows.length === 0) return <SearchPlaceholder {...status} />;
   return (
     <FlashList
-      ref={listRef}
+      // A new list starts at the top. FlashList also throws if a row of the previous, longer
+      // result reports its layout late.
+      key={query}
       data={rows}
       keyExtractor={row => row.key}
       getItemType={row => row.type}
