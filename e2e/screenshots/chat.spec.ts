@@ -14,6 +14,7 @@ import {
   sendMessage,
   startDirectChat,
 } from '../flows/chat';
+import { closeSheet } from '../flows/messages';
 import { getHeading, getTextbox, newAccount, pressButton, signUp } from '../flows/signUp';
 import { accounts, expect, getResponseData, test } from '../support';
 
@@ -61,6 +62,12 @@ test('chat list and room', async ({ openApp, capture, t }) => {
   await sendMessage(page, t, 'กำลังลงไปครับ');
   await expect(getVisibleText(page, t('common.offlineWithUnsent', { count: 1 }))).toBeVisible();
   await capture(page, 'room-offline');
+  await getVisibleText(page, 'กำลังลงไปครับ').hover();
+  await page.mouse.down();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.mouse.up();
+  await capture(page, 'room-queued-actions');
+  await closeSheet(page);
   await goBack(page, t);
   await capture(page, 'chat-list-offline');
 });
@@ -90,6 +97,10 @@ test('refused message and removal', async ({ openApp, api, capture, t }) => {
   );
   await expect(getHeading(page, t('chat.room.removedTitle'))).toBeVisible();
   await capture(page, 'room-removed');
+  await goBack(page, t);
+  await page.getByRole('tab', { name: t('common.tabs.tasks') }).click();
+  await expect(getVisibleText(page, 'Lights are on at gate 4')).toBeVisible();
+  await capture(page, 'tasks-refused-text');
 });
 
 test('loading and errors', async ({ openApp, capture, t }) => {
