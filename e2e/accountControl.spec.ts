@@ -45,7 +45,7 @@ test.describe('a device that is signed out from another', () => {
     await getResponseData(owner.client.POST('/auth/logout'));
   });
 
-  test('returns to sign-in with its data wiped', async ({ openApp, t }) => {
+  test('returns to sign-in with its data wiped', { tag: '@acceptance' }, async ({ openApp, t }) => {
     const [phone, oldPhone] = await Promise.all([openApp({ account }), openApp({ account })]);
     await expect.poll(() => dumpStorage(oldPhone)).toContain(CREW_NAME);
 

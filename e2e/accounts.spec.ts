@@ -1,4 +1,6 @@
 import { createI18n } from '../src/i18n/createI18n';
+import { openTab } from './flows/chat';
+import { listUntranslatedLines } from './flows/language';
 import {
   createAccount,
   fillCredentials,
@@ -28,20 +30,24 @@ test('a new user signs up and sees their name in Settings', async ({ openApp, se
   await expect(page.getByText('091 234 5678')).toBeVisible();
 });
 
-test('a phone cannot be linked until the email is verified', async ({ openApp, server, t }) => {
-  const page = await openApp();
-  await createAccount(page, t, newAccount);
-  await pressButton(page, t('auth.verifyEmail.skip'));
+test(
+  'a phone cannot be linked until the email is verified',
+  { tag: '@acceptance' },
+  async ({ openApp, server, t }) => {
+    const page = await openApp();
+    await createAccount(page, t, newAccount);
+    await pressButton(page, t('auth.verifyEmail.skip'));
 
-  await requestSmsCode(page, t, newAccount.phone);
+    await requestSmsCode(page, t, newAccount.phone);
 
-  await expect(page.getByText(t('errors.codes.email_not_verified'))).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Resend email' })).toBeVisible();
-  expect((await server.getInbox()).sms).toEqual([]);
+    await expect(page.getByText(t('errors.codes.email_not_verified'))).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Resend email' })).toBeVisible();
+    expect((await server.getInbox()).sms).toEqual([]);
 
-  await followVerificationLink(page, (await server.waitForMail(newAccount.email)).link);
-  await linkPhone(page, t, server, newAccount.phone);
-});
+    await followVerificationLink(page, (await server.waitForMail(newAccount.email)).link);
+    await linkPhone(page, t, server, newAccount.phone);
+  }
+);
 
 test('Resend mails a working link after 60 seconds', async ({ openApp, server, t }) => {
   const page = await openApp();
@@ -57,17 +63,21 @@ test('Resend mails a working link after 60 seconds', async ({ openApp, server, t
   await expect(getHeading(page, t('auth.linkPhone.title'))).toBeVisible();
 });
 
-test('a number linked to another account is refused', async ({ openApp, server, t }) => {
-  const page = await openApp();
-  await createAccount(page, t, newAccount);
-  await verifyEmail(page, t, server, newAccount.email);
+test(
+  'a number linked to another account is refused',
+  { tag: '@acceptance' },
+  async ({ openApp, server, t }) => {
+    const page = await openApp();
+    await createAccount(page, t, newAccount);
+    await verifyEmail(page, t, server, newAccount.email);
 
-  await requestSmsCode(page, t, existingAccount.phone);
+    await requestSmsCode(page, t, existingAccount.phone);
 
-  await expect(page.getByText(t('errors.codes.phone_taken'))).toBeVisible();
-  await expect(getTextbox(page, 'Phone number')).toHaveValue(existingAccount.phone);
-  await expect(page.getByRole('button', { name: 'Recover my account' })).toBeVisible();
-});
+    await expect(page.getByText(t('errors.codes.phone_taken'))).toBeVisible();
+    await expect(getTextbox(page, 'Phone number')).toHaveValue(existingAccount.phone);
+    await expect(page.getByRole('button', { name: 'Recover my account' })).toBeVisible();
+  }
+);
 
 test('onboarding resumes at the unfinished step after a restart', async ({
   openApp,
@@ -107,22 +117,30 @@ test('a forgotten password is reset through the mailed page', async ({ openApp, 
   await expect(page.getByRole('tab', { name: 'Chats' })).toBeVisible();
 });
 
-test('switching to Thai translates every tab without a restart', async ({ openApp }) => {
-  const translateToThai = createI18n('th').t;
-  const page = await openApp({ account: existingAccount });
-  await page.getByRole('tab', { name: 'Contacts' }).click();
-  await page.getByRole('tab', { name: 'Settings' }).click();
+test(
+  'switching to Thai translates every tab without a restart',
+  { tag: '@acceptance' },
+  async ({ openApp, t }) => {
+    const thai = createI18n('th').t;
+    const page = await openApp({ account: existingAccount });
+    const tabs = ['chats', 'tasks', 'contacts', 'settings'] as const;
+    for (const tab of tabs) {
+      await openTab(page, t(`common.tabs.${tab}`));
+    }
 
-  await page.getByRole('button', { name: 'Language' }).click();
-  await page.getByRole('radio', { name: 'ไทย' }).click();
+    await page.getByRole('button', { name: 'Language' }).click();
+    await page.getByRole('radio', { name: 'ไทย' }).click();
 
-  await expect(getHeading(page, 'การตั้งค่า')).toBeVisible();
-  for (const tab of ['contacts', 'chats'] as const) {
-    const name = translateToThai(`common.tabs.${tab}`);
-    await page.getByRole('tab', { name }).click();
-    await expect(getHeading(page, name)).toBeVisible();
+    await expect(getHeading(page, 'การตั้งค่า')).toBeVisible();
+    for (const tab of tabs) {
+      await openTab(page, thai(`common.tabs.${tab}`));
+      await expect(page.getByRole('tab', { selected: true })).toContainText(
+        thai(`common.tabs.${tab}`)
+      );
+      await expect.poll(() => listUntranslatedLines(page)).toEqual([]);
+    }
   }
-});
+);
 
 test('the chosen theme survives a restart', async ({ openApp }) => {
   const page = await openApp({ account: existingAccount });

@@ -19,33 +19,33 @@ const [supervisor, worker, engineer] = accounts;
 
 const LOG_TIME = /Approved · \d{1,2} \w{3} \d{4} \d\d:\d\d/;
 
-test('acceptance check 8: a request is approved by its second approver, with both names and times', async ({
-  api,
-  openApp,
-  t,
-}) => {
-  await createCrew(api, worker, supervisor, engineer);
-  const [page, firstPage, secondPage] = await Promise.all([
-    openApp({ account: worker }),
-    openApp({ account: supervisor }),
-    openApp({ account: engineer }),
-  ]);
-  await Promise.all([page, firstPage, secondPage].map(device => openRoom(device, CREW_NAME)));
-  await openCardForm(page, t, 'approval');
-  await fillApproval(page, t, [supervisor.displayName, engineer.displayName]);
-  await pressButton(page, t('approvals.form.submit'));
+test(
+  'a request is approved by its second approver, with both names and times',
+  { tag: '@acceptance' },
+  async ({ api, openApp, t }) => {
+    await createCrew(api, worker, supervisor, engineer);
+    const [page, firstPage, secondPage] = await Promise.all([
+      openApp({ account: worker }),
+      openApp({ account: supervisor }),
+      openApp({ account: engineer }),
+    ]);
+    await Promise.all([page, firstPage, secondPage].map(device => openRoom(device, CREW_NAME)));
+    await openCardForm(page, t, 'approval');
+    await fillApproval(page, t, [supervisor.displayName, engineer.displayName]);
+    await pressButton(page, t('approvals.form.submit'));
 
-  await pressButton(firstPage, t('approvals.approve'));
-  await confirmDialog(firstPage, t('approvals.approve'));
-  await expect(getVisibleText(page, '1/2 approved')).toBeVisible();
-  await expect(getLogEntry(page, engineer.displayName)).toContainText(t('approvals.waiting'));
+    await pressButton(firstPage, t('approvals.approve'));
+    await confirmDialog(firstPage, t('approvals.approve'));
+    await expect(getVisibleText(page, '1/2 approved')).toBeVisible();
+    await expect(getLogEntry(page, engineer.displayName)).toContainText(t('approvals.waiting'));
 
-  await pressButton(secondPage, t('approvals.approve'));
-  await confirmDialog(secondPage, t('approvals.approve'));
-  await expect(getVisibleText(page, t('cards.states.approved'))).toBeVisible();
-  await expect(getLogEntry(page, supervisor.displayName)).toContainText(LOG_TIME);
-  await expect(getLogEntry(page, engineer.displayName)).toContainText(LOG_TIME);
-});
+    await pressButton(secondPage, t('approvals.approve'));
+    await confirmDialog(secondPage, t('approvals.approve'));
+    await expect(getVisibleText(page, t('cards.states.approved'))).toBeVisible();
+    await expect(getLogEntry(page, supervisor.displayName)).toContainText(LOG_TIME);
+    await expect(getLogEntry(page, engineer.displayName)).toContainText(LOG_TIME);
+  }
+);
 
 test('a rejection closes the request and logs its comment', async ({ api, openApp, t }) => {
   const { roomId, sessions } = await createCrew(api, worker, supervisor, engineer);

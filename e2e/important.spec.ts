@@ -17,41 +17,43 @@ import { accounts, expect, test } from './support';
 const [lek, , pim, niran] = accounts;
 const NOTICE = 'Crane lift at 14:00';
 
-test('an important message reminds after 15 minutes and stops once confirmed', async ({
-  openApp,
-  api,
-  server,
-  t,
-}) => {
-  const { roomId, sessions } = await createCrew(api, pim, lek);
-  const [sender, recipient] = sessions;
-  await sender.sendMessage(roomId, NOTICE);
-  const senderApp = await openApp({ account: pim });
-  const recipientApp = await openApp({ account: lek });
-  await openRoom(senderApp, CREW_NAME);
-  const listReminders = async () =>
-    (await listPushes(server, recipient, 'reminder')).filter(push => push.roomId === roomId);
+test(
+  'an important message reminds after 15 minutes and stops once confirmed',
+  { tag: '@acceptance' },
+  async ({ openApp, api, server, t }) => {
+    const { roomId, sessions } = await createCrew(api, pim, lek);
+    const [sender, recipient] = sessions;
+    await sender.sendMessage(roomId, NOTICE);
+    const senderApp = await openApp({ account: pim });
+    const recipientApp = await openApp({ account: lek });
+    await openRoom(senderApp, CREW_NAME);
+    const listReminders = async () =>
+      (await listPushes(server, recipient, 'reminder')).filter(push => push.roomId === roomId);
 
-  await runMessageAction(senderApp, t, NOTICE, 'markImportant');
-  await answerDialog(senderApp, t('important.markTitle'), t('chat.actions.markImportant'));
-  await expect(getProgressButton(senderApp, t, 0, 1)).toBeVisible();
-  await expect(getChatRow(recipientApp, CREW_NAME)).toHaveAccessibleName(/Confirm: Crane lift/);
-  expect(await listReminders()).toEqual([]);
+    await runMessageAction(senderApp, t, NOTICE, 'markImportant');
+    await answerDialog(senderApp, t('important.markTitle'), t('chat.actions.markImportant'));
+    await expect(getProgressButton(senderApp, t, 0, 1)).toBeVisible();
+    await expect(getChatRow(recipientApp, CREW_NAME)).toHaveAccessibleName(/Confirm: Crane lift/);
+    expect(await listReminders()).toEqual([]);
 
-  await server.advanceClock(REMINDER_INTERVAL_SECONDS);
-  await recipientApp.device.waitForNotification({ kind: 'reminder', roomId });
+    await server.advanceClock(REMINDER_INTERVAL_SECONDS);
+    await recipientApp.device.waitForNotification({ kind: 'reminder', roomId });
 
-  await openRoom(recipientApp, CREW_NAME);
-  await pressButton(recipientApp, t('important.confirm'));
-  await expect(getProgressButton(senderApp, t, 1, 1)).toBeVisible();
+    await openRoom(recipientApp, CREW_NAME);
+    await pressButton(recipientApp, t('important.confirm'));
+    await expect(getProgressButton(senderApp, t, 1, 1)).toBeVisible();
 
-  // The reminder of a second message shows that the job has run again.
-  const nextNotice = await postMessage(sender, roomId, { text: 'Gate 2 closes', important: true });
-  await server.advanceClock(REMINDER_INTERVAL_SECONDS);
-  await expect
-    .poll(listReminders)
-    .toMatchObject([{ body: expect.stringContaining(NOTICE) }, { messageId: nextNotice.id }]);
-});
+    // The reminder of a second message shows that the job has run again.
+    const nextNotice = await postMessage(sender, roomId, {
+      text: 'Gate 2 closes',
+      important: true,
+    });
+    await server.advanceClock(REMINDER_INTERVAL_SECONDS);
+    await expect
+      .poll(listReminders)
+      .toMatchObject([{ body: expect.stringContaining(NOTICE) }, { messageId: nextNotice.id }]);
+  }
+);
 
 test('the sender sees by name who has and has not confirmed', async ({ openApp, api, t }) => {
   await createCrew(api, pim, lek, niran);

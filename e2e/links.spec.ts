@@ -4,23 +4,23 @@ import { accounts, expect, test } from './support';
 
 const [lek, , pim] = accounts;
 
-test('a suspicious link typed without a scheme shows a warning and its reason', async ({
-  openApp,
-  api,
-  t,
-}) => {
-  await createCrew(api, lek, pim);
-  const page = await openApp({ account: lek });
-  await openRoom(page, CREW_NAME);
+test(
+  'a suspicious link typed without a scheme shows a warning and its reason',
+  { tag: '@acceptance' },
+  async ({ openApp, api, t }) => {
+    await createCrew(api, lek, pim);
+    const page = await openApp({ account: lek });
+    await openRoom(page, CREW_NAME);
 
-  await sendMessage(page, t, 'ดูที่example-bad.test/login ด่วน');
+    await sendMessage(page, t, 'ดูที่example-bad.test/login ด่วน');
 
-  await expect(
-    page.getByRole('link', { name: 'example-bad.test/login', exact: true })
-  ).toBeVisible();
-  await expect(getVisibleText(page, t('links.suspicious'))).toBeVisible();
-  await expect(getVisibleText(page, t('links.reasons.sensitive_path'))).toBeVisible();
-});
+    await expect(
+      page.getByRole('link', { name: 'example-bad.test/login', exact: true })
+    ).toBeVisible();
+    await expect(getVisibleText(page, t('links.suspicious'))).toBeVisible();
+    await expect(getVisibleText(page, t('links.reasons.sensitive_path'))).toBeVisible();
+  }
+);
 
 test('a suspicious link opens its screened URL only after a confirmation', async ({
   openApp,

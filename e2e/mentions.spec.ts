@@ -5,48 +5,51 @@ import { accounts, expect, getResponseData, test } from './support';
 
 const [lek, somchai, pim] = accounts;
 
-test('a member who muted the group receives a push for a mention', async ({
-  openApp,
-  api,
-  server,
-  t,
-}) => {
-  const { roomId, sessions } = await createCrew(api, lek, pim);
-  const [sender, mutedMember] = sessions;
-  const mutedApp = await openApp({ account: pim });
-  await openRoom(mutedApp, CREW_NAME);
-  await pressButton(mutedApp, t('chat.room.info'));
-  await mutedApp.getByRole('switch').first().click();
-  await goBack(mutedApp, t);
-  await goBack(mutedApp, t);
-  await expect(getChatRow(mutedApp, CREW_NAME)).toHaveAccessibleName(/Muted/);
-  await sender.sendMessage(roomId, 'Lunch is here');
-  const page = await openApp({ account: lek });
-  await openRoom(page, CREW_NAME);
+test(
+  'a member who muted the group receives a push for a mention',
+  { tag: '@acceptance' },
+  async ({ openApp, api, server, t }) => {
+    const { roomId, sessions } = await createCrew(api, lek, pim);
+    const [sender, mutedMember] = sessions;
+    const mutedApp = await openApp({ account: pim });
+    await openRoom(mutedApp, CREW_NAME);
+    await pressButton(mutedApp, t('chat.room.info'));
+    await mutedApp.getByRole('switch').first().click();
+    await goBack(mutedApp, t);
+    await goBack(mutedApp, t);
+    await expect(getChatRow(mutedApp, CREW_NAME)).toHaveAccessibleName(/Muted/);
+    await sender.sendMessage(roomId, 'Lunch is here');
+    const page = await openApp({ account: lek });
+    await openRoom(page, CREW_NAME);
 
-  await typeMention(page, t, pim.displayName);
-  await getComposer(page, t).pressSequentially('rebar is ready');
-  await pressButton(page, t('chat.composer.send'));
+    await typeMention(page, t, pim.displayName);
+    await getComposer(page, t).pressSequentially('rebar is ready');
+    await pressButton(page, t('chat.composer.send'));
 
-  const notification = await mutedApp.device.waitForNotification({ kind: 'mention' });
-  expect(notification.body).toContain('@Pim Wattana rebar is ready');
-  expect(await listPushes(server, mutedMember, 'mention')).toMatchObject([{ bypassMute: true }]);
-  expect(await listPushes(server, mutedMember, 'message')).toEqual([]);
-  await expect(getChatRow(mutedApp, CREW_NAME)).toHaveAccessibleName(/You were mentioned/);
-});
+    const notification = await mutedApp.device.waitForNotification({ kind: 'mention' });
+    expect(notification.body).toContain('@Pim Wattana rebar is ready');
+    expect(await listPushes(server, mutedMember, 'mention')).toMatchObject([{ bypassMute: true }]);
+    expect(await listPushes(server, mutedMember, 'message')).toEqual([]);
+    await expect(getChatRow(mutedApp, CREW_NAME)).toHaveAccessibleName(/You were mentioned/);
+  }
+);
 
-test('an old mention shows the new name of a renamed user', async ({ openApp, api }) => {
-  const { roomId, sessions } = await createCrew(api, lek, pim);
-  const [sender, mentioned] = sessions;
-  await postMention(sender, roomId, mentioned, 'rebar is ready');
-  const page = await openApp({ account: lek });
-  await openRoom(page, CREW_NAME);
-  await expect(getVisibleText(page, '@Pim Wattana rebar is ready')).toBeVisible();
+test(
+  'an old mention shows the new name of a renamed user',
+  { tag: '@acceptance' },
+  async ({ openApp, api }) => {
+    const { roomId, sessions } = await createCrew(api, lek, pim);
+    const [sender, mentioned] = sessions;
+    await postMention(sender, roomId, mentioned, 'rebar is ready');
+    const page = await openApp({ account: lek });
+    await openRoom(page, CREW_NAME);
+    await expect(getVisibleText(page, '@Pim Wattana rebar is ready')).toBeVisible();
 
-  await getResponseData(mentioned.client.PATCH('/me', { body: { displayName: 'หัวหน้าพิม' } }));
+    await getResponseData(mentioned.client.PATCH('/me', { body: { displayName: 'หัวหน้าพิม' } }));
 
-  await expect(getVisibleText(page, '@หัวหน้าพิม rebar is ready')).toBeVisible();
-});
+    await expect(getVisibleText(page, '@หัวหน้าพิม rebar is ready')).toBeVisible();
+  }
+);
 
 test('a mention keeps its range when text is typed before it', async ({ openApp, api, t }) => {
   const { roomId, sessions } = await createCrew(api, lek, pim);

@@ -28,23 +28,23 @@ async function createGateMessage(api: Api) {
   return { roomId, admin, member, message: await admin.sendMessage(roomId, GATE_CODE) };
 }
 
-test('Delete for me removes a message locally and leaves it for others', async ({
-  openApp,
-  api,
-  t,
-}) => {
-  await createGateMessage(api);
-  const page = await openApp({ account: lek });
-  await openRoom(page, CREW_NAME);
+test(
+  'Delete for me removes a message locally and leaves it for others',
+  { tag: '@acceptance' },
+  async ({ openApp, api, t }) => {
+    await createGateMessage(api);
+    const page = await openApp({ account: lek });
+    await openRoom(page, CREW_NAME);
 
-  await runMessageAction(page, t, GATE_CODE, 'deleteForMe');
-  await answerDialog(page, t('chat.deletion.forMeTitle'), t('common.delete'));
+    await runMessageAction(page, t, GATE_CODE, 'deleteForMe');
+    await answerDialog(page, t('chat.deletion.forMeTitle'), t('common.delete'));
 
-  await expect(page.getByText(GATE_CODE)).toHaveCount(0);
-  const senderApp = await openApp({ account: pim });
-  await openRoom(senderApp, CREW_NAME);
-  await expect(getVisibleText(senderApp, GATE_CODE)).toBeVisible();
-});
+    await expect(page.getByText(GATE_CODE)).toHaveCount(0);
+    const senderApp = await openApp({ account: pim });
+    await openRoom(senderApp, CREW_NAME);
+    await expect(getVisibleText(senderApp, GATE_CODE)).toBeVisible();
+  }
+);
 
 test('Delete for everyone erases the text from the quote, the pin, the cache and notifications', async ({
   openApp,

@@ -33,24 +33,28 @@ async function listTexts(session: ApiSession, roomId: string) {
   return messages.filter(message => message.kind === 'text').map(message => message.text);
 }
 
-test('text sent in airplane mode is queued, then delivered', async ({ chat, openApp, t }) => {
-  const { page } = chat;
-  const recipient = await openApp({ account: somchai });
-  await openRoom(recipient, GROUP_NAME);
-  await page.setAirplaneMode(true);
+test(
+  'text sent in airplane mode is queued, then delivered',
+  { tag: '@acceptance' },
+  async ({ chat, openApp, t }) => {
+    const { page } = chat;
+    const recipient = await openApp({ account: somchai });
+    await openRoom(recipient, GROUP_NAME);
+    await page.setAirplaneMode(true);
 
-  await sendMessage(page, t, 'Heading down now');
+    await sendMessage(page, t, 'Heading down now');
 
-  await expect(getQueuedIcons(page, t)).toBeVisible();
-  await expect(getVisibleText(page, t('common.offlineWithUnsent', { count: 1 }))).toBeVisible();
-  await expect(getVisibleText(recipient, 'Heading down now')).toBeHidden();
+    await expect(getQueuedIcons(page, t)).toBeVisible();
+    await expect(getVisibleText(page, t('common.offlineWithUnsent', { count: 1 }))).toBeVisible();
+    await expect(getVisibleText(recipient, 'Heading down now')).toBeHidden();
 
-  await page.setAirplaneMode(false);
+    await page.setAirplaneMode(false);
 
-  await expect(getVisibleText(recipient, 'Heading down now')).toBeVisible();
-  await expect(getQueuedIcons(page, t)).toBeHidden();
-  await expect(getVisibleText(page, 'Heading down now')).toHaveCount(1);
-});
+    await expect(getVisibleText(recipient, 'Heading down now')).toBeVisible();
+    await expect(getQueuedIcons(page, t)).toBeHidden();
+    await expect(getVisibleText(page, 'Heading down now')).toHaveCount(1);
+  }
+);
 
 test('queued messages are sent in order after a restart, with no input', async ({ chat, t }) => {
   const { page, peer, roomId } = chat;

@@ -14,43 +14,42 @@ import { accounts, createTestImage, expect } from './support';
 
 const LINK = 'https://example.com/method-statement';
 
-test('one photo shared to three chats reaches all and is stored once', async ({
-  api,
-  openApp,
-  server,
-  t,
-}) => {
-  const sender = await api.signIn(accounts[0]);
-  const chats = accounts
-    .slice(1, 4)
-    .map((account, index) => ({ account, title: `Zone ${index + 1} crew` }));
-  for (const { account, title } of chats) {
-    await sender.createGroup(title, [await api.signIn(account)]);
-  }
-  const initialObjectCount = await countStoredObjects(server);
-  const page = await openApp({ account: accounts[0] });
-  let uploadCount = 0;
-  await routeTransfers(page, UPLOAD_PATTERN, route => {
-    uploadCount += 1;
-    return route.fallback();
-  });
+test(
+  'one photo shared to three chats reaches all and is stored once',
+  { tag: '@acceptance' },
+  async ({ api, openApp, server, t }) => {
+    const sender = await api.signIn(accounts[0]);
+    const chats = accounts
+      .slice(1, 4)
+      .map((account, index) => ({ account, title: `Zone ${index + 1} crew` }));
+    for (const { account, title } of chats) {
+      await sender.createGroup(title, [await api.signIn(account)]);
+    }
+    const initialObjectCount = await countStoredObjects(server);
+    const page = await openApp({ account: accounts[0] });
+    let uploadCount = 0;
+    await routeTransfers(page, UPLOAD_PATTERN, route => {
+      uploadCount += 1;
+      return route.fallback();
+    });
 
-  await page.device.shareFiles([await createTestImage(page)]);
-  await pressButton(page, t('sharing.chooseChats'));
-  await selectChats(
-    page,
-    chats.map(chat => chat.title)
-  );
-  await pressButton(page, t('sharing.sendToCount', { count: 3 }));
+    await page.device.shareFiles([await createTestImage(page)]);
+    await pressButton(page, t('sharing.chooseChats'));
+    await selectChats(
+      page,
+      chats.map(chat => chat.title)
+    );
+    await pressButton(page, t('sharing.sendToCount', { count: 3 }));
 
-  for (const { account, title } of chats) {
-    const recipientPage = await openApp({ account });
-    await openRoom(recipientPage, title);
-    await waitForImage(getTile(recipientPage, t));
+    for (const { account, title } of chats) {
+      const recipientPage = await openApp({ account });
+      await openRoom(recipientPage, title);
+      await waitForImage(getTile(recipientPage, t));
+    }
+    expect(await countStoredObjects(server)).toBe(initialObjectCount + 1);
+    expect(uploadCount).toBe(1);
   }
-  expect(await countStoredObjects(server)).toBe(initialObjectCount + 1);
-  expect(uploadCount).toBe(1);
-});
+);
 
 test('a shared link skips the preview and is sent to the chat found by search', async ({
   room: { page, peer, roomId },
