@@ -49,7 +49,7 @@ export default defineConfig<AppearanceOptions>({
       themes.map(theme => ({
         name: `screenshots-${language}-${theme}`,
         testDir: 'e2e/screenshots',
-        use: { language, theme, deviceScaleFactor: 2 },
+        use: { language, theme, deviceScaleFactor: 2, isMobile: true },
       }))
     ),
   ],

@@ -18,6 +18,7 @@ export const test = phoneTest.extend<ComputerFixtures>({
     const context = await browser.newContext({
       userAgent: devices['Desktop Chrome'].userAgent,
       viewport: { width: 1280, height: 800 },
+      isMobile: false,
       locale: LOCALES[language],
       colorScheme: theme,
       permissions: ['notifications', 'microphone'],

@@ -8,6 +8,7 @@ const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'build/screenshots');
 const MAX_ATTEMPT_COUNT = 6;
 const ATTEMPT_INTERVAL_MS = 150;
 const NARROW_VIEWPORT = { width: 320, height: 568 };
+const LARGE_TEXT_PERCENTAGE = 130;
 
 /**
  * Saves `page` once two consecutive frames are equal, which is when its transitions have ended.
@@ -35,5 +36,27 @@ export async function captureBothSizes(capture: Capture, page: Page, name: strin
   await capture(page, name);
   await page.setViewportSize(NARROW_VIEWPORT);
   await capture(page, `${name}-narrow`);
+  await page.setViewportSize(viewport);
+}
+
+/**
+ * Scales font sizes and line heights, as a phone's font scale does. Chromium applies
+ * `text-size-adjust` only to a context with `isMobile`. react-native-web still reports a
+ * `fontScale` of 1, and ignores `allowFontScaling` and `maxFontSizeMultiplier`.
+ */
+async function setTextScale(page: Page, percentage: number): Promise<void> {
+  await page.evaluate(
+    value => document.documentElement.style.setProperty('text-size-adjust', `${value}%`),
+    percentage
+  );
+}
+
+/** Captures `page` as `<name>-large-text`: on the smallest supported phone, with text at 130%. */
+export async function captureLargeText(capture: Capture, page: Page, name: string) {
+  const viewport = page.viewportSize()!;
+  await page.setViewportSize(NARROW_VIEWPORT);
+  await setTextScale(page, LARGE_TEXT_PERCENTAGE);
+  await capture(page, `${name}-large-text`);
+  await setTextScale(page, 100);
   await page.setViewportSize(viewport);
 }
