@@ -14,7 +14,7 @@ import {
   verifyEmail,
 } from '../flows/signUp';
 import { accounts, expect, getResponseData, test } from '../support';
-import { captureBothSizes } from '../support/screenshots';
+import { captureBothSizes, captureLargeText } from '../support/screenshots';
 
 const [existingAccount, otherAccount] = accounts;
 const THAI_MARKS_SAMPLE = 'ชั้นที่ ๒ ปั๊มน้ำ ผู้รับเหมา';
@@ -165,6 +165,7 @@ test('settings', async ({ openApp, t, capture }) => {
   const page = await openApp({ account: existingAccount });
   await page.getByRole('tab', { name: t('common.tabs.settings') }).click();
   await captureBothSizes(capture, page, 'settings');
+  await captureLargeText(capture, page, 'settings');
 
   await page.getByRole('button', { name: t('settings.language') }).click();
   await capture(page, 'settings-language');
