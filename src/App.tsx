@@ -5,8 +5,8 @@ import { AppProviders } from './AppProviders';
 import type { NativeModules } from './native/modules';
 import { RootNavigator } from './navigation/RootNavigator';
 import { createSocket } from './realtime/socket';
-import { useSessionStatus } from './session/useSession';
-import { startServices, type Services } from './state/services';
+import { startServices, type Services } from './services/services';
+import { useSessionStatus } from './state/useSession';
 
 interface AppOptions {
   nativeModules: NativeModules;

@@ -6,12 +6,12 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
+import { usePreferences } from './account/usePreferences';
 import { ToastProvider } from './components/Toast';
 import { createI18n } from './i18n/createI18n';
 import type { NativeModules } from './native/modules';
 import { NativeModulesProvider } from './native/NativeModulesContext';
-import { usePreferences } from './session/usePreferences';
-import type { Services } from './state/services';
+import type { Services } from './services/services';
 import { ServicesContext } from './state/ServicesContext';
 import { ThemeProvider } from './theme/ThemeProvider';
 

@@ -1,9 +1,9 @@
 import { useEffect, type PropsWithChildren } from 'react';
 
+import { usePreferences } from '../../src/account/usePreferences';
 import { updatePermission } from '../../src/push/notificationPermission';
-import { usePreferences } from '../../src/session/usePreferences';
-import { useSessionStatus } from '../../src/session/useSession';
 import { useServices } from '../../src/state/ServicesContext';
+import { useSessionStatus } from '../../src/state/useSession';
 import { storeLastPreferences } from '../lastPreferences';
 import { permissions, subscribeToPermissionChanges } from '../modules/permissions';
 import { PageFrame } from './PageFrame';

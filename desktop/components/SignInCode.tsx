@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useDesktopSignIn } from '../../src/account/useDesktopSignIn';
 import { useCountdown } from '../../src/auth/useCountdown';
 import { Button } from '../../src/components/Button';
 import { IconCircle } from '../../src/components/IconCircle';
@@ -14,7 +15,6 @@ import { Skeleton } from '../../src/components/Skeleton';
 import { Text } from '../../src/components/Text';
 import { getErrorMessage } from '../../src/i18n/errors';
 import { formatDuration } from '../../src/media/formats';
-import { useDesktopSignIn } from '../../src/session/useDesktopSignIn';
 import { createThemedStyles, radii, sizes, spacing, typography } from '../../src/theme';
 
 const CODE_SIZE = 272;

@@ -4,6 +4,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { usePreferences } from '../../src/account/usePreferences';
 import { Banner } from '../../src/components/Banner';
 import { Card } from '../../src/components/Card';
 import { Icon } from '../../src/components/Icon';
@@ -11,8 +12,7 @@ import { Screen } from '../../src/components/Screen';
 import { SegmentedControl } from '../../src/components/SegmentedControl';
 import { Text } from '../../src/components/Text';
 import { languageOptions } from '../../src/i18n/language';
-import { usePreferences } from '../../src/session/usePreferences';
-import { useWasSessionRevoked } from '../../src/session/useSession';
+import { useWasSessionRevoked } from '../../src/state/useSession';
 import { createThemedStyles, radii, spacing } from '../../src/theme';
 import { SignInCode } from '../components/SignInCode';
 import { SignInSteps } from '../components/SignInSteps';

@@ -3,7 +3,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { createApi } from '../../src/api/api';
 import type { Schemas } from '../../src/api/types';
 import { createSocket } from '../../src/realtime/socket';
-import { startServices } from '../../src/state/services';
+import { startServices } from '../../src/services/services';
 import { createFakeNativeModules } from '../fakes';
 
 export type SimulatedDevice = Awaited<ReturnType<typeof startSimulatedDevice>>;

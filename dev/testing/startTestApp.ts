@@ -1,6 +1,6 @@
 import type { Language } from '../../src/api/types';
+import { startServices, type Services } from '../../src/services/services';
 import { preferencesChanged } from '../../src/state/preferencesSlice';
-import { startServices, type Services } from '../../src/state/services';
 import { createFakeNativeModules } from '../fakes';
 import { createStubBackend } from './stubBackend';
 import type { StubSeed } from './stubData';

@@ -1,6 +1,6 @@
 import type { MediaCategory, Message, ReactionType, Schemas } from '../../src/api/types';
 import { isInCategory } from '../../src/cache/mediaList';
-import { applyConfirmations } from '../../src/rooms/confirmations';
+import { applyConfirmations } from '../../src/outbox/confirmations';
 import { applyReaction } from '../../src/rooms/localChanges';
 import { createApiError, createAttachment } from './fixtures';
 import type { StubData } from './stubData';

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { randomUUID } from 'node:crypto';
 
 import type { components } from '../../src/api/schema';
-import type { MessageAction } from '../../src/chat/messageActions';
+import type { MessageAction } from '../../src/messages/messageActions';
 import {
   expect,
   getResponseData,

@@ -3,9 +3,9 @@ import { createFakeStorage } from '../../dev/fakes/storage';
 import { STORAGE_KEY_PREFIX } from '../../dev/preview/storageKeys';
 import type { components } from '../../src/api/schema';
 import { createCache, createQueryClient } from '../../src/cache/cache';
-import { createPersistence } from '../../src/state/persistence';
+import { createPersistence } from '../../src/services/persistence';
+import { createStore } from '../../src/services/store';
 import { sessionStarted } from '../../src/state/sessionSlice';
-import { createStore } from '../../src/state/store';
 
 export type Session = components['schemas']['Session'];
 

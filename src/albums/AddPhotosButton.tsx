@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { LIMITS } from '../api/limits';
 import type { Album } from '../api/types';
+import { FooterButton } from '../components/FooterButton';
 import { Sheet } from '../components/Sheet';
-import { FooterButton } from '../groups/FooterButton';
 import { PhotoSourceActions } from '../media/PhotoSourceActions';
 import { useMediaPicker } from '../media/useMediaPicker';
 

@@ -4,8 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../components/EmptyState';
-import { ContentFallback } from '../groups/ContentFallback';
-import { FooterButton } from '../groups/FooterButton';
+import { FooterButton } from '../components/FooterButton';
+import { ContentFallback } from '../rooms/ContentFallback';
 import { useAlbums } from '../work/useAlbums';
 import { AlbumTile } from './AlbumTile';
 import { TileGrid } from './TileGrid';

@@ -8,8 +8,8 @@ import { useTranslation } from 'react-i18next';
 import type { Album } from '../api/types';
 import { IconButton } from '../components/IconButton';
 import { Sheet, SheetAction } from '../components/Sheet';
+import { useCloseScreen } from '../components/useCloseScreen';
 import { useConfirmDialog } from '../components/useConfirmDialog';
-import { useCloseScreen } from '../navigation/useCloseScreen';
 import { useDeleteAlbum } from '../work/useAlbums';
 
 /** The header button that renames or deletes an album. */

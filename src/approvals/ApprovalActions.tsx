@@ -8,7 +8,7 @@ import { Button } from '../components/Button';
 import { Text } from '../components/Text';
 import { useConfirmDialog } from '../components/useConfirmDialog';
 import { useIsOffline } from '../realtime/useIsOffline';
-import { useCurrentUser } from '../session/useSession';
+import { useCurrentUser } from '../state/useSession';
 import { useDecideApproval, useWithdrawApproval } from '../work/useApproval';
 import { RejectionDialog } from './RejectionDialog';
 

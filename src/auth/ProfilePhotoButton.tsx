@@ -1,11 +1,11 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 
+import { useSetAvatar } from '../account/useAccountMutations';
 import { IconCircle } from '../components/IconCircle';
-import { Avatar } from '../media/Avatar';
 import { EditablePhoto } from '../media/EditablePhoto';
-import { useSetAvatar } from '../session/useAccountMutations';
-import { useCurrentUser } from '../session/useSession';
+import { useCurrentUser } from '../state/useSession';
+import { Avatar } from '../users/Avatar';
 
 interface ProfilePhotoButtonProps {
   size: number;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useResendVerification } from '../session/useAccountMutations';
-import { useCurrentUser } from '../session/useSession';
+import { useResendVerification } from '../account/useAccountMutations';
+import { useCurrentUser } from '../state/useSession';
 import { ResendButton } from './ResendButton';
 
 export function ResendEmailButton() {

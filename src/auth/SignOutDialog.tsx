@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { useSignOut } from '../account/useAccountMutations';
 import { ConfirmDialog } from '../components/ConfirmDialog';
 import { getErrorMessage } from '../i18n/errors';
 import { useUnsentCount } from '../outbox/useOutbox';
-import { useSignOut } from '../session/useAccountMutations';
 
 interface SignOutDialogProps {
   visible: boolean;

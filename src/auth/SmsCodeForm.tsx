@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useConfirmPhoneLink } from '../account/useAccountMutations';
 import { Button } from '../components/Button';
 import { formatPhoneNumber } from '../components/phoneNumber';
 import { useFormSubmit } from '../components/useFormSubmit';
-import { useConfirmPhoneLink } from '../session/useAccountMutations';
 import { AccountForm } from './AccountForm';
 import { FormIntro } from './FormIntro';
 import { ResendButton } from './ResendButton';

@@ -1,8 +1,8 @@
 import { useForm } from 'react-hook-form';
 
+import { useUpdateAccount } from '../account/useAccountMutations';
 import { useFormSubmit } from '../components/useFormSubmit';
-import { useUpdateAccount } from '../session/useAccountMutations';
-import { useCurrentUser } from '../session/useSession';
+import { useCurrentUser } from '../state/useSession';
 
 export interface DisplayNameValues {
   displayName: string;

@@ -8,7 +8,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useRoomNavigation } from '../navigation/useRoomNavigation';
+import { useRoomNavigation } from '../rooms/useRoomNavigation';
 import { spacing } from '../theme';
 import { CallControl } from './CallControl';
 import type { CallOutcome, CurrentCall } from './callSlice';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../components/IconButton';
 import { Sheet, useCloseSheet } from '../components/Sheet';
-import { PersonRow } from '../contacts/PersonRow';
 import { useSafetySheet } from '../safety/useSafetySheet';
+import { PersonRow } from '../users/PersonRow';
 import type { CurrentCall } from './callSlice';
 import { useCallParty } from './useCallSummary';
 

@@ -1,8 +1,8 @@
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '../components/Text';
-import { Avatar } from '../media/Avatar';
 import { createThemedStyles, radii, spacing } from '../theme';
+import { Avatar } from '../users/Avatar';
 import { CallNotice } from './CallNotice';
 import type { CurrentCall } from './callSlice';
 import { ParticipantGrid } from './ParticipantGrid';

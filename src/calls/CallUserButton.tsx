@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../components/IconButton';
 import { useCloseSheet } from '../components/Sheet';
-import { useCurrentUser } from '../session/useSession';
+import { useCurrentUser } from '../state/useSession';
 import { useProfile } from '../users/useProfiles';
 import { useCallUser } from './useCall';
 

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import type { Schemas } from '../api/types';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
-import { Avatar } from '../media/Avatar';
 import { createThemedStyles, opacities, radii, sizes, spacing } from '../theme';
+import { Avatar } from '../users/Avatar';
 import { useUserNames } from '../users/useUserNames';
 import type { CurrentCall } from './callSlice';
 

@@ -2,7 +2,7 @@ import type { Cache } from '../cache/cache';
 import { createI18n } from '../i18n/createI18n';
 import type { IncomingCallResponse } from '../native/callAudio';
 import type { NativeModules } from '../native/modules';
-import type { AppStore, RootState } from '../state/store';
+import type { AppStore, RootState } from '../services/store';
 import { watchState } from '../state/watchState';
 import { callUpdated, isLive } from './callSlice';
 

@@ -5,7 +5,7 @@ import type { CallSession } from '../api/types';
 import type { Cache } from '../cache/cache';
 import type { NativeModules } from '../native/modules';
 import type { Channel } from '../realtime/channel';
-import type { AppStore } from '../state/store';
+import type { AppStore } from '../services/store';
 import { startCallAlerts } from './callAlerts';
 import { MicrophoneError, openCallMedia, type CallMedia } from './callMedia';
 import { callClosed, callOpened, callUpdated, isLive, type CallOutcome } from './callSlice';

@@ -2,7 +2,7 @@ import type { CallSession, CallSignal } from '../api/types';
 import { createI18n } from '../i18n/createI18n';
 import type { NativeModules } from '../native/modules';
 import type { Microphone } from '../native/webRtc';
-import type { AppStore } from '../state/store';
+import type { AppStore } from '../services/store';
 import { watchState } from '../state/watchState';
 import { callUpdated, type CallOutcome } from './callSlice';
 import { createMesh } from './mesh';

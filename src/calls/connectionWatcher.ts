@@ -1,6 +1,6 @@
 import type { NetworkMonitor } from '../native/network';
 import type { Channel } from '../realtime/channel';
-import type { AppStore } from '../state/store';
+import type { AppStore } from '../services/store';
 import { watchState } from '../state/watchState';
 import { isLive } from './callSlice';
 

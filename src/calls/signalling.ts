@@ -1,7 +1,7 @@
 import { getErrorCode } from '../api/errors';
 import type { CallSession, CallSignal } from '../api/types';
 import type { Channel } from '../realtime/channel';
-import type { AppStore } from '../state/store';
+import type { AppStore } from '../services/store';
 import { waitForSocket } from './waitForSocket';
 
 const SESSION_EVENTS = ['call:invite', 'call:join', 'call:end'] as const;

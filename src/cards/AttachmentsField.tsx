@@ -11,10 +11,10 @@ import { Icon } from '../components/Icon';
 import { IconButton } from '../components/IconButton';
 import { Text } from '../components/Text';
 import { FileSummary } from '../media/FileSummary';
-import { isVisual } from '../media/mediaItem';
 import { MediaTile } from '../media/MediaTile';
 import { useMediaPicker } from '../media/useMediaPicker';
 import { createThemedStyles, opacities, radii, sizes, spacing } from '../theme';
+import { isVisual } from '../transfers/mediaItem';
 import type { DraftFiles } from './useDraftFiles';
 
 const TILE_SIZE = 76;

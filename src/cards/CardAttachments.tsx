@@ -4,11 +4,11 @@ import type { Attachment } from '../api/types';
 import { FileCard } from '../media/FileCard';
 import { FileSummary } from '../media/FileSummary';
 import { MeasuredView } from '../media/MeasuredView';
-import { isVisual } from '../media/mediaItem';
 import { MediaTile } from '../media/MediaTile';
 import { useMediaViewer } from '../media/useMediaViewer';
 import type { SafetyTarget } from '../safety/safetyTarget';
 import { spacing } from '../theme';
+import { isVisual } from '../transfers/mediaItem';
 import type { StagedFile } from '../transfers/stagedFile';
 
 const COLUMN_COUNT = 3;

@@ -8,7 +8,7 @@ import { FormLayout } from '../components/FormLayout';
 import { IconButton } from '../components/IconButton';
 import { useConfirmDialog } from '../components/useConfirmDialog';
 import type { FormSubmit } from '../components/useFormSubmit';
-import { RoomToolFrame } from '../groups/RoomToolFrame';
+import { RoomToolFrame } from '../rooms/RoomToolFrame';
 
 interface DraftFormScreenProps {
   title: string;

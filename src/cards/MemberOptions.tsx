@@ -10,11 +10,11 @@ import { ListSkeleton } from '../components/ListSkeleton';
 import { SearchField } from '../components/SearchField';
 import { useCloseSheet } from '../components/Sheet';
 import { Text } from '../components/Text';
-import { sortByName } from '../contacts/nameOrder';
-import { filterByName } from '../contacts/nameSearch';
-import { PERSON_AVATAR_SIZE, PersonRow } from '../contacts/PersonRow';
 import { useMembers } from '../rooms/useRooms';
 import { spacing } from '../theme';
+import { sortByName } from '../users/nameOrder';
+import { filterByName } from '../users/nameSearch';
+import { PERSON_AVATAR_SIZE, PersonRow } from '../users/PersonRow';
 import { useUserNames } from '../users/useUserNames';
 
 const SEARCH_MIN_MEMBER_COUNT = 8;

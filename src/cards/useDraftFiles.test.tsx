@@ -4,7 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { renderHookWithApp } from '../../dev/testing/renderWithApp';
 import { AppProviders } from '../AppProviders';
-import { formDraftChanged } from '../state/formDraftsSlice';
+import { formDraftChanged } from './formDraftsSlice';
 import { useDraftFiles } from './useDraftFiles';
 
 const METRICS = {

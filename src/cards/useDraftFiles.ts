@@ -8,12 +8,12 @@ import { translateErrorCode } from '../i18n/errors';
 import type { FilePath } from '../native/files';
 import type { PickedFile } from '../native/mediaPicker';
 import { useNativeModules } from '../native/NativeModulesContext';
-import { formDraftChanged, type FormDraft } from '../state/formDraftsSlice';
 import { useAppSelector } from '../state/hooks';
 import { useServices } from '../state/ServicesContext';
 import { getFileErrorCode } from '../transfers/fileLimits';
 import { getExtension, type StagedFile } from '../transfers/stagedFile';
 import { convertFileError } from '../transfers/transferClient';
+import { formDraftChanged, type FormDraft } from './formDraftsSlice';
 
 function getFileDetails({ name, mime, bytes, kind, width, height }: PickedFile | StagedFile) {
   return { name, mime, bytes, kind, width, height };

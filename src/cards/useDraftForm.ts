@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
 import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
 
+import { useCloseScreen } from '../components/useCloseScreen';
 import { useFormSubmit } from '../components/useFormSubmit';
 import type { PickedFile } from '../native/mediaPicker';
-import { useCloseScreen } from '../navigation/useCloseScreen';
 import type { QueuedMessage } from '../outbox/entries';
 import { useOutbox } from '../outbox/useOutbox';
-import { formDraftChanged, formDraftCleared } from '../state/formDraftsSlice';
 import { useServices } from '../state/ServicesContext';
+import { formDraftChanged, formDraftCleared } from './formDraftsSlice';
 import { useDraftFiles } from './useDraftFiles';
 
 interface DraftFormOptions<Values> {

@@ -8,14 +8,14 @@ import type { Room } from '../api/types';
 import { EmptyState } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
 import { ListSkeleton } from '../components/ListSkeleton';
-import { filterByName } from '../contacts/nameSearch';
-import { useRoomNavigation } from '../navigation/useRoomNavigation';
+import { getRoomTitle } from '../rooms/roomTitle';
+import { useRoomNavigation } from '../rooms/useRoomNavigation';
 import { useScanAction } from '../scanner/useScanAction';
 import { MessageSearchResults } from '../search/MessageSearchResults';
+import { filterByName } from '../users/nameSearch';
 import { useUserNames } from '../users/useUserNames';
 import { ChatListRow } from './ChatListRow';
 import { ChatListSheet } from './ChatListSheet';
-import { getRoomTitle } from './roomTitle';
 import { useListedRooms } from './useListedRooms';
 
 interface ChatListProps {

@@ -15,14 +15,14 @@ import { formatListTime } from '../i18n/dateFormats';
 import { useNativeModules } from '../native/NativeModulesContext';
 import { useQueuedMessages } from '../outbox/useOutbox';
 import { ReadTick } from '../receipts/ReadTick';
+import { RoomAvatar } from '../rooms/RoomAvatar';
+import { getRoomTitle } from '../rooms/roomTitle';
 import { useDraft } from '../rooms/useDraft';
-import { getPreviewSenderId } from '../safety/previewSender';
 import { createThemedStyles, radii, sizes, spacing } from '../theme';
 import { useIsBlocked } from '../users/useBlocks';
 import { useUserNames } from '../users/useUserNames';
-import { RoomAvatar } from './RoomAvatar';
+import { getPreviewSenderId } from './previewSender';
 import { getRoomPreview, type RoomPreview } from './roomPreview';
-import { getRoomTitle } from './roomTitle';
 
 const PREFIX_STYLES: Record<RoomPreview['state'], Pick<TextProps, 'color' | 'weight'>> = {
   sent: { color: 'textMuted' },

@@ -2,7 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
 import type { MessagePreview } from '../api/types';
-import { ComposerBar } from './ComposerBar';
+import { ComposerBar } from '../messages/ComposerBar';
 import { MessageExcerpt } from './MessageExcerpt';
 
 interface EditBarProps {

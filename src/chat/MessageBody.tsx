@@ -9,11 +9,16 @@ import { ForwardedLabel } from '../forwarding/ForwardedLabel';
 import { LinkNotice } from '../links/LinkNotice';
 import { selectNoticeLinks } from '../links/linkWarnings';
 import { MessageAttachments, QueuedAttachments } from '../media/MessageAttachments';
+import {
+  hasAttachments,
+  isForwarded,
+  isQueued,
+  type TimelineMessage,
+} from '../messages/timelineRows';
 import { sizes, spacing } from '../theme';
 import { VoiceBody } from '../voice/VoiceBody';
 import { MessageQuote } from './MessageQuote';
 import { MessageText } from './MessageText';
-import { hasAttachments, isForwarded, isQueued, type TimelineMessage } from './timelineRows';
 
 export const ATTACHMENT_INSET = spacing.xs;
 

@@ -2,17 +2,22 @@ import { useState } from 'react';
 import { Keyboard, Pressable } from 'react-native';
 
 import { CallCard } from '../calls/CallCard';
-import { MessageCard } from '../cards/MessageCard';
 import { GameCard } from '../games/GameCard';
 import { ImportantContent } from '../important/ImportantContent';
 import { useAttachmentWidth } from '../media/MessageAttachments';
+import { useMessageHandlers } from '../messages/MessageHandlers';
+import {
+  hasAttachments,
+  isImportant,
+  isQueued,
+  type TimelineMessage,
+} from '../messages/timelineRows';
 import { useNativeModules } from '../native/NativeModulesContext';
 import { createThemedStyles, radii } from '../theme';
 import { ATTACHMENT_INSET, MessageBody } from './MessageBody';
-import { useMessageHandlers } from './MessageHandlers';
+import { MessageCard } from './MessageCard';
 import { MessageStatus } from './MessageStatus';
 import { QueuedMessageSheet } from './QueuedMessageSheet';
-import { hasAttachments, isImportant, isQueued, type TimelineMessage } from './timelineRows';
 
 const TAIL_RADIUS = 4;
 const BORDER_WIDTH = 1;

@@ -6,11 +6,11 @@ import { useStableCallback } from '../components/useStableCallback';
 import { ConfirmationsSheet } from '../important/ConfirmationsSheet';
 import { useLinkOpening } from '../links/useLinkOpening';
 import { useMentionOpening } from '../mentions/useMentionOpening';
+import { MessageHandlersContext, type MessageHandlers } from '../messages/MessageHandlers';
 import { useNativeModules } from '../native/NativeModulesContext';
 import { ReactionsSheet } from '../reactions/ReactionsSheet';
 import { ReadersSheet } from '../receipts/ReadersSheet';
 import { MessageActionSheet } from './MessageActionSheet';
-import { MessageHandlersContext, type MessageHandlers } from './MessageHandlers';
 
 interface MessageInteractionsProps {
   room: Room;

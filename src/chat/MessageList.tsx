@@ -3,14 +3,14 @@ import { useCallback } from 'react';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 
 import { useStableCallback } from '../components/useStableCallback';
-import { useCurrentUser } from '../session/useSession';
+import { getIncomingMessages, getRowSeq, type TimelineRow } from '../messages/timelineRows';
+import { useCurrentUser } from '../state/useSession';
 import { spacing } from '../theme';
 import { JumpIndicator } from './JumpIndicator';
 import { JumpToLatestButton } from './JumpToLatestButton';
 import { MessageRow } from './MessageRow';
 import { PageLoadStatus } from './PageLoadStatus';
 import { DaySeparator, SystemMessage, UnreadSeparator } from './TimelineMarkers';
-import { getIncomingMessages, getRowSeq, type TimelineRow } from './timelineRows';
 import { useEndFollowing } from './useEndFollowing';
 import { useJumpAlignment } from './useJumpAlignment';
 import type { ListPosition } from './useListPosition';

@@ -3,11 +3,11 @@ import { Pressable } from 'react-native';
 
 import type { MessagePreview } from '../api/types';
 import { Text } from '../components/Text';
+import { useMessageHandlers } from '../messages/MessageHandlers';
 import { createThemedStyles, opacities, sizes, spacing } from '../theme';
 import { useIsBlocked } from '../users/useBlocks';
 import { useUserNames } from '../users/useUserNames';
 import { MessageExcerpt } from './MessageExcerpt';
-import { useMessageHandlers } from './MessageHandlers';
 import { getPreviewText } from './previewText';
 
 interface MessageQuoteProps {

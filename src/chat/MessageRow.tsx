@@ -1,17 +1,17 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { isImportant, isQueued, type TimelineMessage } from '../messages/timelineRows';
 import { useQueuedEdit } from '../outbox/useOutbox';
 import { ReactionChips } from '../reactions/ReactionChips';
 import { CollapsedMessage } from '../safety/CollapsedMessage';
-import { useCurrentUser } from '../session/useSession';
+import { useCurrentUser } from '../state/useSession';
 import { createThemedStyles, spacing } from '../theme';
 import { useIsBlocked } from '../users/useBlocks';
 import { MessageBubble } from './MessageBubble';
 import { SENDER_AVATAR_SIZE, SenderAvatar, SenderName } from './MessageSender';
 import { RefusalNotice } from './RefusalNotice';
 import { RefusedEditNotice } from './RefusedEditNotice';
-import { isImportant, isQueued, type TimelineMessage } from './timelineRows';
 
 interface MessageRowProps {
   message: TimelineMessage;

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { Text } from '../components/Text';
-import { Avatar } from '../media/Avatar';
 import { opacities, spacing } from '../theme';
+import { Avatar } from '../users/Avatar';
 import { useProfile } from '../users/useProfiles';
 
 export const SENDER_AVATAR_SIZE = 32;

@@ -6,11 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { formatTime } from '../i18n/dateFormats';
+import { StatusSeparator } from '../messages/StatusSeparator';
+import { isQueued, type TimelineMessage } from '../messages/timelineRows';
 import { useQueuedEdit } from '../outbox/useOutbox';
 import { ReadReceipt } from '../receipts/ReadReceipt';
 import { spacing } from '../theme';
-import { StatusSeparator } from './StatusSeparator';
-import { isQueued, type TimelineMessage } from './timelineRows';
 
 const ICON_SIZE = 14;
 

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useQueuedMessages } from '../outbox/useOutbox';
-import { useCurrentUser } from '../session/useSession';
+import { useCurrentUser } from '../state/useSession';
 import { spacing } from '../theme';
 import { MessageRow } from './MessageRow';
 

@@ -3,9 +3,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
 import { Sheet, SheetAction } from '../components/Sheet';
+import { useDiscardConfirmation } from '../messages/useDiscardConfirmation';
 import type { QueuedMessage } from '../outbox/entries';
 import { useCopyMessage } from './useCopyMessage';
-import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 interface QueuedMessageSheetProps {
   message: QueuedMessage;

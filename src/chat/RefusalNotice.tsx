@@ -9,8 +9,8 @@ import { useCardEditing } from '../cards/useCardEditing';
 import { Button } from '../components/Button';
 import { Text } from '../components/Text';
 import { translateErrorCode } from '../i18n/errors';
+import { useDiscardConfirmation } from '../messages/useDiscardConfirmation';
 import { useOutbox } from '../outbox/useOutbox';
-import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 interface RefusalNoticeProps {
   entryId: string;

@@ -2,8 +2,8 @@ import Reply from 'lucide-react-native/icons/reply';
 import { useTranslation } from 'react-i18next';
 
 import type { MessagePreview } from '../api/types';
+import { ComposerBar } from '../messages/ComposerBar';
 import { useUserNames } from '../users/useUserNames';
-import { ComposerBar } from './ComposerBar';
 import { MessageExcerpt } from './MessageExcerpt';
 
 interface ReplyBarProps {

@@ -6,11 +6,11 @@ import type { Room } from '../api/types';
 import { RoomCallButton } from '../calls/RoomCallButton';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { useTypingLabel } from '../receipts/useTypingLabel';
+import { RoomAvatar } from '../rooms/RoomAvatar';
+import { getRoomTitle } from '../rooms/roomTitle';
 import { opacities, sizes } from '../theme';
 import { useUserNames } from '../users/useUserNames';
-import { RoomAvatar } from './RoomAvatar';
 import { RoomMenu } from './RoomMenu';
-import { getRoomTitle } from './roomTitle';
 
 const AVATAR_SIZE = 40;
 

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../components/Toast';
 import { useErrorToast } from '../components/useErrorToast';
+import type { TimelineMessage } from '../messages/timelineRows';
 import { useNativeModules } from '../native/NativeModulesContext';
 import { useUserNames } from '../users/useUserNames';
 import { resolveMentions } from './previewText';
-import type { TimelineMessage } from './timelineRows';
 
 /** Returns a function that copies a message's text, with the present names of mentioned users. */
 export function useCopyMessage(): (message: TimelineMessage) => void {

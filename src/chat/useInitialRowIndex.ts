@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { TimelineRow } from './timelineRows';
+import type { TimelineRow } from '../messages/timelineRows';
 
 /**
  * Returns the index at which a message list opens: that of the unread separator. The separator

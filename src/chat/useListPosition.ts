@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../components/Toast';
 import { useErrorToast } from '../components/useErrorToast';
-import { findRowIndex, getRowSeq, type TimelineRow } from './timelineRows';
+import { findRowIndex, getRowSeq, type TimelineRow } from '../messages/timelineRows';
 import { useInitialRowIndex } from './useInitialRowIndex';
 import type { Timeline } from './useTimeline';
 

@@ -1,8 +1,8 @@
 import { shallowEqual } from 'react-redux';
 
 import { useRooms } from '../rooms/useRooms';
+import type { RootState } from '../services/store';
 import { useAppSelector } from '../state/hooks';
-import type { RootState } from '../state/store';
 
 function selectRoomIdsWithUnsentText({ drafts, outbox }: RootState): string[] {
   return [

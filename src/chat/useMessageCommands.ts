@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Message, Room } from '../api/types';
 import { useConfirmDialog } from '../components/useConfirmDialog';
 import { useErrorToast } from '../components/useErrorToast';
+import { listPhotos, type MessageAction } from '../messages/messageActions';
 import {
   useDeleteMessage,
   useHideMessage,
@@ -12,7 +13,6 @@ import {
   useUnpinMessage,
 } from '../rooms/useMessageMutations';
 import { useSafetySheet } from '../safety/useSafetySheet';
-import { listPhotos, type MessageAction } from './messageActions';
 import { useCopyMessage } from './useCopyMessage';
 
 export interface ComposerCommands {

@@ -2,7 +2,7 @@ import type { ViewToken } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import type { NativeScrollEvent } from 'react-native';
 
-import { getRowSeq, type TimelineRow } from './timelineRows';
+import { getRowSeq, type TimelineRow } from '../messages/timelineRows';
 
 /** The distance from the end, in viewport heights, within which the list follows new messages. */
 export const AUTOSCROLL_THRESHOLD = 0.2;

@@ -1,10 +1,10 @@
 import { useEffect, useMemo } from 'react';
 
 import type { Room } from '../api/types';
+import { buildTimelineRows } from '../messages/timelineRows';
 import { useMessages } from '../rooms/useMessages';
-import { useCurrentUser } from '../session/useSession';
+import { useCurrentUser } from '../state/useSession';
 import { useUnreadMarker } from '../summary/useUnreadMarker';
-import { buildTimelineRows } from './timelineRows';
 
 /** Opening a room fetches earlier pages for its first unread message up to this many messages. */
 const MAX_PRELOADED_MESSAGE_COUNT = 500;

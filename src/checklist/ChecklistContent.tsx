@@ -8,7 +8,7 @@ import { useStableCallback } from '../components/useStableCallback';
 import { useMediaViewer } from '../media/useMediaViewer';
 import { useNativeModules } from '../native/NativeModulesContext';
 import type { QueuedTick } from '../outbox/entries';
-import { useCurrentUser } from '../session/useSession';
+import { useCurrentUser } from '../state/useSession';
 import { useMoveChecklistItem, useTickItem, type ChecklistRow } from '../work/useChecklist';
 import { ChecklistItemList } from './ChecklistItemList';
 import { ChecklistItemSheet } from './ChecklistItemSheet';

@@ -13,7 +13,7 @@ import { useConfirmDialog } from '../components/useConfirmDialog';
 import { useErrorToast } from '../components/useErrorToast';
 import { PhotoSourceActions } from '../media/PhotoSourceActions';
 import { useMediaPicker } from '../media/useMediaPicker';
-import { useCurrentUser } from '../session/useSession';
+import { useCurrentUser } from '../state/useSession';
 import { spacing } from '../theme';
 import { useDeleteChecklistItem, useTickItem, type ChecklistRow } from '../work/useChecklist';
 

@@ -13,9 +13,9 @@ import { ListSkeleton } from '../components/ListSkeleton';
 import { SearchField } from '../components/SearchField';
 import { useScanAction } from '../scanner/useScanAction';
 import { spacing } from '../theme';
+import { filterByName } from '../users/nameSearch';
+import { PERSON_AVATAR_SIZE } from '../users/PersonRow';
 import { useContacts } from '../users/useContacts';
-import { filterByName } from './nameSearch';
-import { PERSON_AVATAR_SIZE } from './PersonRow';
 import { useSortedProfiles } from './useSortedProfiles';
 
 interface ContactListProps {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Profile } from '../api/types';
 import { Button } from '../components/Button';
-import { useDirectChat } from '../navigation/useDirectChat';
+import { useDirectChat } from '../rooms/useDirectChat';
 import { useContactActions } from './useContactActions';
 import { useIsContact } from './useIsContact';
 

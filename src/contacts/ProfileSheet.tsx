@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCallUser } from '../calls/useCall';
 import { Sheet, SheetAction } from '../components/Sheet';
-import { useDirectChat } from '../navigation/useDirectChat';
+import { useDirectChat } from '../rooms/useDirectChat';
 import { useSafetySheet } from '../safety/useSafetySheet';
 import { useIsBlocked } from '../users/useBlocks';
 import { useProfile } from '../users/useProfiles';

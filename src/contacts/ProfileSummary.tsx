@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Profile } from '../api/types';
-import { Avatar } from '../media/Avatar';
+import { Avatar } from '../users/Avatar';
+import { IdentitySummary, SUMMARY_AVATAR_SIZE } from '../users/IdentitySummary';
 import { useIsBlocked } from '../users/useBlocks';
-import { IdentitySummary, SUMMARY_AVATAR_SIZE } from './IdentitySummary';
 import { useIsContact } from './useIsContact';
 
 interface ProfileSummaryProps {

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Profile } from '../api/types';
-import { sortByName } from './nameOrder';
+import { sortByName } from '../users/nameOrder';
 
 /** Returns `profiles` in the alphabetical order of the app's language. */
 export function useSortedProfiles(profiles: Profile[] | undefined): Profile[] {

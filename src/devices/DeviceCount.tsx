@@ -1,5 +1,5 @@
+import { useDevices } from '../account/useDevices';
 import { Text } from '../components/Text';
-import { useDevices } from '../session/useDevices';
 
 /** Polls the device list for as long as it is mounted. */
 export function DeviceCount() {

@@ -1,6 +1,7 @@
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import { useTranslation } from 'react-i18next';
 
+import { useRevokeDevice } from '../account/useDevices';
 import type { Device } from '../api/types';
 import { Card } from '../components/Card';
 import { IconCircle } from '../components/IconCircle';
@@ -8,8 +9,7 @@ import { SectionLabel } from '../components/SectionLabel';
 import { Text } from '../components/Text';
 import { useToast } from '../components/Toast';
 import { useConfirmDialog } from '../components/useConfirmDialog';
-import { IdentitySummary, SUMMARY_AVATAR_SIZE } from '../contacts/IdentitySummary';
-import { useRevokeDevice } from '../session/useDevices';
+import { IdentitySummary, SUMMARY_AVATAR_SIZE } from '../users/IdentitySummary';
 import { DeviceRow } from './DeviceRow';
 
 interface DeviceListProps {

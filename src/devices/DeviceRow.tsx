@@ -8,8 +8,8 @@ import { IconButton } from '../components/IconButton';
 import { IconCircle } from '../components/IconCircle';
 import { ListRow } from '../components/ListRow';
 import { useToday } from '../components/useToday';
-import { PERSON_AVATAR_SIZE } from '../contacts/PersonRow';
 import { formatDayLabel, formatTime } from '../i18n/dateFormats';
+import { PERSON_AVATAR_SIZE } from '../users/PersonRow';
 
 const PHONE_PLATFORMS = ['android', 'ios'];
 

@@ -3,9 +3,9 @@ import Gamepad2 from 'lucide-react-native/icons/gamepad-2';
 import { useTranslation } from 'react-i18next';
 
 import type { ApiError, ApiErrorCode } from '../api/errors';
-import { RoomErrorState } from '../chat/RoomErrorState';
 import { EmptyState } from '../components/EmptyState';
 import { getErrorMessage } from '../i18n/errors';
+import { RoomErrorState } from '../rooms/RoomErrorState';
 
 const PERMANENT_ERROR_CODES: ApiErrorCode[] = ['message_unavailable', 'player_required'];
 

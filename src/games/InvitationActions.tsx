@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Game } from '../api/types';
 import { ActionButtons } from '../cards/ActionButtons';
 import { useErrorToast } from '../components/useErrorToast';
-import { useCurrentUser } from '../session/useSession';
+import { useCurrentUser } from '../state/useSession';
 import { useGameAction } from './data/useGame';
 
 type InvitationAction = 'accept' | 'decline' | 'cancel';

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import type { Game } from '../api/types';
 import { Text } from '../components/Text';
-import { Avatar } from '../media/Avatar';
 import { createThemedStyles, radii, sizes, spacing } from '../theme';
+import { Avatar } from '../users/Avatar';
 import { useUserNames } from '../users/useUserNames';
 import { getSideName } from './boards/gameTexts';
 import { SideSwatch } from './boards/SideSwatch';

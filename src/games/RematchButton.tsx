@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Game } from '../api/types';
 import { Button } from '../components/Button';
 import { useErrorToast } from '../components/useErrorToast';
-import { useCurrentUser } from '../session/useSession';
+import { useCurrentUser } from '../state/useSession';
 import { useGame, useRematch } from './data/useGame';
 import { getViewerStatus } from './gameStatus';
 

@@ -13,8 +13,8 @@ import { Checkbox } from '../components/Checkbox';
 import { FieldError } from '../components/FieldError';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { ContactList } from '../contacts/ContactList';
-import { PersonRow } from '../contacts/PersonRow';
 import { createThemedStyles, spacing } from '../theme';
+import { PersonRow } from '../users/PersonRow';
 import { SelectedMembers } from './SelectedMembers';
 
 interface MemberPickerProps {

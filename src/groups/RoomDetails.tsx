@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Member, Room } from '../api/types';
-import { getRoomTitle } from '../chat/roomTitle';
 import { ErrorState } from '../components/ErrorState';
 import { ListSkeleton } from '../components/ListSkeleton';
 import { SectionLabel } from '../components/SectionLabel';
-import { IdentitySummary } from '../contacts/IdentitySummary';
-import { PERSON_AVATAR_SIZE, PersonRow } from '../contacts/PersonRow';
+import { getRoomTitle } from '../rooms/roomTitle';
 import { useMembers } from '../rooms/useRooms';
 import { spacing } from '../theme';
+import { IdentitySummary } from '../users/IdentitySummary';
+import { PERSON_AVATAR_SIZE, PersonRow } from '../users/PersonRow';
 import { useUserNames } from '../users/useUserNames';
 import { MemberSheet } from './MemberSheet';
 import { sortMembers } from './membership';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Room } from '../api/types';
-import { RoomAvatar } from '../chat/RoomAvatar';
-import { SUMMARY_AVATAR_SIZE } from '../contacts/IdentitySummary';
 import { EditablePhoto } from '../media/EditablePhoto';
+import { RoomAvatar } from '../rooms/RoomAvatar';
 import { useSetRoomPhoto } from '../rooms/useRoomMutations';
+import { SUMMARY_AVATAR_SIZE } from '../users/IdentitySummary';
 import { canManageGroup } from './membership';
 
 interface RoomPhotoProps {

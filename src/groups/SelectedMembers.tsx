@@ -4,8 +4,8 @@ import { FlatList, Pressable } from 'react-native';
 
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
-import { Avatar } from '../media/Avatar';
 import { createThemedStyles, opacities, radii, sizes, spacing } from '../theme';
+import { Avatar } from '../users/Avatar';
 import { useProfiles } from '../users/useProfiles';
 import { useUserNames } from '../users/useUserNames';
 

@@ -1,5 +1,5 @@
 import { useMembers, useRoom } from '../rooms/useRooms';
-import { useCurrentUser } from '../session/useSession';
+import { useCurrentUser } from '../state/useSession';
 
 /** Reports whether the user has the sender's actions, which pass to the admins once the sender leaves. */
 export function useCanManageHandover(roomId: string, senderId: string): boolean {

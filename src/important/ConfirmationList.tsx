@@ -7,10 +7,10 @@ import { CallUserButton } from '../calls/CallUserButton';
 import { Icon } from '../components/Icon';
 import { SectionLabel } from '../components/SectionLabel';
 import { Text } from '../components/Text';
-import { PersonListFallback } from '../contacts/PersonListFallback';
-import { PersonRow } from '../contacts/PersonRow';
 import { useConfirmations } from '../rooms/useConfirmations';
 import { spacing } from '../theme';
+import { PersonListFallback } from '../users/PersonListFallback';
+import { PersonRow } from '../users/PersonRow';
 import { describeConfirmation } from './confirmationText';
 
 interface ConfirmationListProps {

@@ -1,8 +1,8 @@
 import Siren from 'lucide-react-native/icons/siren';
 import { useTranslation } from 'react-i18next';
 
-import { ComposerBar } from '../chat/ComposerBar';
 import { Text } from '../components/Text';
+import { ComposerBar } from '../messages/ComposerBar';
 
 interface ImportantBarProps {
   onCancel: () => void;

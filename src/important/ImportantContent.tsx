@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { isQueued, type TimelineMessage } from '../chat/timelineRows';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
+import { isQueued, type TimelineMessage } from '../messages/timelineRows';
 import { sizes, spacing } from '../theme';
 import { ImportantFooter } from './ImportantFooter';
 

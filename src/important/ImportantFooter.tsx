@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Message } from '../api/types';
-import { canManageImportance } from '../chat/messageActions';
-import { useMessageHandlers } from '../chat/MessageHandlers';
 import { Button } from '../components/Button';
 import { Text } from '../components/Text';
+import { canManageImportance } from '../messages/messageActions';
+import { useMessageHandlers } from '../messages/MessageHandlers';
 import { useNativeModules } from '../native/NativeModulesContext';
 import { useOutbox } from '../outbox/useOutbox';
 import { useRoom } from '../rooms/useRooms';

@@ -5,9 +5,9 @@ import { Card } from '../components/Card';
 import { ListRow } from '../components/ListRow';
 import { SectionLabel } from '../components/SectionLabel';
 import { Text } from '../components/Text';
-import { IdentitySummary, SUMMARY_AVATAR_SIZE } from '../contacts/IdentitySummary';
-import { PERSON_AVATAR_SIZE } from '../contacts/PersonRow';
-import { Avatar } from '../media/Avatar';
+import { Avatar } from '../users/Avatar';
+import { IdentitySummary, SUMMARY_AVATAR_SIZE } from '../users/IdentitySummary';
+import { PERSON_AVATAR_SIZE } from '../users/PersonRow';
 
 interface InviteSummaryProps {
   invite: InvitePreview;

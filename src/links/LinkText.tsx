@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import type { Link } from '../api/types';
-import { useMessageHandlers } from '../chat/MessageHandlers';
 import { Text } from '../components/Text';
+import { useMessageHandlers } from '../messages/MessageHandlers';
 
 interface LinkTextProps {
   link: Link;

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import type { MediaItem } from '../transfers/mediaItem';
 import { FileIcon } from './FileIcon';
 import { MediaImage } from './MediaImage';
-import type { MediaItem } from './mediaItem';
 import { usePreviewImage } from './usePreviewImage';
 
 interface AttachmentThumbnailProps {

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../components/Text';
 import { spacing, type ColorName } from '../theme';
+import type { MediaItem } from '../transfers/mediaItem';
 import { FileIcon } from './FileIcon';
 import { formatFileDetails } from './formats';
-import type { MediaItem } from './mediaItem';
 
 interface FileSummaryProps {
   item: MediaItem;

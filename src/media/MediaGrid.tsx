@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
+import type { MediaItem } from '../transfers/mediaItem';
 import { computeTileSizes, GRID_GAP } from './gridLayout';
-import type { MediaItem } from './mediaItem';
 import { MediaTile } from './MediaTile';
 
 interface MediaGridProps {

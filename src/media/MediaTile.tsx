@@ -3,10 +3,10 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Text } from '../components/Text';
 import { createThemedStyles, opacities, radii, spacing } from '../theme';
+import type { MediaItem } from '../transfers/mediaItem';
 import { formatDuration } from './formats';
 import type { Size } from './gridLayout';
 import { MediaImage } from './MediaImage';
-import type { MediaItem } from './mediaItem';
 import { PlayBadge } from './PlayBadge';
 import { usePreviewImage } from './usePreviewImage';
 

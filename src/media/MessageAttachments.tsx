@@ -2,12 +2,12 @@ import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { Message } from '../api/types';
-import { listAttachments } from '../chat/timelineRows';
+import { listAttachments } from '../messages/timelineRows';
 import type { QueuedMessage } from '../outbox/entries';
+import { isVisual } from '../transfers/mediaItem';
 import { FileCard } from './FileCard';
 import { FileSummary } from './FileSummary';
 import { MediaGrid } from './MediaGrid';
-import { isVisual } from './mediaItem';
 import { UploadStatus } from './UploadStatus';
 import { getMessageDetails, useMediaViewer } from './useMediaViewer';
 

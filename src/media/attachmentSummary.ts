@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { MediaItem } from './mediaItem';
+import type { MediaItem } from '../transfers/mediaItem';
 
 /** Describes `count` attachments on one line, by the kind of the first. */
 export function getAttachmentSummary(

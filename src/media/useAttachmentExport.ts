@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { Attachment } from '../api/types';
 import { useToast } from '../components/Toast';
 import { useNativeModules } from '../native/NativeModulesContext';
+import { getContentSource } from '../transfers/mediaItem';
 import { useAttachmentFile } from '../transfers/useAttachmentFile';
-import { getContentSource } from './mediaItem';
 
 const FAILURE_MESSAGE_KEYS = {
   openFile: 'media.download.noApp',

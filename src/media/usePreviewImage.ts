@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import type { FilePath } from '../native/files';
+import { getPreviewSource, type MediaItem } from '../transfers/mediaItem';
 import { useAttachmentFile } from '../transfers/useAttachmentFile';
 import { useStagedUri } from '../transfers/useStagedUri';
-import { getPreviewSource, type MediaItem } from './mediaItem';
 
 export interface PreviewImage {
   /** `absent` is the status of a file, and of a video without a poster. */

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useMessageHandlers } from '../chat/MessageHandlers';
 import { Text } from '../components/Text';
-import { useCurrentUser } from '../session/useSession';
+import { useMessageHandlers } from '../messages/MessageHandlers';
+import { useCurrentUser } from '../state/useSession';
 import { createThemedStyles } from '../theme';
 import { useProfile } from '../users/useProfiles';
 import { getMentionLabel } from './mentionLabel';

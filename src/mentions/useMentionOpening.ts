@@ -1,5 +1,5 @@
 import { useContactActions } from '../contacts/useContactActions';
-import { useDirectChat } from '../navigation/useDirectChat';
+import { useDirectChat } from '../rooms/useDirectChat';
 import { useContacts } from '../users/useContacts';
 import { useProfiles } from '../users/useProfiles';
 

@@ -1,4 +1,4 @@
-import { useOptionalUser, useSessionStatus } from '../session/useSession';
+import { useOptionalUser, useSessionStatus } from '../state/useSession';
 
 export type AccountStage = 'signedOut' | 'needsEmail' | 'needsPhone' | 'needsName' | 'signedIn';
 

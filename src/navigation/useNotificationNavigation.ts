@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useNotificationTarget } from '../push/useNotificationTarget';
-import { useRoomNavigation } from './useRoomNavigation';
+import { useRoomNavigation } from '../rooms/useRoomNavigation';
 
 /** Opens the room of a tapped notification. Other rooms close; a form or a share stays below it. */
 export function useNotificationNavigation(): void {

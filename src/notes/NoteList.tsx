@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { EmptyState } from '../components/EmptyState';
-import { ContentFallback } from '../groups/ContentFallback';
-import { FooterButton } from '../groups/FooterButton';
+import { FooterButton } from '../components/FooterButton';
+import { ContentFallback } from '../rooms/ContentFallback';
 import { spacing } from '../theme';
 import { useNotes } from '../work/useNotes';
 import { NoteCard } from './NoteCard';

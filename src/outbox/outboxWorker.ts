@@ -1,6 +1,6 @@
 import { getBackoffDelayMs } from '../api/backoff';
 import { getErrorCode, isTransientError, type ApiError } from '../api/errors';
-import type { AppStore } from '../state/store';
+import type { AppStore } from '../services/store';
 import { getQueueKey, isDroppedWhenRefused, type OutboxEntry } from './entries';
 import { entryRefused, entryRemoved } from './outboxSlice';
 

@@ -2,9 +2,9 @@ import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import type { Message, ReactionType } from '../api/types';
-import { confirmMessage } from '../rooms/confirmations';
 import { useAppSelector } from '../state/hooks';
 import { useServices } from '../state/ServicesContext';
+import { confirmMessage } from './confirmations';
 import {
   isBackgroundEntry,
   type MessageOptions,

@@ -1,6 +1,6 @@
 import type { Permissions } from '../native/permissions';
+import type { AppStore } from '../services/store';
 import { selectSessionStatus } from '../state/sessionSlice';
-import type { AppStore } from '../state/store';
 import { watchState } from '../state/watchState';
 import { permissionChecked, permissionRequested } from './pushSlice';
 

@@ -1,8 +1,8 @@
 import { REQUEST_TIMEOUT_MS } from '../api/client';
 import type { NotificationResponseHandler } from '../native/notifications';
-import { confirmMessage, selectConfirmations } from '../rooms/confirmations';
-import type { Persistence } from '../state/persistence';
-import type { AppStore } from '../state/store';
+import { confirmMessage, selectConfirmations } from '../outbox/confirmations';
+import type { Persistence } from '../services/persistence';
+import type { AppStore } from '../services/store';
 import { watchState } from '../state/watchState';
 import { tappedTargetChanged } from './pushSlice';
 

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import type { Message } from '../api/types';
-import { useMessageHandlers } from '../chat/MessageHandlers';
 import { Text } from '../components/Text';
-import { useCurrentUser } from '../session/useSession';
+import { useMessageHandlers } from '../messages/MessageHandlers';
+import { useCurrentUser } from '../state/useSession';
 import { createThemedStyles, opacities, radii, sizes, spacing } from '../theme';
 import { ReactionIcon } from './ReactionIcon';
 

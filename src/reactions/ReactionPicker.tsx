@@ -5,7 +5,7 @@ import type { Message, ReactionType } from '../api/types';
 import { useCloseSheet } from '../components/Sheet';
 import { useOutbox } from '../outbox/useOutbox';
 import { getUserReaction, REACTION_TYPES } from '../rooms/messageRules';
-import { useCurrentUser } from '../session/useSession';
+import { useCurrentUser } from '../state/useSession';
 import { createThemedStyles, radii, sizes, spacing } from '../theme';
 import { ReactionIcon } from './ReactionIcon';
 

@@ -5,10 +5,10 @@ import type { Message, Reaction } from '../api/types';
 import { Button } from '../components/Button';
 import { Sheet, useCloseSheet } from '../components/Sheet';
 import { Text } from '../components/Text';
-import { PersonRow } from '../contacts/PersonRow';
 import { useOutbox } from '../outbox/useOutbox';
-import { useCurrentUser } from '../session/useSession';
+import { useCurrentUser } from '../state/useSession';
 import { spacing } from '../theme';
+import { PersonRow } from '../users/PersonRow';
 import { ReactionIcon } from './ReactionIcon';
 
 interface ReactionsSheetProps {

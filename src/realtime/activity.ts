@@ -1,7 +1,7 @@
 import type { RoomChange, UserChange } from '../api/types';
 import { loadKeys, type Cache } from '../cache/cache';
-import { readMarkersMoved, typingEnded, typingStarted } from '../rooms/activitySlice';
-import type { AppStore } from '../state/store';
+import type { AppStore } from '../services/store';
+import { readMarkersMoved, typingEnded, typingStarted } from './activitySlice';
 import type { Channel } from './channel';
 
 export const TYPING_INTERVAL_MS = 3000;

@@ -1,6 +1,6 @@
+import type { AppStore, RootState } from '../services/store';
 import { offlineStatusChanged } from '../state/deviceSlice';
 import { selectSessionStatus } from '../state/sessionSlice';
-import type { AppStore, RootState } from '../state/store';
 
 /** The system drops the socket of a suspended app, and a weak signal is slow to restore it. */
 const RESUME_GRACE_FACTOR = 4;

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 
 import type { Message } from '../api/types';
-import { useMessageHandlers } from '../chat/MessageHandlers';
-import { StatusSeparator } from '../chat/StatusSeparator';
 import { Text } from '../components/Text';
+import { useMessageHandlers } from '../messages/MessageHandlers';
+import { StatusSeparator } from '../messages/StatusSeparator';
 import { useReadCount } from '../rooms/useReadReceipts';
 import { opacities, sizes, typography } from '../theme';
 

@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 import type { Message } from '../api/types';
 import { Sheet } from '../components/Sheet';
 import { Text } from '../components/Text';
-import { PersonListFallback } from '../contacts/PersonListFallback';
-import { PersonRow } from '../contacts/PersonRow';
 import { useReaderIds } from '../rooms/useReadReceipts';
 import { spacing } from '../theme';
+import { PersonListFallback } from '../users/PersonListFallback';
+import { PersonRow } from '../users/PersonRow';
 
 interface ReadersSheetProps {
   message: Message;

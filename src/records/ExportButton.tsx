@@ -2,13 +2,13 @@ import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useRoomTitle } from '../cards/useRoomTitle';
 import { Button } from '../components/Button';
 import { FieldError } from '../components/FieldError';
 import { useToast } from '../components/Toast';
 import { formatDate } from '../i18n/dateFormats';
 import { getErrorMessage } from '../i18n/errors';
 import { useNativeModules } from '../native/NativeModulesContext';
+import { useRoomTitle } from '../rooms/useRoomTitle';
 import { spacing } from '../theme';
 import { useExportRecords, type RecordFilter } from '../work/useRecords';
 

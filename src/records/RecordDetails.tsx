@@ -10,7 +10,7 @@ import { Text } from '../components/Text';
 import { HandoverFacts } from '../handovers/HandoverFacts';
 import { HandoverHistory } from '../handovers/HandoverHistory';
 import { ConfirmationList } from '../important/ConfirmationList';
-import { useRoomNavigation } from '../navigation/useRoomNavigation';
+import { useRoomNavigation } from '../rooms/useRoomNavigation';
 import { spacing } from '../theme';
 import { ChecklistRunLog } from './ChecklistRunLog';
 

@@ -2,7 +2,7 @@ import type { Room } from '../api/types';
 import type { Cache } from '../cache/cache';
 import type { QueuedReadMarker } from '../outbox/entries';
 import { queueReadMarker } from '../outbox/outboxSlice';
-import type { AppStore, RootState } from '../state/store';
+import type { AppStore, RootState } from '../services/store';
 
 export function selectReadMarkers(state: RootState): QueuedReadMarker[] {
   return state.outbox.filter(entry => entry.kind === 'readMarker');

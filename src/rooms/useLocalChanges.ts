@@ -4,8 +4,8 @@ import { shallowEqual } from 'react-redux';
 
 import type { Message } from '../api/types';
 import { useOverview } from '../cache/useCachedQuery';
-import { useCurrentUser } from '../session/useSession';
 import { useAppSelector } from '../state/hooks';
+import { useCurrentUser } from '../state/useSession';
 import { applyLocalChanges } from './localChanges';
 
 const NO_IDS: string[] = [];

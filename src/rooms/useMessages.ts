@@ -5,7 +5,7 @@ import type { Message } from '../api/types';
 import { useRoomCollection, type CachedQuery } from '../cache/useCachedQuery';
 import type { QueuedMessage } from '../outbox/entries';
 import { useQueuedMessages } from '../outbox/useOutbox';
-import { useCurrentUser } from '../session/useSession';
+import { useCurrentUser } from '../state/useSession';
 import { useLocalChanges } from './useLocalChanges';
 import { useMessageWindow } from './useMessageWindow';
 import { usePageLoader } from './usePageLoader';

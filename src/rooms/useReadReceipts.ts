@@ -6,10 +6,10 @@ import type { Message } from '../api/types';
 import { loadKeys, queryKeys } from '../cache/cache';
 import type { CachedQuery } from '../cache/useCachedQuery';
 import { useQueryState } from '../cache/useFetchedQuery';
+import { readMarkersFetched } from '../realtime/activitySlice';
+import type { RootState } from '../services/store';
 import { useAppSelector } from '../state/hooks';
 import { useServices } from '../state/ServicesContext';
-import type { RootState } from '../state/store';
-import { readMarkersFetched } from './activitySlice';
 
 function selectReaderIds({ activity }: RootState, { roomId, seq, senderId, createdAt }: Message) {
   const createdAtMs = Date.parse(createdAt);

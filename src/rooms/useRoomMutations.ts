@@ -1,8 +1,8 @@
 import type { Api } from '../api/api';
 import type { Role, Room, Schemas } from '../api/types';
 import type { PickedFile } from '../native/mediaPicker';
-import { useCurrentUser } from '../session/useSession';
 import { useEngineMutation, useWriteMutation, type Mutation } from '../state/useMutations';
+import { useCurrentUser } from '../state/useSession';
 
 /** Runs a request that makes the user a member of a room, which can then be opened at once. */
 export function useRoomEntryMutation<Input>(

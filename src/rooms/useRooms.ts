@@ -5,9 +5,9 @@ import { createRoomNotFoundError } from '../api/errors';
 import type { Member, Room } from '../api/types';
 import { sortRooms } from '../cache/overview';
 import { useOverview, useRoomCollection, type CachedQuery } from '../cache/useCachedQuery';
+import { applyConfirmations, selectConfirmations } from '../outbox/confirmations';
 import { useAppSelector } from '../state/hooks';
 import { useServices } from '../state/ServicesContext';
-import { applyConfirmations, selectConfirmations } from './confirmations';
 import { applyReadMarker, markRoomRead, selectReadMarker, selectReadMarkers } from './readMarkers';
 
 /** Returns the rooms with the most recent activity first. */

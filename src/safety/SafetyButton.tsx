@@ -2,7 +2,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../components/IconButton';
-import { useCurrentUser } from '../session/useSession';
+import { useCurrentUser } from '../state/useSession';
 import type { ColorName } from '../theme';
 import type { SafetyTarget } from './safetyTarget';
 import { useSafetySheet } from './useSafetySheet';

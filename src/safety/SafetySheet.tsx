@@ -5,7 +5,7 @@ import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { useTranslation } from 'react-i18next';
 
 import { Sheet, SheetAction } from '../components/Sheet';
-import { PersonRow } from '../contacts/PersonRow';
+import { PersonRow } from '../users/PersonRow';
 import { useIsBlocked } from '../users/useBlocks';
 import type { SafetyTarget } from './safetyTarget';
 import { useBlockActions } from './useBlockActions';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../components/Toast';
 import { useConfirmDialog } from '../components/useConfirmDialog';
-import { useRoomNavigation } from '../navigation/useRoomNavigation';
+import { useRoomNavigation } from '../rooms/useRoomNavigation';
 import { useRooms } from '../rooms/useRooms';
 import { useBlockUser, useUnblockUser } from '../users/useBlocks';
 import { useUserNames } from '../users/useUserNames';

@@ -12,9 +12,9 @@ import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { Skeleton } from '../components/Skeleton';
 import { ConnectionBanners } from '../connection/ConnectionBanners';
-import { SUMMARY_AVATAR_SIZE } from '../contacts/IdentitySummary';
 import { getErrorMessage } from '../i18n/errors';
 import { spacing } from '../theme';
+import { SUMMARY_AVATAR_SIZE } from '../users/IdentitySummary';
 
 const INVALID_CODE_ERRORS: ApiErrorCode[] = [
   'contact_code_invalid',

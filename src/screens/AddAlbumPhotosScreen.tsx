@@ -14,9 +14,9 @@ import { Text } from '../components/Text';
 import { createTextRules } from '../components/textRules';
 import { useFormSubmit } from '../components/useFormSubmit';
 import { useGuardedExit } from '../components/useGuardedExit';
-import { RoomToolFrame } from '../groups/RoomToolFrame';
 import { AttachmentThumbnail } from '../media/AttachmentThumbnail';
 import type { RootScreenProps } from '../navigation/routes';
+import { RoomToolFrame } from '../rooms/RoomToolFrame';
 import { spacing } from '../theme';
 import { useAddAlbumPhotos } from '../work/useAlbums';
 

@@ -16,7 +16,7 @@ import { useFormSubmit } from '../components/useFormSubmit';
 import { LookUpResultAction } from '../contacts/LookUpResultAction';
 import { ProfileSummary } from '../contacts/ProfileSummary';
 import type { RootScreenProps } from '../navigation/routes';
-import { useCurrentUser } from '../session/useSession';
+import { useCurrentUser } from '../state/useSession';
 import { useLookUpContact } from '../users/useContacts';
 
 export function AddContactScreen({ navigation }: RootScreenProps<'AddContact'>) {

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { RoomErrorState } from '../chat/RoomErrorState';
 import { ListSkeleton } from '../components/ListSkeleton';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
+import { useCloseScreen } from '../components/useCloseScreen';
 import { MemberPicker } from '../groups/MemberPicker';
 import { getErrorMessage } from '../i18n/errors';
 import type { RootScreenProps } from '../navigation/routes';
-import { useCloseScreen } from '../navigation/useCloseScreen';
+import { RoomErrorState } from '../rooms/RoomErrorState';
 import { useAddMembers } from '../rooms/useRoomMutations';
 import { useMembers } from '../rooms/useRooms';
 

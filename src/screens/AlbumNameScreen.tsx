@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { LIMITS } from '../api/limits';
 import { SingleFieldForm } from '../components/SingleFieldForm';
-import { RoomToolFrame } from '../groups/RoomToolFrame';
 import type { RootScreenProps } from '../navigation/routes';
+import { RoomToolFrame } from '../rooms/RoomToolFrame';
 import { useCreateAlbum, useRenameAlbum } from '../work/useAlbums';
 
 export function AlbumNameScreen({ navigation, route }: RootScreenProps<'AlbumName'>) {

@@ -7,11 +7,11 @@ import { AlbumMenu } from '../albums/AlbumMenu';
 import { AlbumPhotoGrid } from '../albums/AlbumPhotoGrid';
 import { EmptyState } from '../components/EmptyState';
 import { useStableCallback } from '../components/useStableCallback';
-import { ContentFallback } from '../groups/ContentFallback';
-import { RoomToolFrame } from '../groups/RoomToolFrame';
-import { useEditPermission } from '../groups/useEditPermission';
 import { useMediaViewer } from '../media/useMediaViewer';
 import type { RootScreenProps } from '../navigation/routes';
+import { ContentFallback } from '../rooms/ContentFallback';
+import { RoomToolFrame } from '../rooms/RoomToolFrame';
+import { useEditPermission } from '../rooms/useEditPermission';
 import { useAlbum } from '../work/useAlbums';
 
 export function AlbumScreen({ navigation, route }: RootScreenProps<'Album'>) {

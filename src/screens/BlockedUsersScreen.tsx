@@ -9,10 +9,10 @@ import { ListSkeleton } from '../components/ListSkeleton';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { ConnectionBanners } from '../connection/ConnectionBanners';
-import { PERSON_AVATAR_SIZE, PersonRow } from '../contacts/PersonRow';
 import { useSortedProfiles } from '../contacts/useSortedProfiles';
 import type { RootScreenProps } from '../navigation/routes';
 import { useBlockActions } from '../safety/useBlockActions';
+import { PERSON_AVATAR_SIZE, PersonRow } from '../users/PersonRow';
 import { useBlockedUsers } from '../users/useBlocks';
 
 export function BlockedUsersScreen({ navigation }: RootScreenProps<'BlockedUsers'>) {

@@ -1,14 +1,14 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useChangePassword } from '../account/useAccountMutations';
 import { AccountForm } from '../auth/AccountForm';
 import { PasswordField } from '../auth/PasswordField';
 import { Text } from '../components/Text';
 import { useToast } from '../components/Toast';
+import { useCloseScreen } from '../components/useCloseScreen';
 import { useFormSubmit } from '../components/useFormSubmit';
 import type { RootScreenProps } from '../navigation/routes';
-import { useCloseScreen } from '../navigation/useCloseScreen';
-import { useChangePassword } from '../session/useAccountMutations';
 
 export function ChangePasswordScreen({ navigation }: RootScreenProps<'ChangePassword'>) {
   const { t } = useTranslation();

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useStartPhoneChange } from '../account/useAccountMutations';
 import { AccountForm } from '../auth/AccountForm';
 import { PasswordField } from '../auth/PasswordField';
 import { SmsCodeForm } from '../auth/SmsCodeForm';
@@ -19,8 +20,7 @@ import { useToast } from '../components/Toast';
 import { useFormSubmit } from '../components/useFormSubmit';
 import { useGuardedExit } from '../components/useGuardedExit';
 import type { RootScreenProps } from '../navigation/routes';
-import { useStartPhoneChange } from '../session/useAccountMutations';
-import { useCurrentUser } from '../session/useSession';
+import { useCurrentUser } from '../state/useSession';
 
 /** Both steps share one screen, so that the password for a resend stays out of route params. */
 export function ChangePhoneScreen({ navigation }: RootScreenProps<'ChangePhone'>) {

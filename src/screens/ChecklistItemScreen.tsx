@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../api/limits';
 import { SingleFieldForm } from '../components/SingleFieldForm';
 import { useToast } from '../components/Toast';
-import { RoomToolFrame } from '../groups/RoomToolFrame';
 import type { RootScreenProps } from '../navigation/routes';
+import { RoomToolFrame } from '../rooms/RoomToolFrame';
 import { useAddChecklistItem, useEditChecklistItem } from '../work/useChecklist';
 
 export function ChecklistItemScreen({ route }: RootScreenProps<'ChecklistItem'>) {

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import { ChecklistContent } from '../checklist/ChecklistContent';
 import { EmptyState } from '../components/EmptyState';
+import { FooterButton } from '../components/FooterButton';
 import { IconButton } from '../components/IconButton';
 import { useConfirmDialog } from '../components/useConfirmDialog';
-import { ContentFallback } from '../groups/ContentFallback';
-import { FooterButton } from '../groups/FooterButton';
-import { RoomToolFrame } from '../groups/RoomToolFrame';
 import type { RootScreenProps } from '../navigation/routes';
+import { ContentFallback } from '../rooms/ContentFallback';
+import { RoomToolFrame } from '../rooms/RoomToolFrame';
 import { useRoom } from '../rooms/useRooms';
 import { useChecklist, useResetChecklist } from '../work/useChecklist';
 

@@ -8,9 +8,9 @@ import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { ConnectionBanners } from '../connection/ConnectionBanners';
 import { ContactList } from '../contacts/ContactList';
-import { PersonRow } from '../contacts/PersonRow';
 import { ProfileSheet } from '../contacts/ProfileSheet';
 import { useScanAction } from '../scanner/useScanAction';
+import { PersonRow } from '../users/PersonRow';
 
 export function ContactsScreen() {
   const { t } = useTranslation();

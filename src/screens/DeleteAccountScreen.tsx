@@ -1,13 +1,13 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useDeleteAccount } from '../account/useAccountMutations';
 import { AccountForm } from '../auth/AccountForm';
 import { FormIntro } from '../auth/FormIntro';
 import { FormTextField } from '../components/FormTextField';
 import { useToast } from '../components/Toast';
 import { useFormSubmit } from '../components/useFormSubmit';
 import type { RootScreenProps } from '../navigation/routes';
-import { useDeleteAccount } from '../session/useAccountMutations';
 import { DeletionEffects } from '../settings/DeletionEffects';
 
 const CONFIRMATION_WORD = 'DELETE';

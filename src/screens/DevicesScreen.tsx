@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useDevices } from '../account/useDevices';
 import { Button } from '../components/Button';
 import { ErrorState } from '../components/ErrorState';
 import { FormLayout } from '../components/FormLayout';
@@ -7,11 +8,10 @@ import { ListSkeleton } from '../components/ListSkeleton';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { ConnectionBanners } from '../connection/ConnectionBanners';
-import { PERSON_AVATAR_SIZE } from '../contacts/PersonRow';
 import { DeviceList } from '../devices/DeviceList';
 import type { RootScreenProps } from '../navigation/routes';
 import { useScanAction } from '../scanner/useScanAction';
-import { useDevices } from '../session/useDevices';
+import { PERSON_AVATAR_SIZE } from '../users/PersonRow';
 
 export function DevicesScreen({ navigation }: RootScreenProps<'Devices'>) {
   const { t } = useTranslation();

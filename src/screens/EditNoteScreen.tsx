@@ -6,10 +6,10 @@ import { Keyboard } from 'react-native';
 import { getErrorCode } from '../api/errors';
 import { useFormSubmit } from '../components/useFormSubmit';
 import { useGuardedExit } from '../components/useGuardedExit';
-import { RoomToolFrame } from '../groups/RoomToolFrame';
 import type { RootScreenProps } from '../navigation/routes';
 import { NoteConflictDialog } from '../notes/NoteConflictDialog';
 import { NoteForm, type NoteValues } from '../notes/NoteForm';
+import { RoomToolFrame } from '../rooms/RoomToolFrame';
 import { useCreateNote, useNote, useUpdateNote } from '../work/useNotes';
 
 export function EditNoteScreen({ navigation, route }: RootScreenProps<'EditNote'>) {

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { GameVariant } from '../api/types';
-import { useRoomTitle } from '../cards/useRoomTitle';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { FieldError } from '../components/FieldError';
@@ -20,8 +19,9 @@ import { GameDrawing } from '../games/drawings/GameDrawing';
 import { GameRules } from '../games/GameRules';
 import { OpponentField } from '../games/OpponentField';
 import type { RootScreenProps } from '../navigation/routes';
-import { useRoomNavigation } from '../navigation/useRoomNavigation';
+import { useRoomNavigation } from '../rooms/useRoomNavigation';
 import { useRoom } from '../rooms/useRooms';
+import { useRoomTitle } from '../rooms/useRoomTitle';
 import { spacing } from '../theme';
 
 const DRAWING_SIZE = 88;

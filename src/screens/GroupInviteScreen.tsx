@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { RoomAvatar } from '../chat/RoomAvatar';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { ConnectionBanners } from '../connection/ConnectionBanners';
-import { PERSON_AVATAR_SIZE } from '../contacts/PersonRow';
 import { ShareCodeView } from '../invites/ShareCodeView';
 import type { RootScreenProps } from '../navigation/routes';
+import { RoomAvatar } from '../rooms/RoomAvatar';
 import { useInvite, useResetInvite } from '../rooms/useInvite';
 import { useRoom } from '../rooms/useRooms';
+import { PERSON_AVATAR_SIZE } from '../users/PersonRow';
 
 export function GroupInviteScreen({ navigation, route }: RootScreenProps<'GroupInvite'>) {
   const { roomId } = route.params;

@@ -7,8 +7,8 @@ import { FormLayout } from '../components/FormLayout';
 import { getErrorMessage } from '../i18n/errors';
 import { InviteSummary } from '../invites/InviteSummary';
 import type { RootScreenProps } from '../navigation/routes';
-import { useRoomNavigation } from '../navigation/useRoomNavigation';
 import { useInvitePreview, useJoinByInvite } from '../rooms/useInvite';
+import { useRoomNavigation } from '../rooms/useRoomNavigation';
 import { CodeResult, isInvalidCodeError } from '../scanner/CodeResult';
 
 export function JoinGroupScreen({ route }: RootScreenProps<'JoinGroup'>) {

@@ -3,6 +3,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useApproveDesktopLink, usePreviewDesktopLink } from '../account/useDevices';
 import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
@@ -10,11 +11,10 @@ import { FieldError } from '../components/FieldError';
 import { FormLayout } from '../components/FormLayout';
 import { IconCircle } from '../components/IconCircle';
 import { useToast } from '../components/Toast';
-import { IdentitySummary, SUMMARY_AVATAR_SIZE } from '../contacts/IdentitySummary';
 import { getErrorMessage } from '../i18n/errors';
 import type { RootScreenProps } from '../navigation/routes';
 import { CodeResult, isInvalidCodeError } from '../scanner/CodeResult';
-import { useApproveDesktopLink, usePreviewDesktopLink } from '../session/useDevices';
+import { IdentitySummary, SUMMARY_AVATAR_SIZE } from '../users/IdentitySummary';
 
 export function LinkDesktopScreen({ navigation, route }: RootScreenProps<'LinkDesktop'>) {
   const { code } = route.params;

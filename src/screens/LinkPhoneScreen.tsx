@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useRefreshAccount, useStartPhoneLink } from '../account/useAccountMutations';
 import { AccountForm } from '../auth/AccountForm';
 import { FormIntro } from '../auth/FormIntro';
 import { OnboardingProgress } from '../auth/OnboardingProgress';
@@ -19,8 +20,7 @@ import {
 } from '../components/phoneNumber';
 import { useFormSubmit } from '../components/useFormSubmit';
 import type { RootScreenProps, RootStackParams } from '../navigation/routes';
-import { useRefreshAccount, useStartPhoneLink } from '../session/useAccountMutations';
-import { useCurrentUser } from '../session/useSession';
+import { useCurrentUser } from '../state/useSession';
 
 export function LinkPhoneScreen({ navigation }: RootScreenProps<'LinkPhone'>) {
   const { t } = useTranslation();

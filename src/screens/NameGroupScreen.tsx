@@ -4,12 +4,12 @@ import { Card } from '../components/Card';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { SectionLabel } from '../components/SectionLabel';
-import { PersonRow } from '../contacts/PersonRow';
 import { GroupNameForm } from '../groups/GroupNameForm';
 import type { RootScreenProps } from '../navigation/routes';
-import { useRoomNavigation } from '../navigation/useRoomNavigation';
 import { useCreateRoom } from '../rooms/useRoomMutations';
-import { useCurrentUser } from '../session/useSession';
+import { useRoomNavigation } from '../rooms/useRoomNavigation';
+import { useCurrentUser } from '../state/useSession';
+import { PersonRow } from '../users/PersonRow';
 
 export function NameGroupScreen({ navigation, route }: RootScreenProps<'NameGroup'>) {
   const { memberIds } = route.params;

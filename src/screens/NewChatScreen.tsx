@@ -10,10 +10,10 @@ import { ScreenHeader } from '../components/ScreenHeader';
 import { SectionLabel } from '../components/SectionLabel';
 import { ConnectionBanners } from '../connection/ConnectionBanners';
 import { ContactList } from '../contacts/ContactList';
-import { PERSON_AVATAR_SIZE, PersonRow } from '../contacts/PersonRow';
 import type { RootScreenProps } from '../navigation/routes';
-import { useDirectChat } from '../navigation/useDirectChat';
+import { useDirectChat } from '../rooms/useDirectChat';
 import { spacing, useTheme } from '../theme';
+import { PERSON_AVATAR_SIZE, PersonRow } from '../users/PersonRow';
 
 export function NewChatScreen({ navigation }: RootScreenProps<'NewChat'>) {
   const { colors } = useTheme();

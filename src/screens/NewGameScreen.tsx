@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { useRoomTitle } from '../cards/useRoomTitle';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { ConnectionBanners } from '../connection/ConnectionBanners';
 import { GameTile } from '../games/GameTile';
 import { GAME_NAMES } from '../games/view';
 import type { RootScreenProps } from '../navigation/routes';
+import { useRoomTitle } from '../rooms/useRoomTitle';
 import { spacing } from '../theme';
 
 export function NewGameScreen({ navigation, route }: RootScreenProps<'NewGame'>) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../components/Screen';
 import { MemberPicker } from '../groups/MemberPicker';
 import type { RootScreenProps } from '../navigation/routes';
-import { useCurrentUser } from '../session/useSession';
+import { useCurrentUser } from '../state/useSession';
 
 export function NewGroupScreen({ navigation }: RootScreenProps<'NewGroup'>) {
   const { t } = useTranslation();

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormSubmit } from '../components/useFormSubmit';
 import { useGuardedExit } from '../components/useGuardedExit';
-import { RoomToolFrame } from '../groups/RoomToolFrame';
 import type { RootScreenProps } from '../navigation/routes';
 import { NoteForm, type NoteValues } from '../notes/NoteForm';
+import { RoomToolFrame } from '../rooms/RoomToolFrame';
 import { useCreateNote } from '../work/useNotes';
 
 export function NewNoteScreen({ route }: RootScreenProps<'NewNote'>) {

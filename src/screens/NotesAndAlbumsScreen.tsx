@@ -7,9 +7,9 @@ import { countCodePoints, LIMITS } from '../api/limits';
 import { FieldError } from '../components/FieldError';
 import { SearchField } from '../components/SearchField';
 import { SegmentedControl } from '../components/SegmentedControl';
-import { RoomToolFrame } from '../groups/RoomToolFrame';
 import type { RootScreenProps } from '../navigation/routes';
 import { NoteList } from '../notes/NoteList';
+import { RoomToolFrame } from '../rooms/RoomToolFrame';
 import { RoomSearchResults } from '../search/RoomSearchResults';
 import { spacing } from '../theme';
 

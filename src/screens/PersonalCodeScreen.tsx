@@ -4,12 +4,12 @@ import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { ConnectionBanners } from '../connection/ConnectionBanners';
-import { PERSON_AVATAR_SIZE } from '../contacts/PersonRow';
 import { ShareCodeView } from '../invites/ShareCodeView';
-import { Avatar } from '../media/Avatar';
 import type { RootScreenProps } from '../navigation/routes';
 import { useScanAction } from '../scanner/useScanAction';
-import { useCurrentUser } from '../session/useSession';
+import { useCurrentUser } from '../state/useSession';
+import { Avatar } from '../users/Avatar';
+import { PERSON_AVATAR_SIZE } from '../users/PersonRow';
 import { useContactCode, useResetContactCode } from '../users/useContactCode';
 
 export function PersonalCodeScreen({ navigation }: RootScreenProps<'PersonalCode'>) {

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { LIMITS } from '../api/limits';
 import { SingleFieldForm } from '../components/SingleFieldForm';
-import { RoomToolFrame } from '../groups/RoomToolFrame';
 import { AttachmentThumbnail } from '../media/AttachmentThumbnail';
 import type { RootScreenProps } from '../navigation/routes';
+import { RoomToolFrame } from '../rooms/RoomToolFrame';
 import { useSetPhotoCaption } from '../work/useAlbums';
 
 const PREVIEW_SIZE = 200;

@@ -8,12 +8,12 @@ import { CardListSkeleton } from '../cards/CardListSkeleton';
 import { PageLoadStatus } from '../chat/PageLoadStatus';
 import { EmptyState } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
-import { RoomToolFrame } from '../groups/RoomToolFrame';
 import type { RootScreenProps } from '../navigation/routes';
 import { ExportButton } from '../records/ExportButton';
 import { FilterButton } from '../records/FilterButton';
 import { RecordCard } from '../records/RecordCard';
 import { changeFilterType, listRecordStates, RECORD_TYPES } from '../records/recordFilters';
+import { RoomToolFrame } from '../rooms/RoomToolFrame';
 import { spacing } from '../theme';
 import { useRecords, type RecordFilter } from '../work/useRecords';
 

@@ -1,12 +1,12 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useStartRecovery } from '../account/useAccountMutations';
 import { AccountForm } from '../auth/AccountForm';
 import { EmailField } from '../auth/EmailField';
 import { FormIntro } from '../auth/FormIntro';
 import { useFormSubmit } from '../components/useFormSubmit';
 import type { RootScreenProps } from '../navigation/routes';
-import { useStartRecovery } from '../session/useAccountMutations';
 
 export function RecoverScreen({ navigation, route }: RootScreenProps<'Recover'>) {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import { useSignOut } from '../account/useAccountMutations';
 import { AccountForm } from '../auth/AccountForm';
 import { EmailCard } from '../auth/EmailCard';
 import { FormIntro } from '../auth/FormIntro';
 import { Button } from '../components/Button';
 import { getErrorMessage } from '../i18n/errors';
 import type { RootScreenProps } from '../navigation/routes';
-import { useSignOut } from '../session/useAccountMutations';
-import { useSessionStatus } from '../session/useSession';
+import { useSessionStatus } from '../state/useSession';
 
 export function RecoverySentScreen({ navigation, route }: RootScreenProps<'RecoverySent'>) {
   const { t } = useTranslation();

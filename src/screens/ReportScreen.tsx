@@ -12,9 +12,9 @@ import { DiscardChangesGuard } from '../components/DiscardChangesGuard';
 import { FormTextField } from '../components/FormTextField';
 import { useToast } from '../components/Toast';
 import { useFormSubmit } from '../components/useFormSubmit';
-import { PersonRow } from '../contacts/PersonRow';
 import type { RootScreenProps } from '../navigation/routes';
 import { ReportReasonField } from '../safety/ReportReasonField';
+import { PersonRow } from '../users/PersonRow';
 import { useReportUser } from '../users/useBlocks';
 
 interface ReportValues {

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { RoomErrorState } from '../chat/RoomErrorState';
 import { ListSkeleton } from '../components/ListSkeleton';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { ConnectionBanners } from '../connection/ConnectionBanners';
 import { RoomSections } from '../groups/RoomSections';
 import type { RootScreenProps } from '../navigation/routes';
+import { RoomErrorState } from '../rooms/RoomErrorState';
 import { useRoom } from '../rooms/useRooms';
 
 export function RoomInfoScreen({ navigation, route }: RootScreenProps<'RoomInfo'>) {

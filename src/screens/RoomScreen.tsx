@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Conversation } from '../chat/Conversation';
 import { MessageListSkeleton } from '../chat/MessageListSkeleton';
 import { QueuedMessageList } from '../chat/QueuedMessageList';
-import { RoomErrorState } from '../chat/RoomErrorState';
 import { RoomHeader } from '../chat/RoomHeader';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { ConnectionBanners } from '../connection/ConnectionBanners';
 import type { RootScreenProps } from '../navigation/routes';
+import { RoomErrorState } from '../rooms/RoomErrorState';
 import { useRoom } from '../rooms/useRooms';
 import { VoicePlaybackProvider } from '../voice/VoicePlaybackProvider';
 

@@ -7,11 +7,11 @@ import { PhotoSelector } from '../albums/PhotoSelector';
 import { Button } from '../components/Button';
 import { FieldError } from '../components/FieldError';
 import { useToast } from '../components/Toast';
-import { ContentFallback } from '../groups/ContentFallback';
-import { RoomToolFrame } from '../groups/RoomToolFrame';
+import { useCloseScreen } from '../components/useCloseScreen';
 import { getErrorMessage } from '../i18n/errors';
 import type { RootScreenProps } from '../navigation/routes';
-import { useCloseScreen } from '../navigation/useCloseScreen';
+import { ContentFallback } from '../rooms/ContentFallback';
+import { RoomToolFrame } from '../rooms/RoomToolFrame';
 import { spacing } from '../theme';
 import { useAlbums, useSaveToAlbum } from '../work/useAlbums';
 

@@ -10,7 +10,7 @@ import { ProfileSummary } from '../contacts/ProfileSummary';
 import type { RootScreenProps } from '../navigation/routes';
 import { CodeResult } from '../scanner/CodeResult';
 import { useScanAction } from '../scanner/useScanAction';
-import { useCurrentUser } from '../session/useSession';
+import { useCurrentUser } from '../state/useSession';
 import { useLookUpContactCode } from '../users/useContactCode';
 
 export function ScannedContactScreen({ route }: RootScreenProps<'ScannedContact'>) {

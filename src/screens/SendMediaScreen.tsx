@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { LIMITS } from '../api/limits';
-import { getRoomTitle } from '../chat/roomTitle';
 import { DiscardChangesGuard } from '../components/DiscardChangesGuard';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
@@ -17,6 +16,7 @@ import { SelectionPreview } from '../media/preview/SelectionPreview';
 import { useSelection } from '../media/preview/useSelection';
 import { useMediaPicker } from '../media/useMediaPicker';
 import type { RootScreenProps } from '../navigation/routes';
+import { getRoomTitle } from '../rooms/roomTitle';
 import { useDraft } from '../rooms/useDraft';
 import { useRoom } from '../rooms/useRooms';
 import { useSendFiles } from '../transfers/useSendFiles';

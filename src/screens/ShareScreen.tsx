@@ -12,7 +12,7 @@ import { CaptionBar } from '../media/preview/CaptionBar';
 import { SelectionPreview } from '../media/preview/SelectionPreview';
 import { useSelection } from '../media/preview/useSelection';
 import type { RootScreenProps } from '../navigation/routes';
-import { useRoomNavigation } from '../navigation/useRoomNavigation';
+import { useRoomNavigation } from '../rooms/useRoomNavigation';
 import { ChatPicker } from '../sharing/ChatPicker';
 import { ShareSummary } from '../sharing/ShareSummary';
 import { useDismissShare } from '../transfers/usePendingShare';

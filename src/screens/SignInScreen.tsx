@@ -1,13 +1,13 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useSignIn } from '../account/useAccountMutations';
 import { AccountForm } from '../auth/AccountForm';
 import { CredentialFields, type Credentials } from '../auth/CredentialFields';
 import { FormIntro } from '../auth/FormIntro';
 import { Button } from '../components/Button';
 import { useFormSubmit } from '../components/useFormSubmit';
 import type { RootScreenProps } from '../navigation/routes';
-import { useSignIn } from '../session/useAccountMutations';
 
 export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>) {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useSignUp } from '../account/useAccountMutations';
 import { AccountForm } from '../auth/AccountForm';
 import { CredentialFields, type Credentials } from '../auth/CredentialFields';
 import { FormIntro } from '../auth/FormIntro';
@@ -8,7 +9,6 @@ import { OnboardingProgress } from '../auth/OnboardingProgress';
 import { Button } from '../components/Button';
 import { useFormSubmit } from '../components/useFormSubmit';
 import type { RootScreenProps } from '../navigation/routes';
-import { useSignUp } from '../session/useAccountMutations';
 
 export function SignUpScreen({ navigation }: RootScreenProps<'SignUp'>) {
   const { t } = useTranslation();

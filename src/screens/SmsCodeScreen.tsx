@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { useStartPhoneLink } from '../account/useAccountMutations';
 import { OnboardingProgress } from '../auth/OnboardingProgress';
 import { SmsCodeForm } from '../auth/SmsCodeForm';
 import type { RootScreenProps } from '../navigation/routes';
-import { useStartPhoneLink } from '../session/useAccountMutations';
 
 export function SmsCodeScreen({ navigation, route }: RootScreenProps<'SmsCode'>) {
   const { t } = useTranslation();

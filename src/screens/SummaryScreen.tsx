@@ -4,9 +4,9 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../components/EmptyState';
-import { ContentFallback } from '../groups/ContentFallback';
-import { RoomToolFrame } from '../groups/RoomToolFrame';
 import type { RootScreenProps } from '../navigation/routes';
+import { ContentFallback } from '../rooms/ContentFallback';
+import { RoomToolFrame } from '../rooms/RoomToolFrame';
 import { SummaryForm } from '../summary/SummaryForm';
 import { useSummaryStatus } from '../work/useSummary';
 

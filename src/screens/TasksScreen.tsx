@@ -12,7 +12,7 @@ import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { ConnectionBanners } from '../connection/ConnectionBanners';
-import { useRoomNavigation } from '../navigation/useRoomNavigation';
+import { useRoomNavigation } from '../rooms/useRoomNavigation';
 import { OutboxCard } from '../tasks/OutboxCard';
 import { TaskCard } from '../tasks/TaskCard';
 import { spacing } from '../theme';

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useRefreshAccount } from '../account/useAccountMutations';
 import { AccountForm } from '../auth/AccountForm';
 import { EmailCard } from '../auth/EmailCard';
 import { FormIntro } from '../auth/FormIntro';
@@ -11,8 +12,7 @@ import { SignOutDialog } from '../auth/SignOutDialog';
 import { Button } from '../components/Button';
 import { getErrorMessage } from '../i18n/errors';
 import type { RootScreenProps } from '../navigation/routes';
-import { useRefreshAccount } from '../session/useAccountMutations';
-import { useCurrentUser } from '../session/useSession';
+import { useCurrentUser } from '../state/useSession';
 
 /** The navigator removes this screen as soon as the user's email is verified. */
 export function VerifyEmailScreen({ navigation }: RootScreenProps<'VerifyEmail'>) {

@@ -6,13 +6,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../components/EmptyState';
 import { MeasuredView } from '../media/MeasuredView';
-import { getContentSource } from '../media/mediaItem';
 import { useAttachmentExport } from '../media/useAttachmentExport';
 import { DownloadStatus } from '../media/viewer/DownloadStatus';
 import { ViewerFrame } from '../media/viewer/ViewerFrame';
 import { ViewerPage } from '../media/viewer/ViewerPage';
 import { useNativeModules } from '../native/NativeModulesContext';
 import type { RootScreenProps } from '../navigation/routes';
+import { getContentSource } from '../transfers/mediaItem';
 import { useAttachmentFile } from '../transfers/useAttachmentFile';
 
 /** Downloads a video behind its poster, then plays it. */

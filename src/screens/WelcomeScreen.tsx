@@ -3,6 +3,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { usePreferences } from '../account/usePreferences';
 import { WelcomeHighlights } from '../auth/WelcomeHighlights';
 import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
@@ -12,8 +13,7 @@ import { SegmentedControl } from '../components/SegmentedControl';
 import { Text } from '../components/Text';
 import { languageOptions } from '../i18n/language';
 import type { RootScreenProps } from '../navigation/routes';
-import { usePreferences } from '../session/usePreferences';
-import { useWasSessionRevoked } from '../session/useSession';
+import { useWasSessionRevoked } from '../state/useSession';
 import { createThemedStyles, radii, spacing } from '../theme';
 
 export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {

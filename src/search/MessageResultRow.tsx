@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import type { Room } from '../api/types';
-import { RoomAvatar } from '../chat/RoomAvatar';
-import { getRoomTitle } from '../chat/roomTitle';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { useToday } from '../components/useToday';
 import { formatListTime } from '../i18n/dateFormats';
-import { Avatar } from '../media/Avatar';
+import { RoomAvatar } from '../rooms/RoomAvatar';
+import { getRoomTitle } from '../rooms/roomTitle';
 import type { MessageSearchResult } from '../rooms/useMessageSearch';
 import { createThemedStyles, sizes, spacing, typography } from '../theme';
+import { Avatar } from '../users/Avatar';
 import { useIsBlocked } from '../users/useBlocks';
 import { useUserNames } from '../users/useUserNames';
 import { HighlightedText } from './HighlightedText';

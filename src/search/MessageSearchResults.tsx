@@ -5,8 +5,8 @@ import { Keyboard, StyleSheet } from 'react-native';
 
 import type { Room } from '../api/types';
 import { SectionLabel } from '../components/SectionLabel';
-import { useRoomNavigation } from '../navigation/useRoomNavigation';
 import { useMessageSearch } from '../rooms/useMessageSearch';
+import { useRoomNavigation } from '../rooms/useRoomNavigation';
 import { useRooms } from '../rooms/useRooms';
 import { spacing } from '../theme';
 import { MessageResultRow } from './MessageResultRow';

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { ApiError } from '../api/errors';
-import { RoomErrorState } from '../chat/RoomErrorState';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { ListSkeleton } from '../components/ListSkeleton';
 import { Text } from '../components/Text';
 import { getErrorMessage } from '../i18n/errors';
+import { RoomErrorState } from '../rooms/RoomErrorState';
 import { spacing, useTheme } from '../theme';
 
 interface SearchStatusProps {

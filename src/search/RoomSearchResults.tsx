@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { SearchResult } from '../api/types';
-import { RoomErrorState } from '../chat/RoomErrorState';
 import { EmptyState } from '../components/EmptyState';
 import { ListSkeleton } from '../components/ListSkeleton';
 import { Text } from '../components/Text';
+import { RoomErrorState } from '../rooms/RoomErrorState';
 import { sizes, spacing } from '../theme';
 import { useRoomSearch } from '../work/useRoomSearch';
 import { SearchResultRow } from './SearchResultRow';

@@ -11,15 +11,15 @@ import { startActivity } from '../realtime/activity';
 import { createChannel } from '../realtime/channel';
 import type { RealtimeSocket } from '../realtime/socket';
 import { createSync } from '../realtime/sync';
+import type { Persistence } from '../services/persistence';
+import type { ServicesOptions } from '../services/services';
+import type { AppStore } from '../services/store';
 import { socketChanged } from '../state/deviceSlice';
 import { quotedMessageDeleted } from '../state/draftsSlice';
-import type { Persistence } from '../state/persistence';
-import type { ServicesOptions } from '../state/services';
 import { selectSessionStatus, userReceived } from '../state/sessionSlice';
-import type { AppStore } from '../state/store';
 import { startShareContextPublisher } from '../transfers/shareContext';
 import { startShareReceiver } from '../transfers/shareReceiver';
-import { startTransfers } from '../transfers/transfers';
+import { startTransfers } from './transfers';
 
 export interface EngineDependencies extends ServicesOptions {
   store: AppStore;

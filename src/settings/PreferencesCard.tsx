@@ -5,9 +5,9 @@ import Sun from 'lucide-react-native/icons/sun';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useTranslation } from 'react-i18next';
 
+import { usePreferences } from '../account/usePreferences';
 import { Card } from '../components/Card';
 import { languageOptions } from '../i18n/language';
-import { usePreferences } from '../session/usePreferences';
 import { OptionRow } from './OptionRow';
 
 export function PreferencesCard() {

@@ -7,7 +7,7 @@ import { Card } from '../components/Card';
 import { IconButton } from '../components/IconButton';
 import { formatPhoneNumber } from '../components/phoneNumber';
 import { Text } from '../components/Text';
-import { useCurrentUser } from '../session/useSession';
+import { useCurrentUser } from '../state/useSession';
 import { StatusPicker } from '../status/StatusPicker';
 import { spacing } from '../theme';
 

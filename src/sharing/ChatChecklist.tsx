@@ -6,18 +6,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Room } from '../api/types';
-import { RoomAvatar } from '../chat/RoomAvatar';
-import { getRoomTitle } from '../chat/roomTitle';
 import { Checkbox } from '../components/Checkbox';
 import { EmptyState } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
 import { ListRow } from '../components/ListRow';
 import { ListSkeleton } from '../components/ListSkeleton';
 import { SearchField } from '../components/SearchField';
-import { filterByName } from '../contacts/nameSearch';
-import { PERSON_AVATAR_SIZE } from '../contacts/PersonRow';
+import { RoomAvatar } from '../rooms/RoomAvatar';
+import { getRoomTitle } from '../rooms/roomTitle';
 import { useRooms } from '../rooms/useRooms';
 import { spacing } from '../theme';
+import { filterByName } from '../users/nameSearch';
+import { PERSON_AVATAR_SIZE } from '../users/PersonRow';
 import { useUserNames } from '../users/useUserNames';
 
 interface ChatChecklistProps {

@@ -8,8 +8,8 @@ import { IconCircle } from '../components/IconCircle';
 import { ListRow } from '../components/ListRow';
 import { getAttachmentSummary } from '../media/attachmentSummary';
 import { AttachmentThumbnail } from '../media/AttachmentThumbnail';
-import type { MediaItem } from '../media/mediaItem';
 import { spacing } from '../theme';
+import type { MediaItem } from '../transfers/mediaItem';
 
 const ICON_SIZE = 44;
 

@@ -1,6 +1,6 @@
 import { shallowEqual } from 'react-redux';
 
-import type { AppStore, RootState } from './store';
+import type { AppStore, RootState } from '../services/store';
 
 /**
  * Calls `listener` with the selected value now, and whenever it changes by shallow comparison.

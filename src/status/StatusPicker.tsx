@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { useSetStatus } from '../account/useAccountMutations';
 import type { UserStatus } from '../api/types';
 import { statusColors } from '../components/AvatarStatusDot';
 import { Text } from '../components/Text';
 import { useErrorToast } from '../components/useErrorToast';
 import { useNativeModules } from '../native/NativeModulesContext';
-import { useSetStatus } from '../session/useAccountMutations';
-import { useCurrentUser, usePickedStatus } from '../session/useSession';
+import { useCurrentUser, usePickedStatus } from '../state/useSession';
 import { createThemedStyles, opacities, radii, sizes, spacing, useTheme } from '../theme';
 
 /** Pairs wrap together, which gives one row where the labels fit and a 2 by 2 grid elsewhere. */

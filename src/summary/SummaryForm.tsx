@@ -9,9 +9,9 @@ import { ScrollView } from 'react-native';
 
 import type { SummaryStatus } from '../api/types';
 import { Banner } from '../components/Banner';
+import { FooterButton } from '../components/FooterButton';
 import { SectionLabel } from '../components/SectionLabel';
 import { Text } from '../components/Text';
-import { FooterButton } from '../groups/FooterButton';
 import { getErrorMessage, translateErrorCode } from '../i18n/errors';
 import { useIsOffline } from '../realtime/useIsOffline';
 import { useAppSelector } from '../state/hooks';

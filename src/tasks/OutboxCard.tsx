@@ -2,7 +2,7 @@ import { RefusedEntryNotice } from '../cards/RefusedEntryNotice';
 import { UnsentBadge } from '../cards/UnsentBadge';
 import { RefusalNotice } from '../chat/RefusalNotice';
 import { HandoverFacts } from '../handovers/HandoverFacts';
-import { useCurrentUser } from '../session/useSession';
+import { useCurrentUser } from '../state/useSession';
 import type { TaskEntry } from '../work/useRefusedEntries';
 import { RefusedTextCard } from './RefusedTextCard';
 import { TaskFrame } from './TaskFrame';

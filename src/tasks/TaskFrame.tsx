@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import type { RecordType } from '../api/types';
 import { CardSummary } from '../cards/CardSummary';
 import { ListCard } from '../cards/ListCard';
-import { useRoomTitle } from '../cards/useRoomTitle';
+import { useRoomTitle } from '../rooms/useRoomTitle';
 import { useUserNames } from '../users/useUserNames';
 
 interface TaskFrameProps {

@@ -2,7 +2,7 @@ import createLimiter from 'p-limit';
 
 import { ApiError } from '../api/errors';
 import type { FilePath, Files } from '../native/files';
-import type { AppStore } from '../state/store';
+import type { AppStore } from '../services/store';
 import { createDiskCache, type CachedFile } from './diskCache';
 import { getExtension, type StagedContent } from './stagedFile';
 import { convertFileError, type TransferClient } from './transferClient';

@@ -1,8 +1,8 @@
 import type { PickedFile } from '../native/mediaPicker';
 import type { PendingShare, SharedFile, ShareIntake } from '../native/shareIntake';
+import type { AppStore } from '../services/store';
+import type { Transfers } from '../session/transfers';
 import { coalesceRuns } from '../state/coalesce';
-import type { AppStore } from '../state/store';
-import type { Transfers } from './transfers';
 import { incomingShareChanged } from './transfersSlice';
 
 function convertSharedFile({ mimeType, sizeBytes, durationMs, ...file }: SharedFile): PickedFile {

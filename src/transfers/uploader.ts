@@ -1,7 +1,7 @@
 import type { Api } from '../api/api';
 import { ApiError, getErrorCode } from '../api/errors';
 import type { Schemas } from '../api/types';
-import type { AppStore } from '../state/store';
+import type { AppStore } from '../services/store';
 import type { MediaCache } from './mediaCache';
 import type { StagedContent, StagedFile } from './stagedFile';
 import type { TransferClient } from './transferClient';

@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 
+import type { FileMessage } from '../session/transfers';
 import { useEngineMutation, type Mutation } from '../state/useMutations';
-import type { FileMessage } from './transfers';
 
 type SendFilesInput = Omit<FileMessage, 'destinations'> & { roomIds: string[] };
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ProfileDirectory } from '../cache/profiles';
-import { useCurrentUser } from '../session/useSession';
+import { useCurrentUser } from '../state/useSession';
 import { useProfiles } from './useProfiles';
 
 export interface UserNames {

@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Voice } from '../api/types';
 import { CardUploadStatus } from '../cards/CardUploadStatus';
-import { isQueued, type TimelineMessage } from '../chat/timelineRows';
 import { Text } from '../components/Text';
 import { getDownloadStatus } from '../media/downloadStatus';
 import { formatDuration, formatPosition } from '../media/formats';
-import { getContentSource } from '../media/mediaItem';
 import { useAttachmentWidth } from '../media/MessageAttachments';
+import { isQueued, type TimelineMessage } from '../messages/timelineRows';
 import { useNativeModules } from '../native/NativeModulesContext';
 import { spacing } from '../theme';
+import { getContentSource } from '../transfers/mediaItem';
 import { useAttachmentFile } from '../transfers/useAttachmentFile';
 import { PlaybackControls } from './PlaybackControls';
 import { getPlaybackKey, usePlayback } from './usePlayback';

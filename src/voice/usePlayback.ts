@@ -1,6 +1,6 @@
 import { useEffect, useSyncExternalStore } from 'react';
 
-import { isQueued, type TimelineMessage, type TimelineRow } from '../chat/timelineRows';
+import { isQueued, type TimelineMessage, type TimelineRow } from '../messages/timelineRows';
 import type { Playback } from './playbackStore';
 import { usePlaybackStore } from './VoicePlaybackProvider';
 

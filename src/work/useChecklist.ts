@@ -6,10 +6,10 @@ import { ApiError } from '../api/errors';
 import { useRoomCollection, type CachedQuery } from '../cache/useCachedQuery';
 import type { PickedFile } from '../native/mediaPicker';
 import type { QueuedTick } from '../outbox/entries';
-import { useCurrentUser } from '../session/useSession';
 import { useAppSelector } from '../state/hooks';
 import { useServices } from '../state/ServicesContext';
 import { useEngineMutation, useWriteMutation, type Mutation } from '../state/useMutations';
+import { useCurrentUser } from '../state/useSession';
 import { applyMove, applyTick, type ChecklistRow, type ItemMove } from './checklist';
 import { createTickEntry } from './workEntries';
 

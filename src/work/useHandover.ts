@@ -4,9 +4,9 @@ import { shallowEqual } from 'react-redux';
 import type { Handover } from '../api/types';
 import type { PickedFile } from '../native/mediaPicker';
 import type { QueuedHandoverStep } from '../outbox/entries';
-import { useCurrentUser } from '../session/useSession';
 import { useAppSelector } from '../state/hooks';
 import { useEngineMutation, type Mutation } from '../state/useMutations';
+import { useCurrentUser } from '../state/useSession';
 import { applyQueuedSteps, isUnsent } from './handovers';
 import {
   createHandoverEntry,

@@ -1,6 +1,7 @@
 import { useInfiniteQuery, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { usePreferences } from '../account/usePreferences';
 import type { ApiError } from '../api/errors';
 import type { RecordFilter } from '../api/records';
 import type { Schemas, WorkRecord } from '../api/types';
@@ -10,7 +11,6 @@ import { useQueryState, useRefetchWhenOutdated } from '../cache/useFetchedQuery'
 import { useNextPage, type NextPage } from '../cache/useNextPage';
 import type { ExportedFile } from '../native/externalApps';
 import { useNativeModules } from '../native/NativeModulesContext';
-import { usePreferences } from '../session/usePreferences';
 import { useServices } from '../state/ServicesContext';
 import { useEngineMutation, type Mutation } from '../state/useMutations';
 import { convertFileError } from '../transfers/transferClient';

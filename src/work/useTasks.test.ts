@@ -4,7 +4,7 @@ import { advanceTime } from '../../dev/testing/async';
 import { createRoom } from '../../dev/testing/fixtures';
 import { flushUpdates, renderHookWithApp } from '../../dev/testing/renderWithApp';
 import { createHandover, createTask } from '../../dev/testing/workFixtures';
-import { confirmMessage } from '../rooms/confirmations';
+import { confirmMessage } from '../outbox/confirmations';
 import { useTaskBadgeCount, useTasks } from './useTasks';
 
 jest.useFakeTimers();

@@ -4,9 +4,9 @@ import type { Cache } from '../cache/cache';
 import { useUserList, type CachedQuery } from '../cache/useCachedQuery';
 import { useCurrentTime } from '../components/useCurrentTime';
 import type { QueuedMessage } from '../outbox/entries';
-import { useCurrentUser } from '../session/useSession';
 import { useAppSelector } from '../state/hooks';
 import { useServices } from '../state/ServicesContext';
+import { useCurrentUser } from '../state/useSession';
 import { compareTasks, createTaskItem, type TaskItem } from './tasks';
 import { useRefusedEntries, type TaskEntry } from './useRefusedEntries';
 

@@ -3,13 +3,13 @@ import { v4 as createUuid } from 'uuid';
 import type { Api } from '../../../src/api/api';
 import { createMessagePreview } from '../../../src/cache/messagePreview';
 import type { PickedFile } from '../../../src/native/mediaPicker';
+import { confirmMessage } from '../../../src/outbox/confirmations';
 import {
   queueEdit,
   queueForward,
   queueMessage,
   queueReaction,
 } from '../../../src/outbox/outboxSlice';
-import { confirmMessage } from '../../../src/rooms/confirmations';
 import { REACTION_TYPES } from '../../../src/rooms/messageRules';
 import { defineWrite, getEngine, type Operation, type Step } from './operations';
 

@@ -2,8 +2,8 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 
 import { useRoomMedia } from '../../rooms/useRoomMedia';
+import { isVisual } from '../../transfers/mediaItem';
 import { FileCard } from '../FileCard';
-import { isVisual } from '../mediaItem';
 import { listLibraryEntries } from './libraryEntries';
 import { LibraryList } from './LibraryList';
 import { useMessageOrigin } from './useMessageOrigin';

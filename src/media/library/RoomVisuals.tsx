@@ -6,7 +6,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Skeleton } from '../../components/Skeleton';
 import { useRoomMedia } from '../../rooms/useRoomMedia';
 import { radii } from '../../theme';
-import { isVisual } from '../mediaItem';
+import { isVisual } from '../../transfers/mediaItem';
 import { MediaTile } from '../MediaTile';
 import { getMessageDetails, useMediaViewer } from '../useMediaViewer';
 import { listLibraryEntries } from './libraryEntries';

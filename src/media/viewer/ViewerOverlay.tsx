@@ -4,8 +4,8 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { Attachment } from '../../api/types';
 import { opacities, spacing } from '../../theme';
+import { getContentSource } from '../../transfers/mediaItem';
 import { useAttachmentFile } from '../../transfers/useAttachmentFile';
-import { getContentSource } from '../mediaItem';
 import { PlayBadge } from '../PlayBadge';
 import { DownloadStatus } from './DownloadStatus';
 

@@ -2,10 +2,10 @@ import { Image, StyleSheet, View } from 'react-native';
 import { fitContainer } from 'react-native-zoom-toolkit';
 
 import type { Attachment } from '../../api/types';
+import { getContentSource } from '../../transfers/mediaItem';
 import { useAttachmentFile } from '../../transfers/useAttachmentFile';
 import { getAspectRatio, type Size } from '../gridLayout';
 import { MediaImage } from '../MediaImage';
-import { getContentSource } from '../mediaItem';
 import { usePreviewImage } from '../usePreviewImage';
 
 interface ViewerPageProps {

@@ -1,7 +1,7 @@
 import type { Room } from '../api/types';
-import type { QueuedConfirmation } from '../outbox/entries';
-import { queueConfirmation } from '../outbox/outboxSlice';
-import type { AppStore, RootState } from '../state/store';
+import type { AppStore, RootState } from '../services/store';
+import type { QueuedConfirmation } from './entries';
+import { queueConfirmation } from './outboxSlice';
 
 export function selectConfirmations(state: RootState): QueuedConfirmation[] {
   return state.outbox.filter(entry => entry.kind === 'confirmation');

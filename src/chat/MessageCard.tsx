@@ -4,17 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { ApprovalActions } from '../approvals/ApprovalActions';
 import { ApprovalBadge } from '../approvals/ApprovalBadge';
 import { ApprovalLog } from '../approvals/ApprovalLog';
-import { isQueued, type TimelineMessage } from '../chat/timelineRows';
+import { CardAttachments } from '../cards/CardAttachments';
+import { CardHeader } from '../cards/CardHeader';
+import { CardText } from '../cards/CardText';
+import { CardUploadStatus } from '../cards/CardUploadStatus';
+import { UnsentBadge } from '../cards/UnsentBadge';
 import { Text } from '../components/Text';
 import { HandoverCard } from '../handovers/HandoverCard';
 import { ImportantFooter } from '../important/ImportantFooter';
-import { useCurrentUser } from '../session/useSession';
+import { isQueued, type TimelineMessage } from '../messages/timelineRows';
+import { useCurrentUser } from '../state/useSession';
 import { spacing } from '../theme';
-import { CardAttachments } from './CardAttachments';
-import { CardHeader } from './CardHeader';
-import { CardText } from './CardText';
-import { CardUploadStatus } from './CardUploadStatus';
-import { UnsentBadge } from './UnsentBadge';
 
 interface MessageCardProps {
   message: TimelineMessage;

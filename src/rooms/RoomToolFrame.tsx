@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { getRoomTitle } from '../chat/roomTitle';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { ConnectionBanners, type ConnectionBannersProps } from '../connection/ConnectionBanners';
-import { useRoom } from '../rooms/useRooms';
 import { useUserNames } from '../users/useUserNames';
+import { getRoomTitle } from './roomTitle';
+import { useRoom } from './useRooms';
 
 interface RoomToolFrameProps extends ConnectionBannersProps {
   roomId: string;

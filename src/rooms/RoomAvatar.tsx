@@ -1,5 +1,5 @@
 import type { Room } from '../api/types';
-import { Avatar } from '../media/Avatar';
+import { Avatar } from '../users/Avatar';
 import { useProfile } from '../users/useProfiles';
 
 interface RoomAvatarProps {

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '../native/storage';
+import { coalesceRuns } from '../state/coalesce';
 import { readChunked, removeChunked, writeChunked } from './chunkedStorage';
-import { coalesceRuns } from './coalesce';
 
 export interface StoredValueDefinition<Value> {
   key: string;

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, type ListRowProps } from '../components/ListRow';
-import { Avatar } from '../media/Avatar';
-import { useProfile } from '../users/useProfiles';
+import { Avatar } from './Avatar';
+import { useProfile } from './useProfiles';
 
 export const PERSON_AVATAR_SIZE = 44;
 

@@ -4,8 +4,8 @@ import { advanceTime } from '../../dev/testing/async';
 import { createApiError, CURRENT_USER } from '../../dev/testing/fixtures';
 import { flushUpdates, renderHookWithApp } from '../../dev/testing/renderWithApp';
 import type { ApiErrorCode } from '../api/errors';
+import { useSessionStatus } from '../state/useSession';
 import { useDesktopSignIn } from './useDesktopSignIn';
-import { useSessionStatus } from './useSession';
 
 const POLL_ROUTE = 'POST /desktop-links/session';
 

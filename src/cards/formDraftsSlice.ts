@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { accountDataCleared } from '../state/sessionSlice';
 import type { StagedFile } from '../transfers/stagedFile';
-import { accountDataCleared } from './sessionSlice';
 
 export interface FormDraft {
   values?: object;

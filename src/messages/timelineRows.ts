@@ -1,7 +1,7 @@
 import type { Message } from '../api/types';
 import { isSameDay } from '../i18n/dateFormats';
-import type { MediaItem } from '../media/mediaItem';
 import type { QueuedMessage } from '../outbox/entries';
+import type { MediaItem } from '../transfers/mediaItem';
 
 const GROUPING_INTERVAL_MS = 5 * 60 * 1000;
 

@@ -2,14 +2,14 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 
 import type { Cache } from '../cache/cache';
 import { exportCache, importCache } from '../cache/storedCache';
+import { formDraftsRestored } from '../cards/formDraftsSlice';
 import type { KeyValueStorage } from '../native/storage';
 import { outboxRestored } from '../outbox/outboxSlice';
 import { pushHistoryRestored } from '../push/pushSlice';
-import { storageAccessed } from './deviceSlice';
-import { draftsRestored } from './draftsSlice';
-import { formDraftsRestored } from './formDraftsSlice';
-import { preferencesChanged } from './preferencesSlice';
-import { userRestored } from './sessionSlice';
+import { storageAccessed } from '../state/deviceSlice';
+import { draftsRestored } from '../state/draftsSlice';
+import { preferencesChanged } from '../state/preferencesSlice';
+import { userRestored } from '../state/sessionSlice';
 import type { AppStore, RootState } from './store';
 import { createStoredValue, type StoredValueDefinition } from './storedValue';
 

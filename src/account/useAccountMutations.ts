@@ -3,9 +3,9 @@ import { useMutation } from '@tanstack/react-query';
 import type { Api } from '../api/api';
 import type { Schemas, User, UserStatus } from '../api/types';
 import type { PickedFile } from '../native/mediaPicker';
+import type { Credentials } from '../session/session';
 import { useServices } from '../state/ServicesContext';
 import { useEngineMutation, type Mutation } from '../state/useMutations';
-import type { Credentials } from './session';
 
 export function useSignUp(): Mutation<Credentials, void> {
   return useMutation({ mutationFn: useServices().session.signUp });

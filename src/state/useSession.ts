@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import type { User, UserStatus } from '../api/types';
-import { useAppSelector } from '../state/hooks';
-import { selectSessionStatus, type SessionStatus } from '../state/sessionSlice';
+import { useAppSelector } from './hooks';
+import { selectSessionStatus, type SessionStatus } from './sessionSlice';
 
 export type { SessionStatus };
 

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { UnreadMarker } from '../chat/timelineRows';
+import type { UnreadMarker } from '../messages/timelineRows';
 
 const initialState: Partial<Record<string, UnreadMarker>> = {};
 

@@ -1,5 +1,5 @@
-import { useRoom } from '../rooms/useRooms';
-import { useCurrentUser } from '../session/useSession';
+import { useCurrentUser } from '../state/useSession';
+import { useRoom } from './useRooms';
 
 /** Returns a function that tells whether the user is an admin of the room or one of `authorIds`. */
 export function useEditPermission(roomId: string): (...authorIds: string[]) => boolean {

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { CachedQuery } from '../cache/useCachedQuery';
-import { RoomErrorState } from '../chat/RoomErrorState';
 import { Card } from '../components/Card';
 import { EmptyState } from '../components/EmptyState';
 import { Skeleton } from '../components/Skeleton';
 import { translateErrorCode } from '../i18n/errors';
 import { spacing } from '../theme';
+import { RoomErrorState } from './RoomErrorState';
 
 const SKELETON_TITLE_WIDTHS = [150, 110, 170, 130];
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ApiError } from '../api/errors';
 import { EmptyState } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
-import { useRoomNavigation } from '../navigation/useRoomNavigation';
+import { useRoomNavigation } from './useRoomNavigation';
 
 interface RoomErrorStateProps {
   error: ApiError;

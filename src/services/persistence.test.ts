@@ -2,8 +2,8 @@ import { advanceTime } from '../../dev/testing/async';
 import { createMessages, createProfile, createRoom } from '../../dev/testing/fixtures';
 import { startTestApp } from '../../dev/testing/startTestApp';
 import { queueMessage } from '../outbox/outboxSlice';
+import { draftChanged } from '../state/draftsSlice';
 import { writeChunked } from './chunkedStorage';
-import { draftChanged } from './draftsSlice';
 
 jest.useFakeTimers();
 

@@ -3,11 +3,11 @@ import type { Voice } from '../api/types';
 import type { PickedFile } from '../native/mediaPicker';
 import type { MessageOptions, OutboxEntry } from '../outbox/entries';
 import { entryQueued, queueMessage } from '../outbox/outboxSlice';
-import type { EngineDependencies } from '../session/engine';
-import { createMediaCache } from './mediaCache';
-import { startStagingArea } from './stagingArea';
-import { createTransferClient } from './transferClient';
-import { createUploader } from './uploader';
+import { createMediaCache } from '../transfers/mediaCache';
+import { startStagingArea } from '../transfers/stagingArea';
+import { createTransferClient } from '../transfers/transferClient';
+import { createUploader } from '../transfers/uploader';
+import type { EngineDependencies } from './engine';
 
 export interface FileMessage extends MessageOptions {
   destinations: { roomId: string; clientMessageId: string }[];

@@ -1,6 +1,6 @@
-import { getRoomTitle } from '../chat/roomTitle';
-import { useRoom } from '../rooms/useRooms';
 import { useUserNames } from '../users/useUserNames';
+import { getRoomTitle } from './roomTitle';
+import { useRoom } from './useRooms';
 
 /** Returns '' while the room is unknown. */
 export function useRoomTitle(roomId: string): string {

@@ -1,16 +1,16 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 
 import { callSlice } from '../calls/callSlice';
+import { formDraftsSlice } from '../cards/formDraftsSlice';
 import { outboxSlice } from '../outbox/outboxSlice';
 import { pushSlice } from '../push/pushSlice';
-import { activitySlice } from '../rooms/activitySlice';
+import { activitySlice } from '../realtime/activitySlice';
+import { deviceSlice } from '../state/deviceSlice';
+import { draftsSlice } from '../state/draftsSlice';
+import { preferencesSlice } from '../state/preferencesSlice';
+import { sessionSlice } from '../state/sessionSlice';
+import { unreadMarkersSlice } from '../summary/unreadMarkersSlice';
 import { transfersSlice } from '../transfers/transfersSlice';
-import { deviceSlice } from './deviceSlice';
-import { draftsSlice } from './draftsSlice';
-import { formDraftsSlice } from './formDraftsSlice';
-import { preferencesSlice } from './preferencesSlice';
-import { sessionSlice } from './sessionSlice';
-import { unreadMarkersSlice } from './unreadMarkersSlice';
 
 const reducer = combineSlices(
   activitySlice,

@@ -1,8 +1,8 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '../components/Button';
 import { spacing } from '../theme';
+import { Button } from './Button';
 
 /** A screen's main action, placed below its scrolling content. */
 export function FooterButton(props: Omit<ComponentProps<typeof Button>, 'style'>) {

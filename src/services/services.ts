@@ -7,9 +7,9 @@ import { createResponseHandler } from '../push/responseHandler';
 import { watchOfflineStatus } from '../realtime/offlineWatcher';
 import type { CreateSocket } from '../realtime/socket';
 import { createSession } from '../session/session';
-import { foregroundChanged, networkChanged } from './deviceSlice';
+import { foregroundChanged, networkChanged } from '../state/deviceSlice';
+import { getDefaultPreferences, preferencesChanged } from '../state/preferencesSlice';
 import { createPersistence } from './persistence';
-import { getDefaultPreferences, preferencesChanged } from './preferencesSlice';
 import { createStore } from './store';
 
 const OFFLINE_GRACE_PERIOD_MS = 2500;

@@ -1,7 +1,7 @@
 import type { Attachment } from '../api/types';
 import type { PickedFile } from '../native/mediaPicker';
-import type { AttachmentSource } from '../transfers/mediaCache';
-import type { StagedFile } from '../transfers/stagedFile';
+import type { AttachmentSource } from './mediaCache';
+import type { StagedFile } from './stagedFile';
 
 /** Content that is just picked, is waiting in the outbox, or is stored on the server. */
 export type MediaItem = PickedFile | StagedFile | Attachment;

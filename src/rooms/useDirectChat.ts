@@ -1,7 +1,7 @@
 import { useErrorToast } from '../components/useErrorToast';
-import { useCreateRoom } from '../rooms/useRoomMutations';
-import { useRooms } from '../rooms/useRooms';
+import { useCreateRoom } from './useRoomMutations';
 import { useRoomNavigation } from './useRoomNavigation';
+import { useRooms } from './useRooms';
 
 /** Opens the direct room with a user. Only a room that does not exist yet needs a connection. */
 export function useDirectChat() {
