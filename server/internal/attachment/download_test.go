@@ -55,6 +55,15 @@ func TestHTMLIsNeverServedInline(t *testing.T) {
 	require.Regexp(t, "^attachment;", response.Header.Get("Content-Disposition"))
 }
 
+func TestVideoIsServedWithoutItsLocation(t *testing.T) {
+	pim := apptest.Start(t).CreateUser("Pim")
+	uploaded := pim.Upload("pour.mp4", append(encodeVideo(10), encodeBox("udta", []byte(gpsMarker))...))
+
+	download := pim.Download(uploaded.ID)
+
+	require.Equal(t, append(encodeVideo(10), encodeBox("free", make([]byte, len(gpsMarker)))...), download.Body)
+}
+
 func TestRangeReturnsThoseBytes(t *testing.T) {
 	crew := apptest.StartCrew(t)
 	attachmentID, _ := sendPlan(crew, "plan.txt")

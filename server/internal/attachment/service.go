@@ -76,12 +76,20 @@ func (service *Service) Open(ctx context.Context, callerID, attachmentID string,
 	if errors.Is(err, storage.ErrNotFound) {
 		return Download{}, newNotFoundError()
 	}
+	if err != nil {
+		return Download{}, err
+	}
+	if found.Kind == api.AttachmentKindVideo {
+		if file.SectionReader, err = media.MaskVideoMetadata(file.SectionReader); err != nil {
+			return Download{}, errors.Join(err, file.Close())
+		}
+	}
 	return Download{
 		File:               file,
 		Mime:               mimeType,
 		ContentDisposition: media.FormatContentDisposition(media.Kind(found.Kind), found.Name),
 		ETag:               fmt.Sprintf(`"%s-%s"`, found.ID, variant),
-	}, err
+	}, nil
 }
 
 func parseDigest(digest string) (storage.Key, error) {

@@ -6,6 +6,8 @@ import (
 	"math"
 	"slices"
 	"time"
+
+	"github.com/abema/go-mp4"
 )
 
 const (
@@ -28,6 +30,8 @@ type container struct {
 	// width and height are the upright size of the first video track.
 	width, height int
 	seconds       float64
+	// metadataBoxes is empty unless the container is MP4.
+	metadataBoxes []*mp4.BoxInfo
 }
 
 func inspectContainer(content *io.SectionReader, mimeType string, parse func(*io.SectionReader) (container, error)) (Info, error) {

@@ -27,6 +27,10 @@ var (
 		"/moov/mvhd", "/moov/trak/tkhd", "/moov/trak/mdia/mdhd", "/moov/trak/mdia/hdlr", "/moov/mvex/trex",
 		"/moof/traf/tfhd", "/moof/traf/tfdt", "/moof/traf/trun",
 	}
+	// Cameras write the location to these boxes, as a tag or inside XMP. Playback needs none of them.
+	mp4MetadataPaths = []string{
+		"/meta", "/udta", "/uuid", "/moov/meta", "/moov/udta", "/moov/uuid", "/moov/trak/meta", "/moov/trak/udta",
+	}
 )
 
 type mp4Track struct {
@@ -79,6 +83,8 @@ func (p *mp4Parser) readBoxes(parentPath string, offset, endOffset uint64) error
 			err = p.readBoxes(path, offset+info.HeaderSize, offset+info.Size)
 		} else if slices.Contains(mp4LeafPaths, path) {
 			err = p.readLeafBox(info)
+		} else if slices.Contains(mp4MetadataPaths, path) {
+			p.result.metadataBoxes = append(p.result.metadataBoxes, info)
 		}
 		if err != nil {
 			return err
