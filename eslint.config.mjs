@@ -6,6 +6,33 @@ import tseslint from 'typescript-eslint';
 
 const testFiles = ['**/*.test.{js,ts,tsx}'];
 
+// The directories of src/, lowest layer first. A directory imports only from earlier layers.
+const layers = [
+  ['api', 'theme'],
+  ['i18n', 'native'],
+  ['components', 'state'],
+  ['cache'],
+  ['realtime', 'transfers'],
+  ['outbox'],
+  ['account', 'connection', 'push', 'users'],
+  ['rooms', 'scanner', 'work'],
+  ['messages', 'safety'],
+  ['forwarding', 'links', 'reactions', 'receipts'],
+  ['media'],
+  ['calls', 'cards'],
+  ['albums', 'checklist', 'notes', 'search', 'sharing', 'summary'],
+  ['approvals', 'contacts', 'games', 'important', 'voice'],
+  ['auth', 'devices', 'invites', 'notifications', 'status'],
+  ['groups', 'handovers', 'mentions', 'settings'],
+  ['chat'],
+  ['records', 'tasks'],
+  ['screens', 'session'],
+  ['navigation', 'services'],
+];
+
+// These combine the features, and so declare the types of the routes, the store and the engine.
+const compositionDirectories = ['navigation', 'services', 'session'];
+
 const importRestrictions = {
   devCode: {
     regex: '^(\\.\\.?/)+(dev|desktop|e2e)(/|$)|^react-(dom|native-web)(/|$)',
@@ -46,15 +73,6 @@ const importRestrictions = {
     regex: '(^|/)native/phone(/|$)',
     message: 'Only index.js imports src/native/phone. Call useNativeModules instead.',
   },
-  screens: {
-    regex: '^(\\.\\./)+(screens/|App$)',
-    message: 'Imports point one way: entry point, navigation, screens, features.',
-  },
-  features: {
-    regex: '^\\.\\./(?!\\.\\./|(api|components|i18n|native|theme)(/|$))',
-    allowTypeImports: true,
-    message: 'Shared code must not import a feature.',
-  },
 };
 
 function restrictImports(files, patterns) {
@@ -65,9 +83,33 @@ function restrictImports(files, patterns) {
   };
 }
 
-const { devCode, testCode, iconBarrel, nativeLibraries, phoneModules, screens, features } =
-  importRestrictions;
+/** Returns the patterns for a file under `directory` that is `depth` directories below src/. */
+function getLayerRestrictions(directory, depth) {
+  const index = layers.findIndex(layer => layer.includes(directory));
+  const sourceRoot = `^(\\.\\./){${depth}}(?!\\.)`;
+  const earlierNames = layers.slice(0, index).flat();
+  const typeOnlyNames = compositionDirectories.filter(name => !earlierNames.includes(name));
+  const allowedNames = [...earlierNames, ...typeOnlyNames];
+  const message = 'Import only from earlier layers, which eslint.config.mjs lists.';
+  return [
+    { regex: `${sourceRoot}(?!(${allowedNames.join('|')})(/|$))`, message },
+    { regex: `${sourceRoot}(${typeOnlyNames.join('|')})/`, allowTypeImports: true, message },
+  ];
+}
+
+const { devCode, testCode, iconBarrel, nativeLibraries, phoneModules } = importRestrictions;
 const appRestrictions = [devCode, iconBarrel, nativeLibraries, phoneModules];
+
+const layerConfigs = layers
+  .flat()
+  .flatMap(directory =>
+    [1, 2, 3].map(depth =>
+      restrictImports(
+        [`src/${directory}${'/*'.repeat(depth)}`],
+        [...appRestrictions, ...getLayerRestrictions(directory, depth)]
+      )
+    )
+  );
 
 export default defineConfig(
   globalIgnores(['android', 'ios', 'build', 'coverage', 'server', 'vendor', 'src/api/schema.d.ts']),
@@ -121,10 +163,9 @@ export default defineConfig(
     },
   },
   // For each file, the last matching entry applies.
-  restrictImports(['src/**'], [...appRestrictions, screens]),
-  restrictImports(['src/{navigation,screens}/**'], appRestrictions),
-  restrictImports(['src/{api,components,theme}/*'], [...appRestrictions, features]),
-  restrictImports(['src/native/phone/**'], [devCode, screens]),
+  restrictImports(['src/**'], appRestrictions),
+  layerConfigs,
+  restrictImports(['src/native/phone/**'], [devCode, ...getLayerRestrictions('native', 2)]),
   restrictImports(['desktop/**'], [testCode, iconBarrel, nativeLibraries, phoneModules]),
   restrictImports(['index.js'], [devCode])
 );
