@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import type { Room } from '../api/types';
 import { EmptyState } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
 import { ListSkeleton } from '../components/ListSkeleton';
+import { VirtualList } from '../components/VirtualList';
 import { getRoomTitle } from '../rooms/roomTitle';
 import { useRoomNavigation } from '../rooms/useRoomNavigation';
 import { useScanAction } from '../scanner/useScanAction';
@@ -58,7 +58,7 @@ export function ChatList({ query }: ChatListProps) {
           renderRoom={renderRoom}
         />
       ) : (
-        <FlashList
+        <VirtualList
           data={rooms}
           keyExtractor={room => room.id}
           renderItem={({ item }) => renderRoom(item)}

@@ -1,8 +1,9 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback } from 'react';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 
 import { useStableCallback } from '../components/useStableCallback';
+import { VirtualList } from '../components/VirtualList';
 import { getIncomingMessages, getRowSeq, type TimelineRow } from '../messages/timelineRows';
 import { useCurrentUser } from '../state/useSession';
 import { spacing } from '../theme';
@@ -84,7 +85,7 @@ export function MessageList({
 
   return (
     <View style={styles.container}>
-      <FlashList
+      <VirtualList
         {...alignmentProps}
         ref={listRef}
         data={rows}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactElement } from 'react';
@@ -11,6 +10,7 @@ import { EmptyState } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
 import { ListSkeleton } from '../components/ListSkeleton';
 import { SearchField } from '../components/SearchField';
+import { VirtualList } from '../components/VirtualList';
 import { useScanAction } from '../scanner/useScanAction';
 import { spacing } from '../theme';
 import { filterByName } from '../users/nameSearch';
@@ -66,7 +66,7 @@ export function ContactList({ header, renderContact }: ContactListProps) {
           action={addAction}
         />
       ) : (
-        <FlashList
+        <VirtualList
           data={matchingContacts}
           keyExtractor={contact => contact.id}
           renderItem={({ item }) => renderContact(item)}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,6 +6,7 @@ import type { Member, Room } from '../api/types';
 import { ErrorState } from '../components/ErrorState';
 import { ListSkeleton } from '../components/ListSkeleton';
 import { SectionLabel } from '../components/SectionLabel';
+import { VirtualList } from '../components/VirtualList';
 import { getRoomTitle } from '../rooms/roomTitle';
 import { useMembers } from '../rooms/useRooms';
 import { spacing } from '../theme';
@@ -47,7 +47,7 @@ export function RoomDetails({ room }: RoomDetailsProps) {
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={sortMembers(members, userNames.currentUserId)}
         keyExtractor={member => member.userId}
         renderItem={({ item }) => renderMember(item)}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Ban from 'lucide-react-native/icons/ban';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +7,7 @@ import { ErrorState } from '../components/ErrorState';
 import { ListSkeleton } from '../components/ListSkeleton';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
+import { VirtualList } from '../components/VirtualList';
 import { ConnectionBanners } from '../connection/ConnectionBanners';
 import { useSortedProfiles } from '../contacts/useSortedProfiles';
 import type { RootScreenProps } from '../navigation/routes';
@@ -34,7 +34,7 @@ export function BlockedUsersScreen({ navigation }: RootScreenProps<'BlockedUsers
       );
     }
     return (
-      <FlashList
+      <VirtualList
         data={sortedProfiles}
         keyExtractor={({ id }) => id}
         renderItem={({ item: { id } }) => (

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import type { Room } from '../api/types';
 import { SectionLabel } from '../components/SectionLabel';
+import { VirtualList } from '../components/VirtualList';
 import { useMessageSearch } from '../rooms/useMessageSearch';
 import { useRoomNavigation } from '../rooms/useRoomNavigation';
 import { useRooms } from '../rooms/useRooms';
@@ -56,9 +56,8 @@ export function MessageSearchResults({
   };
   if (rows.length === 0) return <SearchPlaceholder {...status} />;
   return (
-    <FlashList
-      // A new list starts at the top. FlashList also throws if a row of the previous, longer
-      // result reports its layout late.
+    <VirtualList
+      // A new list starts at the top.
       key={query}
       data={rows}
       keyExtractor={row => row.key}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,6 +7,7 @@ import type { SearchResult } from '../api/types';
 import { EmptyState } from '../components/EmptyState';
 import { ListSkeleton } from '../components/ListSkeleton';
 import { Text } from '../components/Text';
+import { VirtualList } from '../components/VirtualList';
 import { RoomErrorState } from '../rooms/RoomErrorState';
 import { sizes, spacing } from '../theme';
 import { useRoomSearch } from '../work/useRoomSearch';
@@ -47,7 +47,7 @@ export function RoomSearchResults({ roomId, query }: RoomSearchResultsProps) {
     );
   }
   return (
-    <FlashList
+    <VirtualList
       data={data.results}
       keyExtractor={result => result.id}
       renderItem={({ item }) => <SearchResultRow result={item} onPress={() => openResult(item)} />}

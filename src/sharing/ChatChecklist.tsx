@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
@@ -12,6 +11,7 @@ import { ErrorState } from '../components/ErrorState';
 import { ListRow } from '../components/ListRow';
 import { ListSkeleton } from '../components/ListSkeleton';
 import { SearchField } from '../components/SearchField';
+import { VirtualList } from '../components/VirtualList';
 import { RoomAvatar } from '../rooms/RoomAvatar';
 import { getRoomTitle } from '../rooms/roomTitle';
 import { useRooms } from '../rooms/useRooms';
@@ -74,7 +74,7 @@ export function ChatChecklist({ selectedIds, onToggle }: ChatChecklistProps) {
       {matchingRooms.length === 0 ? (
         <EmptyState icon={SearchX} tone="neutral" title={t('sharing.noMatches')} />
       ) : (
-        <FlashList
+        <VirtualList
           data={matchingRooms}
           keyExtractor={room => room.id}
           renderItem={({ item }) => renderRoom(item)}

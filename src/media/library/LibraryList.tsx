@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { FieldError } from '../../components/FieldError';
 import { ListSkeleton } from '../../components/ListSkeleton';
+import { VirtualList } from '../../components/VirtualList';
 import { getErrorMessage } from '../../i18n/errors';
 import type { useRoomMedia } from '../../rooms/useRoomMedia';
 import { spacing, useTheme } from '../../theme';
@@ -48,7 +48,7 @@ export function LibraryList<Item>({
     );
   }
   return (
-    <FlashList
+    <VirtualList
       data={entries}
       numColumns={columnCount}
       keyExtractor={entry => entry.key}
