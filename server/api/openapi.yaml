@@ -1918,7 +1918,7 @@ components:
         - sensitive_path
     Link:
       type: object
-      description: A range of `text`, screened when it was sent. Open `url`, never the text.
+      description: A range of a text, screened when it was sent. Open `url`, never the text.
       required: [start, length, url, verdict]
       properties:
         start: { type: integer }
@@ -2288,6 +2288,7 @@ components:
       properties:
         title: { type: string }
         details: { type: string }
+        detailsLinks: { type: array, items: { $ref: '#/components/schemas/Link' } }
         assigneeId: { type: string }
         dueAt: { type: string, format: date-time }
         state: { $ref: '#/components/schemas/HandoverState' }
@@ -2367,6 +2368,7 @@ components:
       properties:
         subject: { type: string }
         description: { type: string }
+        descriptionLinks: { type: array, items: { $ref: '#/components/schemas/Link' } }
         approverIds: { type: array, items: { type: string } }
         pendingApproverIds:
           type: array

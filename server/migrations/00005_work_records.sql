@@ -1,11 +1,12 @@
 -- +goose Up
 CREATE TABLE handovers (
-  message_id  TEXT PRIMARY KEY REFERENCES messages (id),
-  title       TEXT NOT NULL,
-  details     TEXT NOT NULL,
-  assignee_id TEXT NOT NULL REFERENCES users (id),
-  due_at      INTEGER,
-  state       TEXT NOT NULL
+  message_id    TEXT PRIMARY KEY REFERENCES messages (id),
+  title         TEXT NOT NULL,
+  details       TEXT NOT NULL,
+  details_links TEXT,
+  assignee_id   TEXT NOT NULL REFERENCES users (id),
+  due_at        INTEGER,
+  state         TEXT NOT NULL
 ) STRICT;
 CREATE INDEX handovers_by_assignee ON handovers (assignee_id, state);
 
@@ -24,11 +25,12 @@ CREATE TABLE handover_steps (
 ) STRICT;
 
 CREATE TABLE approvals (
-  message_id  TEXT PRIMARY KEY REFERENCES messages (id),
-  subject     TEXT NOT NULL,
-  description TEXT NOT NULL,
-  state       TEXT NOT NULL,
-  closed_at   INTEGER
+  message_id        TEXT PRIMARY KEY REFERENCES messages (id),
+  subject           TEXT NOT NULL,
+  description       TEXT NOT NULL,
+  description_links TEXT,
+  state             TEXT NOT NULL,
+  closed_at         INTEGER
 ) STRICT;
 
 CREATE TABLE approvers (

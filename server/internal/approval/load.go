@@ -23,6 +23,7 @@ func Load(tx *gorm.DB, messageIDs []string) (map[string]*api.Approval, error) {
 		cards[row.MessageID] = &api.Approval{
 			Subject:            row.Subject,
 			Description:        row.Description,
+			DescriptionLinks:   row.DescriptionLinks,
 			State:              row.State,
 			ClosedAt:           model.FormatOptionalTime(row.ClosedAt),
 			PendingApproverIDs: []string{},

@@ -31,13 +31,15 @@ func NewService(db *database.DB, clock clockwork.Clock, messages *message.Servic
 
 // Create posts a card and returns its message's ID. Any member may call it.
 func (service *Service) Create(ctx context.Context, callerID, roomID string, request api.CreateApprovalRequest) (string, error) {
+	request.Description = strings.TrimSpace(request.Description)
+	links := service.messages.ScreenLinks(request.Description)
 	return service.messages.WriteOnce(ctx, callerID, roomID, request.ClientMessageID,
 		func(tx *database.Tx, sender model.Membership, now time.Time) (string, error) {
-			return storeApproval(tx, sender, request, now)
+			return storeApproval(tx, sender, request, links, now)
 		})
 }
 
-func storeApproval(tx *database.Tx, sender model.Membership, request api.CreateApprovalRequest, now time.Time) (string, error) {
+func storeApproval(tx *database.Tx, sender model.Membership, request api.CreateApprovalRequest, links []api.Link, now time.Time) (string, error) {
 	subject, err := textinput.NormalizeName("subject", request.Subject)
 	if err != nil {
 		return "", err
@@ -56,7 +58,9 @@ func storeApproval(tx *database.Tx, sender model.Membership, request api.CreateA
 	if err != nil {
 		return "", err
 	}
-	card := model.Approval{MessageID: row.ID, Subject: subject, Description: strings.TrimSpace(request.Description), State: api.ApprovalStatePending}
+	card := model.Approval{
+		MessageID: row.ID, Subject: subject, Description: request.Description, DescriptionLinks: links, State: api.ApprovalStatePending,
+	}
 	if err := insertCard(tx, card, approverIDs); err != nil {
 		return "", err
 	}
@@ -77,7 +81,7 @@ func insertCard(tx *database.Tx, card model.Approval, approverIDs []string) erro
 // PurgeTexts erases a user's comments and the descriptions of their requests that deletion has kept.
 func PurgeTexts(tx *database.Tx, userID string) error {
 	err := tx.Model(&model.Approval{}).Where("message_id IN (SELECT id FROM messages WHERE sender_id = ? AND is_card)", userID).
-		Update("description", "").Error
+		Select("description", "description_links").Updates(model.Approval{}).Error
 	if err != nil {
 		return err
 	}

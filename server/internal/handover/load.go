@@ -23,6 +23,7 @@ func Load(tx *gorm.DB, messageIDs []string) (map[string]*api.Handover, error) {
 		cards[row.MessageID] = &api.Handover{
 			Title:           row.Title,
 			Details:         row.Details,
+			DetailsLinks:    row.DetailsLinks,
 			AssigneeID:      row.AssigneeID,
 			DueAt:           model.FormatOptionalTime(row.DueAt),
 			State:           row.State,

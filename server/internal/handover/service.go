@@ -41,13 +41,15 @@ func NewService(db *database.DB, clock clockwork.Clock, messages *message.Servic
 
 // Create posts a card and returns its message's ID. Any member may call it.
 func (service *Service) Create(ctx context.Context, callerID, roomID string, request api.CreateHandoverRequest) (string, error) {
+	request.Details = strings.TrimSpace(request.Details)
+	links := service.messages.ScreenLinks(request.Details)
 	return service.messages.WriteOnce(ctx, callerID, roomID, request.ClientMessageID,
 		func(tx *database.Tx, sender model.Membership, now time.Time) (string, error) {
-			return storeHandover(tx, sender, request, now)
+			return storeHandover(tx, sender, request, links, now)
 		})
 }
 
-func storeHandover(tx *database.Tx, sender model.Membership, request api.CreateHandoverRequest, now time.Time) (string, error) {
+func storeHandover(tx *database.Tx, sender model.Membership, request api.CreateHandoverRequest, links []api.Link, now time.Time) (string, error) {
 	title, err := textinput.NormalizeName("title", request.Title)
 	if err != nil {
 		return "", err
@@ -69,11 +71,12 @@ func storeHandover(tx *database.Tx, sender model.Membership, request api.CreateH
 		return "", err
 	}
 	card := model.Handover{
-		MessageID:  row.ID,
-		Title:      title,
-		Details:    strings.TrimSpace(request.Details),
-		AssigneeID: request.AssigneeID,
-		State:      api.HandoverStateOpen,
+		MessageID:    row.ID,
+		Title:        title,
+		Details:      request.Details,
+		DetailsLinks: links,
+		AssigneeID:   request.AssigneeID,
+		State:        api.HandoverStateOpen,
 	}
 	if request.DueAt != nil {
 		card.DueAt = new(model.NewTimestamp(*request.DueAt))

@@ -17,6 +17,11 @@ func (service *Service) CheckLink(typedURL string) (api.LinkCheck, error) {
 	return api.LinkCheck{URL: result.URL, Verdict: api.LinkVerdict(result.Verdict), Reason: convertReason(result.Reason)}, nil
 }
 
+// ScreenLinks returns the screened links of a text that has no mentions.
+func (service *Service) ScreenLinks(text string) []api.Link {
+	return buildLinks(service.screener.Scan(text), nil)
+}
+
 // buildLinks leaves out the spans that overlap a mention, whose text clients replace with a name.
 func buildLinks(spans []link.Span, mentions []api.Mention) []api.Link {
 	var links []api.Link

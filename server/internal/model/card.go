@@ -4,12 +4,13 @@ import "nangan.app/server/api"
 
 // Handover is the state of a handover card.
 type Handover struct {
-	MessageID  string `gorm:"primaryKey"`
-	Title      string
-	Details    string
-	AssigneeID string
-	DueAt      *Timestamp
-	State      api.HandoverState
+	MessageID    string `gorm:"primaryKey"`
+	Title        string
+	Details      string
+	DetailsLinks []api.Link `gorm:"serializer:json"`
+	AssigneeID   string
+	DueAt        *Timestamp
+	State        api.HandoverState
 }
 
 // HandoverStep is one entry of a handover's history. It owns the references of its photos.
@@ -29,11 +30,12 @@ type HandoverStep struct {
 
 // Approval is the state of an approval card. Once it has a decision, it outlives its message's content.
 type Approval struct {
-	MessageID   string `gorm:"primaryKey"`
-	Subject     string
-	Description string
-	State       api.ApprovalState
-	ClosedAt    *Timestamp
+	MessageID        string `gorm:"primaryKey"`
+	Subject          string
+	Description      string
+	DescriptionLinks []api.Link `gorm:"serializer:json"`
+	State            api.ApprovalState
+	ClosedAt         *Timestamp
 }
 
 // Approver is one user whom an approval asks, with their decision once they have made it.
