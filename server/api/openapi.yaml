@@ -6,7 +6,8 @@ info:
     JSON in camelCase with RFC 3339 UTC times. String lengths count Unicode code points.
 
     An operation needs the bearer token of a fully onboarded account, unless it has `security: []`
-    (public) or `x-onboarding: true` (any session).
+    (public) or `x-onboarding: true` (any session). Every such operation other than a GET counts
+    towards the account's write limit (`rate_limited`), unless it has `x-rate-limit-exempt: true`.
 
     Socket.IO is served at `/socket.io/`, WebSocket transport only, with the token in the
     handshake's `auth.token`. Every `RoomChange` and `UserChange` is emitted under the event name
@@ -74,6 +75,7 @@ paths:
   /auth/logout:
     post:
       operationId: signOut
+      x-rate-limit-exempt: true
       summary: Revokes the caller's session and closes its socket.
       x-onboarding: true
       responses:
@@ -199,6 +201,7 @@ paths:
   /devices/{deviceId}:
     delete:
       operationId: revokeDevice
+      x-rate-limit-exempt: true # A stolen device must not be able to prevent its own revocation.
       summary: Signs out one of the caller's devices and closes its socket.
       parameters:
         - { name: deviceId, in: path, required: true, schema: { type: string } }
@@ -706,7 +709,7 @@ paths:
       requestBody:
         required: true
         content:
-          application/json: { schema: { $ref: '#/components/schemas/ChecklistItemRequest' } }
+          application/json: { schema: { $ref: '#/components/schemas/AddChecklistItemRequest' } }
       responses:
         '200':
           description: The new item.
@@ -851,7 +854,8 @@ paths:
       summary: Creates an empty album. Any member may.
       requestBody:
         required: true
-        content: { application/json: { schema: { $ref: '#/components/schemas/AlbumRequest' } } }
+        content:
+          { application/json: { schema: { $ref: '#/components/schemas/CreateAlbumRequest' } } }
       responses:
         '200':
           description: The new album.
@@ -1220,7 +1224,8 @@ paths:
       requestBody:
         required: true
         content:
-          application/json: { schema: { $ref: '#/components/schemas/CollectDesktopSessionRequest' } }
+          application/json:
+            { schema: { $ref: '#/components/schemas/CollectDesktopSessionRequest' } }
       responses:
         '200':
           description: The state of the link.
@@ -1757,14 +1762,26 @@ components:
         memberCount: { type: integer }
     RoomList:
       type: object
-      required: [rooms, userSeq]
+      required: [rooms, userSeq, epoch]
       properties:
+        epoch:
+          type: string
+          description: |
+            Changes when a backup is restored. Every `seq` and `version` of another epoch is
+            meaningless, so a client then discards what it has cached.
+        readMessageIds:
+          type: array
+          description: |
+            The `lastMessage` IDs that the caller sent and another member has read. No log holds
+            this; `read:update` tells of later reads.
+          items: { type: string }
         rooms: { type: array, items: { $ref: '#/components/schemas/Room' } }
         userSeq: { $ref: '#/components/schemas/UserSeq' }
     CreateRoomRequest:
       type: object
       required: [type, memberIds]
       properties:
+        clientRequestId: { $ref: '#/components/schemas/ClientRequestId' }
         type: { $ref: '#/components/schemas/RoomType' }
         name: { $ref: '#/components/schemas/RoomName' }
         memberIds:
@@ -1844,7 +1861,7 @@ components:
           type: integer
           format: int64
           description: The `seq` of its `message:new` change. Orders a room's messages.
-        senderId: { type: string, description: "For a system message, the user who acted." }
+        senderId: { type: string, description: 'For a system message, the user who acted.' }
         clientMessageId: { type: string }
         kind: { $ref: '#/components/schemas/MessageKind' }
         text: { type: string }
@@ -1971,7 +1988,8 @@ components:
       properties:
         userId: { type: string }
         confirmedAt: { type: string, format: date-time, description: The tap. Absent until then. }
-        receivedAt: { type: string, format: date-time, description: When the tap reached the server. }
+        receivedAt:
+          { type: string, format: date-time, description: When the tap reached the server. }
         reminderCount: { type: integer, description: Reminders in the current round. }
     ConfirmationList:
       type: object
@@ -2020,6 +2038,15 @@ components:
       minLength: 1
       maxLength: 100
       description: Chosen by the client, and unique among the sender's messages.
+    ClientRequestId:
+      type: string
+      minLength: 1
+      maxLength: 100
+      x-go-type-skip-optional-pointer: true
+      description: |
+        Chosen by the client, and unique among the caller's requests. A request that repeats it
+        changes nothing, and returns the current state of what the first one created, or its
+        not-found error after a deletion. Without it, every request is applied.
     SendMessageRequest:
       type: object
       required: [clientMessageId]
@@ -2117,7 +2144,18 @@ components:
 
         A group call posts an ordinary `message` notification.
       enum:
-        [message, mention, important, reminder, unconfirmed, task, call, missed_call, game, withdraw]
+        [
+          message,
+          mention,
+          important,
+          reminder,
+          unconfirmed,
+          task,
+          call,
+          missed_call,
+          game,
+          withdraw,
+        ]
     Notification:
       type: object
       description: |
@@ -2172,7 +2210,7 @@ components:
         |---|---|---|
         | `message:new` | Message | `message` |
         | `message:update` | Message | `message`. Replace a cached copy; never insert it |
-        | `message:delete` | Message | `message`, with `deletedForAll`. The same rule |
+        | `message:delete` | Message | `message`, with `deletedForAll`. The same rule. Also `deletedAttachmentIds` |
         | `important:ack` | Message | `progress`, for a cached copy that has an `importance` |
         | `pin:set` | Room | `pinnedMessage`, absent when there is no pin |
         | `room:update` | Room | `details` |
@@ -2195,6 +2233,10 @@ components:
         type: { $ref: '#/components/schemas/RoomChangeType' }
         entityId: { type: string }
         message: { $ref: '#/components/schemas/Message' }
+        deletedAttachmentIds:
+          type: array
+          description: The files, posters and step photos that the message had. Remove their local copies.
+          items: { type: string }
         progress: { $ref: '#/components/schemas/ConfirmationProgress' }
         pinnedMessage: { $ref: '#/components/schemas/MessagePreview' }
         details: { $ref: '#/components/schemas/RoomDetails' }
@@ -2320,7 +2362,8 @@ components:
         title: { type: string, maxLength: 200 }
         details: { type: string, maxLength: 10000, x-go-type-skip-optional-pointer: true }
         assigneeId: { type: string }
-        dueAt: { type: string, format: date-time, description: Its year in UTC is from 2000 to 9999. }
+        dueAt:
+          { type: string, format: date-time, description: Its year in UTC is from 2000 to 9999. }
         attachmentIds:
           type: array
           description: Images only (`image_required`).
@@ -2479,6 +2522,12 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/ChecklistItem' } }
         seq: { $ref: '#/components/schemas/RoomSeq' }
         users: { $ref: '#/components/schemas/ReferencedProfiles' }
+    AddChecklistItemRequest:
+      type: object
+      required: [text]
+      properties:
+        clientRequestId: { $ref: '#/components/schemas/ClientRequestId' }
+        text: { type: string, maxLength: 200 }
     ChecklistItemRequest:
       type: object
       required: [text]
@@ -2500,7 +2549,7 @@ components:
       type: object
       required: [clientTickId, runId, done]
       properties:
-        clientTickId: { $ref: '#/components/schemas/ClientMessageId' }
+        clientTickId: { $ref: '#/components/schemas/ClientRequestId' }
         runId: { type: string }
         done: { type: boolean }
         tappedAt:
@@ -2552,6 +2601,7 @@ components:
       type: object
       required: [title, body]
       properties:
+        clientRequestId: { $ref: '#/components/schemas/ClientRequestId' }
         title: { type: string, maxLength: 200 }
         body: { type: string, maxLength: 100000 }
     UpdateNoteRequest:
@@ -2605,6 +2655,12 @@ components:
           description: Oldest first.
           items: { $ref: '#/components/schemas/AlbumPhoto' }
         users: { $ref: '#/components/schemas/ReferencedProfiles' }
+    CreateAlbumRequest:
+      type: object
+      required: [name]
+      properties:
+        clientRequestId: { $ref: '#/components/schemas/ClientRequestId' }
+        name: { type: string, maxLength: 200 }
     AlbumRequest:
       type: object
       required: [name]
@@ -2620,6 +2676,7 @@ components:
       type: object
       required: [photos]
       properties:
+        clientRequestId: { $ref: '#/components/schemas/ClientRequestId' }
         photos:
           type: array
           items: { $ref: '#/components/schemas/NewAlbumPhoto' }
@@ -3206,7 +3263,8 @@ components:
       type: object
       required: [text]
       properties:
-        text: { type: string, maxLength: 10000, description: Stored verbatim. It must not be blank. }
+        text:
+          { type: string, maxLength: 10000, description: Stored verbatim. It must not be blank. }
         mentions: { type: array, maxItems: 200, items: { $ref: '#/components/schemas/Mention' } }
     ReadMarker:
       type: object

@@ -33,6 +33,13 @@ CREATE TABLE attachment_references (
 CREATE INDEX attachment_references_by_attachment ON attachment_references (attachment_id);
 CREATE INDEX attachment_references_by_poster ON attachment_references (poster_id) WHERE poster_id IS NOT NULL;
 
+-- The attachments that a deleted message had, whose copies its change tells devices to remove.
+CREATE TABLE deleted_attachments (
+  message_id    TEXT NOT NULL REFERENCES messages (id),
+  attachment_id TEXT NOT NULL,
+  PRIMARY KEY (message_id, attachment_id)
+) STRICT, WITHOUT ROWID;
+
 -- These repeat a row of attachment_references, so that loading a profile or a room needs no join.
 ALTER TABLE users ADD COLUMN avatar_id TEXT;
 ALTER TABLE rooms ADD COLUMN photo_id TEXT;

@@ -78,10 +78,12 @@ CREATE TABLE checklist_items (
 ) STRICT;
 CREATE INDEX checklist_items_by_run ON checklist_items (ended_run_id, room_id, position);
 
-CREATE TABLE checklist_ticks (
-  user_id        TEXT NOT NULL REFERENCES users (id),
-  client_tick_id TEXT NOT NULL,
-  PRIMARY KEY (user_id, client_tick_id)
+-- The applied requests that carried a client's ID, with the entity that each created or changed.
+CREATE TABLE client_requests (
+  user_id           TEXT NOT NULL REFERENCES users (id),
+  client_request_id TEXT NOT NULL,
+  entity_id         TEXT NOT NULL,
+  PRIMARY KEY (user_id, client_request_id)
 ) STRICT, WITHOUT ROWID;
 
 -- body comes last, so that a search does not read its overflow pages.

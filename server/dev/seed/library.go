@@ -59,7 +59,7 @@ func createTowerLibrary(ctx context.Context, seeder *seeder, roomID string) erro
 
 func (seeder *seeder) createAlbum(ctx context.Context, roomID string) error {
 	seeder.setTime(minutesAgo(27)(seeder.startTime))
-	created, err := seeder.Albums.Create(ctx, seeder.userIDs["niran"], roomID, "Level 12 rebar")
+	created, err := seeder.Albums.Create(ctx, seeder.userIDs["niran"], roomID, api.CreateAlbumRequest{Name: "Level 12 rebar"})
 	if err != nil {
 		return err
 	}
@@ -71,13 +71,13 @@ func (seeder *seeder) createAlbum(ctx context.Context, roomID string) error {
 	for index, attachmentID := range attachmentIDs {
 		photos[index] = api.NewAlbumPhoto{AttachmentID: attachmentID, Caption: rebarCaptions[index]}
 	}
-	return seeder.Albums.AddPhotos(ctx, created.AuthorID, created.ID, photos)
+	return seeder.Albums.AddPhotos(ctx, created.AuthorID, created.ID, api.AddAlbumPhotosRequest{Photos: photos})
 }
 
 func (seeder *seeder) createChecklist(ctx context.Context, roomID string) error {
 	adminID := seeder.userIDs["lek"]
 	for _, entry := range pourChecklist {
-		if _, err := seeder.Checklists.AddItem(ctx, adminID, roomID, entry.text); err != nil {
+		if _, err := seeder.Checklists.AddItem(ctx, adminID, roomID, api.AddChecklistItemRequest{Text: entry.text}); err != nil {
 			return err
 		}
 	}

@@ -20,6 +20,15 @@ import (
 // FlushInterval is how often Flush must be called.
 const FlushInterval = 500 * time.Millisecond
 
+// isMarkerVisible selects the memberships whose read marker @user may see. In a direct room, a
+// marker that disappeared would reveal the block to the blocked user.
+const isMarkerVisible = `user_id <> @user AND user_id NOT IN (
+	SELECT blocked_id FROM blocks WHERE blocker_id = @user
+	UNION ALL
+	SELECT blocker_id FROM blocks WHERE blocked_id = @user
+		AND direct_key IS NOT (SELECT direct_key FROM rooms WHERE id = memberships.room_id)
+)`
+
 // Sockets reaches connected users.
 type Sockets interface {
 	EmitToUsers(userIDs []string, event string, payload any)
@@ -63,19 +72,34 @@ func (service *Service) AddTypist(ctx context.Context, callerID, roomID string) 
 // ListMarkers returns the read markers of the other members. Any member may call it.
 func (service *Service) ListMarkers(ctx context.Context, callerID, roomID string) (api.ReadMarkerList, error) {
 	return membership.ReadRoom(ctx, service.db, callerID, roomID, func(tx *gorm.DB) (api.ReadMarkerList, error) {
-		// In a direct room, a marker that disappeared would reveal the block to the blocked user.
 		var members []model.Membership
-		err := tx.Raw(`
-			SELECT * FROM memberships WHERE room_id = @room AND user_id <> @user AND user_id NOT IN (
-				SELECT blocked_id FROM blocks WHERE blocker_id = @user
-				UNION ALL
-				SELECT blocker_id FROM blocks WHERE blocked_id = @user AND direct_key IS NOT (SELECT direct_key FROM rooms WHERE id = @room)
-			)`, map[string]any{"room": roomID, "user": callerID}).Scan(&members).Error
+		err := tx.Raw("SELECT * FROM memberships WHERE room_id = @room AND "+isMarkerVisible,
+			map[string]any{"room": roomID, "user": callerID}).Scan(&members).Error
 		if err != nil {
 			return api.ReadMarkerList{}, err
 		}
 		return loadMarkerList(tx, roomID, members)
 	})
+}
+
+// ListReadMessageIDs returns the IDs of those last messages of the caller's rooms that the caller
+// sent and another member has read.
+func (service *Service) ListReadMessageIDs(ctx context.Context, callerID string, rooms []api.Room) (readIDs []string, err error) {
+	var sentIDs []string
+	for _, room := range rooms {
+		if room.LastMessage != nil && room.LastMessage.SenderID == callerID && room.LastMessage.Kind != api.MessageKindSystem {
+			sentIDs = append(sentIDs, room.LastMessage.ID)
+		}
+	}
+	if len(sentIDs) == 0 {
+		return nil, nil
+	}
+	err = service.db.Reader(ctx).Raw(`
+		SELECT id FROM messages WHERE id IN @sent AND EXISTS (
+			SELECT 1 FROM memberships WHERE room_id = messages.room_id
+				AND last_read_seq >= messages.seq AND joined_at <= messages.created_at AND `+isMarkerVisible+")",
+		map[string]any{"sent": sentIDs, "user": callerID}).Scan(&readIDs).Error
+	return readIDs, err
 }
 
 func (service *Service) record(roomID string, update func(roomActivity)) {

@@ -12,6 +12,7 @@ import (
 	"nangan.app/server/internal/apperror"
 	"nangan.app/server/internal/attachment"
 	"nangan.app/server/internal/database"
+	"nangan.app/server/internal/idempotency"
 	"nangan.app/server/internal/membership"
 	"nangan.app/server/internal/model"
 	"nangan.app/server/internal/textsearch"
@@ -20,30 +21,15 @@ import (
 const maxPhotoCount = 1000
 
 // AddPhotos appends the images that the album does not have yet. Any member may call it.
-func (service *Service) AddPhotos(ctx context.Context, callerID, albumID string, photos []api.NewAlbumPhoto) error {
+func (service *Service) AddPhotos(ctx context.Context, callerID, albumID string, request api.AddAlbumPhotosRequest) error {
 	return service.db.Write(ctx, func(tx *database.Tx) error {
 		row, err := RequireAlbum(tx.DB, albumID, callerID)
 		if err != nil {
 			return err
 		}
-		var attachmentIDs []string
-		if err := tx.Model(&model.AlbumPhoto{}).Where("album_id = ?", albumID).Pluck("attachment_id", &attachmentIDs).Error; err != nil {
-			return err
-		}
-		now := service.clock.Now()
-		for _, photo := range photos {
-			if slices.Contains(attachmentIDs, photo.AttachmentID) {
-				continue
-			}
-			if len(attachmentIDs) >= maxPhotoCount {
-				return apperror.New(apperror.Conflict, api.ErrorCodeAlbumFull, "an album holds at most %d photos", maxPhotoCount)
-			}
-			if err := insertPhoto(tx, row, callerID, photo, now); err != nil {
-				return err
-			}
-			attachmentIDs = append(attachmentIDs, photo.AttachmentID)
-		}
-		return saveAlbum(tx, &row, now)
+		addition := model.ClientRequest{UserID: callerID, ClientRequestID: request.ClientRequestID, EntityID: albumID}
+		_, err = idempotency.ApplyOnce(tx, addition, func() error { return insertPhotos(tx, row, callerID, request.Photos, service.clock.Now()) })
+		return err
 	})
 }
 
@@ -84,6 +70,26 @@ func (service *Service) writePhoto(
 		}
 		return saveAlbum(tx, &row, now)
 	})
+}
+
+func insertPhotos(tx *database.Tx, row model.Album, authorID string, photos []api.NewAlbumPhoto, now time.Time) error {
+	var attachmentIDs []string
+	if err := tx.Model(&model.AlbumPhoto{}).Where("album_id = ?", row.ID).Pluck("attachment_id", &attachmentIDs).Error; err != nil {
+		return err
+	}
+	for _, photo := range photos {
+		if slices.Contains(attachmentIDs, photo.AttachmentID) {
+			continue
+		}
+		if len(attachmentIDs) >= maxPhotoCount {
+			return apperror.New(apperror.Conflict, api.ErrorCodeAlbumFull, "an album holds at most %d photos", maxPhotoCount)
+		}
+		if err := insertPhoto(tx, row, authorID, photo, now); err != nil {
+			return err
+		}
+		attachmentIDs = append(attachmentIDs, photo.AttachmentID)
+	}
+	return saveAlbum(tx, &row, now)
 }
 
 func insertPhoto(tx *database.Tx, row model.Album, authorID string, request api.NewAlbumPhoto, now time.Time) error {

@@ -11,6 +11,7 @@ import (
 	"nangan.app/server/api"
 	"nangan.app/server/internal/changelog"
 	"nangan.app/server/internal/database"
+	"nangan.app/server/internal/idempotency"
 	"nangan.app/server/internal/membership"
 	"nangan.app/server/internal/model"
 	"nangan.app/server/internal/textinput"
@@ -29,15 +30,28 @@ func NewService(db *database.DB, clock clockwork.Clock) *Service {
 }
 
 // Create stores an empty album. Any member may call it.
-func (service *Service) Create(ctx context.Context, callerID, roomID, typedName string) (api.Album, error) {
+func (service *Service) Create(ctx context.Context, callerID, roomID string, request api.CreateAlbumRequest) (api.Album, error) {
+	var albums []api.Album
 	row := model.Album{ID: model.NewID(), RoomID: roomID, AuthorID: callerID}
+	creation := model.ClientRequest{UserID: callerID, ClientRequestID: request.ClientRequestID, EntityID: row.ID}
 	err := service.db.Write(ctx, func(tx *database.Tx) error {
 		if _, err := membership.RequireMember(tx.DB, roomID, callerID); err != nil {
 			return err
 		}
-		return saveName(tx, &row, typedName, service.clock.Now())
+		albumID, err := idempotency.ApplyOnce(tx, creation, func() error { return saveName(tx, &row, request.Name, service.clock.Now()) })
+		if err != nil {
+			return err
+		}
+		if _, err := RequireAlbum(tx.DB, albumID, callerID); err != nil {
+			return err
+		}
+		albums, err = FindAlbums(tx.DB, "id = ?", albumID)
+		return err
 	})
-	return presentAlbum(row), err
+	if err != nil {
+		return api.Album{}, err
+	}
+	return albums[0], nil
 }
 
 // Rename changes an album's name. Its author and the room's admins may call it.

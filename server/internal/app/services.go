@@ -19,6 +19,7 @@ import (
 	"nangan.app/server/internal/link"
 	"nangan.app/server/internal/message"
 	"nangan.app/server/internal/note"
+	"nangan.app/server/internal/ratelimit"
 	"nangan.app/server/internal/report"
 	"nangan.app/server/internal/room"
 	"nangan.app/server/internal/search"
@@ -29,6 +30,10 @@ import (
 
 func (app *App) createServices(db *database.DB, options Options) error {
 	store, err := storage.New(filepath.Join(options.DataDirectory, MediaDirectoryName))
+	if err != nil {
+		return err
+	}
+	epoch, err := loadEpoch(options.DataDirectory)
 	if err != nil {
 		return err
 	}
@@ -46,27 +51,29 @@ func (app *App) createServices(db *database.DB, options Options) error {
 	screener := link.NewScreener(options.AllowedDomains, options.BlockedDomains)
 	messages := message.NewService(db, options.Clock, screener, options.Limits.Messages)
 	app.Services = httpapi.Services{
-		DB:          db,
-		Clock:       options.Clock,
-		PublicURL:   options.PublicURL,
-		Accounts:    accounts,
-		Contacts:    contact.NewService(db, options.Clock, options.Limits.PhoneLookups),
-		Rooms:       room.NewService(db, options.Clock),
-		Messages:    messages,
-		Important:   important.NewService(db, options.Clock),
-		Attachments: attachment.NewService(db, options.Clock, store, options.Limits.Uploads),
-		Timeline:    timeline.NewService(db),
-		Handovers:   handover.NewService(db, options.Clock, messages),
-		Approvals:   approval.NewService(db, options.Clock, messages),
-		Checklists:  checklist.NewService(db, options.Clock),
-		Notes:       note.NewService(db, options.Clock),
-		Albums:      album.NewService(db, options.Clock),
-		Search:      search.NewService(db),
-		Summaries:   summary.NewService(db, options.Clock, options.Logger, options.Summarizer),
-		Blocks:      block.NewService(db, options.Clock),
-		Reports:     report.NewService(db, options.Clock, options.Limits.Reports),
-		Deletions:   deletion.NewService(db, options.Clock, accounts, messages),
-		Games:       gamesession.NewService(db, options.Clock, messages),
+		DB:           db,
+		Clock:        options.Clock,
+		PublicURL:    options.PublicURL,
+		Epoch:        epoch,
+		WriteLimiter: ratelimit.New(options.Limits.Writes, options.Clock),
+		Accounts:     accounts,
+		Contacts:     contact.NewService(db, options.Clock, options.Limits.PhoneLookups),
+		Rooms:        room.NewService(db, options.Clock),
+		Messages:     messages,
+		Important:    important.NewService(db, options.Clock),
+		Attachments:  attachment.NewService(db, options.Clock, store, options.Limits.Uploads),
+		Timeline:     timeline.NewService(db),
+		Handovers:    handover.NewService(db, options.Clock, messages),
+		Approvals:    approval.NewService(db, options.Clock, messages),
+		Checklists:   checklist.NewService(db, options.Clock),
+		Notes:        note.NewService(db, options.Clock),
+		Albums:       album.NewService(db, options.Clock),
+		Search:       search.NewService(db),
+		Summaries:    summary.NewService(db, options.Clock, options.Logger, options.Summarizer),
+		Blocks:       block.NewService(db, options.Clock),
+		Reports:      report.NewService(db, options.Clock, options.Limits.Reports),
+		Deletions:    deletion.NewService(db, options.Clock, accounts, messages),
+		Games:        gamesession.NewService(db, options.Clock, messages),
 	}
 	return err
 }

@@ -55,7 +55,7 @@ func (client *Client) PostDecision(messageID string, decision api.Decision) Resp
 
 // AddChecklistItem appends an item and returns its ID.
 func (client *Client) AddChecklistItem(roomID, text string) string {
-	return Decode[api.ChecklistItem](client.Request(http.MethodPost, "/rooms/"+roomID+"/checklist/items", api.ChecklistItemRequest{Text: text})).ID
+	return Decode[api.ChecklistItem](client.Request(http.MethodPost, "/rooms/"+roomID+"/checklist/items", api.AddChecklistItemRequest{Text: text})).ID
 }
 
 // GetChecklist returns the room's checklist.
@@ -81,7 +81,7 @@ func (client *Client) CreateNote(roomID, title, body string) api.Note {
 
 // CreateAlbum stores an album and returns its ID.
 func (client *Client) CreateAlbum(roomID, name string) string {
-	return Decode[api.Album](client.Request(http.MethodPost, "/rooms/"+roomID+"/albums", api.AlbumRequest{Name: name})).ID
+	return Decode[api.Album](client.Request(http.MethodPost, "/rooms/"+roomID+"/albums", api.CreateAlbumRequest{Name: name})).ID
 }
 
 // AddAlbumPhoto adds an uploaded image and returns the ID of the album's last photo.

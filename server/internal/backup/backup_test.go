@@ -11,6 +11,7 @@ import (
 
 	"github.com/stretchr/testify/require"
 
+	"nangan.app/server/api"
 	"nangan.app/server/internal/app"
 	"nangan.app/server/internal/apptest"
 	"nangan.app/server/internal/database"
@@ -26,6 +27,25 @@ func restoreWithChange(t *testing.T, server *apptest.Server, change func()) *app
 		return database.WriteSnapshot(ctx, sourcePath, outputPath)
 	}))
 	return apptest.Start(t, func(options *app.Options) { options.DataDirectory = outputDirectory })
+}
+
+func getEpoch(server *apptest.Server, token string) string {
+	return apptest.Fetch[api.RoomList](server.NewClient(token), "/rooms").Epoch
+}
+
+func TestARestoredBackupHasANewEpoch(t *testing.T) {
+	crew := apptest.StartCrew(t)
+
+	restored := restoreWithChange(t, crew.Server, func() {})
+
+	require.NotEqual(t, getEpoch(crew.Server, crew.Pim.Token), getEpoch(restored, crew.Pim.Token))
+}
+
+func TestARestartKeepsTheEpoch(t *testing.T) {
+	crew := apptest.StartCrew(t)
+	expectedEpoch := getEpoch(crew.Server, crew.Pim.Token)
+
+	require.Equal(t, expectedEpoch, getEpoch(crew.Restart(), crew.Pim.Token))
 }
 
 func TestBackupOmitsWhatWasSentAfterItsSnapshot(t *testing.T) {

@@ -143,7 +143,7 @@ func TestAChecklistHolds500Items(t *testing.T) {
 	require.NoError(t, crew.DB.Write(t.Context(), func(tx *database.Tx) error { return tx.Create(items).Error }))
 	crew.Pim.AddChecklistItem(crew.RoomID, "Item 500")
 
-	response := crew.Pim.Request(http.MethodPost, "/rooms/"+crew.RoomID+"/checklist/items", api.ChecklistItemRequest{Text: "Item 501"})
+	response := crew.Pim.Request(http.MethodPost, "/rooms/"+crew.RoomID+"/checklist/items", api.AddChecklistItemRequest{Text: "Item 501"})
 
 	response.RequireError(http.StatusConflict, api.ErrorCodeChecklistFull)
 }

@@ -44,6 +44,15 @@ func ListUserIDs(items ...api.ChecklistItem) []string {
 	return userIDs
 }
 
+func loadItem(tx *gorm.DB, itemID, callerID string) (api.ChecklistItem, error) {
+	row, err := requireItem(tx, itemID, callerID)
+	if err != nil {
+		return api.ChecklistItem{}, err
+	}
+	photos, err := attachment.LoadFirstByOwner(tx, []string{itemID})
+	return presentItem(row, photos[itemID]), err
+}
+
 func findItems(tx *gorm.DB, condition string, argument any) ([]api.ChecklistItem, error) {
 	var rows []model.ChecklistItem
 	if err := tx.Order("position").Find(&rows, condition, argument).Error; err != nil {

@@ -12,6 +12,7 @@ import (
 	"nangan.app/server/internal/attachment"
 	"nangan.app/server/internal/changelog"
 	"nangan.app/server/internal/database"
+	"nangan.app/server/internal/idempotency"
 	"nangan.app/server/internal/membership"
 	"nangan.app/server/internal/model"
 	"nangan.app/server/internal/textinput"
@@ -31,29 +32,22 @@ func NewService(db *database.DB, clock clockwork.Clock) *Service {
 }
 
 // AddItem appends an item. Only the room's admins may call it.
-func (service *Service) AddItem(ctx context.Context, callerID, roomID, typedText string) (api.ChecklistItem, error) {
-	item := model.ChecklistItem{ID: model.NewID(), RoomID: roomID}
-	err := service.db.Write(ctx, func(tx *database.Tx) (err error) {
+func (service *Service) AddItem(ctx context.Context, callerID, roomID string, request api.AddChecklistItemRequest) (api.ChecklistItem, error) {
+	var item api.ChecklistItem
+	creation := model.ClientRequest{UserID: callerID, ClientRequestID: request.ClientRequestID, EntityID: model.NewID()}
+	err := service.db.Write(ctx, func(tx *database.Tx) error {
 		if err := membership.RequireAdmin(tx.DB, roomID, callerID); err != nil {
 			return err
 		}
-		if item.Text, err = textinput.NormalizeName("text", typedText); err != nil {
-			return err
+		itemID, err := idempotency.ApplyOnce(tx, creation, func() error {
+			return insertItem(tx, model.ChecklistItem{ID: creation.EntityID, RoomID: roomID}, request.Text)
+		})
+		if err == nil {
+			item, err = loadItem(tx.DB, itemID, callerID)
 		}
-		var itemCount int
-		err = selectCurrentItems(tx.DB, roomID).Select("COUNT(*), COALESCE(MAX(position), -1) + 1").Row().Scan(&itemCount, &item.Position)
-		if err != nil {
-			return err
-		}
-		if itemCount >= maxItemCount {
-			return apperror.New(apperror.Conflict, api.ErrorCodeChecklistFull, "the checklist has %d items, which is the limit", itemCount)
-		}
-		if err := tx.Create(&item).Error; err != nil {
-			return err
-		}
-		return appendItemChange(tx, item, api.RoomChangeTypeChecklistItem)
+		return err
 	})
-	return presentItem(item, nil), err
+	return item, err
 }
 
 // EditItem changes an item's text. Only the room's admins may call it.
@@ -119,6 +113,24 @@ func (service *Service) writeItem(ctx context.Context, callerID, itemID string, 
 		}
 		return write(tx, item)
 	})
+}
+
+func insertItem(tx *database.Tx, item model.ChecklistItem, typedText string) (err error) {
+	if item.Text, err = textinput.NormalizeName("text", typedText); err != nil {
+		return err
+	}
+	var itemCount int
+	err = selectCurrentItems(tx.DB, item.RoomID).Select("COUNT(*), COALESCE(MAX(position), -1) + 1").Row().Scan(&itemCount, &item.Position)
+	if err != nil {
+		return err
+	}
+	if itemCount >= maxItemCount {
+		return apperror.New(apperror.Conflict, api.ErrorCodeChecklistFull, "the checklist has %d items, which is the limit", itemCount)
+	}
+	if err := tx.Create(&item).Error; err != nil {
+		return err
+	}
+	return appendItemChange(tx, item, api.RoomChangeTypeChecklistItem)
 }
 
 // requireItem finds only items of a current run, so ended runs cannot be changed.

@@ -4,12 +4,11 @@ import (
 	"context"
 	"time"
 
-	"gorm.io/gorm/clause"
-
 	"nangan.app/server/api"
 	"nangan.app/server/internal/apperror"
 	"nangan.app/server/internal/attachment"
 	"nangan.app/server/internal/database"
+	"nangan.app/server/internal/idempotency"
 	"nangan.app/server/internal/model"
 )
 
@@ -19,28 +18,21 @@ const maxTickAge = 30 * 24 * time.Hour
 // Tick ticks or unticks an item and returns its current state. Any member may call it. A repeated
 // clientTickId changes nothing.
 func (service *Service) Tick(ctx context.Context, callerID, itemID string, request api.TickRequest) (api.ChecklistItem, error) {
-	var items map[string]*api.ChecklistItem
+	var current api.ChecklistItem
 	err := service.db.Write(ctx, func(tx *database.Tx) error {
 		item, err := requireItem(tx.DB, itemID, callerID)
 		if err != nil {
 			return err
 		}
-		result := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&model.ChecklistTick{UserID: callerID, ClientTickID: request.ClientTickID})
-		if result.Error != nil {
-			return result.Error
+		tick := model.ClientRequest{UserID: callerID, ClientRequestID: request.ClientTickID, EntityID: itemID}
+		_, err = idempotency.ApplyOnce(tx, tick, func() error { return applyTick(tx, item, callerID, request, service.clock.Now()) })
+		if err != nil {
+			return err
 		}
-		if result.RowsAffected > 0 {
-			if err := applyTick(tx, item, callerID, request, service.clock.Now()); err != nil {
-				return err
-			}
-		}
-		items, err = LoadItems(tx.DB, []string{itemID})
+		current, err = loadItem(tx.DB, itemID, callerID)
 		return err
 	})
-	if err != nil {
-		return api.ChecklistItem{}, err
-	}
-	return *items[itemID], nil
+	return current, err
 }
 
 // PurgePhotos removes the photos that a user attached, in current and ended runs.

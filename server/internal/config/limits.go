@@ -15,6 +15,7 @@ type Limits struct {
 	MailsPerRecipient       ratelimit.Limit `env:"NANGAN_LIMIT_MAILS_PER_RECIPIENT" envDefault:"10/1h"`
 	SMSCodes                ratelimit.Limit `env:"NANGAN_LIMIT_SMS_CODES" envDefault:"5/1h"`
 	PhoneLookups            ratelimit.Limit `env:"NANGAN_LIMIT_PHONE_LOOKUPS" envDefault:"100/24h"`
+	Writes                  ratelimit.Limit `env:"NANGAN_LIMIT_WRITES" envDefault:"2000/1m"`
 	Messages                ratelimit.Limit `env:"NANGAN_LIMIT_MESSAGES" envDefault:"1200/1m"`
 	Uploads                 ratelimit.Limit `env:"NANGAN_LIMIT_UPLOADS" envDefault:"1000/1h"`
 	Reports                 ratelimit.Limit `env:"NANGAN_LIMIT_REPORTS" envDefault:"50/24h"`

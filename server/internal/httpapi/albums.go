@@ -8,7 +8,7 @@ func (handlers *handlers) ListAlbums(ctx context.Context, request ListAlbumsRequ
 }
 
 func (handlers *handlers) CreateAlbum(ctx context.Context, request CreateAlbumRequestObject) (CreateAlbumResponseObject, error) {
-	created, err := handlers.Albums.Create(ctx, getCaller(ctx).UserID, request.RoomID, request.Body.Name)
+	created, err := handlers.Albums.Create(ctx, getCaller(ctx).UserID, request.RoomID, *request.Body)
 	return CreateAlbum200JSONResponse(created), err
 }
 
@@ -26,7 +26,7 @@ func (handlers *handlers) DeleteAlbum(ctx context.Context, request DeleteAlbumRe
 }
 
 func (handlers *handlers) AddAlbumPhotos(ctx context.Context, request AddAlbumPhotosRequestObject) (AddAlbumPhotosResponseObject, error) {
-	return AddAlbumPhotos204Response{}, handlers.Albums.AddPhotos(ctx, getCaller(ctx).UserID, request.AlbumID, request.Body.Photos)
+	return AddAlbumPhotos204Response{}, handlers.Albums.AddPhotos(ctx, getCaller(ctx).UserID, request.AlbumID, *request.Body)
 }
 
 func (handlers *handlers) SetPhotoCaption(ctx context.Context, request SetPhotoCaptionRequestObject) (SetPhotoCaptionResponseObject, error) {

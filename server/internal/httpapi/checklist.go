@@ -8,7 +8,7 @@ func (handlers *handlers) GetChecklist(ctx context.Context, request GetChecklist
 }
 
 func (handlers *handlers) AddChecklistItem(ctx context.Context, request AddChecklistItemRequestObject) (AddChecklistItemResponseObject, error) {
-	item, err := handlers.Checklists.AddItem(ctx, getCaller(ctx).UserID, request.RoomID, request.Body.Text)
+	item, err := handlers.Checklists.AddItem(ctx, getCaller(ctx).UserID, request.RoomID, *request.Body)
 	return AddChecklistItem200JSONResponse(item), err
 }
 

@@ -21,16 +21,17 @@ type (
 
 var pathParameterPattern = regexp.MustCompile(`\{(\w+)\}`)
 
-// registerGuards puts authentication and validation in front of the contract's streaming operations,
-// or of all its others, so a new operation is protected unless openapi.yaml declares it public.
-func registerGuards(router fiber.Router, contract *openapi3.T, accounts *account.Service, streaming bool) {
+// registerGuards puts authentication, the write limit and validation in front of the contract's
+// streaming operations, or of all its others, so a new operation is protected unless openapi.yaml
+// declares it public.
+func registerGuards(router fiber.Router, contract *openapi3.T, services Services, streaming bool) {
 	for path, pathItem := range contract.Paths.Map() {
 		routePath := pathParameterPattern.ReplaceAllString(path, ":$1")
 		for method, operation := range pathItem.Operations() {
 			if isStreaming(operation) != streaming {
 				continue
 			}
-			guard := newGuard(operation, accounts)
+			guard := newGuard(method, operation, services)
 			router.Add(method, routePath, guard)
 			// Fiber also routes HEAD requests to a GET handler.
 			if method == fiber.MethodGet {
@@ -45,13 +46,17 @@ func isStreaming(operation *openapi3.Operation) bool {
 	return slices.Contains(operation.Tags, "streaming")
 }
 
-func newGuard(operation *openapi3.Operation, accounts *account.Service) fiber.Handler {
+func newGuard(method string, operation *openapi3.Operation, services Services) fiber.Handler {
 	isPublic := operation.Security != nil && len(*operation.Security) == 0
 	allowsOnboarding := operation.Extensions["x-onboarding"] == true
+	isLimited := method != fiber.MethodGet && operation.Extensions["x-rate-limit-exempt"] != true
 	return func(c *fiber.Ctx) error {
 		ctx := context.WithValue(c.UserContext(), clientAddressKey{}, resolveClientAddress(c))
 		if !isPublic {
-			caller, err := authenticateRequest(c, accounts, allowsOnboarding)
+			caller, err := authenticateRequest(c, services.Accounts, allowsOnboarding)
+			if err == nil && isLimited {
+				err = services.WriteLimiter.Acquire(caller.UserID)
+			}
 			if err != nil {
 				return err
 			}

@@ -29,6 +29,7 @@ import (
 	"nangan.app/server/internal/message"
 	"nangan.app/server/internal/note"
 	"nangan.app/server/internal/notification"
+	"nangan.app/server/internal/ratelimit"
 	"nangan.app/server/internal/report"
 	"nangan.app/server/internal/room"
 	"nangan.app/server/internal/search"
@@ -74,6 +75,10 @@ type Services struct {
 	Clock       clockwork.Clock
 	// PublicURL is the base of shared links, without a trailing slash.
 	PublicURL string
+	// Epoch changes when a backup is restored.
+	Epoch string
+	// WriteLimiter counts each account's requests other than GET.
+	WriteLimiter *ratelimit.Limiter
 }
 
 // handlers implements StrictServerInterface, with one file for each resource.
@@ -111,12 +116,12 @@ func Mount(fiberApp *fiber.App, services Services) error {
 	operations := &handlers{services}
 	// The streaming operations come before the body limit, and apply their own.
 	fiberApp.Use("/attachments", closeConnectionOnError)
-	registerGuards(fiberApp, contract, services.Accounts, true)
+	registerGuards(fiberApp, contract, services, true)
 	fiberApp.Post("/attachments", operations.uploadAttachment)
 	fiberApp.Get("/attachments/:attachmentId", operations.downloadAttachment)
 
 	fiberApp.Use(limitBody, compressJSON)
-	registerGuards(fiberApp, contract, services.Accounts, false)
+	registerGuards(fiberApp, contract, services, false)
 	RegisterHandlers(fiberApp, NewStrictHandler(operations, nil))
 	return nil
 }

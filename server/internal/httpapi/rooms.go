@@ -3,7 +3,13 @@ package httpapi
 import "context"
 
 func (handlers *handlers) ListRooms(ctx context.Context, _ ListRoomsRequestObject) (ListRoomsResponseObject, error) {
-	list, err := handlers.Timeline.ListRooms(ctx, getCaller(ctx).UserID)
+	callerID := getCaller(ctx).UserID
+	list, err := handlers.Timeline.ListRooms(ctx, callerID)
+	if err != nil {
+		return nil, err
+	}
+	list.Epoch = handlers.Epoch
+	list.ReadMessageIDs, err = handlers.Activity.ListReadMessageIDs(ctx, callerID, list.Rooms)
 	return ListRooms200JSONResponse(list), err
 }
 

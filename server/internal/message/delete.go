@@ -72,6 +72,9 @@ func eraseMessage(tx *database.Tx, row model.Message, now time.Time) error {
 	if err := task.Announce(tx, "message_id = ?", row.ID); err != nil {
 		return err
 	}
+	if err := recordDeletedAttachments(tx, row.ID); err != nil {
+		return err
+	}
 	if err := eraseCard(tx, row, now); err != nil {
 		return err
 	}
@@ -83,6 +86,18 @@ func eraseMessage(tx *database.Tx, row model.Message, now time.Time) error {
 		return err
 	}
 	return updatePin(tx, row.RoomID, nil, "pinned_message_id = ?", row.ID)
+}
+
+// recordDeletedAttachments must run while the message and its handover steps have their references.
+func recordDeletedAttachments(tx *database.Tx, messageID string) error {
+	return tx.Exec(`
+		WITH owned AS (
+			SELECT attachment_id, poster_id FROM attachment_references
+			WHERE owner_id IN (SELECT @message UNION ALL SELECT id FROM handover_steps WHERE message_id = @message)
+		)
+		INSERT INTO deleted_attachments (message_id, attachment_id)
+		SELECT @message, attachment_id FROM owned UNION SELECT @message, poster_id FROM owned WHERE poster_id IS NOT NULL`,
+		map[string]any{"message": messageID}).Error
 }
 
 // eraseContent keeps the row's identity, so that a resend of its clientMessageId stores nothing.

@@ -52,3 +52,9 @@ func (stored Attachment) ToAPI(name string) api.Attachment {
 		DurationSec: stored.DurationSec,
 	}
 }
+
+// DeletedAttachment names an attachment that a message had before it was deleted for everyone.
+type DeletedAttachment struct {
+	MessageID    string
+	AttachmentID string
+}

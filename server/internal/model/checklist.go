@@ -27,9 +27,3 @@ type ChecklistRun struct {
 	ResetBy   string
 	CreatedAt Timestamp
 }
-
-// ChecklistTick records that a tick request has been applied, so that its replay changes nothing.
-type ChecklistTick struct {
-	UserID       string `gorm:"primaryKey"`
-	ClientTickID string `gorm:"primaryKey"`
-}

@@ -12,6 +12,7 @@ import (
 	"nangan.app/server/internal/apperror"
 	"nangan.app/server/internal/changelog"
 	"nangan.app/server/internal/database"
+	"nangan.app/server/internal/idempotency"
 	"nangan.app/server/internal/membership"
 	"nangan.app/server/internal/model"
 	"nangan.app/server/internal/textinput"
@@ -45,11 +46,16 @@ func (service *Service) Create(ctx context.Context, callerID, roomID string, req
 		return api.Note{}, err
 	}
 	row.ID, row.RoomID, row.AuthorID = model.NewID(), roomID, callerID
+	creation := model.ClientRequest{UserID: callerID, ClientRequestID: request.ClientRequestID, EntityID: row.ID}
 	err = service.db.Write(ctx, func(tx *database.Tx) error {
 		if _, err := membership.RequireMember(tx.DB, roomID, callerID); err != nil {
 			return err
 		}
-		return service.saveNote(tx, &row)
+		noteID, err := idempotency.ApplyOnce(tx, creation, func() error { return service.saveNote(tx, &row) })
+		if err == nil && noteID != row.ID {
+			row, err = requireNote(tx.DB, noteID, callerID)
+		}
+		return err
 	})
 	return presentNote(row), err
 }

@@ -10,6 +10,7 @@ import (
 	"nangan.app/server/internal/apperror"
 	"nangan.app/server/internal/block"
 	"nangan.app/server/internal/database"
+	"nangan.app/server/internal/idempotency"
 	"nangan.app/server/internal/message"
 	"nangan.app/server/internal/model"
 	"nangan.app/server/internal/textinput"
@@ -19,7 +20,7 @@ import (
 func (service *Service) Create(ctx context.Context, callerID string, request api.CreateRoomRequest) (string, error) {
 	otherIDs := subtractIDs(request.MemberIDs, []string{callerID})
 	if request.Type == api.RoomTypeGroup {
-		return service.createGroup(ctx, callerID, request.Name, otherIDs)
+		return service.createGroup(ctx, callerID, request, otherIDs)
 	}
 	if len(otherIDs) != 1 {
 		return "", apperror.NewForField(apperror.Invalid, "memberIds", api.ErrorCodeInvalidValue,
@@ -28,36 +29,44 @@ func (service *Service) Create(ctx context.Context, callerID string, request api
 	return service.findOrCreateDirectRoom(ctx, callerID, otherIDs[0])
 }
 
-func (service *Service) createGroup(ctx context.Context, callerID, typedName string, otherIDs []string) (string, error) {
-	name, err := textinput.NormalizeName("name", typedName)
+func (service *Service) createGroup(ctx context.Context, callerID string, request api.CreateRoomRequest, otherIDs []string) (string, error) {
+	name, err := textinput.NormalizeName("name", request.Name)
 	if err != nil {
 		return "", err
 	}
-	now := service.clock.Now()
 	room := model.Room{
 		ID:        model.NewID(),
 		Type:      api.RoomTypeGroup,
 		Name:      &name,
 		CreatedBy: callerID,
-		CreatedAt: model.NewTimestamp(now),
+		CreatedAt: model.NewTimestamp(service.clock.Now()),
 	}
-	return room.ID, service.db.Write(ctx, func(tx *database.Tx) error {
-		invitedIDs, err := selectInvitableIDs(tx.DB, callerID, otherIDs)
-		if err != nil {
-			return err
-		}
-		if err := tx.Create(&room).Error; err != nil {
-			return err
-		}
-		if err := insertMembers(tx, room.ID, []string{callerID}, api.RoleAdmin, now); err != nil {
-			return err
-		}
-		if err := insertMembers(tx, room.ID, invitedIDs, api.RoleMember, now); err != nil {
-			return err
-		}
-		event := api.SystemEvent{Code: api.SystemEventCodeGroupCreated, Name: &name}
-		return message.AppendSystemEvent(tx, room.ID, callerID, event, now)
+	creation := model.ClientRequest{UserID: callerID, ClientRequestID: request.ClientRequestID, EntityID: room.ID}
+	var roomID string
+	err = service.db.Write(ctx, func(tx *database.Tx) (err error) {
+		roomID, err = idempotency.ApplyOnce(tx, creation, func() error { return insertGroup(tx, room, otherIDs) })
+		return err
 	})
+	return roomID, err
+}
+
+func insertGroup(tx *database.Tx, room model.Room, otherIDs []string) error {
+	now := room.CreatedAt.Time()
+	invitedIDs, err := selectInvitableIDs(tx.DB, room.CreatedBy, otherIDs)
+	if err != nil {
+		return err
+	}
+	if err := tx.Create(&room).Error; err != nil {
+		return err
+	}
+	if err := insertMembers(tx, room.ID, []string{room.CreatedBy}, api.RoleAdmin, now); err != nil {
+		return err
+	}
+	if err := insertMembers(tx, room.ID, invitedIDs, api.RoleMember, now); err != nil {
+		return err
+	}
+	event := api.SystemEvent{Code: api.SystemEventCodeGroupCreated, Name: room.Name}
+	return message.AppendSystemEvent(tx, room.ID, room.CreatedBy, event, now)
 }
 
 func (service *Service) findOrCreateDirectRoom(ctx context.Context, callerID, peerID string) (string, error) {

@@ -38,7 +38,7 @@ func LoadRoomChanges(tx *gorm.DB, entries []model.RoomChange) ([]api.RoomChange,
 var roomChangeLoaders = map[api.RoomChangeType]func(*gorm.DB, []*api.RoomChange) error{
 	api.RoomChangeTypeMessageNew:       attachMessages,
 	api.RoomChangeTypeMessageUpdate:    attachMessages,
-	api.RoomChangeTypeMessageDelete:    attachMessages,
+	api.RoomChangeTypeMessageDelete:    attachDeletions,
 	api.RoomChangeTypeImportantAck:     attachProgress,
 	api.RoomChangeTypePinSet:           attachPins,
 	api.RoomChangeTypeRoomUpdate:       attachRoomDetails,
@@ -58,6 +58,21 @@ func attachMessages(tx *gorm.DB, changes []*api.RoomChange) error {
 		change.Message = messages[change.EntityID]
 	}
 	return err
+}
+
+func attachDeletions(tx *gorm.DB, changes []*api.RoomChange) error {
+	var rows []model.DeletedAttachment
+	if err := tx.Find(&rows, "message_id IN ?", listEntityIDs(changes)).Error; err != nil {
+		return err
+	}
+	attachmentIDs := map[string][]string{}
+	for _, row := range rows {
+		attachmentIDs[row.MessageID] = append(attachmentIDs[row.MessageID], row.AttachmentID)
+	}
+	for _, change := range changes {
+		change.DeletedAttachmentIDs = attachmentIDs[change.EntityID]
+	}
+	return attachMessages(tx, changes)
 }
 
 func attachProgress(tx *gorm.DB, changes []*api.RoomChange) error {
