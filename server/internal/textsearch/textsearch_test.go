@@ -41,6 +41,14 @@ func TestASnippetMarksWhereItIsCut(t *testing.T) {
 	require.Equal(t, "…"+strings.Repeat("a", 20)+"x"+strings.Repeat("b", 80)+"…", snippet.Text)
 }
 
+func TestASnippetIsCutBetweenWords(t *testing.T) {
+	text := "the pump arrives at 13:30, so the slab" + strings.Repeat(" concrete", 20)
+
+	snippet, _ := textsearch.FindSnippet(text, text, "slab")
+
+	require.Equal(t, "…at 13:30, so the slab"+strings.Repeat(" concrete", 8)+"…", snippet.Text)
+}
+
 func TestTwoSaraEEqualSaraAe(t *testing.T) {
 	require.Equal(t, textsearch.Normalize("\u0E41บบ"), textsearch.Normalize("\u0E40\u0E40บบ"))
 }
