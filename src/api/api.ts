@@ -11,6 +11,7 @@ import { createDevicesApi } from './devices';
 import { createGamesApi } from './games';
 import { createHandoversApi } from './handovers';
 import { createInvitesApi } from './invites';
+import { createLinksApi } from './links';
 import { createMembersApi } from './members';
 import { createMessagesApi } from './messages';
 import { createNotesApi } from './notes';
@@ -37,6 +38,7 @@ export function createApi(options: ApiClientOptions) {
     games: createGamesApi(client),
     handovers: createHandoversApi(client),
     invites: createInvitesApi(client),
+    links: createLinksApi(client),
     members: createMembersApi(client),
     messages: createMessagesApi(client),
     notes: createNotesApi(client),
