@@ -15,7 +15,8 @@ export type ChatRouteParams = {
   NewChat: undefined;
   NewGroup: undefined;
   NameGroup: { memberIds: string[] };
-  Room: { roomId: string; seq?: number };
+  /** A search result opens above the room and its search, so that Back returns to each. */
+  Room: { roomId: string; seq?: number; isSearchResult?: boolean };
   Forward: { message: Message };
   RoomInfo: { roomId: string };
   AddMembers: { roomId: string };
@@ -29,7 +30,11 @@ export function renderChatRoutes(Stack: RootStack) {
       <Stack.Screen name="NewChat" component={NewChatScreen} />
       <Stack.Screen name="NewGroup" component={NewGroupScreen} />
       <Stack.Screen name="NameGroup" component={NameGroupScreen} />
-      <Stack.Screen name="Room" component={RoomScreen} getId={({ params }) => params.roomId} />
+      <Stack.Screen
+        name="Room"
+        component={RoomScreen}
+        getId={({ params }) => (params.isSearchResult ? `${params.roomId}/search` : params.roomId)}
+      />
       <Stack.Screen name="Forward" component={ForwardScreen} />
       <Stack.Screen name="RoomInfo" component={RoomInfoScreen} />
       <Stack.Screen name="AddMembers" component={AddMembersScreen} />

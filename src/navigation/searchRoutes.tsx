@@ -6,5 +6,11 @@ export type SearchRouteParams = {
 };
 
 export function renderSearchRoutes(Stack: RootStack) {
-  return <Stack.Screen name="MessageSearch" component={MessageSearchScreen} />;
+  return (
+    <Stack.Screen
+      name="MessageSearch"
+      component={MessageSearchScreen}
+      getId={({ params }) => params.roomId}
+    />
+  );
 }

@@ -13,15 +13,23 @@ export function useMessageWindow(roomId: string) {
     queryKey: queryKeys.collection(roomId, 'window'),
     queryFn: skipToken,
   });
-  const { mutateAsync, isPending } = useEngineMutation<number, void>(async ({ sync }, seq) => {
-    await sync.loadOverview();
-    await sync.getRoomSync(roomId).jumpToSeq(seq);
-  });
+  const { mutateAsync, isIdle, isPending } = useEngineMutation<number, void>(
+    async ({ sync }, seq) => {
+      await sync.loadOverview();
+      await sync.getRoomSync(roomId).jumpToSeq(seq);
+    }
+  );
   const returnToLatest = useCallback(
     () => session.findEngine()?.sync.getRoomSync(roomId).closeWindow(),
     [session, roomId]
   );
   useEffect(() => returnToLatest, [returnToLatest]);
 
-  return { range, jumpTo: mutateAsync, isJumping: isPending, returnToLatest };
+  // A screen that has not jumped ignores the range of another screen of the same room.
+  return {
+    range: isIdle ? undefined : range,
+    jumpTo: mutateAsync,
+    isJumping: isPending,
+    returnToLatest,
+  };
 }

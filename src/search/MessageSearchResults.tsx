@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
@@ -29,6 +30,7 @@ export function MessageSearchResults({
   renderRoom,
 }: MessageSearchResultsProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { openRoom } = useRoomNavigation();
   const { data: rooms = [] } = useRooms();
   const search = useMessageSearch(query, roomId);
@@ -36,7 +38,8 @@ export function MessageSearchResults({
 
   function openMessage(messageRoomId: string, seq: number) {
     Keyboard.dismiss();
-    openRoom(messageRoomId, seq);
+    if (roomId) navigation.navigate('Room', { roomId, seq, isSearchResult: true });
+    else openRoom(messageRoomId, seq);
   }
 
   function renderRow(row: SearchRow) {
