@@ -8,10 +8,12 @@ export interface ViewerDetails {
   caption?: string;
   /** Whom Block and Report concern. */
   source?: SafetyTarget;
+  /** When the user in `source` sent the attachment. */
+  sentAt?: string;
 }
 
-export function getMessageDetails({ id, senderId }: Message): ViewerDetails {
-  return { source: { userId: senderId, messageId: id } };
+export function getMessageDetails({ id, senderId, createdAt }: Message): ViewerDetails {
+  return { source: { userId: senderId, messageId: id }, sentAt: createdAt };
 }
 
 /** Returns a function that opens photos and videos full screen, starting at `initialIndex`. */
@@ -20,7 +22,7 @@ export function useMediaViewer() {
   return (attachments: Attachment[], initialIndex: number, details?: ViewerDetails[]) => {
     const attachment = attachments[initialIndex];
     if (attachments.length === 1 && attachment?.kind === 'video') {
-      navigation.navigate('Video', { attachment, source: details?.[0]?.source });
+      navigation.navigate('Video', { attachment, details: details?.[0] });
     } else {
       navigation.navigate('MediaViewer', { attachments, initialIndex, details });
     }

@@ -1,7 +1,6 @@
 import type { Attachment } from '../api/types';
 import type { ViewerDetails } from '../media/useMediaViewer';
 import type { PickedFile } from '../native/mediaPicker';
-import type { SafetyTarget } from '../safety/safetyTarget';
 import { MediaViewerScreen } from '../screens/MediaViewerScreen';
 import { SendMediaScreen } from '../screens/SendMediaScreen';
 import { ShareScreen } from '../screens/ShareScreen';
@@ -13,7 +12,7 @@ export type MediaRouteParams = {
   SendMedia: { roomId: string; files: PickedFile[]; important?: boolean };
   /** `details` is parallel to `attachments`. */
   MediaViewer: { attachments: Attachment[]; initialIndex: number; details?: ViewerDetails[] };
-  Video: { attachment: Attachment; source?: SafetyTarget };
+  Video: { attachment: Attachment; details?: ViewerDetails };
   Share: { share: IncomingShare };
 };
 

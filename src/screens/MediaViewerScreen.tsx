@@ -27,7 +27,7 @@ export function MediaViewerScreen({ navigation, route }: RootScreenProps<'MediaV
     <ViewerFrame
       title={getAttachmentSummary(attachment, 1, t)}
       attachment={attachment}
-      source={details[index]?.source}
+      details={details[index]}
     >
       <MeasuredView>
         {size => (
@@ -43,7 +43,7 @@ export function MediaViewerScreen({ navigation, route }: RootScreenProps<'MediaV
               onSwipe={direction => direction === 'down' && navigation.goBack()}
               renderItem={item => <ViewerPage attachment={item} containerSize={size} />}
             />
-            <ViewerOverlay attachment={attachment} />
+            <ViewerOverlay attachment={attachment} details={details[index]} />
           </>
         )}
       </MeasuredView>

@@ -17,7 +17,7 @@ import { useAttachmentFile } from '../transfers/useAttachmentFile';
 
 /** Downloads a video behind its poster, then plays it. */
 export function VideoScreen({ route }: RootScreenProps<'Video'>) {
-  const { attachment, source } = route.params;
+  const { attachment, details } = route.params;
   const { t } = useTranslation();
   const { VideoPlayer } = useNativeModules();
   const isFocused = useIsFocused();
@@ -65,7 +65,7 @@ export function VideoScreen({ route }: RootScreenProps<'Video'>) {
   }
 
   return (
-    <ViewerFrame source={source} title={t('media.kinds.video')} attachment={attachment}>
+    <ViewerFrame details={details} title={t('media.kinds.video')} attachment={attachment}>
       {renderContent()}
     </ViewerFrame>
   );

@@ -8,28 +8,35 @@ import type { Attachment } from '../../api/types';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { formatDateTime } from '../../i18n/dateFormats';
 import { SafetyButton } from '../../safety/SafetyButton';
-import type { SafetyTarget } from '../../safety/safetyTarget';
 import { ThemeProvider } from '../../theme';
+import { useUserNames } from '../../users/useUserNames';
 import { useAttachmentExport } from '../useAttachmentExport';
+import type { ViewerDetails } from '../useMediaViewer';
 
 interface ViewerFrameProps {
+  /** Shown unless `details` says who sent the attachment and when. */
   title: string;
   /** The attachment on display, which Share exports. */
   attachment: Attachment;
-  source?: SafetyTarget;
+  details?: ViewerDetails;
   children: ReactNode;
 }
 
 /** A full-screen frame that is dark in both themes. */
-export function ViewerFrame({ title, attachment, source, children }: ViewerFrameProps) {
+export function ViewerFrame({ title, attachment, details, children }: ViewerFrameProps) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
+  const { getName } = useUserNames();
+  const { source, sentAt } = details ?? {};
   return (
     <ThemeProvider preference="dark">
       <StatusBar barStyle="light-content" />
       <Screen>
         <ScreenHeader
-          title={title}
+          title={source && sentAt ? getName(source.userId) : title}
+          subtitle={sentAt && formatDateTime(new Date(sentAt), t)}
           onBack={navigation.goBack}
           actions={
             <>

@@ -7,14 +7,16 @@ import { opacities, spacing } from '../../theme';
 import { getContentSource } from '../../transfers/mediaItem';
 import { useAttachmentFile } from '../../transfers/useAttachmentFile';
 import { PlayBadge } from '../PlayBadge';
+import type { ViewerDetails } from '../useMediaViewer';
 import { DownloadStatus } from './DownloadStatus';
 
 interface ViewerOverlayProps {
   attachment: Attachment;
+  details?: ViewerDetails;
 }
 
 /** The controls of the visible page. The gallery's gesture layer would block them inside a page. */
-export function ViewerOverlay({ attachment }: ViewerOverlayProps) {
+export function ViewerOverlay({ attachment, details }: ViewerOverlayProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isVideo = attachment.kind === 'video';
@@ -25,7 +27,7 @@ export function ViewerOverlay({ attachment }: ViewerOverlayProps) {
         <Pressable
           role="button"
           aria-label={t('media.viewer.play')}
-          onPress={() => navigation.navigate('Video', { attachment })}
+          onPress={() => navigation.navigate('Video', { attachment, details })}
           style={({ pressed }) => pressed && styles.pressed}
         >
           <PlayBadge size={72} />
