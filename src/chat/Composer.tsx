@@ -10,6 +10,7 @@ import { createMessagePreview } from '../cache/messagePreview';
 import { FieldError } from '../components/FieldError';
 import { IconButton } from '../components/IconButton';
 import { useConfirmDialog } from '../components/useConfirmDialog';
+import { useStableCallback } from '../components/useStableCallback';
 import { ImportantBar } from '../important/ImportantBar';
 import { CameraButton } from '../media/CameraButton';
 import { useRoomMediaPicker } from '../media/useRoomMediaPicker';
@@ -61,7 +62,8 @@ export function Composer({ ref, room, onSend }: ComposerProps) {
   );
   const { requestConfirmation, confirmationDialog } = useConfirmDialog();
   const { sendMessage } = useOutbox();
-  const { pickMedia, permissionDialog } = useRoomMediaPicker(room.id, { important });
+  const mediaPicker = useRoomMediaPicker(room.id);
+  const pickMedia = useStableCallback(mediaPicker.pickMedia);
 
   const { text, mentions } = trimMentionedText(content);
   const limit = LIMITS.messageTextMaxLength;
@@ -106,10 +108,10 @@ export function Composer({ ref, room, onSend }: ComposerProps) {
 
   useMessageQueuedEffect(room.id, onSend);
 
-  function startImportantMessage() {
+  const startImportantMessage = useStableCallback(() => {
     updateDraft({ important: true });
     focusInput();
-  }
+  });
 
   function addMention(candidate: MentionCandidate) {
     selectCandidate(candidate);
@@ -143,7 +145,11 @@ export function Composer({ ref, room, onSend }: ComposerProps) {
       )}
       {!edit && important && <ImportantBar onCancel={() => updateDraft({ important: false })} />}
       <View style={styles.composer}>
-        {excess > 0 && <FieldError message={t('chat.composer.tooLong', { excess, limit })} />}
+        {excess > 0 && (
+          <View style={styles.error}>
+            <FieldError message={t('chat.composer.tooLong', { excess, limit })} />
+          </View>
+        )}
         <VoiceComposer roomId={room.id} sendButton={isWriting && sendButton}>
           {!edit && (
             <AttachButton roomId={room.id} onPick={pickMedia} onImportant={startImportantMessage} />
@@ -165,7 +171,7 @@ export function Composer({ ref, room, onSend }: ComposerProps) {
           </View>
         </VoiceComposer>
       </View>
-      {permissionDialog}
+      {mediaPicker.permissionDialog}
       {confirmationDialog}
     </>
   );
@@ -179,6 +185,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
+  error: { paddingHorizontal: spacing.md },
   field: {
     flex: 1,
     flexDirection: 'row',

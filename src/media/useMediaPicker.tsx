@@ -20,17 +20,29 @@ interface MediaPickerOptions {
   allowsVideos: boolean;
   /** Not called for a cancelled picker. */
   onPicked: (files: PickedFile[]) => void;
+  /** Called when the photo camera opens and closes. Android can end the process in between. */
+  onCapturingChange?: (isCapturing: boolean) => void;
 }
 
 /** Requests a source's permission and opens its picker. The caller renders `permissionDialog`. */
-export function useMediaPicker({ maxCount, allowsVideos, onPicked }: MediaPickerOptions) {
+export function useMediaPicker({
+  maxCount,
+  allowsVideos,
+  onPicked,
+  onCapturingChange,
+}: MediaPickerOptions) {
   const { t } = useTranslation();
   const showToast = useToast();
   const { mediaPicker } = useNativeModules();
   const { requestPermission, permissionDialog } = usePermissionRequest();
 
+  function capturePhoto() {
+    onCapturingChange?.(true);
+    return mediaPicker.capture('photo').finally(() => onCapturingChange?.(false));
+  }
+
   const pickers: Record<MediaSource, () => Promise<PickedFile[]>> = {
-    photoCamera: () => mediaPicker.capture('photo'),
+    photoCamera: capturePhoto,
     videoCamera: () => mediaPicker.capture('video'),
     gallery: () => mediaPicker.pickFromGallery({ maxCount, allowsVideos }),
     files: () => mediaPicker.pickFiles(),

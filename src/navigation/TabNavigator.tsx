@@ -12,6 +12,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/Icon';
+import { useCaptureRecovery } from '../media/useCaptureRecovery';
 import { useLinkNavigation } from '../scanner/useLinkNavigation';
 import { ChatListScreen } from '../screens/ChatListScreen';
 import { ContactsScreen } from '../screens/ContactsScreen';
@@ -44,6 +45,7 @@ export function TabNavigator() {
   useNotificationNavigation();
   useShareNavigation();
   useLinkNavigation();
+  useCaptureRecovery();
 
   function createTabOptions(title: string, icon: LucideIcon): BottomTabNavigationOptions {
     return {

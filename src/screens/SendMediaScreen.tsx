@@ -41,6 +41,7 @@ export function SendMediaScreen({ navigation, route }: RootScreenProps<'SendMedi
     maxCount: remainingCount,
     allowsVideos: true,
     onPicked: selection.addFiles,
+    onCapturingChange: isCapturing => updateDraft({ isCapturing }),
   });
 
   function handleQueued() {

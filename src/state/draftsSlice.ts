@@ -17,6 +17,8 @@ export interface Draft {
   important?: boolean;
   /** Not in `EMPTY_DRAFT`, so clearing the unsent message keeps it. */
   edit?: EditDraft;
+  /** Set while the room's camera is open, so that its photo is recovered after a restart. */
+  isCapturing?: boolean;
 }
 
 export const EMPTY_DRAFT: Draft = {
@@ -40,7 +42,7 @@ export const draftsSlice = createSlice({
     draftChanged(drafts, { payload }: PayloadAction<{ roomId: string } & Partial<Draft>>) {
       const { roomId, ...changes } = payload;
       const draft = { ...(drafts[roomId] ?? EMPTY_DRAFT), ...changes };
-      if (draft.text || draft.replyTo || draft.important || draft.edit) {
+      if (draft.text || draft.replyTo || draft.important || draft.edit || draft.isCapturing) {
         drafts[roomId] = draft;
       } else {
         delete drafts[roomId];
