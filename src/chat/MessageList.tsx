@@ -51,11 +51,11 @@ export function MessageList({
     rows,
     initialSeenSeq
   );
-  const trackFollowing = useEndFollowing(position, timeline);
+  const following = useEndFollowing(position, timeline);
   const handleScroll = useStableCallback(
     ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
       trackScroll(nativeEvent);
-      trackFollowing(nativeEvent);
+      following.trackScroll(nativeEvent);
     }
   );
 
@@ -84,7 +84,7 @@ export function MessageList({
   );
 
   return (
-    <View style={styles.container}>
+    <View style={styles.container} onLayout={following.trackLayout}>
       <VirtualList
         {...alignmentProps}
         ref={listRef}

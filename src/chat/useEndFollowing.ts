@@ -1,20 +1,21 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import type { NativeScrollEvent } from 'react-native';
+import type { LayoutChangeEvent, NativeScrollEvent } from 'react-native';
 
 import type { ListPosition } from './useListPosition';
 import { isScrolledToEnd } from './useScrollProgress';
 import type { Timeline } from './useTimeline';
 
 /**
- * Keeps a list that is at its end there when rows are appended, and returns its scroll listener.
- * FlashList's own autoscroll stops when a tall row arrives before the previous scroll has ended.
+ * Keeps a list that is at its end there when rows are appended or its viewport shrinks. FlashList's
+ * own autoscroll stops after one large step, such as a tall row or the keyboard.
  */
 export function useEndFollowing({ listRef }: ListPosition, { rows, hasNewer }: Timeline) {
   const isFocused = useIsFocused();
   const lastKey = rows[rows.length - 1]?.key;
   const previousLastKeyRef = useRef(lastKey);
   const previousOffsetRef = useRef(0);
+  const previousHeightRef = useRef(0);
   const stateRef = useRef<'atEnd' | 'scrollingToEnd' | 'detached'>(hasNewer ? 'detached' : 'atEnd');
 
   useEffect(() => {
@@ -36,7 +37,16 @@ export function useEndFollowing({ listRef }: ListPosition, { rows, hasNewer }: T
     }
   }, [isFocused, listRef]);
 
-  return function trackScroll(event: NativeScrollEvent) {
+  function trackLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const hasShrunk = layout.height < previousHeightRef.current;
+    previousHeightRef.current = layout.height;
+    if (isFocused && hasShrunk && stateRef.current !== 'detached') {
+      stateRef.current = 'scrollingToEnd';
+      listRef.current?.scrollToEnd({ animated: false });
+    }
+  }
+
+  function trackScroll(event: NativeScrollEvent) {
     if (!isFocused) return;
     const isScrollingBack = event.contentOffset.y < previousOffsetRef.current;
     previousOffsetRef.current = event.contentOffset.y;
@@ -45,5 +55,7 @@ export function useEndFollowing({ listRef }: ListPosition, { rows, hasNewer }: T
     } else if (isScrollingBack || stateRef.current !== 'scrollingToEnd') {
       stateRef.current = 'detached';
     }
-  };
+  }
+
+  return { trackLayout, trackScroll };
 }
