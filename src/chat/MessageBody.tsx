@@ -51,6 +51,7 @@ function TextBody({ message, status, onLongPress }: MessageBodyProps) {
   const sentMessage = isQueued(message) ? undefined : message;
   const followsBlock =
     hasAttachments(message) || message.replyTo !== undefined || isForwarded(message);
+  const noticeLinks = selectNoticeLinks(sentMessage?.links ?? []);
   return (
     <>
       {hasAttachments(message) && (
@@ -71,11 +72,12 @@ function TextBody({ message, status, onLongPress }: MessageBodyProps) {
             </View>
           )}
           {message.text ? <MessageText content={message} onLongPress={onLongPress} /> : null}
-          {status}
+          {noticeLinks.length === 0 && status}
         </View>
-        {selectNoticeLinks(sentMessage?.links ?? []).map(link => (
+        {noticeLinks.map(link => (
           <LinkNotice key={link.start} link={link} />
         ))}
+        {noticeLinks.length > 0 && status}
       </View>
     </>
   );

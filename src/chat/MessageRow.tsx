@@ -10,6 +10,7 @@ import { createThemedStyles, spacing } from '../theme';
 import { useIsBlocked } from '../users/useBlocks';
 import { MessageBubble } from './MessageBubble';
 import { SENDER_AVATAR_SIZE, SenderAvatar, SenderName } from './MessageSender';
+import { RefusalFrame } from './RefusalFrame';
 import { RefusalNotice } from './RefusalNotice';
 import { RefusedEditNotice } from './RefusedEditNotice';
 
@@ -51,6 +52,7 @@ export const MessageRow = memo(function MessageRow({
         isHighlighted && styles.highlighted,
       ]}
     >
+      {isHighlighted && <View style={styles.highlightBar} />}
       {showsSender && !isFirstInGroup && <View style={styles.avatar} />}
       {showsSender && isFirstInGroup && (
         <SenderAvatar senderId={senderId} onPress={onSenderPress} />
@@ -65,7 +67,9 @@ export const MessageRow = memo(function MessageRow({
           bubble
         )}
         {isQueued(message) && message.errorCode && (
-          <RefusalNotice entryId={message.id} errorCode={message.errorCode} />
+          <RefusalFrame>
+            <RefusalNotice entryId={message.id} errorCode={message.errorCode} />
+          </RefusalFrame>
         )}
         {queuedEdit?.errorCode && (
           <RefusedEditNotice
@@ -91,6 +95,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
   ownRow: { paddingLeft: spacing.xxl + spacing.xl, paddingRight: spacing.md },
   firstRow: { marginTop: spacing.sm },
   highlighted: { backgroundColor: colors.highlight },
+  highlightBar: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    width: spacing.xs,
+    backgroundColor: colors.accent,
+  },
   avatar: { width: SENDER_AVATAR_SIZE },
   content: { flex: 1, alignItems: 'flex-start', gap: 2 },
   ownContent: { alignItems: 'flex-end' },

@@ -1,16 +1,14 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { ApiErrorCode } from '../api/errors';
 import { useCardEditing } from '../cards/useCardEditing';
 import { Button } from '../components/Button';
-import { Text } from '../components/Text';
+import { FieldError } from '../components/FieldError';
 import { translateErrorCode } from '../i18n/errors';
 import { useDiscardConfirmation } from '../messages/useDiscardConfirmation';
-import { useOutbox } from '../outbox/useOutbox';
+import { RefusalActions } from './RefusalActions';
 
 interface RefusalNoticeProps {
   entryId: string;
@@ -20,32 +18,21 @@ interface RefusalNoticeProps {
 /** Why the server refused an outbox entry, with Retry and Delete, and Edit for a card. */
 export function RefusalNotice({ entryId, errorCode }: RefusalNoticeProps) {
   const { t } = useTranslation();
-  const { retryEntry } = useOutbox();
   const { confirmDiscard, confirmationDialog } = useDiscardConfirmation(entryId);
   const editCard = useCardEditing(entryId);
 
   return (
     <>
-      <Text role="alert" variant="secondary" color="danger" align="right">
-        {t('chat.message.refused', { reason: translateErrorCode(errorCode, t) })}
-      </Text>
-      <View style={styles.actions}>
+      <FieldError
+        message={t('chat.message.refused', { reason: translateErrorCode(errorCode, t) })}
+      />
+      <RefusalActions entryId={entryId}>
         <Button variant="text" icon={Trash} label={t('common.delete')} onPress={confirmDiscard} />
         {editCard && (
           <Button variant="text" icon={Pencil} label={t('cards.edit')} onPress={editCard} />
         )}
-        <Button
-          variant="text"
-          icon={RotateCw}
-          label={t('common.retry')}
-          onPress={() => retryEntry(entryId)}
-        />
-      </View>
+      </RefusalActions>
       {confirmationDialog}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
-});

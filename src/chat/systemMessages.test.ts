@@ -23,6 +23,10 @@ test('writes the sentence in Thai', () => {
   );
 });
 
+test('writes the Thai pronoun without spaces', () => {
+  expect(formatEvent({ code: 'members_added', userIds: ['me'] }, 'th')).toBe('Lek เพิ่มคุณเข้ากลุ่ม');
+});
+
 test('keeps translation syntax in a group name as text', () => {
   const name = 'M&E {{actor}} $t(chat.you)';
   expect(formatEvent({ code: 'group_renamed', name })).toBe(`Lek renamed the group to “${name}”`);

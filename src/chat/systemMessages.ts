@@ -19,9 +19,17 @@ function formatTargets(userIds: string[], { currentUserId, getName }: UserNames,
 export function formatSystemMessage(message: Message, userNames: UserNames, t: TFunction): string {
   const { senderId, system } = message;
   if (!system) return t('chat.system.unknown');
+  const targetIds = system.userIds ?? [];
+
+  /** Thai sets names apart with spaces, but not the pronoun for the current user. */
+  function padNames(names: string, userIds: string[]) {
+    const isPronoun = userIds.every(userId => userId === userNames.currentUserId);
+    return isPronoun ? names : t('chat.system.paddedNames', { names });
+  }
+
   return t([`chat.system.${system.code}`, 'chat.system.unknown'], {
-    actor: userNames.getName(senderId),
-    targets: formatTargets(system.userIds ?? [], userNames, t),
+    actor: padNames(userNames.getName(senderId), [senderId]),
+    targets: padNames(formatTargets(targetIds, userNames, t), targetIds),
     name: system.name,
-  });
+  }).trim();
 }

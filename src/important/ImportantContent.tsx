@@ -39,8 +39,9 @@ export function ImportantContent({ message, status, children }: ImportantContent
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 6,
+    columnGap: 6,
     paddingHorizontal: spacing.md,
     paddingTop: spacing.md,
   },

@@ -1,12 +1,12 @@
 import Download from 'lucide-react-native/icons/download';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import type { Attachment } from '../api/types';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
-import { createThemedStyles, radii } from '../theme';
+import { createThemedStyles, radii, spacing } from '../theme';
 import { getDownloadStatus } from './downloadStatus';
 import { FileSummary } from './FileSummary';
 import { formatFileDetails } from './formats';
@@ -51,7 +51,11 @@ export function FileCard({ attachment, note, onLongPress }: FileCardProps) {
             {note}
           </Text>
         ) : null}
-        {isDownloading && <ProgressBar label={t('media.download.label')} progress={progress} />}
+        {isDownloading && (
+          <View style={styles.progress}>
+            <ProgressBar label={t('media.download.label')} progress={progress} />
+          </View>
+        )}
       </FileSummary>
     </Pressable>
   );
@@ -59,5 +63,6 @@ export function FileCard({ attachment, note, onLongPress }: FileCardProps) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { borderRadius: radii.photo },
+  progress: { marginTop: spacing.xs },
   pressed: { backgroundColor: colors.pressed },
 }));

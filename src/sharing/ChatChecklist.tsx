@@ -72,7 +72,12 @@ export function ChatChecklist({ selectedIds, onToggle }: ChatChecklistProps) {
         style={styles.search}
       />
       {matchingRooms.length === 0 ? (
-        <EmptyState icon={SearchX} tone="neutral" title={t('sharing.noMatches')} />
+        <EmptyState
+          icon={SearchX}
+          tone="neutral"
+          title={t('sharing.noMatches')}
+          message={t('messageSearch.emptyMessage')}
+        />
       ) : (
         <VirtualList
           data={matchingRooms}

@@ -92,6 +92,7 @@ export const chat = {
     admin_revoked: '{{actor}} removed {{targets}} as admin',
     admin_inherited: 'The admin role passed to {{targets}}',
     unknown: 'The group was updated',
+    paddedNames: '{{names}}',
     youAsTarget: 'you',
     moreTargets_one: '{{names}} and {{count}} other',
     moreTargets_other: '{{names}} and {{count}} others',

@@ -16,7 +16,7 @@ export const voice = {
     cancelHint: 'Release to cancel',
     remaining_one: '{{count}} second left',
     remaining_other: '{{count}} seconds left',
-    limitReached: 'Stopped at the 5-minute limit. Your recording is ready to send.',
+    limitReached: '5-minute limit reached. Ready to send.',
     interrupted: 'Recording was interrupted. What you said so far is ready to send.',
     tooShort: 'That was too short. Speak first, then send.',
     failed: 'Couldn’t use the microphone. Check that no other app is using it.',

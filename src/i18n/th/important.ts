@@ -9,11 +9,11 @@ export const important: Translation<typeof english> = {
   progress: 'รับทราบแล้ว {{confirmedCount}}/{{recipientCount}}',
   markedBy: '{{name}} ตั้งเป็นข้อความสำคัญ',
   markTitle: 'ตั้งเป็นข้อความสำคัญไหม',
-  markMessage: 'คนอื่นในแชทจะถูกเตือนทุก 15 นาทีจนกว่าจะกดรับทราบ แม้ปิดแจ้งเตือนไว้ ตั้งแล้วยกเลิกไม่ได้',
+  markMessage: 'ระบบจะเตือนคนอื่นในแชททุก 15 นาทีจนกว่าจะกดรับทราบ แม้ปิดแจ้งเตือนไว้ก็ตาม เมื่อตั้งแล้วจะยกเลิกไม่ได้',
   composerTitle: 'ข้อความสำคัญ',
   composerHint: 'เตือนทุก 15 นาทีจนกว่าจะรับทราบ',
   cancel: 'ส่งเป็นข้อความธรรมดา',
-  exhausted_other: 'เตือนครบแล้ว ยังเหลืออีก {{count}} คนที่ไม่ได้รับทราบ',
+  exhausted_other: 'เตือนครบแล้ว เหลือ {{count}} คนที่ยังไม่รับทราบ',
   remindAgain: 'เตือนอีกรอบ',
   reminded: 'ส่งเตือนแล้ว',
   list: {
