@@ -5,7 +5,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import Siren from 'lucide-react-native/icons/siren';
 import Stamp from 'lucide-react-native/icons/stamp';
-import { useState, type ComponentProps } from 'react';
+import { memo, useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -19,7 +19,11 @@ interface AttachButtonProps {
 }
 
 /** Opens the attach sheet, and lists the tiles that follow its media tiles. */
-export function AttachButton({ roomId, onPick, onImportant }: AttachButtonProps) {
+export const AttachButton = memo(function AttachButton({
+  roomId,
+  onPick,
+  onImportant,
+}: AttachButtonProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -65,4 +69,4 @@ export function AttachButton({ roomId, onPick, onImportant }: AttachButtonProps)
       />
     </>
   );
-}
+});

@@ -13,16 +13,15 @@ import { Text, type TextProps } from '../components/Text';
 import { useToday } from '../components/useToday';
 import { formatListTime } from '../i18n/dateFormats';
 import { useNativeModules } from '../native/NativeModulesContext';
-import { useQueuedMessages } from '../outbox/useOutbox';
 import { ReadTick } from '../receipts/ReadTick';
 import { RoomAvatar } from '../rooms/RoomAvatar';
 import { getRoomTitle } from '../rooms/roomTitle';
-import { useDraft } from '../rooms/useDraft';
 import { createThemedStyles, radii, sizes, spacing } from '../theme';
 import { useIsBlocked } from '../users/useBlocks';
 import { useUserNames } from '../users/useUserNames';
 import { getPreviewSenderId } from './previewSender';
 import { getRoomPreview, type RoomPreview } from './roomPreview';
+import { useUnsentContent } from './useUnsentContent';
 
 const PREFIX_STYLES: Record<RoomPreview['state'], Pick<TextProps, 'color' | 'weight'>> = {
   sent: { color: 'textMuted' },
@@ -48,11 +47,10 @@ export const ChatListRow = memo(function ChatListRow({
   const { haptics, shortcuts } = useNativeModules();
   const userNames = useUserNames();
   const today = useToday();
-  const [draft] = useDraft(room.id);
-  const queuedMessages = useQueuedMessages(room.id);
+  const unsentContent = useUnsentContent(room.id);
 
   const title = getRoomTitle(room, userNames);
-  const preview = getRoomPreview({ room, draft: draft.text, queuedMessages }, userNames, t);
+  const preview = getRoomPreview({ room, ...unsentContent }, userNames, t);
   const isSenderBlocked = useIsBlocked(getPreviewSenderId(room, preview.state));
   const previewText = isSenderBlocked ? t('safety.collapsed.message') : preview.text;
   const time = formatListTime(new Date(room.lastActivityAt), today, t);

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
-import { useRef, useState } from 'react';
+import { memo, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -24,6 +24,8 @@ import { useListPosition } from './useListPosition';
 import { useReadMarking } from './useReadMarking';
 import { useTimeline } from './useTimeline';
 
+const MemoizedProfileSheet = memo(ProfileSheet);
+
 interface ConversationProps {
   room: Room;
   /** The `seq` of the message to open at, instead of the first unread one. */
@@ -35,6 +37,7 @@ export function Conversation({ room, initialSeq }: ConversationProps) {
   const { t } = useTranslation();
   const composerRef = useRef<ComposerHandle>(null);
   const [profileUserId, setProfileUserId] = useState<string>();
+  const closeProfile = useCallback(() => setProfileUserId(undefined), []);
   const isPeerDeleted = useProfile(room.peerId)?.deleted;
   const timeline = useTimeline(room);
   const position = useListPosition(timeline, initialSeq);
@@ -85,7 +88,7 @@ export function Conversation({ room, initialSeq }: ConversationProps) {
       ) : (
         <Composer ref={composerRef} room={room} onSend={position.showLatest} />
       )}
-      <ProfileSheet userId={profileUserId} onClose={() => setProfileUserId(undefined)} />
+      <MemoizedProfileSheet userId={profileUserId} onClose={closeProfile} />
     </KeyboardAvoidingView>
   );
 }

@@ -10,6 +10,7 @@ import Reply from 'lucide-react-native/icons/reply';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Siren from 'lucide-react-native/icons/siren';
 import Trash from 'lucide-react-native/icons/trash';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -51,7 +52,7 @@ interface MessageActionSheetProps extends ComposerCommands {
 }
 
 /** Stays mounted while closed, because its actions run after the sheet has closed. */
-export function MessageActionSheet({
+export const MessageActionSheet = memo(function MessageActionSheet({
   room,
   message,
   onClose,
@@ -96,7 +97,7 @@ export function MessageActionSheet({
       {safetySheet}
     </>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   excerpt: {

@@ -37,7 +37,7 @@ export function MessageBubble({ message, isOwn }: MessageBubbleProps) {
   const handlers = useMessageHandlers();
   const attachmentWidth = useAttachmentWidth();
   // An id, because the list recycles this component for other messages.
-  const [sheetMessageId, setSheetMessageId] = useState<string>();
+  const [sheet, setSheet] = useState<{ messageId: string; isVisible: boolean }>();
   const { call, game } = isQueued(message) || message.deletedForAll ? {} : message;
   const isCard = Boolean(message.handover ?? message.approval ?? call ?? game);
   const status = (
@@ -48,7 +48,7 @@ export function MessageBubble({ message, isOwn }: MessageBubbleProps) {
     if (!isQueued(message)) return handlers?.openActions(message.id);
     haptics.trigger('longPress');
     Keyboard.dismiss();
-    setSheetMessageId(message.id);
+    setSheet({ messageId: message.id, isVisible: true });
   }
 
   function renderContent() {
@@ -87,12 +87,11 @@ export function MessageBubble({ message, isOwn }: MessageBubbleProps) {
       >
         {renderContent()}
       </Pressable>
-      {isQueued(message) && (
+      {isQueued(message) && sheet?.messageId === message.id && (
         <QueuedMessageSheet
-          key={message.id}
           message={message}
-          visible={sheetMessageId === message.id}
-          onClose={() => setSheetMessageId(undefined)}
+          visible={sheet.isVisible}
+          onClose={() => setSheet({ ...sheet, isVisible: false })}
         />
       )}
     </>

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { Message, Room } from '../api/types';
@@ -40,6 +40,9 @@ export function MessageInteractions({
   const openLink = useStableCallback(linkOpening.openLink);
   const openMention = useStableCallback(useMentionOpening());
   const jumpToMessage = useStableCallback(onJump);
+  const startReply = useStableCallback(onReply);
+  const startEdit = useStableCallback(onEdit);
+  const closeActions = useCallback(() => setActionsMessageId(undefined), []);
 
   const handlers = useMemo<MessageHandlers>(
     () => ({
@@ -69,9 +72,9 @@ export function MessageInteractions({
       <MessageActionSheet
         room={room}
         message={findMessage(actionsMessageId)}
-        onReply={onReply}
-        onEdit={onEdit}
-        onClose={() => setActionsMessageId(undefined)}
+        onReply={startReply}
+        onEdit={startEdit}
+        onClose={closeActions}
       />
       <ConfirmationsSheet
         message={findMessage(confirmationsMessageId)}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -13,7 +14,12 @@ interface PageLoadStatusProps {
 }
 
 /** The space beyond the loaded messages. Its height is constant, so that rows do not shift. */
-export function PageLoadStatus({ direction, hasMore, hasFailed, onRetry }: PageLoadStatusProps) {
+export const PageLoadStatus = memo(function PageLoadStatus({
+  direction,
+  hasMore,
+  hasFailed,
+  onRetry,
+}: PageLoadStatusProps) {
   const { colors } = useTheme();
   const { t } = useTranslation();
   const loadingLabel = t(
@@ -34,7 +40,7 @@ export function PageLoadStatus({ direction, hasMore, hasFailed, onRetry }: PageL
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   status: {

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from './ConfirmDialog';
@@ -9,7 +9,9 @@ interface DiscardChangesGuardProps {
 }
 
 /** Asks before the screen is left by the back button, a swipe or Android Back. */
-export function DiscardChangesGuard({ hasChanges }: DiscardChangesGuardProps) {
+export const DiscardChangesGuard = memo(function DiscardChangesGuard({
+  hasChanges,
+}: DiscardChangesGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
@@ -24,4 +26,4 @@ export function DiscardChangesGuard({ hasChanges }: DiscardChangesGuardProps) {
       onCancel={() => setBlockedAction(undefined)}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { LucideProps } from 'lucide-react-native';
-import type { ComponentType } from 'react';
+import { memo, type ComponentType } from 'react';
 
 import { sizes, useTheme, type ColorName } from '../theme';
 
@@ -11,7 +11,7 @@ interface IconProps {
 }
 
 /** A decorative icon. The control around it carries the accessible label. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   color = 'text',
   size = sizes.icon,
@@ -19,4 +19,4 @@ export function Icon({
 }: IconProps) {
   const { colors } = useTheme();
   return <Glyph aria-hidden color={colors[color]} size={size} strokeWidth={strokeWidth} />;
-}
+});

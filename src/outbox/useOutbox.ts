@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import type { Message, ReactionType } from '../api/types';
+import type { RootState } from '../services/store';
 import { useAppSelector } from '../state/hooks';
 import { useServices } from '../state/ServicesContext';
 import { confirmMessage } from './confirmations';
@@ -40,14 +41,12 @@ export function useOutbox() {
   );
 }
 
+export function selectQueuedMessages({ outbox }: RootState, roomId: string): QueuedMessage[] {
+  return outbox.filter(entry => entry.kind === 'message').filter(entry => entry.roomId === roomId);
+}
+
 export function useQueuedMessages(roomId: string): QueuedMessage[] {
-  return useAppSelector(
-    state =>
-      state.outbox
-        .filter(entry => entry.kind === 'message')
-        .filter(entry => entry.roomId === roomId),
-    shallowEqual
-  );
+  return useAppSelector(state => selectQueuedMessages(state, roomId), shallowEqual);
 }
 
 /** Returns the message's edit while it is unsent or refused. */
