@@ -15,8 +15,8 @@ import {
 } from './flows/calls';
 import { getComposer, getVisibleText, goBack, openRoom, openTab, sendMessage } from './flows/chat';
 import { createCrew, CREW_NAME, getProgressButton, postMessage } from './flows/messages';
-import { confirmBlock } from './flows/safety';
-import { pressButton } from './flows/signUp';
+import { confirmBlock, longPress, openSetting } from './flows/safety';
+import { getHeading, pressButton } from './flows/signUp';
 import {
   accounts,
   expect,
@@ -55,6 +55,31 @@ test.describe('a direct call', () => {
 
     await getMuteSwitch(caller, t).click();
     await waitForAudio(callee, 1);
+  });
+
+  test('is not covered by an open sheet', async ({ direct: { caller }, callee, t }) => {
+    await longPress(callee, getVisibleText(callee, 'The pump truck is at gate 2'));
+
+    await pressButton(caller, t('calls.actions.call'));
+
+    await expect(getCallStatus(callee)).toHaveText(t('calls.status.incoming'));
+    await expect(callee.getByRole('dialog')).toBeHidden();
+  });
+
+  test('hides an open dialog until the call is declined', async ({
+    direct: { caller },
+    callee,
+    t,
+  }) => {
+    await goBack(callee, t);
+    await openSetting(callee, t, t('auth.signOut.action'));
+    await expect(getHeading(callee, t('auth.signOut.title'))).toBeVisible();
+
+    await pressButton(caller, t('calls.actions.call'));
+    await pressButton(callee, t('calls.actions.decline'));
+
+    await expect(getCallStatus(callee)).toBeHidden();
+    await expect(getHeading(callee, t('auth.signOut.title'))).toBeVisible();
   });
 
   test('continues in a bar while the user chats', async ({ direct: { caller }, callee, t }) => {

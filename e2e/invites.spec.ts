@@ -1,6 +1,6 @@
 import { getComposer, getVisibleText, openRoom } from './flows/chat';
 import { answerDialog, createCrew, CREW_NAME } from './flows/messages';
-import { getInvite, getRow, openSetting, resetInvite, scanCode } from './flows/safety';
+import { getInvite, openSetting, resetInvite, scanCode } from './flows/safety';
 import { fillCredentials, getHeading, newAccount, pressButton, signUp } from './flows/signUp';
 import {
   accounts,
@@ -70,7 +70,7 @@ test.describe('the invite screen', () => {
   test('copies the link of the QR code', async ({ t }) => {
     const url = await readQrCode(adminPage);
 
-    await getRow(adminPage, t('invites.code.copy')).click();
+    await pressButton(adminPage, t('invites.code.copy'));
 
     await expect.poll(adminPage.device.getClipboardText).toBe(url);
   });

@@ -81,7 +81,7 @@ test('resending the email', async ({ openApp, server, t, capture }) => {
   await capture(page, 'account-verify-email-resend');
 
   await pressButton(page, t('auth.verifyEmail.resend'));
-  await waitForText(page, t('auth.verifyEmail.resent', { email }));
+  await waitForText(page, t('auth.verifyEmail.resent'));
   await capture(page, 'account-verify-email-resent');
 });
 

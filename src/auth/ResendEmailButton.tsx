@@ -6,12 +6,12 @@ import { ResendButton } from './ResendButton';
 
 export function ResendEmailButton() {
   const { t } = useTranslation();
-  const { email, createdAt } = useCurrentUser();
+  const { createdAt } = useCurrentUser();
   const resendVerification = useResendVerification();
   return (
     <ResendButton
       label={t('auth.verifyEmail.resend')}
-      successMessage={t('auth.verifyEmail.resent', { email })}
+      successMessage={t('auth.verifyEmail.resent')}
       firstSentAtMs={Date.parse(createdAt)}
       onResend={() => resendVerification.mutateAsync()}
     />

@@ -30,7 +30,7 @@ function BarActions({ call }: { call: CurrentCall }) {
       {isIncoming ? (
         <IconButton
           icon={Phone}
-          color="success"
+          variant="answer"
           label={t('calls.actions.answer')}
           onPress={answerCall}
         />
@@ -44,7 +44,7 @@ function BarActions({ call }: { call: CurrentCall }) {
       )}
       <IconButton
         icon={PhoneOff}
-        color="danger"
+        variant="end"
         label={t(isIncoming ? 'calls.actions.decline' : 'calls.actions.endCall')}
         onPress={endCall}
       />
@@ -61,7 +61,7 @@ function VisibleBar({ call }: { call: CurrentCall }) {
   const statusText = useStatusText(call);
   const liveTone: Tone = useConnectionStatus(call) === 'connected' ? 'success' : 'warning';
   const { foreground, background } = toneColors[call.phase === 'ended' ? 'neutral' : liveTone];
-  const insets = { paddingTop: top, paddingLeft: left, paddingRight: right + spacing.xs };
+  const insets = { paddingTop: top, paddingLeft: left, paddingRight: right + spacing.sm };
   return (
     <View style={[styles.bar, insets, { backgroundColor: colors[background] }]}>
       <Pressable
@@ -92,10 +92,10 @@ export function CallBar() {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center' },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   summary: {
     flex: 1,
-    minHeight: sizes.control,
+    minHeight: sizes.header,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -91,7 +91,7 @@ function EndedControls({ call, isGroup }: CallControlsProps) {
         <>
           <CallControl
             icon={MessageSquare}
-            label={t('contacts.profile.message')}
+            label={t('calls.actions.message')}
             onPress={() => {
               openRoom(call.roomId);
               endCall();

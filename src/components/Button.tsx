@@ -90,7 +90,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.control,
   },
   primary: { backgroundColor: colors.accent },
-  secondary: { borderWidth: 1, borderColor: colors.border },
+  secondary: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   warning: { backgroundColor: colors.warningFill },
   danger: { backgroundColor: colors.danger },
   text: { minHeight: sizes.touchTarget },

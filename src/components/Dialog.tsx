@@ -4,6 +4,7 @@ import Modal from 'react-native-modal';
 
 import { createThemedStyles, durationsMs, radii, spacing, useTheme } from '../theme';
 import { Text } from './Text';
+import { useModalVisibility } from './useModalVisibility';
 
 interface DialogProps {
   visible: boolean;
@@ -17,9 +18,10 @@ interface DialogProps {
 export function Dialog({ visible, title, message, onClose, children }: DialogProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isVisible = useModalVisibility(visible);
   return (
     <Modal
-      isVisible={visible}
+      isVisible={isVisible}
       avoidKeyboard
       statusBarTranslucent
       animationIn="fadeIn"

@@ -1,14 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { spacing } from '../theme';
 import { Button } from './Button';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 import type { Tone } from './tones';
-
-const SHORT_SCREEN_HEIGHT = 640;
+import { useIsShortScreen } from './useIsShortScreen';
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -28,7 +26,7 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps) {
-  const isShortScreen = useSafeAreaFrame().height < SHORT_SCREEN_HEIGHT;
+  const isShortScreen = useIsShortScreen();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <IconCircle icon={icon} size={isShortScreen ? 72 : 120} tone={tone} />

@@ -4,6 +4,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, spacing } from '../theme';
+import { useScrollOverflow } from './useScrollOverflow';
 
 /** Space kept below the focused input for its error message. */
 const ERROR_CLEARANCE = 64;
@@ -19,9 +20,11 @@ export function FormLayout({ footer, children }: FormLayoutProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { isOverflowing, scrollProps } = useScrollOverflow();
   return (
     <>
       <KeyboardAwareScrollView
+        {...scrollProps}
         bottomOffset={footerHeight + ERROR_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         style={styles.scroll}
@@ -32,7 +35,7 @@ export function FormLayout({ footer, children }: FormLayoutProps) {
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <View
           onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-          style={styles.footer}
+          style={[styles.footer, isOverflowing && styles.dividedFooter]}
         >
           {footer}
         </View>
@@ -48,6 +51,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.sm,
     padding: spacing.lg,
     paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.background,
     backgroundColor: colors.background,
   },
+  dividedFooter: { borderTopColor: colors.border },
 }));

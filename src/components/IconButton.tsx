@@ -4,12 +4,14 @@ import { Pressable, View } from 'react-native';
 import { createThemedStyles, opacities, radii, sizes, type ColorName } from '../theme';
 import { Icon } from './Icon';
 
-type IconButtonVariant = 'plain' | 'soft' | 'filled';
+type IconButtonVariant = 'plain' | 'soft' | 'filled' | 'answer' | 'end';
 
 const iconColors: Record<IconButtonVariant, ColorName> = {
   plain: 'text',
   soft: 'accent',
   filled: 'onAccent',
+  answer: 'onScrim',
+  end: 'onScrim',
 };
 
 interface IconButtonProps {
@@ -59,6 +61,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   circle: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
   soft: { backgroundColor: colors.accentSoft },
   filled: { backgroundColor: colors.accent },
+  answer: { backgroundColor: colors.successFill },
+  end: { backgroundColor: colors.dangerFill },
   pressed: { backgroundColor: colors.pressed, opacity: opacities.pressed },
   disabled: { opacity: opacities.disabled },
 }));

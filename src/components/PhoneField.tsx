@@ -73,7 +73,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.inputBorder,
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { createThemedStyles, opacities, spacing, type ColorName } from '../theme';
+import { createThemedStyles, opacities, sizes, spacing, type ColorName } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -64,7 +64,7 @@ export function ScreenHeader({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   header: {
-    minHeight: 60,
+    minHeight: sizes.header,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: spacing.lg,

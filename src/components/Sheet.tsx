@@ -15,6 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, durationsMs, radii, spacing } from '../theme';
 import { ListRow, type ListRowProps } from './ListRow';
 import { Text } from './Text';
+import { useModalVisibility } from './useModalVisibility';
 
 const HANDLE_HEIGHT = 25;
 const MAX_HEIGHT_RATIO = 0.85;
@@ -33,7 +34,7 @@ interface SheetProps {
 
 /** A bottom sheet that is as tall as its content and scrolls when the content does not fit. */
 export function Sheet({ visible, ...sheetProps }: SheetProps) {
-  return visible ? <OpenSheet {...sheetProps} /> : null;
+  return useModalVisibility(visible) ? <OpenSheet {...sheetProps} /> : null;
 }
 
 function OpenSheet({ onClose, title, footer, children }: Omit<SheetProps, 'visible'>) {

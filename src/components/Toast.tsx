@@ -2,7 +2,7 @@ import { createContext, useCallback, useContext, useEffect, useState, type React
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles, radii, spacing } from '../theme';
+import { createThemedStyles, radii, sizes, spacing } from '../theme';
 import { Text } from './Text';
 
 const TOAST_DURATION_MS = 4000;
@@ -15,7 +15,7 @@ interface ToastProviderProps {
   children: ReactNode;
 }
 
-/** Shows toasts at the top of the screen, which the keyboard never covers. */
+/** Shows toasts below the header, clear of the back button and of the keyboard. */
 export function ToastProvider({ children }: ToastProviderProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -36,7 +36,7 @@ export function ToastProvider({ children }: ToastProviderProps) {
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <View style={[styles.overlay, { top: insets.top + spacing.sm }]}>
+        <View style={[styles.overlay, { top: insets.top + sizes.header + spacing.sm }]}>
           <View accessible role="status" style={styles.toast}>
             <Text variant="secondary" weight="medium" color="background" align="center">
               {toast.message}

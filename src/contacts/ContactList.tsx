@@ -21,11 +21,13 @@ import { useSortedProfiles } from './useSortedProfiles';
 interface ContactListProps {
   /** Shown above the contacts while the search field is empty. */
   header?: ReactElement;
+  /** Contacts to list after the others, such as those who cannot be selected. */
+  trailingIds?: string[];
   renderContact: (contact: Profile) => ReactElement;
 }
 
 /** The user's contacts in alphabetical order, with a search field and every loading state. */
-export function ContactList({ header, renderContact }: ContactListProps) {
+export function ContactList({ header, trailingIds = [], renderContact }: ContactListProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
@@ -33,7 +35,11 @@ export function ContactList({ header, renderContact }: ContactListProps) {
   const sortedContacts = useSortedProfiles(contacts);
   const scanAction = useScanAction();
 
-  const matchingContacts = filterByName(sortedContacts, query, contact => contact.displayName);
+  const orderedContacts = [
+    ...sortedContacts.filter(({ id }) => !trailingIds.includes(id)),
+    ...sortedContacts.filter(({ id }) => trailingIds.includes(id)),
+  ];
+  const matchingContacts = filterByName(orderedContacts, query, contact => contact.displayName);
   const addAction = { label: t('contacts.add'), onPress: () => navigation.navigate('AddContact') };
 
   if (error) return <ErrorState error={error} onRetry={refetch} />;

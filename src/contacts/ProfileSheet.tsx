@@ -1,5 +1,3 @@
-import MessageSquare from 'lucide-react-native/icons/message-square';
-import Phone from 'lucide-react-native/icons/phone';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
@@ -12,6 +10,7 @@ import { useDirectChat } from '../rooms/useDirectChat';
 import { useSafetySheet } from '../safety/useSafetySheet';
 import { useIsBlocked } from '../users/useBlocks';
 import { useProfile } from '../users/useProfiles';
+import { ProfileButtons } from './ProfileButtons';
 import { ProfileSummary } from './ProfileSummary';
 import { useContactActions } from './useContactActions';
 import { useIsContact } from './useIsContact';
@@ -41,18 +40,10 @@ export function ProfileSheet({ userId, onClose, children }: ProfileSheetProps) {
         <Sheet visible onClose={onClose}>
           <ProfileSummary profile={profile} />
           {!profile.deleted && !isBlocked && (
-            <>
-              <SheetAction
-                icon={MessageSquare}
-                title={t('contacts.profile.message')}
-                onPress={() => openDirectChat(profile.id)}
-              />
-              <SheetAction
-                icon={Phone}
-                title={t('calls.actions.call')}
-                onPress={() => callUser(profile.id)}
-              />
-            </>
+            <ProfileButtons
+              onMessage={() => openDirectChat(profile.id)}
+              onCall={() => callUser(profile.id)}
+            />
           )}
           {isContact && (
             <SheetAction

@@ -5,7 +5,7 @@ import { useRevokeDevice } from '../account/useDevices';
 import type { Device } from '../api/types';
 import { Card } from '../components/Card';
 import { IconCircle } from '../components/IconCircle';
-import { SectionLabel } from '../components/SectionLabel';
+import { Section } from '../components/Section';
 import { Text } from '../components/Text';
 import { useToast } from '../components/Toast';
 import { useConfirmDialog } from '../components/useConfirmDialog';
@@ -42,25 +42,27 @@ export function DeviceList({ devices }: DeviceListProps) {
 
   return (
     <>
-      <SectionLabel>{t('devices.current')}</SectionLabel>
-      <Card divided>{devices.filter(device => device.current).map(renderRow)}</Card>
-      <SectionLabel>{t('devices.others')}</SectionLabel>
-      {otherDevices.length === 0 ? (
-        <Card>
-          <IdentitySummary
-            avatar={<IconCircle icon={MonitorSmartphone} size={SUMMARY_AVATAR_SIZE} />}
-            name={t('devices.emptyTitle')}
-            caption={t('devices.emptyMessage')}
-          />
-        </Card>
-      ) : (
-        <>
-          <Card divided>{otherDevices.map(renderRow)}</Card>
-          <Text variant="secondary" color="textMuted">
-            {t('devices.hint')}
-          </Text>
-        </>
-      )}
+      <Section title={t('devices.current')}>
+        <Card divided>{devices.filter(device => device.current).map(renderRow)}</Card>
+      </Section>
+      <Section title={t('devices.others')}>
+        {otherDevices.length === 0 ? (
+          <Card>
+            <IdentitySummary
+              avatar={<IconCircle icon={MonitorSmartphone} size={SUMMARY_AVATAR_SIZE} />}
+              name={t('devices.emptyTitle')}
+              caption={t('devices.emptyMessage')}
+            />
+          </Card>
+        ) : (
+          <>
+            <Card divided>{otherDevices.map(renderRow)}</Card>
+            <Text variant="secondary" color="textMuted">
+              {t('devices.hint')}
+            </Text>
+          </>
+        )}
+      </Section>
       {confirmationDialog}
     </>
   );

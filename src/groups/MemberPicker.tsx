@@ -12,6 +12,7 @@ import { Button } from '../components/Button';
 import { Checkbox } from '../components/Checkbox';
 import { FieldError } from '../components/FieldError';
 import { ScreenHeader } from '../components/ScreenHeader';
+import { ConnectionBanners } from '../connection/ConnectionBanners';
 import { ContactList } from '../contacts/ContactList';
 import { createThemedStyles, spacing } from '../theme';
 import { PersonRow } from '../users/PersonRow';
@@ -72,13 +73,14 @@ export function MemberPicker({
         subtitle={t('groups.picker.selectedCount', { count: selectedIds.length, limit: capacity })}
         onBack={navigation.goBack}
       />
+      <ConnectionBanners />
       {isFull && (
         <Banner
           icon={UsersRound}
           message={t('groups.picker.full', { limit: LIMITS.groupMaxMembers })}
         />
       )}
-      <ContactList renderContact={renderContact} />
+      <ContactList trailingIds={memberIds} renderContact={renderContact} />
       <View style={styles.footer}>
         {selectedIds.length > 0 && (
           <SelectedMembers userIds={selectedIds} onDeselect={toggleSelection} />

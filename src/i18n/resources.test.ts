@@ -40,5 +40,5 @@ test('each error code of the contract has a text in Thai script', () => {
 test('interpolated text is kept as typed', () => {
   const email = 'm&e+{{x}}$t(common.back)@example.com';
 
-  expect(createI18n('en').t('auth.verifyEmail.resent', { email })).toContain(email);
+  expect(createI18n('en').t('auth.linkPhone.emailPending', { email })).toContain(email);
 });

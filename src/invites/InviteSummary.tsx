@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { InvitePreview } from '../api/types';
 import { Card } from '../components/Card';
 import { ListRow } from '../components/ListRow';
-import { SectionLabel } from '../components/SectionLabel';
+import { Section } from '../components/Section';
 import { Text } from '../components/Text';
 import { Avatar } from '../users/Avatar';
 import { IdentitySummary, SUMMARY_AVATAR_SIZE } from '../users/IdentitySummary';
@@ -25,18 +25,19 @@ export function InviteSummary({ invite }: InviteSummaryProps) {
           caption={t('invites.join.memberCount', { count: memberCount })}
         />
       </Card>
-      <SectionLabel>{t('invites.join.admins')}</SectionLabel>
-      <Card divided>
-        {admins.map(({ id, displayName, avatarId }) => (
-          <ListRow
-            key={id}
-            title={displayName}
-            leading={
-              <Avatar id={id} name={displayName} photoId={avatarId} size={PERSON_AVATAR_SIZE} />
-            }
-          />
-        ))}
-      </Card>
+      <Section title={t('invites.join.admins')}>
+        <Card divided>
+          {admins.map(({ id, displayName, avatarId }) => (
+            <ListRow
+              key={id}
+              title={displayName}
+              leading={
+                <Avatar id={id} name={displayName} photoId={avatarId} size={PERSON_AVATAR_SIZE} />
+              }
+            />
+          ))}
+        </Card>
+      </Section>
       <Text variant="secondary" color="textMuted">
         {t(isMember ? 'invites.join.isMember' : 'invites.join.hint')}
       </Text>

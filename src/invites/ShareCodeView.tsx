@@ -86,12 +86,7 @@ export function ShareCodeView({ kind, name, avatar, query, onReset }: ShareCodeV
       </Card>
       {url && (
         <Card divided>
-          <ListRow
-            icon={Copy}
-            title={t('invites.code.copy')}
-            subtitle={url}
-            onPress={() => copyLink(url)}
-          />
+          <ListRow icon={Copy} title={t('invites.code.copy')} onPress={() => copyLink(url)} />
           <ListRow icon={RotateCw} title={t('invites.code.reset')} onPress={confirmReset} />
         </Card>
       )}

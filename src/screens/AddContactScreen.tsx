@@ -13,8 +13,10 @@ import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { Text } from '../components/Text';
 import { useFormSubmit } from '../components/useFormSubmit';
+import { ConnectionBanners } from '../connection/ConnectionBanners';
 import { LookUpResultAction } from '../contacts/LookUpResultAction';
 import { ProfileSummary } from '../contacts/ProfileSummary';
+import { QrCodeOptions } from '../contacts/QrCodeOptions';
 import type { RootScreenProps } from '../navigation/routes';
 import { useCurrentUser } from '../state/useSession';
 import { useLookUpContact } from '../users/useContacts';
@@ -45,6 +47,7 @@ export function AddContactScreen({ navigation }: RootScreenProps<'AddContact'>) 
   return (
     <Screen>
       <ScreenHeader title={t('contacts.add')} onBack={navigation.goBack} />
+      <ConnectionBanners />
       <FormLayout
         footer={
           profile ? (
@@ -59,10 +62,12 @@ export function AddContactScreen({ navigation }: RootScreenProps<'AddContact'>) 
       >
         <Text color="textMuted">{t('contacts.lookUp.message')}</Text>
         <FormPhoneField autoFocus control={form.control} name="phone" onSubmitEditing={submit} />
-        {profile && (
+        {profile ? (
           <Card>
             <ProfileSummary profile={profile} />
           </Card>
+        ) : (
+          <QrCodeOptions />
         )}
       </FormLayout>
     </Screen>

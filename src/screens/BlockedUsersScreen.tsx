@@ -1,5 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
@@ -7,11 +8,13 @@ import { ErrorState } from '../components/ErrorState';
 import { ListSkeleton } from '../components/ListSkeleton';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
+import { Text } from '../components/Text';
 import { VirtualList } from '../components/VirtualList';
 import { ConnectionBanners } from '../connection/ConnectionBanners';
 import { useSortedProfiles } from '../contacts/useSortedProfiles';
 import type { RootScreenProps } from '../navigation/routes';
 import { useBlockActions } from '../safety/useBlockActions';
+import { spacing } from '../theme';
 import { PERSON_AVATAR_SIZE, PersonRow } from '../users/PersonRow';
 import { useBlockedUsers } from '../users/useBlocks';
 
@@ -37,6 +40,11 @@ export function BlockedUsersScreen({ navigation }: RootScreenProps<'BlockedUsers
       <VirtualList
         data={sortedProfiles}
         keyExtractor={({ id }) => id}
+        ListHeaderComponent={
+          <Text variant="secondary" color="textMuted" style={styles.hint}>
+            {t('safety.blockedUsers.hint')}
+          </Text>
+        }
         renderItem={({ item: { id } }) => (
           <PersonRow
             userId={id}
@@ -63,3 +71,5 @@ export function BlockedUsersScreen({ navigation }: RootScreenProps<'BlockedUsers
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ hint: { margin: spacing.lg, marginBottom: spacing.sm } });

@@ -60,8 +60,8 @@ export function LinkDesktopScreen({ navigation, route }: RootScreenProps<'LinkDe
           <Card>
             <IdentitySummary
               avatar={<IconCircle icon={Monitor} size={SUMMARY_AVATAR_SIZE} />}
-              name={deviceName}
-              status={t('devices.link.title')}
+              name={t('devices.link.title')}
+              status={deviceName}
               caption={t('devices.link.message')}
             />
           </Card>

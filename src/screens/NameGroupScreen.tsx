@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../components/Card';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
-import { SectionLabel } from '../components/SectionLabel';
+import { Section } from '../components/Section';
 import { GroupNameForm } from '../groups/GroupNameForm';
 import type { RootScreenProps } from '../navigation/routes';
 import { useCreateRoom } from '../rooms/useRoomMutations';
@@ -26,13 +26,14 @@ export function NameGroupScreen({ navigation, route }: RootScreenProps<'NameGrou
         onSubmit={name => createRoom.mutateAsync({ type: 'group', name, memberIds })}
         onSaved={room => openRoom(room.id)}
       >
-        <SectionLabel>{t('groups.memberCount', { count: memberIds.length + 1 })}</SectionLabel>
-        <Card divided>
-          <PersonRow userId={currentUser.id} subtitle={t('chat.you')} value={t('groups.admin')} />
-          {memberIds.map(userId => (
-            <PersonRow key={userId} userId={userId} />
-          ))}
-        </Card>
+        <Section title={t('groups.memberCount', { count: memberIds.length + 1 })}>
+          <Card divided>
+            <PersonRow userId={currentUser.id} subtitle={t('chat.you')} value={t('groups.admin')} />
+            {memberIds.map(userId => (
+              <PersonRow key={userId} userId={userId} />
+            ))}
+          </Card>
+        </Section>
       </GroupNameForm>
     </Screen>
   );

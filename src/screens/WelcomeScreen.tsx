@@ -11,6 +11,8 @@ import { Icon } from '../components/Icon';
 import { Screen } from '../components/Screen';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { Text } from '../components/Text';
+import { useIsShortScreen } from '../components/useIsShortScreen';
+import { useScrollOverflow } from '../components/useScrollOverflow';
 import { languageOptions } from '../i18n/language';
 import type { RootScreenProps } from '../navigation/routes';
 import { useWasSessionRevoked } from '../state/useSession';
@@ -21,9 +23,11 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   const { t } = useTranslation();
   const { language, setLanguage } = usePreferences();
   const wasSessionRevoked = useWasSessionRevoked();
+  const { isOverflowing, scrollProps } = useScrollOverflow();
+  const isShortScreen = useIsShortScreen();
   return (
     <Screen>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView {...scrollProps} contentContainerStyle={styles.content}>
         <SegmentedControl
           label={t('settings.language')}
           options={languageOptions}
@@ -32,25 +36,31 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
           style={styles.languageSwitch}
         />
         <View style={styles.introduction}>
-          <View style={styles.logo}>
-            <Icon icon={HardHat} color="onAccent" size={42} />
+          <View style={isShortScreen ? styles.shortBrand : styles.brand}>
+            <View style={[styles.logo, isShortScreen && styles.shortLogo]}>
+              <Icon icon={HardHat} color="onAccent" size={isShortScreen ? 28 : 42} />
+            </View>
+            <Text role="heading" variant="display">
+              {t('common.appName')}
+            </Text>
           </View>
-          <Text role="heading" variant="display">
-            {t('common.appName')}
-          </Text>
-          <Text variant="lead" color="textMuted" style={styles.tagline}>
+          <Text variant={isShortScreen ? 'body' : 'lead'} color="textMuted" style={styles.tagline}>
             {t('auth.welcome.tagline')}
           </Text>
           <WelcomeHighlights />
         </View>
       </ScrollView>
-      <View style={styles.actions}>
+      <View style={[styles.actions, isOverflowing && styles.dividedActions]}>
         {wasSessionRevoked && (
           <Banner inset icon={LogOut} message={t('auth.welcome.sessionRevoked')} />
         )}
-        <Button label={t('auth.createAccount')} onPress={() => navigation.navigate('SignUp')} />
         <Button
-          variant="secondary"
+          variant={wasSessionRevoked ? 'secondary' : 'primary'}
+          label={t('auth.createAccount')}
+          onPress={() => navigation.navigate('SignUp')}
+        />
+        <Button
+          variant={wasSessionRevoked ? 'primary' : 'secondary'}
           label={t('auth.signIn')}
           onPress={() => navigation.navigate('SignIn')}
         />
@@ -62,20 +72,24 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
 const useStyles = createThemedStyles(({ colors }) => ({
   content: { flexGrow: 1, paddingHorizontal: spacing.xl, paddingVertical: spacing.md },
   languageSwitch: { alignSelf: 'flex-end' },
-  introduction: { flexGrow: 1, justifyContent: 'center', paddingBottom: spacing.xl },
+  introduction: { flexGrow: 1, justifyContent: 'center' },
+  brand: { alignItems: 'flex-start', gap: spacing.lg },
+  shortBrand: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   logo: {
-    alignSelf: 'flex-start',
-    marginBottom: spacing.lg,
     padding: spacing.lg,
     borderRadius: radii.sheet,
     borderBottomLeftRadius: spacing.xs,
     backgroundColor: colors.accent,
   },
-  tagline: { marginBottom: spacing.xl },
+  shortLogo: { padding: spacing.sm, borderRadius: radii.card },
+  tagline: { marginBottom: spacing.lg },
   actions: {
     gap: spacing.md,
     paddingHorizontal: spacing.xl,
     paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.background,
   },
+  dividedActions: { borderTopColor: colors.border },
 }));

@@ -28,7 +28,7 @@ test('the selection survives a search', async () => {
   fireEvent.changeText(screen.getByLabelText('Search contacts'), 'pim');
   await selectContact('Pim');
 
-  expect(screen.getByText('2 of 199 selected')).toBeVisible();
+  expect(screen.getByText('2 selected · up to 199')).toBeVisible();
 });
 
 test('a group needs a name', async () => {

@@ -10,7 +10,7 @@ import { useNativeModules } from '../native/NativeModulesContext';
 import { useCurrentUser, usePickedStatus } from '../state/useSession';
 import { createThemedStyles, opacities, radii, sizes, spacing, useTheme } from '../theme';
 
-/** Pairs wrap together, which gives one row where the labels fit and a 2 by 2 grid elsewhere. */
+/** The rows of a 2 by 2 grid. */
 const STATUS_PAIRS: [UserStatus, UserStatus][] = [
   ['available', 'busy'],
   ['meeting', 'on_call'],
@@ -48,7 +48,7 @@ export function StatusPicker() {
         ]}
       >
         <View style={[styles.dot, { backgroundColor: colors[statusColors[status]] }]} />
-        <Text variant="secondary" weight="medium">
+        <Text variant="secondary" weight="medium" style={styles.label}>
           {t(`status.options.${status}`)}
         </Text>
       </Pressable>
@@ -63,7 +63,7 @@ export function StatusPicker() {
         </View>
       ))}
       {isOverridden && (
-        <Text variant="secondary" color="textMuted" style={styles.hint}>
+        <Text variant="secondary" color="textMuted">
           {t('calls.hints.status')}
         </Text>
       )}
@@ -71,30 +71,28 @@ export function StatusPicker() {
   );
 }
 
-const GAP = 6;
-
 const useStyles = createThemedStyles(({ colors }) => ({
-  picker: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
-  pair: { flexGrow: 1, flexDirection: 'row', gap: GAP },
+  picker: { gap: spacing.sm },
+  pair: { flexDirection: 'row', gap: spacing.sm },
   option: {
-    flexGrow: 1,
+    flex: 1,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: GAP,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.pill,
   },
   selected: {
-    paddingHorizontal: GAP - 1,
+    paddingHorizontal: spacing.xs - 1,
     borderWidth: 2,
     borderColor: colors.accent,
     backgroundColor: colors.accentSoft,
   },
-  hint: { width: '100%' },
+  label: { flexShrink: 1 },
   pressed: { opacity: opacities.pressed },
   dot: { width: spacing.sm, height: spacing.sm, borderRadius: radii.pill },
 }));

@@ -2,6 +2,7 @@ import { toneColors } from '../components/tones';
 import { avatarColors, colorsByScheme } from './colors';
 
 const MIN_CONTRAST_RATIO = 4.5;
+const MIN_OUTLINE_CONTRAST_RATIO = 3;
 
 function getLuminance(color: string) {
   return [0.2126, 0.7152, 0.0722].reduce((sum, weight, index) => {
@@ -30,6 +31,12 @@ describe.each(['light', 'dark'] as const)('the %s theme', scheme => {
   ] as const)('keeps $foreground readable on $background', ({ foreground, background }) => {
     expect(getContrastRatio(colors[foreground], colors[background])).toBeGreaterThanOrEqual(
       MIN_CONTRAST_RATIO
+    );
+  });
+
+  test.each(['background', 'surface'] as const)('keeps an input visible on %s', background => {
+    expect(getContrastRatio(colors.inputBorder, colors[background])).toBeGreaterThanOrEqual(
+      MIN_OUTLINE_CONTRAST_RATIO
     );
   });
 

@@ -2,7 +2,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 
 export const radii = { photo: 10, control: 12, card: 14, sheet: 22, pill: 999 } as const;
 
-export const sizes = { touchTarget: 48, control: 52, icon: 22, smallIcon: 16 } as const;
+export const sizes = { touchTarget: 48, control: 52, header: 60, icon: 22, smallIcon: 16 } as const;
 
 export const durationsMs = { fast: 120, normal: 220 } as const;
 

@@ -21,7 +21,11 @@ export function IdentitySummary({ avatar, name, status, caption }: IdentitySumma
       <Text role="heading" variant="heading" align="center" style={styles.name}>
         {name}
       </Text>
-      {status ? <Text weight="medium">{status}</Text> : null}
+      {status ? (
+        <Text weight="medium" align="center">
+          {status}
+        </Text>
+      ) : null}
       {caption ? (
         <Text variant="secondary" color="textMuted" align="center">
           {caption}

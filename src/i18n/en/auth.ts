@@ -34,7 +34,7 @@ export const auth = {
     verified: 'I’ve verified',
     notVerified: 'Your email isn’t verified yet. Open the link and tap the button on that page.',
     resend: 'Resend email',
-    resent: 'We sent a new link to {{email}}',
+    resent: 'We sent a new link',
     skip: 'Continue to phone number',
     changeEmail: 'Wrong email? Start again',
     changeEmailTitle: 'Start again?',

@@ -9,6 +9,7 @@ export const calls = {
     startGroupCall: 'Start a group call',
     callBack: 'Call back',
     callAgain: 'Call again',
+    message: 'Message',
     join: 'Join',
     return: 'Return',
     returnToCall: 'Return to call',
@@ -64,7 +65,7 @@ export const calls = {
       message: 'Calls need a connection. You can still write a message, and it will send later.',
     },
     microphone_denied: {
-      title: 'Microphone is off',
+      title: 'Microphone access is off',
       message: 'Allow Nangan to use the microphone, so that others can hear you.',
     },
     microphone_unavailable: {

@@ -7,6 +7,7 @@ export const contacts = {
   noResultsMessage: 'Check the spelling, or add them by phone number.',
   lookUp: {
     message: 'Enter the phone number your workmate uses on Nangan.',
+    otherWays: 'Or use a QR code',
     submit: 'Find',
   },
   profile: {

@@ -13,7 +13,7 @@ export const groups = {
     rename: 'Rename group',
   },
   picker: {
-    selectedCount: '{{count}} of {{limit}} selected',
+    selectedCount: '{{count}} selected · up to {{limit}}',
     deselect: 'Deselect {{name}}',
     alreadyMember: 'Already in the group',
     full: 'The group is full. It holds {{limit}} members.',

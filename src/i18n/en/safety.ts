@@ -21,6 +21,7 @@ export const safety = {
   },
   blockedUsers: {
     title: 'Blocked users',
+    hint: 'They can’t message or call you directly, and they aren’t told.',
     emptyTitle: 'You haven’t blocked anyone',
     emptyMessage: 'To block someone, open their profile or press and hold their message.',
   },

@@ -12,6 +12,7 @@ export const calls: Translation<typeof english> = {
     startGroupCall: 'เริ่มโทรกลุ่ม',
     callBack: 'โทรกลับ',
     callAgain: 'โทรอีกครั้ง',
+    message: 'ส่งข้อความ',
     join: 'เข้าร่วม',
     return: 'กลับเข้าสาย',
     returnToCall: 'กลับไปหน้าการโทร',
@@ -67,7 +68,7 @@ export const calls: Translation<typeof english> = {
       message: 'การโทรต้องใช้อินเทอร์เน็ต พิมพ์ข้อความไว้ก่อนได้ แอปจะส่งให้เมื่อมีสัญญาณ',
     },
     microphone_denied: {
-      title: 'ไมโครโฟนปิดอยู่',
+      title: 'ยังไม่ได้อนุญาตให้ใช้ไมค์',
       message: 'อนุญาตให้ Nangan ใช้ไมโครโฟน เพื่อให้อีกฝ่ายได้ยินเสียงคุณ',
     },
     microphone_unavailable: {
@@ -89,7 +90,7 @@ export const calls: Translation<typeof english> = {
     busy: 'ติดสายอื่นอยู่',
     missedWhileBusy: 'ขณะที่คุณติดสายอื่น',
     active: 'กำลังคุย',
-    groupEnded: 'โทรกลุ่มจบแล้ว',
+    groupEnded: 'จบการโทรกลุ่มแล้ว',
     attendeeCount: 'เข้าร่วม {{total}} คน',
   },
   notice: {

@@ -5,11 +5,12 @@ export const contacts: Translation<typeof english> = {
   search: 'ค้นหารายชื่อ',
   add: 'เพิ่มรายชื่อ',
   emptyTitle: 'ยังไม่มีรายชื่อ',
-  emptyMessage: 'เพิ่มเพื่อนร่วมงานด้วยเบอร์โทร หรือสแกนคิวอาร์โค้ดของเขา',
+  emptyMessage: 'เพิ่มเพื่อนร่วมงานด้วยเบอร์โทร\nหรือสแกนคิวอาร์โค้ดของเขา',
   noResultsTitle: 'ไม่พบรายชื่อ',
   noResultsMessage: 'ลองตรวจตัวสะกด หรือเพิ่มด้วยเบอร์โทร',
   lookUp: {
     message: 'กรอกเบอร์โทรที่เพื่อนร่วมงานใช้กับ Nangan',
+    otherWays: 'หรือใช้คิวอาร์โค้ด',
     submit: 'ค้นหา',
   },
   profile: {

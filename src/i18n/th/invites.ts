@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const invites: Translation<typeof english> = {
   scanner: {
     title: 'สแกนคิวอาร์โค้ด',
-    instructions: 'ส่องกล้องไปที่โค้ดของเพื่อนร่วมงาน หรือโค้ดเชิญเข้ากลุ่ม',
+    instructions: 'ส่องกล้องไปที่โค้ดของเพื่อนร่วมงาน\nหรือโค้ดเชิญเข้ากลุ่ม',
     unknownCode: 'นี่ไม่ใช่โค้ดของ Nangan ลองสแกนโค้ดอื่น',
     unknownLink: 'ลิงก์นี้ไม่ครบ กรุณาขอลิงก์อีกครั้ง',
     torchOn: 'เปิดไฟฉาย',

@@ -24,6 +24,7 @@ export const safety: Translation<typeof english> = {
   },
   blockedUsers: {
     title: 'ผู้ใช้ที่บล็อก',
+    hint: 'คนเหล่านี้ส่งแชทส่วนตัวหรือโทรหาคุณไม่ได้ และจะไม่รู้ว่าถูกบล็อก',
     emptyTitle: 'คุณยังไม่ได้บล็อกใคร',
     emptyMessage: 'บล็อกได้จากโปรไฟล์ของคนนั้น หรือกดค้างที่ข้อความของเขา',
   },
