@@ -27,6 +27,7 @@ export const loadKeys = {
   messageSearch: ['messageSearch'],
   allReadMarkers: ['readMarkers'],
   readMarkers: (roomId: string) => ['readMarkers', roomId],
+  records: (roomId: string) => ['records', roomId],
 };
 
 export function createQueryClient(): QueryClient {
@@ -145,6 +146,11 @@ export function createCache(queryClient: QueryClient) {
     /** Marks the loads under `dataKey` as stale, and repeats those that `refetchType` selects. */
     invalidateLoads(dataKey: QueryKey, refetchType: 'active' | 'none' = 'active') {
       void queryClient.invalidateQueries({ queryKey: queryKeys.load(dataKey), refetchType });
+    },
+
+    /** Removes the values under `dataKey` that no mounted screen uses. */
+    removeInactiveLoads(dataKey: QueryKey) {
+      queryClient.removeQueries({ queryKey: queryKeys.load(dataKey), type: 'inactive' });
     },
 
     /** Repeats each request under `queryKeys.load` that a mounted screen still uses. */

@@ -33,21 +33,17 @@ export function AttachmentsField({
 }: AttachmentsFieldProps) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { files, maxCount, refusalMessage, addFiles, removeFile, markCapturing } = draftFiles;
+  const { files, maxCount, refusalMessage, addFiles, removeFile, setCapturing } = draftFiles;
   const { pickMedia, permissionDialog } = useMediaPicker({
     maxCount: maxCount - files.length,
     allowsVideos: false,
     onPicked: pickedFiles => void addFiles(pickedFiles),
+    onCapturingChange: setCapturing,
   });
   const photos = files.filter(isVisual);
 
-  function capturePhoto() {
-    markCapturing();
-    pickMedia('photoCamera');
-  }
-
   const sources = [
-    { icon: Camera, label: t('media.sources.camera'), onPress: capturePhoto },
+    { icon: Camera, label: t('media.sources.camera'), onPress: () => pickMedia('photoCamera') },
     { icon: ImageIcon, label: t('media.sources.gallery'), onPress: () => pickMedia('gallery') },
     ...(allowsFiles
       ? [{ icon: Paperclip, label: t('media.sources.file'), onPress: () => pickMedia('files') }]

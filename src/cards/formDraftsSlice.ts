@@ -6,8 +6,10 @@ import type { StagedFile } from '../transfers/stagedFile';
 export interface FormDraft {
   values?: object;
   files?: StagedFile[];
-  /** Whether the camera was opened last, during which Android can end the process. */
+  /** Whether the camera is open, during which Android can end the process. */
   isCapturing?: boolean;
+  /** The checklist item for which the camera is open. */
+  capturedItemId?: string;
 }
 
 /** The unsent content of each form, by a key that names the form and its room or message. */

@@ -55,7 +55,6 @@ export function useDraftFiles(key: string, maxCount: number, initialFiles: Stage
   }
 
   async function addFiles(pickedFiles: PickedFile[]) {
-    updateDraft({ isCapturing: false });
     setRefusalMessage(undefined);
     setPendingCount(count => count + 1);
     try {
@@ -87,6 +86,7 @@ export function useDraftFiles(key: string, maxCount: number, initialFiles: Stage
   const restoreFiles = useStableCallback(() => {
     const draft = store.getState().formDrafts[key];
     if (draft?.isCapturing) {
+      updateDraft({ isCapturing: false });
       mediaPicker.recoverCapture().then(addFiles, showError);
     } else if (!draft?.files && initialFiles.length > 0) {
       convertToPickedFiles(initialFiles).then(addFiles, showError);
@@ -101,7 +101,7 @@ export function useDraftFiles(key: string, maxCount: number, initialFiles: Stage
     isAdding: pendingCount > 0,
     addFiles,
     removeFile,
-    markCapturing: () => updateDraft({ isCapturing: true }),
+    setCapturing: (isCapturing: boolean) => updateDraft({ isCapturing }),
     getPickedFiles: () => convertToPickedFiles(getFiles()),
   };
 }

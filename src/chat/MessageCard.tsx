@@ -45,6 +45,7 @@ export function MessageCard({ message, status, onLongPress }: MessageCardProps) 
             handover={handover}
             attachments={attachments}
             badge={badge}
+            onLongPress={onLongPress}
           />
         )}
         {approval && (
@@ -55,7 +56,11 @@ export function MessageCard({ message, status, onLongPress }: MessageCardProps) 
             <Text variant="lead" weight="semiBold">
               {approval.subject}
             </Text>
-            <CardText text={approval.description} />
+            <CardText
+              text={approval.description}
+              links={approval.descriptionLinks}
+              onLongPress={onLongPress}
+            />
             {attachments}
             <ApprovalLog approval={approval} />
             {!isUnsent && <ApprovalActions target={target} approval={approval} />}

@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 import { Text } from '../components/Text';
 import { LinkText } from '../links/LinkText';
 import { MentionText } from '../mentions/MentionText';
-import { splitText, type RangedText, type TextSegment } from './textSegments';
+import { useMessageHandlers } from '../messages/MessageHandlers';
+import { splitText, type RangedText, type TextSegment } from '../messages/textSegments';
 
 interface MessageTextProps {
   content: RangedText;
@@ -11,8 +12,20 @@ interface MessageTextProps {
 }
 
 export function MessageText({ content, onLongPress }: MessageTextProps) {
+  const handlers = useMessageHandlers();
+
   function renderSegment({ start, text, mention, link }: TextSegment) {
-    if (link) return <LinkText key={start} link={link} text={text} onLongPress={onLongPress} />;
+    if (link) {
+      return (
+        <LinkText
+          key={start}
+          link={link}
+          text={text}
+          onOpen={handlers?.openLink}
+          onLongPress={onLongPress}
+        />
+      );
+    }
     if (!mention) return text;
     return (
       <MentionText key={start} userId={mention.userId} typedText={text} onLongPress={onLongPress} />

@@ -7,7 +7,7 @@ import { getAttachmentSummary } from '../media/attachmentSummary';
 import { getMentionLabel } from '../mentions/mentionLabel';
 import { listAttachments, type TimelineMessage } from '../messages/timelineRows';
 import type { UserNames } from '../users/useUserNames';
-import { splitText, type RangedText } from './textSegments';
+import { splitText, type RangedText } from '../messages/textSegments';
 
 /** More than fits on two lines, and little enough to lay out quickly. */
 const MAX_PREVIEW_LENGTH = 200;

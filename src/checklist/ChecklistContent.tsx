@@ -18,13 +18,20 @@ import { RefusedTickNotice } from './RefusedTickNotice';
 
 interface ChecklistContentProps {
   roomId: string;
+  runId: string;
   items: ChecklistRow[];
   refusedTicks: QueuedTick[];
   canEdit: boolean;
 }
 
 /** A checklist that has at least one item. */
-export function ChecklistContent({ roomId, items, refusedTicks, canEdit }: ChecklistContentProps) {
+export function ChecklistContent({
+  roomId,
+  runId,
+  items,
+  refusedTicks,
+  canEdit,
+}: ChecklistContentProps) {
   const { t } = useTranslation();
   const { haptics } = useNativeModules();
   const userId = useCurrentUser().id;
@@ -88,6 +95,7 @@ export function ChecklistContent({ roomId, items, refusedTicks, canEdit }: Check
       />
       <ChecklistItemSheet
         roomId={roomId}
+        runId={runId}
         items={items}
         itemId={selectedItem?.id}
         canEdit={canEdit}

@@ -10,15 +10,15 @@ import { StyleSheet } from 'react-native';
 import { Sheet, SheetAction } from '../components/Sheet';
 import { Text } from '../components/Text';
 import { useConfirmDialog } from '../components/useConfirmDialog';
-import { useErrorToast } from '../components/useErrorToast';
 import { PhotoSourceActions } from '../media/PhotoSourceActions';
-import { useMediaPicker } from '../media/useMediaPicker';
 import { useCurrentUser } from '../state/useSession';
 import { spacing } from '../theme';
 import { useDeleteChecklistItem, useTickItem, type ChecklistRow } from '../work/useChecklist';
+import { useItemPhotoPicker } from './useItemPhotoPicker';
 
 interface ChecklistItemSheetProps {
   roomId: string;
+  runId: string;
   items: ChecklistRow[];
   /** `undefined` while the sheet is closed. */
   itemId: string | undefined;
@@ -30,6 +30,7 @@ interface ChecklistItemSheetProps {
 /** An item's photo actions, and an admin's edits. Its moves are the alternative to dragging. */
 export function ChecklistItemSheet({
   roomId,
+  runId,
   items,
   itemId,
   canEdit,
@@ -39,17 +40,10 @@ export function ChecklistItemSheet({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const currentUserId = useCurrentUser().id;
-  const showError = useErrorToast();
   const tickItem = useTickItem(roomId);
   const deleteItem = useDeleteChecklistItem(roomId);
   const { requestConfirmation, confirmationDialog } = useConfirmDialog();
-  const { pickMedia, permissionDialog } = useMediaPicker({
-    maxCount: 1,
-    allowsVideos: false,
-    onPicked: ([photo]) => {
-      if (itemId) tickItem.mutateAsync({ itemId, done: true, photo }).catch(showError);
-    },
-  });
+  const { pickMedia, permissionDialog } = useItemPhotoPicker(roomId, runId, itemId);
   const index = items.findIndex(({ id }) => id === itemId);
   const item = items[index];
   const canChangePhoto = !item?.photo || item.doneBy === currentUserId;

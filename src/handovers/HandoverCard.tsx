@@ -23,6 +23,7 @@ interface HandoverCardProps {
   attachments: ReactNode;
   /** Replaces the badge of the handover's state. */
   badge?: ReactNode;
+  onLongPress?: () => void;
 }
 
 /** A handover in a room. It shows its latest step, and the earlier ones on request. */
@@ -31,18 +32,19 @@ export function HandoverCard({
   handover: serverHandover,
   attachments,
   badge,
+  onLongPress,
 }: HandoverCardProps) {
   const { t } = useTranslation();
   const { handover, queuedSteps, refusedSteps } = useHandover(target.messageId, serverHandover);
   const [showsHistory, setShowsHistory] = useState(false);
-  const { title, details, steps } = handover;
+  const { title, details, detailsLinks, steps } = handover;
   return (
     <>
       <CardHeader type="handover">{badge ?? <HandoverBadge handover={handover} />}</CardHeader>
       <Text variant="lead" weight="semiBold">
         {title}
       </Text>
-      <CardText text={details} />
+      <CardText text={details} links={detailsLinks} onLongPress={onLongPress} />
       {attachments}
       <HandoverFacts handover={handover} />
       {steps.length > 1 && (

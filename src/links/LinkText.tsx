@@ -2,22 +2,25 @@ import { StyleSheet } from 'react-native';
 
 import type { Link } from '../api/types';
 import { Text } from '../components/Text';
-import { useMessageHandlers } from '../messages/MessageHandlers';
+import type { TextVariant } from '../theme';
 
 interface LinkTextProps {
   link: Link;
   text: string;
+  /** That of the enclosing `Text`. */
+  variant?: TextVariant;
+  onOpen?: (link: Link) => void;
   onLongPress?: () => void;
 }
 
 /** A link inside a `Text`. */
-export function LinkText({ link, text, onLongPress }: LinkTextProps) {
-  const handlers = useMessageHandlers();
+export function LinkText({ link, text, variant, onOpen, onLongPress }: LinkTextProps) {
   return (
     <Text
       role="link"
+      variant={variant}
       color={link.verdict === 'suspicious' ? 'danger' : 'accent'}
-      onPress={() => handlers?.openLink(link)}
+      onPress={() => onOpen?.(link)}
       onLongPress={onLongPress}
       style={styles.link}
     >

@@ -62,12 +62,18 @@ export function createRoomSync(options: RoomSyncOptions) {
     ).find(({ id }) => id === messageId);
   }
 
+  /** Searches and records are not updated from the log, and can hold a removed message's text. */
+  function discardFetchedCopies() {
+    cache.invalidateLoads(loadKeys.messageSearch);
+    cache.removeInactiveLoads(loadKeys.records(roomId));
+  }
+
   function reportDeletions(changes: RoomChange[]) {
     for (const { type, entityId } of changes) {
       if (type === 'message:delete' && !deletedMessageIds.has(entityId)) {
         deletedMessageIds.add(entityId);
         onMessageDeleted(entityId, findMessage(entityId));
-        cache.invalidateLoads(loadKeys.messageSearch);
+        discardFetchedCopies();
       }
     }
   }
@@ -134,7 +140,7 @@ export function createRoomSync(options: RoomSyncOptions) {
     hideMessage(messageId: string) {
       if (!hiddenMessageIds.has(messageId)) {
         hiddenMessageIds.add(messageId);
-        cache.invalidateLoads(loadKeys.messageSearch);
+        discardFetchedCopies();
       }
       removeHiddenMessages();
     },

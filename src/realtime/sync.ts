@@ -61,6 +61,7 @@ export function createSync(options: SyncOptions) {
         .filter(({ game }) => game.roomId === roomId)
         .forEach(({ game }) => cache.removeGame(game.id));
       cache.invalidateLoads(loadKeys.messageSearch);
+      cache.removeInactiveLoads(loadKeys.records(roomId));
       roomSyncs.delete(roomId);
       onRoomRemoved(roomId);
     }

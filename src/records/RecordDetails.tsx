@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { WorkRecord } from '../api/types';
 import { ApprovalLog } from '../approvals/ApprovalLog';
@@ -11,7 +11,7 @@ import { HandoverFacts } from '../handovers/HandoverFacts';
 import { HandoverHistory } from '../handovers/HandoverHistory';
 import { ConfirmationList } from '../important/ConfirmationList';
 import { useRoomNavigation } from '../rooms/useRoomNavigation';
-import { spacing } from '../theme';
+import { createThemedStyles, spacing } from '../theme';
 import { ChecklistRunLog } from './ChecklistRunLog';
 
 export function RecordDetails({
@@ -19,13 +19,15 @@ export function RecordDetails({
 }: {
   record: WorkRecord;
 }) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { openRoom } = useRoomNavigation();
   const handover = type === 'handover' ? message?.handover : undefined;
   if (checklistRun) return <ChecklistRunLog items={checklistRun.items} />;
   return (
     <>
-      <CardText text={handover?.details ?? approval?.description ?? ''} />
+      {handover && <CardText text={handover.details} links={handover.detailsLinks} />}
+      {approval && <CardText text={approval.description} links={approval.descriptionLinks} />}
       <CardAttachments
         items={message?.attachments}
         source={message && { userId: message.senderId, messageId: message.id }}
@@ -34,8 +36,10 @@ export function RecordDetails({
       {handover && <HandoverHistory steps={handover.steps} />}
       {approval && <ApprovalLog approval={approval} />}
       {type === 'important' && message && (
-        <View style={styles.fullWidth}>
-          <ConfirmationList roomId={message.roomId} messageId={message.id} />
+        <View style={styles.confirmations}>
+          <View style={styles.fullWidth}>
+            <ConfirmationList roomId={message.roomId} messageId={message.id} />
+          </View>
         </View>
       )}
       {message ? (
@@ -53,6 +57,8 @@ export function RecordDetails({
   );
 }
 
-const styles = StyleSheet.create({
-  fullWidth: { marginHorizontal: -spacing.lg, marginTop: -spacing.md },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  confirmations: { borderTopWidth: 1, borderTopColor: colors.border },
+  // Cancels the horizontal padding of the list's rows.
+  fullWidth: { marginHorizontal: -spacing.lg },
+}));

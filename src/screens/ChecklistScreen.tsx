@@ -60,6 +60,7 @@ export function ChecklistScreen({ navigation, route }: RootScreenProps<'Checklis
       {checklist && checklist.items.length > 0 && (
         <ChecklistContent
           roomId={roomId}
+          runId={checklist.runId}
           items={checklist.items}
           refusedTicks={refusedTicks}
           canEdit={canEdit}

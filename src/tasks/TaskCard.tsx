@@ -32,7 +32,7 @@ export function TaskCard({ task }: { task: TaskItem }) {
       {group === 'waiting' ? (
         <ApprovalLog approval={approval} />
       ) : (
-        <CardText text={approval.description} />
+        <CardText text={approval.description} links={approval.descriptionLinks} />
       )}
       {group === 'for_me' && attachmentCount > 0 && (
         <Text variant="secondary" color="textMuted">

@@ -5,7 +5,7 @@ import { usePreferences } from '../account/usePreferences';
 import type { ApiError } from '../api/errors';
 import type { RecordFilter } from '../api/records';
 import type { Schemas, WorkRecord } from '../api/types';
-import { queryKeys } from '../cache/cache';
+import { loadKeys, queryKeys } from '../cache/cache';
 import { useOverview, type CachedQuery } from '../cache/useCachedQuery';
 import { useQueryState, useRefetchWhenOutdated } from '../cache/useFetchedQuery';
 import { useNextPage, type NextPage } from '../cache/useNextPage';
@@ -24,14 +24,17 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** `roomSeq` is the position in the room's log that the page is known to include. */
 type Page = Schemas['RecordPage'] & { roomSeq: number };
 
-/** Returns the room's work records, newest first, and fetches them again when the room changes. */
+/**
+ * Returns the room's work records, newest first, and fetches them again when the room changes.
+ * They stay in memory for use offline, until a message of the room is deleted.
+ */
 export function useRecords(
   roomId: string,
   { type, state }: RecordFilter
 ): CachedQuery<WorkRecord[]> & NextPage {
   const { session, cache } = useServices();
   const query = useInfiniteQuery<Page, ApiError, InfiniteData<Page>, QueryKey, number | undefined>({
-    queryKey: queryKeys.load(['records', roomId, type, state]),
+    queryKey: queryKeys.load([...loadKeys.records(roomId), type, state]),
     async queryFn({ pageParam: cursor }) {
       const roomSeq = cache.getRoom(roomId)?.seq ?? 0;
       const page = await session.getEngine().api.records.list(roomId, { type, state, cursor });
@@ -40,7 +43,7 @@ export function useRecords(
     },
     initialPageParam: undefined,
     getNextPageParam: page => page.nextCursor,
-    gcTime: 0,
+    gcTime: Infinity,
     structuralSharing: true,
   });
   const nextPage = useNextPage(query);

@@ -23,6 +23,7 @@ export const checklist = {
     queued: 'Waiting to send',
     photoTicks: 'Adding a photo also ticks the item.',
     photoLocked: 'Only the person who ticked this item can change its photo.',
+    photoRecovered: 'The photo you took was added to its item',
     moveUp: 'Move up',
     moveDown: 'Move down',
     moved: 'Moved to {{position}} of {{total}}',
@@ -42,7 +43,7 @@ export const checklist = {
     action: 'Reset checklist',
     title: 'Start a new round?',
     message: 'Every item is unticked for everyone. This round is kept in Records.',
-    confirm: 'Reset',
+    confirm: 'Start new round',
   },
   refusedTick: { title: 'Not saved: {{text}}', dismiss: 'Dismiss' },
 };

@@ -9,7 +9,7 @@ export const checklist: Translation<typeof english> = {
   dragHint: 'กดค้างที่จุดเพื่อย้าย หรือแตะเพื่อดูตัวเลือก',
   empty: {
     title: 'ยังไม่มีรายการ',
-    adminMessage: 'เพิ่มสิ่งที่ต้องตรวจ แล้วทุกคนในแชทจะช่วยกันติ๊กได้',
+    adminMessage: 'เพิ่มสิ่งที่ต้องตรวจ ให้ทุกคนช่วยกันติ๊ก',
     memberMessage: 'รายการจะแสดงที่นี่เมื่อแอดมินเพิ่ม',
   },
   item: {
@@ -25,12 +25,13 @@ export const checklist: Translation<typeof english> = {
     queued: 'รอส่ง',
     photoTicks: 'เมื่อแนบรูป รายการนี้จะถูกติ๊กด้วย',
     photoLocked: 'เปลี่ยนรูปได้เฉพาะคนที่ติ๊กรายการนี้',
+    photoRecovered: 'แนบรูปที่ถ่ายไว้ให้แล้ว',
     moveUp: 'เลื่อนขึ้น',
     moveDown: 'เลื่อนลง',
     moved: 'ย้ายไปลำดับที่ {{position}} จาก {{total}}',
   },
   untick: {
-    title: 'ยกเลิกการติ๊กไหม',
+    title: 'เอาติ๊กออกไหม',
     message: 'ชื่อผู้ติ๊ก เวลา และรูปของ “{{text}}” จะถูกลบ',
     confirm: 'เอาติ๊กออก',
   },
@@ -46,5 +47,5 @@ export const checklist: Translation<typeof english> = {
     message: 'ทุกรายการจะกลับเป็นยังไม่ติ๊ก ผลของรอบนี้จะเก็บไว้ในบันทึกงาน',
     confirm: 'เริ่มรอบใหม่',
   },
-  refusedTick: { title: 'ไม่ได้บันทึก: {{text}}', dismiss: 'รับทราบ' },
+  refusedTick: { title: 'ไม่ได้บันทึก: {{text}}', dismiss: 'ปิด' },
 };
