@@ -2,6 +2,8 @@ package account
 
 import (
 	"context"
+	"database/sql"
+	"errors"
 	"time"
 
 	"nangan.app/server/api"
@@ -28,15 +30,16 @@ func (service *Service) Authenticate(ctx context.Context, token string) (Caller,
 		DeviceID     string
 		LastActiveAt model.Timestamp
 	}
-	result := service.db.Reader(ctx).Raw(`
-		SELECT users.id, users.phone, users.display_name, devices.id AS device_id, devices.last_active_at
+	err := service.db.Reader(ctx).Raw(`
+		SELECT users.id, users.phone, users.display_name, devices.id, devices.last_active_at
 		FROM devices JOIN users ON users.id = devices.user_id
-		WHERE devices.token_hash = ?`, HashToken(token)).Scan(&session)
-	if result.Error != nil {
-		return Caller{}, result.Error
-	}
-	if result.RowsAffected == 0 {
+		WHERE devices.token_hash = ?`, HashToken(token)).
+		Row().Scan(&session.ID, &session.Phone, &session.DisplayName, &session.DeviceID, &session.LastActiveAt)
+	if errors.Is(err, sql.ErrNoRows) {
 		return Caller{}, newUnauthorizedError()
+	}
+	if err != nil {
+		return Caller{}, err
 	}
 	if service.clock.Since(session.LastActiveAt.Time()) >= activityResolution {
 		service.recordActivity(ctx, session.DeviceID)

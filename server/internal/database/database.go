@@ -48,6 +48,16 @@ type pool struct {
 	orm         *gorm.DB
 }
 
+// dialector skips the formatting of bound values, which GORM's Scan does even for a silent logger.
+type dialector struct {
+	sqlite.Dialector
+}
+
+// Explain implements gorm.Dialector.
+func (dialector) Explain(query string, _ ...any) string {
+	return query
+}
+
 // Open opens or creates the database at path and applies pending migrations.
 func Open(ctx context.Context, path string) (*DB, error) {
 	writer, err := openPool(path, writerOptions, 1)
@@ -111,7 +121,7 @@ func openPool(path, options string, connectionCount int) (pool, error) {
 	}
 	connections.SetMaxOpenConns(connectionCount)
 	connections.SetMaxIdleConns(connectionCount)
-	orm, err := gorm.Open(sqlite.New(sqlite.Config{Conn: connections}), &gorm.Config{
+	orm, err := gorm.Open(dialector{sqlite.Dialector{Conn: connections}}, &gorm.Config{
 		SkipDefaultTransaction: true,
 		// GORM's logger prints bound values, which include message text and token hashes.
 		Logger: logger.Discard,

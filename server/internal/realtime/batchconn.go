@@ -2,9 +2,9 @@ package realtime
 
 import (
 	"bufio"
+	"errors"
 	"net"
 	"sync"
-	"sync/atomic"
 )
 
 const batchBufferBytes = 16 << 10
@@ -12,44 +12,36 @@ const batchBufferBytes = 16 << 10
 // batchWriters is shared, so that an idle connection holds no buffer.
 var batchWriters = sync.Pool{New: func() any { return bufio.NewWriterSize(nil, batchBufferBytes) }}
 
-// batchConn joins the writes between beginBatch and endBatch into one system call. The library
-// writes each WebSocket frame separately.
+// batchConn can join several WebSocket frames into one system call.
 type batchConn struct {
 	net.Conn
-	// mutex is held during network writes. Only the library's writing goroutines take it.
-	mutex sync.Mutex
-	// isBatching is set without mutex, so that beginBatch never waits for the network.
-	isBatching atomic.Bool
-	writer     *bufio.Writer
-}
-
-func (c *batchConn) beginBatch() {
-	c.isBatching.Store(true)
+	// mutex guards writer, because the reader goroutine writes control frames.
+	mutex  sync.Mutex
+	writer *bufio.Writer
 }
 
 func (c *batchConn) Write(data []byte) (int, error) {
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
 	if c.writer == nil {
-		if !c.isBatching.Load() {
-			return c.Conn.Write(data)
-		}
-		c.writer = batchWriters.Get().(*bufio.Writer)
-		c.writer.Reset(c.Conn)
+		return c.Conn.Write(data)
 	}
 	return c.writer.Write(data)
 }
 
-func (c *batchConn) endBatch() error {
+// writeBatch buffers what write writes to c, and then flushes it. Calls must not overlap.
+func (c *batchConn) writeBatch(write func() error) error {
+	writer := batchWriters.Get().(*bufio.Writer)
+	defer batchWriters.Put(writer)
+	writer.Reset(c.Conn)
+	c.mutex.Lock()
+	c.writer = writer
+	c.mutex.Unlock()
+
+	err := write()
+
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
-	c.isBatching.Store(false)
-	if c.writer == nil {
-		return nil
-	}
-	err := c.writer.Flush()
-	c.writer.Reset(nil)
-	batchWriters.Put(c.writer)
 	c.writer = nil
-	return err
+	return errors.Join(err, writer.Flush())
 }

@@ -2,7 +2,6 @@ package realtime
 
 import (
 	"context"
-	"strings"
 	"sync"
 
 	"github.com/zishang520/socket.io/servers/socket/v3"
@@ -10,7 +9,8 @@ import (
 
 // connection is one Socket.IO client, from its CONNECT packet until its WebSocket closes.
 type connection struct {
-	client *socket.Socket
+	client    *socket.Socket
+	transport *queuedTransport
 	// ctx ends when the WebSocket closes.
 	ctx context.Context
 	// identity is guarded by the registry's mutex.
@@ -21,13 +21,13 @@ type connection struct {
 	mutex      sync.Mutex
 	isAccepted bool
 	// pendingPackets holds the packets emitted between registration and the CONNECT response.
-	pendingPackets []string
+	pendingPackets [][]byte
 }
 
 // newConnection wraps client. onClose runs after ctx ends, possibly more than once.
 func newConnection(client *socket.Socket, onClose func(*connection)) *connection {
 	ctx, cancel := context.WithCancel(context.Background())
-	c := &connection{client: client, ctx: ctx}
+	c := &connection{client: client, transport: client.Conn().Transport().(*queuedTransport), ctx: ctx}
 	handleClose := func(...any) {
 		cancel()
 		onClose(c)
@@ -54,7 +54,7 @@ func (c *connection) accept(sendResponse func()) bool {
 
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
-	c.write(c.pendingPackets)
+	c.transport.enqueue(c.pendingPackets...)
 	c.pendingPackets = nil
 	c.isAccepted = true
 	return c.client.Connected()
@@ -79,20 +79,14 @@ func (c *connection) waitForTasks() bool {
 	}
 }
 
-// send queues encoded Socket.IO packets without waiting for the network.
-func (c *connection) send(packets ...string) {
+// send queues the results of encodeEvent without waiting for the network.
+func (c *connection) send(packets ...[]byte) {
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
 	if c.isAccepted {
-		c.write(packets)
+		c.transport.enqueue(packets...)
 	} else {
 		c.pendingPackets = append(c.pendingPackets, packets...)
-	}
-}
-
-func (c *connection) write(packets []string) {
-	for _, packet := range packets {
-		c.client.Conn().Write(strings.NewReader(packet), nil, nil)
 	}
 }
 

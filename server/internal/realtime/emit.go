@@ -3,6 +3,7 @@ package realtime
 import (
 	"encoding/json"
 	"fmt"
+	"slices"
 	"strconv"
 )
 
@@ -27,7 +28,7 @@ type Emission struct {
 // EmitBatch is EmitToUsers for each of emissions, in order. It costs less, because the events of one
 // connection share a network write.
 func (h *Hub) EmitBatch(emissions []Emission) {
-	packetsByConnection := map[*connection][]string{}
+	packetsByConnection := map[*connection][][]byte{}
 	for _, emission := range emissions {
 		packet, err := encodeEvent("", emission.Event, emission.Payload)
 		if err != nil {
@@ -93,11 +94,12 @@ func (h *Hub) requestAcks(connections []*connection, event string, payload any, 
 
 // encodeEvent returns an EVENT packet for the main namespace. ackID may be empty. The library's
 // encoder is not used because it drops marshalling errors and sends an empty packet.
-func encodeEvent(ackID, event string, payload any) (string, error) {
-	const eventPacketType = "2"
+func encodeEvent(ackID, event string, payload any) ([]byte, error) {
+	// An Engine.IO MESSAGE that holds a Socket.IO EVENT.
+	const packetTypes = "42"
 	arguments, err := json.Marshal([]any{event, payload})
 	if err != nil {
-		return "", fmt.Errorf("encode payload of event %q: %w", event, err)
+		return nil, fmt.Errorf("encode payload of event %q: %w", event, err)
 	}
-	return eventPacketType + ackID + string(arguments), nil
+	return slices.Concat([]byte(packetTypes+ackID), arguments), nil
 }

@@ -10,7 +10,7 @@ import (
 
 	"github.com/gofiber/fiber/v2"
 	"github.com/jonboulle/clockwork"
-	"github.com/zishang520/socket.io/servers/engine/v3"
+	"github.com/zishang520/socket.io/servers/engine/v3/transports"
 	"github.com/zishang520/socket.io/servers/socket/v3"
 	"github.com/zishang520/socket.io/v3/pkg/types"
 )
@@ -77,16 +77,12 @@ func NewHub(options Options) *Hub {
 		routes:   map[string]eventRoute{},
 	}
 	server.Use(hub.handleHandshake)
-	// On fails only for a nil listener.
-	_ = server.Engine().On("connection", func(args ...any) {
-		manageBacklog(args[0].(engine.Socket), options.Logger)
-	})
 	return hub
 }
 
 func buildServerOptions(options Options) *socket.ServerOptions {
 	serverOptions := socket.DefaultServerOptions()
-	serverOptions.SetTransports(types.NewSet(engine.WebSocket))
+	serverOptions.SetTransports(types.NewSet[transports.TransportCtor](&transportBuilder{logger: options.Logger}))
 	serverOptions.SetMaxHttpBufferSize(maxPacketBytes)
 	serverOptions.SetPingInterval(options.PingInterval)
 	serverOptions.SetPingTimeout(options.PingTimeout)
