@@ -27,9 +27,24 @@ const (
 	// database/sql serializes the use of each connection, so SQLite needs no mutex for it.
 	sharedOptions = "_stmt_cache_size=128&_mutex=no"
 	writerOptions = sharedOptions +
-		"&_journal_mode=WAL&_synchronous=FULL&_foreign_keys=on&_txlock=immediate&_secure_delete=on"
+		"&_journal_mode=WAL&_synchronous=FULL&_foreign_keys=on&_txlock=immediate&_secure_delete=on" +
+		// 16 MB holds the pages of a full batch.
+		"&_cache_size=-16384"
 	readerOptions = sharedOptions + "&mode=ro"
 )
+
+// connectionPragmas holds the settings that the driver has no option for. Savepoint journals stay
+// in memory. A checkpoint delays the commit that triggers it, so it runs only once in 40 MB of WAL.
+const connectionPragmas = "PRAGMA temp_store = MEMORY; PRAGMA wal_autocheckpoint = 10000"
+
+const driverName = "sqlite3_nangan"
+
+func init() {
+	sql.Register(driverName, &sqlite3.SQLiteDriver{ConnectHook: func(connection *sqlite3.SQLiteConn) error {
+		_, err := connection.Exec(connectionPragmas, nil)
+		return err
+	}})
+}
 
 // DB has one writer connection and a pool of read-only connections.
 type DB struct {
@@ -46,16 +61,6 @@ type DB struct {
 type pool struct {
 	connections *sql.DB
 	orm         *gorm.DB
-}
-
-// dialector skips the formatting of bound values, which GORM's Scan does even for a silent logger.
-type dialector struct {
-	sqlite.Dialector
-}
-
-// Explain implements gorm.Dialector.
-func (dialector) Explain(query string, _ ...any) string {
-	return query
 }
 
 // Open opens or creates the database at path and applies pending migrations.
@@ -115,7 +120,7 @@ func IsDiskFull(err error) bool {
 
 func openPool(path, options string, connectionCount int) (pool, error) {
 	dataSource := url.URL{Scheme: "file", Path: path, OmitHost: true, RawQuery: fmt.Sprintf("%s&_busy_timeout=%d", options, busyTimeoutMs)}
-	connections, err := sql.Open(sqlite.DriverName, dataSource.String())
+	connections, err := sql.Open(driverName, dataSource.String())
 	if err != nil {
 		return pool{}, fmt.Errorf("open database %s: %w", path, err)
 	}

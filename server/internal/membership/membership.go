@@ -4,6 +4,7 @@ package membership
 import (
 	"database/sql"
 	"errors"
+	"strings"
 
 	"gorm.io/gorm"
 
@@ -85,12 +86,13 @@ func ListMemberIDs(tx *gorm.DB, roomID string) ([]string, error) {
 
 // ListViewerIDs returns the IDs of the room's members, less one from whom a block hides the room.
 func ListViewerIDs(tx *gorm.DB, roomID string) ([]string, error) {
-	var userIDs []string
+	// It runs for every message, and one row costs less than a row for each member.
+	var joinedIDs string
 	err := tx.Raw(`
-		SELECT user_id FROM memberships
+		SELECT COALESCE(group_concat(user_id, ' '), '') FROM memberships
 		WHERE room_id = ? AND NOT EXISTS (SELECT 1 FROM hidden_rooms WHERE user_id = memberships.user_id AND room_id = memberships.room_id)`,
-		roomID).Scan(&userIDs).Error
-	return userIDs, err
+		roomID).Row().Scan(&joinedIDs)
+	return strings.Fields(joinedIDs), err
 }
 
 // ListMemberships returns the room's memberships, longest-standing first.

@@ -36,11 +36,14 @@ func (rooms coalescer) submit(notice model.Notice) []model.Notice {
 	return due
 }
 
-// endInterval returns the held notices.
+// endInterval returns the held notices. Each counts as its sender's first of the next interval.
 func (rooms coalescer) endInterval() (due []model.Notice) {
 	for _, room := range rooms {
 		due = append(due, room.held...)
 	}
 	clear(rooms)
+	for _, notice := range due {
+		rooms.submit(notice)
+	}
 	return due
 }

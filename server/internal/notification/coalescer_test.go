@@ -31,3 +31,21 @@ func TestCoalescerReleasesHeldNoticesBeforeAnyOther(t *testing.T) {
 
 	require.Equal(t, []model.Notice{buildNotice("held", "pim"), buildNotice("withdrawal", "")}, due)
 }
+
+func TestCoalescerHoldsTheNoticeThatFollowsAReleasedOne(t *testing.T) {
+	rooms := coalescer{}
+	rooms.submit(buildNotice("first", "pim"))
+	rooms.submit(buildNotice("released", "pim"))
+	rooms.endInterval()
+
+	require.Empty(t, rooms.submit(buildNotice("next", "pim")))
+}
+
+func TestCoalescerForgetsARoomAfterAnIntervalWithoutHeldNotices(t *testing.T) {
+	rooms := coalescer{}
+	rooms.submit(buildNotice("first", "pim"))
+
+	rooms.endInterval()
+
+	require.Empty(t, rooms)
+}

@@ -23,8 +23,9 @@ type Dispatcher struct {
 	queue   chan func(ctx context.Context)
 	stop    context.CancelFunc
 	stopped chan struct{}
-	// coalescer belongs to the worker.
-	coalescer coalescer
+	// coalescer and isIntervalRunning belong to the worker.
+	coalescer         coalescer
+	isIntervalRunning bool
 }
 
 // NewDispatcher starts a dispatcher. The caller must Close it.
@@ -67,7 +68,7 @@ func (dispatcher *Dispatcher) Flush(ctx context.Context) error {
 	flushed := make(chan struct{})
 	select {
 	case dispatcher.queue <- func(ctx context.Context) {
-		dispatcher.endInterval(ctx)
+		dispatcher.dispatch(ctx, dispatcher.coalescer.endInterval())
 		close(flushed)
 	}:
 	case <-dispatcher.stopped:
@@ -86,21 +87,29 @@ func (dispatcher *Dispatcher) Close() {
 }
 
 func (dispatcher *Dispatcher) submit(ctx context.Context, notices []model.Notice) {
-	if len(dispatcher.coalescer) == 0 {
-		time.AfterFunc(throttleInterval/2, func() {
-			select {
-			case dispatcher.queue <- dispatcher.endInterval:
-			case <-ctx.Done():
-			}
-		})
-	}
 	for _, notice := range notices {
 		dispatcher.dispatch(ctx, dispatcher.coalescer.submit(notice))
 	}
+	dispatcher.startInterval(ctx)
+}
+
+func (dispatcher *Dispatcher) startInterval(ctx context.Context) {
+	if dispatcher.isIntervalRunning || len(dispatcher.coalescer) == 0 {
+		return
+	}
+	dispatcher.isIntervalRunning = true
+	time.AfterFunc(throttleInterval/2, func() {
+		select {
+		case dispatcher.queue <- dispatcher.endInterval:
+		case <-ctx.Done():
+		}
+	})
 }
 
 func (dispatcher *Dispatcher) endInterval(ctx context.Context) {
+	dispatcher.isIntervalRunning = false
 	dispatcher.dispatch(ctx, dispatcher.coalescer.endInterval())
+	dispatcher.startInterval(ctx)
 }
 
 func (dispatcher *Dispatcher) dispatch(ctx context.Context, notices []model.Notice) {

@@ -8,6 +8,7 @@ import (
 	"net/http"
 	"strings"
 	"sync"
+	"syscall"
 	"time"
 
 	"github.com/gofiber/fiber/v2"
@@ -18,6 +19,7 @@ import (
 // because it leaks a goroutine for each upgraded connection.
 type upgradeBridge struct {
 	handler   http.Handler
+	logger    *slog.Logger
 	conns     chan net.Conn
 	closed    chan struct{}
 	closeOnce sync.Once
@@ -26,7 +28,7 @@ type upgradeBridge struct {
 }
 
 func newUpgradeBridge(handler http.Handler, logger *slog.Logger) *upgradeBridge {
-	bridge := &upgradeBridge{handler: handler, conns: make(chan net.Conn), closed: make(chan struct{})}
+	bridge := &upgradeBridge{handler: handler, logger: logger, conns: make(chan net.Conn), closed: make(chan struct{})}
 	server := &http.Server{
 		Handler:     bridge,
 		ReadTimeout: 10 * time.Second,
@@ -42,11 +44,15 @@ func (b *upgradeBridge) handleUpgrade(c *fiber.Ctx) error {
 	if !strings.EqualFold(c.Get(fiber.HeaderUpgrade), "websocket") {
 		return fiber.NewError(fiber.StatusBadRequest, "only the websocket transport is supported")
 	}
+	networkConn := c.Context().Conn()
+	rawConn, err := networkConn.(syscall.Conn).SyscallConn()
+	if err != nil {
+		return err
+	}
 	header := bytes.Clone(c.Request().Header.Header())
 	c.Context().HijackSetNoResponse(true)
-	rawConn := c.Context().Conn()
 	c.Context().Hijack(func(net.Conn) {
-		conn := &batchConn{Conn: &replayConn{Conn: rawConn, unread: header}}
+		conn := &bufferedConn{Conn: &replayConn{Conn: networkConn, unread: header}, rawConn: rawConn, logger: b.logger}
 		select {
 		case b.conns <- conn:
 		case <-b.closed:

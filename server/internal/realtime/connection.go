@@ -10,7 +10,7 @@ import (
 // connection is one Socket.IO client, from its CONNECT packet until its WebSocket closes.
 type connection struct {
 	client    *socket.Socket
-	transport *queuedTransport
+	transport *directTransport
 	// ctx ends when the WebSocket closes.
 	ctx context.Context
 	// identity is guarded by the registry's mutex.
@@ -27,7 +27,7 @@ type connection struct {
 // newConnection wraps client. onClose runs after ctx ends, possibly more than once.
 func newConnection(client *socket.Socket, onClose func(*connection)) *connection {
 	ctx, cancel := context.WithCancel(context.Background())
-	c := &connection{client: client, transport: client.Conn().Transport().(*queuedTransport), ctx: ctx}
+	c := &connection{client: client, transport: client.Conn().Transport().(*directTransport), ctx: ctx}
 	handleClose := func(...any) {
 		cancel()
 		onClose(c)
@@ -54,7 +54,7 @@ func (c *connection) accept(sendResponse func()) bool {
 
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
-	c.transport.enqueue(c.pendingPackets...)
+	c.transport.writePackets(c.pendingPackets...)
 	c.pendingPackets = nil
 	c.isAccepted = true
 	return c.client.Connected()
@@ -79,12 +79,12 @@ func (c *connection) waitForTasks() bool {
 	}
 }
 
-// send queues the results of encodeEvent without waiting for the network.
+// send writes the results of encodeEvent without waiting for the network.
 func (c *connection) send(packets ...[]byte) {
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
 	if c.isAccepted {
-		c.transport.enqueue(packets...)
+		c.transport.writePackets(packets...)
 	} else {
 		c.pendingPackets = append(c.pendingPackets, packets...)
 	}

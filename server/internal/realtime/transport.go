@@ -10,13 +10,7 @@ import (
 	"github.com/zishang520/socket.io/v3/pkg/types"
 )
 
-const (
-	maxBacklogBytes = 4 << 20
-	// packetOverheadBytes approximates the memory that queuing one packet takes.
-	packetOverheadBytes = 64
-)
-
-// transportBuilder makes the library use queuedTransport for WebSockets.
+// transportBuilder makes the library use directTransport for WebSockets.
 type transportBuilder struct {
 	transports.WebSocketBuilder
 	logger *slog.Logger
@@ -24,26 +18,21 @@ type transportBuilder struct {
 
 // New implements transports.TransportCtor.
 func (builder *transportBuilder) New(ctx *types.HttpContext) transports.Transport {
-	return &queuedTransport{Transport: transports.NewWebSocket(ctx), socket: ctx.Websocket.Conn, logger: builder.logger}
+	return &directTransport{Transport: transports.NewWebSocket(ctx), socket: ctx.Websocket.Conn, logger: builder.logger}
 }
 
-// queuedTransport is the library's WebSocket transport with another write queue. The library's queue
-// is unbounded, copies a packet for each recipient and makes one system call for each packet.
-type queuedTransport struct {
+// directTransport is the library's WebSocket transport without its write queue, which is unbounded
+// and starts a goroutine for each write. The bufferedConn below it never blocks.
+type directTransport struct {
 	transports.Transport
-	socket *websocket.Conn
 	logger *slog.Logger
-
-	mutex sync.Mutex
-	// backlog holds the Engine.IO packets behind the write in progress. Recipients share their bytes.
-	backlog      [][]byte
-	backlogBytes int
-	// isWriting is true while writeBacklog runs, and stays true after a failure.
-	isWriting bool
+	// mutex serializes the writes to socket.
+	mutex  sync.Mutex
+	socket *websocket.Conn
 }
 
 // Send implements transports.Transport for the library's own packets, such as pings.
-func (t *queuedTransport) Send(packets []*packet.Packet) {
+func (t *directTransport) Send(packets []*packet.Packet) {
 	for _, libraryPacket := range packets {
 		const supportsBinary = false
 		encoded, err := t.Parser().EncodePacket(libraryPacket, supportsBinary)
@@ -51,62 +40,23 @@ func (t *queuedTransport) Send(packets []*packet.Packet) {
 			t.logger.Error("socket packet was not encoded", "error", err)
 			continue
 		}
-		t.enqueue(encoded.Bytes())
+		t.writePackets(encoded.Bytes())
 	}
 	t.Emit("drain")
 }
 
-// enqueue sends encoded packets without waiting for the network. It closes the connection when the
-// backlog exceeds maxBacklogBytes; the app catches up after it reconnects.
-func (t *queuedTransport) enqueue(packets ...[]byte) {
+// writePackets sends encoded Engine.IO packets together. A failure closes the network connection,
+// on which the library's reader ends the session; the app catches up after it reconnects.
+func (t *directTransport) writePackets(packets ...[]byte) {
 	t.mutex.Lock()
 	defer t.mutex.Unlock()
-	if t.backlogBytes > maxBacklogBytes {
-		return
-	}
-	t.backlog = append(t.backlog, packets...)
+	conn := t.socket.NetConn().(*bufferedConn)
+	conn.beginBatch()
+	defer conn.endBatch()
 	for _, encoded := range packets {
-		t.backlogBytes += len(encoded) + packetOverheadBytes
-	}
-	switch {
-	case t.backlogBytes > maxBacklogBytes:
-		t.logger.Warn("socket backlog exceeded its limit", "limit_bytes", maxBacklogBytes)
-		t.abort()
-	case !t.isWriting:
-		t.isWriting = true
-		go t.writeBacklog()
-	}
-}
-
-func (t *queuedTransport) writeBacklog() {
-	for packets := t.takeBacklog(); len(packets) > 0; packets = t.takeBacklog() {
-		if t.write(packets) != nil {
-			t.abort()
+		if t.socket.WriteMessage(websocket.TextMessage, encoded) != nil {
+			_ = conn.Close()
 			return
 		}
 	}
-}
-
-func (t *queuedTransport) takeBacklog() [][]byte {
-	t.mutex.Lock()
-	defer t.mutex.Unlock()
-	packets := t.backlog
-	t.backlog, t.backlogBytes, t.isWriting = nil, 0, len(packets) > 0
-	return packets
-}
-
-func (t *queuedTransport) write(packets [][]byte) error {
-	return t.socket.NetConn().(*batchConn).writeBatch(func() error {
-		for _, encoded := range packets {
-			if err := t.socket.WriteMessage(websocket.TextMessage, encoded); err != nil {
-				return err
-			}
-		}
-		return nil
-	})
-}
-
-// abort closes the network connection. The library's reader then fails and ends the session.
-func (t *queuedTransport) abort() {
-	_ = t.socket.Close()
 }

@@ -13,6 +13,7 @@ import (
 )
 
 const (
+	thaiKoKai    = '\u0E01'
 	thaiSaraAa   = '\u0E32'
 	thaiSaraAm   = '\u0E33'
 	thaiSaraE    = '\u0E40'
@@ -80,6 +81,10 @@ func normalizeCluster(characters []rune) string {
 	if isSpace(characters[0]) {
 		return " "
 	}
+	// NFKD leaves a single ASCII character or Thai letter unchanged.
+	if first := characters[0]; len(characters) == 1 && (first < utf8.RuneSelf || first >= thaiKoKai && first <= thaiSaraAa) {
+		return string(foldCharacter(first))
+	}
 	// Two sara e look the same as one sara ae.
 	text := strings.ReplaceAll(string(characters), string(thaiSaraE)+string(thaiSaraE), string(thaiSaraAe))
 	decomposed := []rune(norm.NFKD.String(text))
@@ -110,7 +115,7 @@ func foldCharacter(character rune) rune {
 }
 
 func isInvisible(character rune) bool {
-	return unicode.In(character, unicode.Cf, unicode.Variation_Selector)
+	return character >= utf8.RuneSelf && unicode.In(character, unicode.Cf, unicode.Variation_Selector)
 }
 
 func isSpace(character rune) bool {
