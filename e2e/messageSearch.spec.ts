@@ -1,7 +1,13 @@
-import { getVisibleText, goBack, openRoom, scrollList, sendNumberedMessages } from './flows/chat';
+import {
+  getVisibleText,
+  goBack,
+  openRoom,
+  scrollUntilVisible,
+  sendNumberedMessages,
+} from './flows/chat';
 import { postFiles } from './flows/media';
 import { ROOM_NAME, test } from './flows/mediaRoom';
-import { answerDialog, runMessageAction } from './flows/messages';
+import { answerDialog, createCrew, CREW_NAME, runMessageAction } from './flows/messages';
 import {
   getMatches,
   getResultRow,
@@ -49,6 +55,28 @@ test('a search inside a room leads to a file of that room only', async ({
   await expect(page.getByRole('button', { name: /^Lifting plan\.pdf, PDF/ })).toBeInViewport();
 });
 
+test('Back leads from a result to the results, and then to the end of the room', async ({
+  api,
+  openApp,
+  t,
+}) => {
+  const { roomId, sessions } = await createCrew(api, accounts[0], accounts[1]);
+  await sessions[0].sendMessage(roomId, NOTICE);
+  await sendNumberedMessages(sessions[0], roomId, 90);
+  const page = await openApp({ account: accounts[0] });
+  await openRoom(page, CREW_NAME);
+  await openRoomSearch(page, t);
+  await searchRoom(page, t, 'กันสาด');
+  await getResultRow(page, NOTICE).click();
+  await expect(getVisibleText(page, 'Load 1')).toBeInViewport();
+
+  await goBack(page, t);
+  await expect(getResultRow(page, NOTICE)).toBeVisible();
+  await goBack(page, t);
+
+  await expect(getVisibleText(page, 'Load 90')).toBeInViewport();
+});
+
 test('hidden and deleted messages are not found', async ({
   room: { page, peer, roomId },
   openApp,
@@ -78,10 +106,7 @@ test('scrolling loads the next page', async ({ room: { page, peer, roomId }, t }
   await searchRoom(page, t, 'load');
   await expect(getResultRow(page, 'Load 40,')).toBeVisible();
 
-  await expect(async () => {
-    await scrollList(page, 2000);
-    await expect(getResultRow(page, 'Load 1,')).toBeInViewport({ timeout: 500 });
-  }).toPass();
+  await scrollUntilVisible(page, 2000, getResultRow(page, 'Load 1,'));
 });
 
 test('a search made offline runs on reconnect', async ({ room: { page, peer, roomId }, t }) => {

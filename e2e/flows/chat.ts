@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { expect, type ApiSession } from '../support';
@@ -108,6 +108,14 @@ export async function sendNumberedMessages(sender: ApiSession, roomId: string, c
 export async function scrollList(page: Page, distance: number) {
   await page.mouse.move(160, 360);
   await page.mouse.wheel(0, distance);
+}
+
+/** Scrolls by `distance` until `target` is in view, since a list grows as its rows are measured. */
+export async function scrollUntilVisible(page: Page, distance: number, target: Locator) {
+  await expect(async () => {
+    await scrollList(page, distance);
+    await expect(target).toBeInViewport({ timeout: 500 });
+  }).toPass();
 }
 
 /** Restarts the app once `text` is in the device's storage, which is written after a delay. */

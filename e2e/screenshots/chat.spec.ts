@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { STORAGE_KEY_PREFIX } from '../../dev/preview/storageKeys';
 import {
   getChatRow,
@@ -15,6 +13,7 @@ import {
   startDirectChat,
 } from '../flows/chat';
 import { closeSheet } from '../flows/messages';
+import { holdRequests } from '../flows/requests';
 import { getHeading, getTextbox, newAccount, pressButton, signUp } from '../flows/signUp';
 import { accounts, expect, getResponseData, test } from '../support';
 
@@ -22,21 +21,6 @@ const [lek, somchai, pim, niran, mali] = accounts;
 const TOWER_GROUP = 'Tower B structure';
 const STACKED_MARKS = 'ชั้นที่ ๒ ปั๊มน้ำ ผู้รับเหมา';
 const SERVER_ERROR = { allowedErrors: [/status of 500/] };
-
-/** Holds the requests that match `pattern`. The returned function fails them and later ones. */
-async function holdRequests(page: Page, pattern: string) {
-  let failRequests = () => {};
-  const failure = new Promise<void>(resolve => (failRequests = resolve));
-  await page.route(pattern, async route => {
-    await failure;
-    await route.fulfill({
-      status: 500,
-      headers: { 'Access-Control-Allow-Origin': '*' },
-      json: { code: 'internal_error', message: 'failed by the test' },
-    });
-  });
-  return failRequests;
-}
 
 test('chat list and room', async ({ openApp, capture, t }) => {
   const page = await openApp({ account: lek });

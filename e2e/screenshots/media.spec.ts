@@ -154,6 +154,7 @@ test('loading, failed and offline', async ({
   await goBack(page, t);
   await page.getByRole('button', { name: DRAWING.name }).click();
   await expect(getVisibleText(page, t('media.download.offlineHint'))).toBeVisible();
+  await expect(getVisibleText(page, t('common.offline'))).toBeVisible();
   await capture(page, 'media-room-offline');
   await openRoomSection(page, t, 'visual');
   await expect(getHeading(page, t('common.loadFailed'))).toBeVisible();

@@ -9,6 +9,7 @@ import {
   searchAllRooms,
   searchRoom,
 } from '../flows/messageSearch';
+import { holdRequests } from '../flows/requests';
 import { createTestFile, expect } from '../support';
 import { captureBothSizes } from '../support/screenshots';
 
@@ -34,6 +35,8 @@ test('message search', async ({ room: { page, owner, peer, roomId }, server, cap
   await capture(page, 'search-jump');
 
   await goBack(page, t);
+  await goBack(page, t);
+  await goBack(page, t);
   await searchAllRooms(page, t, 'slab');
   await expect(getResultRow(page, 'slab edge')).toBeVisible();
   await captureBothSizes(capture, page, 'search-results');
@@ -41,13 +44,8 @@ test('message search', async ({ room: { page, owner, peer, roomId }, server, cap
   await expect(getVisibleText(page, t('messageSearch.emptyTitle'))).toBeVisible();
   await capture(page, 'search-empty');
 
-  await page.route(SEARCH_PATTERN, route =>
-    route.fulfill({
-      status: 500,
-      headers: { 'Access-Control-Allow-Origin': '*' },
-      json: { code: 'internal_error', message: 'failed by the test' },
-    })
-  );
+  const failSearch = await holdRequests(page, SEARCH_PATTERN);
+  failSearch();
   await searchAllRooms(page, t, 'pump');
   await expect(getVisibleText(page, t('common.loadFailed'))).toBeVisible();
   await capture(page, 'search-error');

@@ -1,5 +1,11 @@
 import { getQueuedIcons, getVisibleText } from '../flows/chat';
-import { DOWNLOAD_PATTERN, failTransfers, suspendTransfers, UPLOAD_PATTERN } from '../flows/media';
+import {
+  DOWNLOAD_PATTERN,
+  failTransfers,
+  routeTransfers,
+  suspendTransfers,
+  UPLOAD_PATTERN,
+} from '../flows/media';
 import { test } from '../flows/mediaRoom';
 import { getHeading, pressButton } from '../flows/signUp';
 import {
@@ -12,7 +18,7 @@ import {
   startRecording,
 } from '../flows/voice';
 import { expect, readTestVoice } from '../support';
-import { captureBothSizes } from '../support/screenshots';
+import { captureBothSizes, captureLargeText } from '../support/screenshots';
 
 test.use({ allowedError: /status of 50[07]/ });
 
@@ -25,6 +31,7 @@ test('recording', async ({ room: { page, owner, peer, roomId }, server, capture,
   await seekToFraction(page, 0.45);
   await pressButton(page, t('voice.speed', { speed: 1 }));
   await captureBothSizes(capture, page, 'voice-playback');
+  await captureLargeText(capture, page, 'voice-playback');
 
   await holdRecordButton(page, t);
   await capture(page, 'voice-hold');
@@ -39,6 +46,7 @@ test('recording', async ({ room: { page, owner, peer, roomId }, server, capture,
   await advanceRecordingClock(page, 30_000);
   await expect(getVisibleText(page, t('voice.recorder.limitReached'))).toBeVisible();
   await captureBothSizes(capture, page, 'voice-limit');
+  await captureLargeText(capture, page, 'voice-limit');
   await pressButton(page, t('voice.recorder.discard'));
 
   await page.device.setPermission('microphone', 'blocked');
@@ -67,4 +75,44 @@ test('transfers', async ({ room: { page, peer, roomId }, server, capture, t }) =
   await expect(page.getByText(t('errors.codes.storage_full'))).toBeVisible();
   await expect(getVisibleText(page, t('media.download.retryHint'))).toBeVisible();
   await capture(page, 'voice-failed');
+});
+
+test('failures', async ({ room: { page, peer, roomId }, server, capture, t }) => {
+  await routeTransfers(page, DOWNLOAD_PATTERN, route =>
+    route.fulfill({ headers: { 'Access-Control-Allow-Origin': '*' }, body: 'unsupported codec' })
+  );
+  await postVoice(server, peer, { roomId, file: await readTestVoice() });
+  await getPlayButton(page, t).click();
+  await expect(getVisibleText(page, t('voice.playbackFailed'))).toBeVisible();
+  await capture(page, 'voice-unplayable');
+
+  await startRecording(page, t);
+  await page.device.setForeground(false);
+  await expect(getVisibleText(page, t('voice.recorder.interrupted'))).toBeVisible();
+  await page.device.setForeground(true);
+  await captureBothSizes(capture, page, 'voice-interrupted');
+  await pressButton(page, t('voice.recorder.discard'));
+
+  await page.evaluate(() => {
+    OfflineAudioContext.prototype.decodeAudioData = () => Promise.reject(new Error('no samples'));
+  });
+  await startRecording(page, t);
+  await pressButton(page, t('voice.recorder.send'));
+  await expect(getVisibleText(page, t('voice.recorder.tooShort'))).toBeVisible();
+  await capture(page, 'voice-too-short');
+
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('device in use'));
+  });
+  await pressButton(page, t('voice.recorder.start'));
+  await expect(getVisibleText(page, t('voice.recorder.failed'))).toBeVisible();
+  await capture(page, 'voice-microphone-busy');
+});
+
+test('during a call', async ({ room: { page }, capture, t }) => {
+  await pressButton(page, t('calls.actions.startGroupCall'));
+  await pressButton(page, t('calls.actions.minimize'));
+  await pressButton(page, t('voice.recorder.start'));
+  await expect(getVisibleText(page, t('voice.inCall'))).toBeVisible();
+  await capture(page, 'voice-in-call');
 });
