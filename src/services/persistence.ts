@@ -9,7 +9,7 @@ import { pushHistoryRestored } from '../push/pushSlice';
 import { storageAccessed } from '../state/deviceSlice';
 import { draftsRestored } from '../state/draftsSlice';
 import { preferencesChanged } from '../state/preferencesSlice';
-import { userRestored } from '../state/sessionSlice';
+import { ownerSet } from '../state/sessionSlice';
 import type { AppStore, RootState } from './store';
 import { createStoredValue, type StoredValueDefinition } from './storedValue';
 
@@ -68,7 +68,7 @@ export function createPersistence(storage: KeyValueStorage, store: AppStore, cac
     writeDelayMs: 0,
     retriesFailedRead: true,
     select: state => state.session.user ?? undefined,
-    createRestoreAction: userRestored,
+    createRestoreAction: ownerSet,
   });
   const drafts = defineState({
     key: 'drafts',

@@ -43,6 +43,22 @@ test('the session resumes after a start with no network', async () => {
   expect(getStatus(app)).toBe('signedIn');
 });
 
+test('a session survives a restart at the moment that it shows', async () => {
+  const app = await startTestApp({ user: null });
+  const { storage } = app.nativeModules;
+  const { setItem } = storage;
+  storage.setItem = (key, value) =>
+    new Promise(resolve => setTimeout(() => resolve(setItem(key, value)), 10));
+  void app.services.session.startSession({ token: 'test-token', user: createUser() });
+  while (getStatus(app) !== 'signedIn') {
+    await advanceTime(10);
+  }
+
+  await app.restart();
+
+  expect(getStatus(app)).toBe('signedIn');
+});
+
 test('signing out offline wipes the token, cache, drafts and outbox', async () => {
   const app = await startAppWithData();
 

@@ -4,7 +4,12 @@ import type { Schemas, User } from '../api/types';
 import { queueLanguage } from '../outbox/outboxSlice';
 import { storageAccessed } from '../state/deviceSlice';
 import { preferencesChanged } from '../state/preferencesSlice';
-import { accountDataCleared, sessionRevoked, sessionStarted } from '../state/sessionSlice';
+import {
+  accountDataCleared,
+  ownerSet,
+  sessionRevoked,
+  sessionStarted,
+} from '../state/sessionSlice';
 import { createEngine, type Engine, type EngineDependencies } from './engine';
 import { createTokenRevoker } from './tokenRevoker';
 
@@ -73,6 +78,9 @@ export function createSession(dependencies: EngineDependencies) {
       throw new ApiError({ code: 'device_storage_failed', message, cause });
     }
     reportTokenAccess(false);
+    // `restore` discards a token without a stored user, so both are stored before the session shows.
+    store.dispatch(ownerSet(user));
+    await persistence.flush();
     startEngine(token, user);
     tokenRevoker.revokePendingTokens();
     const { language } = store.getState().preferences;

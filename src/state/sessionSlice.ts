@@ -18,7 +18,7 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    userRestored(state, { payload: user }: PayloadAction<User>) {
+    ownerSet(state, { payload: user }: PayloadAction<User>) {
       state.user = user;
     },
     sessionStarted: (_state, { payload: user }: PayloadAction<User>) => ({
@@ -39,7 +39,7 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { userRestored, sessionStarted, userReceived, sessionRevoked, accountDataCleared } =
+export const { ownerSet, sessionStarted, userReceived, sessionRevoked, accountDataCleared } =
   sessionSlice.actions;
 
 export function selectSessionStatus({ session }: { session: SessionState }): SessionStatus {
