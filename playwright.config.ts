@@ -1,20 +1,10 @@
 import { defineConfig } from '@playwright/test';
 
 import type { AppearanceOptions } from './e2e/support/app';
-import { findChromium } from './e2e/support/chromium';
+import { CHROMIUM_FLAGS, findChromium } from './e2e/support/chromium';
 import { languages } from './src/i18n/language';
 
 const themes = ['light', 'dark'] as const;
-
-const chromiumFlags = [
-  // Without a GPU, software compositing takes less CPU time than an emulated one.
-  '--disable-gpu',
-  // A microphone that beeps, and calls between pages of one computer.
-  '--use-fake-device-for-media-stream',
-  '--use-fake-ui-for-media-stream',
-  '--allow-loopback-in-peer-connection',
-  '--autoplay-policy=no-user-gesture-required',
-];
 
 // A run empties its output directory, so concurrent runs each need their own. Workers inherit this.
 const runId = (process.env.NANGAN_E2E_RUN_ID ??= String(process.pid));
@@ -29,7 +19,7 @@ export default defineConfig<AppearanceOptions>({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: findChromium(), args: chromiumFlags },
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_FLAGS },
     viewport: { width: 390, height: 844 },
     timezoneId: 'Asia/Bangkok',
     actionTimeout: 15_000,

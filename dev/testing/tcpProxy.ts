@@ -7,6 +7,7 @@ export type TcpProxy = Awaited<ReturnType<typeof startTcpProxy>>;
 export async function startTcpProxy(serverUrl: string) {
   const { hostname, port } = new URL(serverUrl);
   const sockets = new Set<Socket>();
+  let isAccepting = true;
 
   function relaySocket(source: Socket, destination: Socket) {
     sockets.add(source);
@@ -16,6 +17,10 @@ export async function startTcpProxy(serverUrl: string) {
   }
 
   const server = createServer(downstream => {
+    if (!isAccepting) {
+      downstream.destroy();
+      return;
+    }
     const upstream = connect(Number(port), hostname);
     relaySocket(downstream, upstream);
     relaySocket(upstream, downstream);
@@ -29,6 +34,13 @@ export async function startTcpProxy(serverUrl: string) {
   return {
     serverUrl: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     cutConnections,
+    /** While disconnected, the proxy closes every open and new connection. */
+    setConnected(isConnected: boolean) {
+      isAccepting = isConnected;
+      if (!isConnected) {
+        cutConnections();
+      }
+    },
     async stop() {
       server.close();
       cutConnections();

@@ -5,7 +5,7 @@ import { once } from 'node:events';
 
 import { connectDirectCall, test as base, waitForAudio } from '../flows/calls';
 import { expect } from '../support';
-import { findFreePort, LOOPBACK_HOST } from '../support/ports';
+import { findFreePort, LOOPBACK_HOST } from './ports';
 
 /** Replaces `server` with one that issues relay-only credentials for a coturn on loopback. */
 const test = base.extend({

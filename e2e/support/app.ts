@@ -3,12 +3,12 @@ import path from 'node:path';
 
 import type { DeviceSettings } from '../../dev/preview/previewDevice';
 import { DEVICE_SETTINGS_KEY } from '../../dev/preview/storageKeys';
+import { startTcpProxy } from '../../dev/testing/tcpProxy';
 import type { Language } from '../../src/i18n/language';
 import { observeMedia } from './audio';
 import { collectErrors } from './consoleErrors';
 import { createDeviceDriver, type DeviceDriver } from './device';
 import { getBuildPaths } from './paths';
-import { startTcpProxy } from './proxy';
 import { createSessionEntries, type Session } from './storedSession';
 
 const PREVIEW_ORIGIN = 'http://preview.localhost';
@@ -20,7 +20,7 @@ export interface AppearanceOptions {
 }
 
 interface LaunchOptions extends AppearanceOptions {
-  serverPort: number;
+  serverUrl: string;
   session?: Session;
   permissions?: DeviceSettings['permissions'];
   allowedErrors: RegExp[];
@@ -47,30 +47,31 @@ async function servePreview(context: BrowserContext): Promise<void> {
   });
 }
 
-/** Stores the state once, from a blank page, so that a reload after Sign out stays signed out. */
+/** Stores the state only in an empty tab, so that a reload after Sign out stays signed out. */
 async function storeInitialState(
   page: Page,
   { session, permissions }: LaunchOptions
 ): Promise<void> {
-  const blankUrl = `${PREVIEW_ORIGIN}/blank`;
-  await page.route(blankUrl, route => route.fulfill({ contentType: 'text/html', body: '' }));
-  await page.goto(blankUrl);
   const settings: DeviceSettings = { permissions, hidesBanners: true };
   const entries = session ? [...(await createSessionEntries(session))] : [];
   entries.push([DEVICE_SETTINGS_KEY, JSON.stringify(settings)]);
-  await page.evaluate(
-    items => items.forEach(([key, value]) => sessionStorage.setItem(key, value)),
-    entries
+  await page.addInitScript(
+    ({ origin, items }) => {
+      if (location.origin === origin && sessionStorage.length === 0) {
+        items.forEach(([key, value]) => sessionStorage.setItem(key, value));
+      }
+    },
+    { origin: PREVIEW_ORIGIN, items: entries }
   );
 }
 
 /** Opens the preview as one device, with its own storage and its own link to the server. */
 export async function launchApp(browser: Browser, options: LaunchOptions): Promise<RunningApp> {
-  const proxy = await startTcpProxy(options.serverPort);
+  const proxy = await startTcpProxy(options.serverUrl);
   const context = await browser.newContext({
     locale: LOCALES[options.language],
     colorScheme: options.theme,
-    permissions: ['local-network-access', 'clipboard-read', 'clipboard-write', 'microphone'],
+    permissions: ['clipboard-read', 'clipboard-write', 'microphone'],
   });
   await servePreview(context);
   await observeMedia(context);
@@ -79,9 +80,10 @@ export async function launchApp(browser: Browser, options: LaunchOptions): Promi
   const errors = collectErrors(page, options.allowedErrors);
   const device = await createDeviceDriver(page);
   await storeInitialState(page, options);
-  await page.goto(`${PREVIEW_ORIGIN}/?server=${proxy.url}`);
+  await page.goto(`${PREVIEW_ORIGIN}/?server=${proxy.serverUrl}`);
 
   async function setAirplaneMode(isEnabled: boolean) {
+    // Chromium's offline emulation alone does not close an open WebSocket.
     proxy.setConnected(!isEnabled);
     await context.setOffline(isEnabled);
   }
@@ -91,7 +93,7 @@ export async function launchApp(browser: Browser, options: LaunchOptions): Promi
     errors,
     async close() {
       await context.close();
-      await proxy.close();
+      await proxy.stop();
     },
   };
 }

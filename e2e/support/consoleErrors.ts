@@ -4,8 +4,6 @@ const EXPECTED_ERROR_PATTERNS = [
   // Chromium logs refused requests and lost connections, both of which the app handles.
   /^Failed to load resource: (net::|the server responded with a status of 4)/,
   /^WebSocket connection to .* failed/,
-  // A request that is in flight when airplane mode starts can be logged as this instead.
-  /^Access to fetch at .* Permission was denied for this request to access the `loopback`/,
   // react-native-modal subscribes to Android's Back button, which react-native-web lacks.
   /^BackHandler is not supported on web/,
 ];

@@ -1,12 +1,8 @@
 import { expect } from '@playwright/test';
-import { spawn, type ChildProcess } from 'node:child_process';
-import { once } from 'node:events';
 
+import { ServerProcess } from '../../dev/testing/serverProcess';
 import type { components } from '../../src/api/schema';
 import { getBuildPaths } from './paths';
-import { LOOPBACK_HOST } from './ports';
-
-const STARTUP_TIMEOUT_MS = 60_000;
 
 export interface Mail {
   to: string;
@@ -31,43 +27,11 @@ export interface Inbox {
   pushes: Push[];
 }
 
-/** A dev server process. It keeps its port and its data across `kill` and `start`. */
-export class DevServer {
-  readonly url: string;
-  /** Everything that the server has written to stdout and stderr. */
-  log = '';
-  private child?: ChildProcess;
-
-  constructor(
-    readonly port: number,
-    readonly dataDirectory: string
-  ) {
-    this.url = `http://${LOOPBACK_HOST}:${port}`;
-  }
-
-  /** `environment` adds settings to those of this process. */
-  async start(environment: Record<string, string> = {}): Promise<void> {
+/** The dev server of one test, with its inbox, clock and summarizer. */
+export class DevServer extends ServerProcess {
+  constructor(readonly dataDirectory: string) {
     const { serverExecutable, desktopDirectory } = getBuildPaths();
-    const args = ['-addr', `${LOOPBACK_HOST}:${this.port}`, '-data-dir', this.dataDirectory];
-    const child = spawn(serverExecutable, [...args, '-desktop-dir', desktopDirectory], {
-      env: { ...process.env, ...environment },
-    });
-    for (const stream of [child.stdout, child.stderr]) {
-      stream.setEncoding('utf8').on('data', (text: string) => (this.log += text));
-    }
-    this.child = child;
-
-    await expect
-      .poll(() => this.isHealthy(), { timeout: STARTUP_TIMEOUT_MS, intervals: [50] })
-      .toBe(true);
-  }
-
-  /** Ends the process with SIGKILL, which gives it no chance to flush or shut down. */
-  async kill(): Promise<void> {
-    if (this.child?.kill('SIGKILL')) {
-      await once(this.child, 'exit');
-    }
-    this.child = undefined;
+    super(serverExecutable, ['-data-dir', dataDirectory, '-desktop-dir', desktopDirectory]);
   }
 
   async getInbox(): Promise<Inbox> {
@@ -104,16 +68,6 @@ export class DevServer {
       headers: { 'Content-Type': 'application/json' },
       body: JSON.stringify(body),
     });
-  }
-
-  private async isHealthy(): Promise<boolean> {
-    if (this.child?.exitCode != null) {
-      throw new Error(`dev server exited with code ${this.child.exitCode}:\n${this.log}`);
-    }
-    return this.sendRequest('/healthz').then(
-      () => true,
-      () => false
-    );
   }
 
   private async sendRequest(path: string, init?: RequestInit): Promise<Response> {

@@ -11,7 +11,6 @@ import { expectLabelledControls } from './accessibleNames';
 import { Api, getResponseData, type Credentials } from './api';
 import { launchApp, type AppearanceOptions, type AppPage, type RunningApp } from './app';
 import { DevServer } from './devServer';
-import { findFreePort } from './ports';
 import { captureScreenshot } from './screenshots';
 import type { Session } from './storedSession';
 
@@ -50,7 +49,7 @@ export const test = base.extend<Fixtures>({
 
   server: async ({}, use, testInfo) => {
     const dataDirectory = await mkdtemp(path.join(tmpdir(), 'nangan-data-'));
-    const server = new DevServer(await findFreePort(), dataDirectory);
+    const server = new DevServer(dataDirectory);
     try {
       await server.start();
       await use(server);
@@ -73,7 +72,7 @@ export const test = base.extend<Fixtures>({
       const session = account && (await createSession(api, account, appearance.language));
       const app = await launchApp(browser, {
         ...appearance,
-        serverPort: server.port,
+        serverUrl: server.url,
         session,
         allowedErrors,
         permissions,
