@@ -4,37 +4,42 @@ import type { CollectionName } from '../cache/roomCollections';
 import { coalesceRuns } from '../state/coalesce';
 import type { RoomSync } from './roomSync';
 
-/** Loads the messages and checklists of the recent rooms, for use offline. */
+/** What a handover, an approval request, a mention and a tick need before they can be queued. */
+const WORK_COLLECTION_NAMES = ['members', 'checklist'] as const;
+
+/** Loads the messages, members and checklists of the recent rooms, for use offline. */
 export function createPrefetcher(cache: Cache, getRoomSync: (roomId: string) => RoomSync) {
-  let areChecklistsDue = true;
+  let areWorkCollectionsDue = true;
 
   // One room at a time, which leaves a weak connection free for what the user is doing.
-  async function loadForRecentRooms(name: CollectionName) {
+  async function loadForRecentRooms(names: readonly CollectionName[]) {
     const overview = cache.getOverview();
     for (const { id } of overview ? getRecentRooms(overview) : []) {
-      if (cache.getRoom(id)) {
-        await getRoomSync(id).loadCollection(name);
+      for (const name of names) {
+        if (cache.getRoom(id)) {
+          await getRoomSync(id).loadCollection(name);
+        }
       }
     }
   }
 
   return {
     prefetchRooms: coalesceRuns(async () => {
-      await loadForRecentRooms('messages');
-      if (areChecklistsDue) {
-        areChecklistsDue = false;
-        await loadForRecentRooms('checklist').catch((error: unknown) => {
-          areChecklistsDue = true;
+      await loadForRecentRooms(['messages']);
+      if (areWorkCollectionsDue) {
+        areWorkCollectionsDue = false;
+        await loadForRecentRooms(WORK_COLLECTION_NAMES).catch((error: unknown) => {
+          areWorkCollectionsDue = true;
           throw error;
         });
       }
     }),
     /**
-     * Includes the checklists in the next run, as in the first. Other runs skip them, so that a
-     * reconnect costs one request per changed room.
+     * Includes the members and checklists in the next run, as in the first. Other runs skip them,
+     * so that a reconnect costs one request per changed room.
      */
-    requestChecklists() {
-      areChecklistsDue = true;
+    requestWorkCollections() {
+      areWorkCollectionsDue = true;
     },
   };
 }

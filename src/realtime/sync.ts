@@ -37,7 +37,7 @@ export function createSync(options: SyncOptions) {
     onMessageHidden: (roomId, messageId) => getRoomSync(roomId).hideMessage(messageId),
     onError: scheduleRetry,
   });
-  const { prefetchRooms, requestChecklists } = createPrefetcher(cache, getRoomSync);
+  const { prefetchRooms, requestWorkCollections } = createPrefetcher(cache, getRoomSync);
   let listedRoomIds = Object.keys(cache.getOverview()?.rooms ?? {});
   let isAccountFresh = false;
   let isStopped = false;
@@ -67,7 +67,7 @@ export function createSync(options: SyncOptions) {
     }
     const roomIds = Object.keys(cache.getOverview()?.rooms ?? {});
     if (roomIds.some(id => !listedRoomIds.includes(id))) {
-      requestChecklists();
+      requestWorkCollections();
     }
     listedRoomIds = roomIds;
     listedRoomIds.forEach(roomId => getRoomSync(roomId).reconcile());
@@ -149,7 +149,7 @@ export function createSync(options: SyncOptions) {
         !cache.getCollection(change.roomId, 'messages') ||
         !cache.getCollection(change.roomId, 'checklist')
       ) {
-        requestChecklists();
+        requestWorkCollections();
         prefetchRooms().catch(scheduleRetry);
       }
     },

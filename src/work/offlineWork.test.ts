@@ -1,5 +1,5 @@
 import { advanceTime, createDeferred } from '../../dev/testing/async';
-import { createMessage, createProfile, createRoom } from '../../dev/testing/fixtures';
+import { createMember, createMessage, createProfile, createRoom } from '../../dev/testing/fixtures';
 import { startTestApp } from '../../dev/testing/startTestApp';
 import { createChecklistItem, createTask } from '../../dev/testing/workFixtures';
 import type { PickedFile } from '../native/mediaPicker';
@@ -20,6 +20,7 @@ jest.useFakeTimers();
 async function startOfflineApp() {
   const app = await startTestApp({
     rooms: [createRoom()],
+    members: { r1: [createMember()] },
     checklists: { r1: [item] },
     tasks: [createTask()],
     blocked: [createProfile()],
@@ -52,6 +53,14 @@ test('tasks, blocks and the checklist of an unopened room outlast an offline res
   const { cache } = app.services;
   expect(cache.getOverview()).toMatchObject({ tasks: [{ type: 'handover' }], blockedIds: ['u2'] });
   expect(cache.getCollection('r1', 'checklist')?.items).toEqual([item]);
+});
+
+test('the members of an unopened room outlast an offline restart', async () => {
+  const { app } = await startOfflineApp();
+
+  await app.restart();
+
+  expect(app.services.cache.getCollection('r1', 'members')?.members).toEqual([createMember()]);
 });
 
 const step = createStepEntry({ roomId: 'r1', messageId: 'm1', title: 'Pump', action: 'complete' });
