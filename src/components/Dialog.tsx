@@ -4,6 +4,7 @@ import Modal from 'react-native-modal';
 
 import { createThemedStyles, durationsMs, radii, spacing, useTheme } from '../theme';
 import { Text } from './Text';
+import { useKeyboardHeight } from './useKeyboardHeight';
 import { useModalVisibility } from './useModalVisibility';
 
 interface DialogProps {
@@ -19,10 +20,10 @@ export function Dialog({ visible, title, message, onClose, children }: DialogPro
   const styles = useStyles();
   const { colors } = useTheme();
   const isVisible = useModalVisibility(visible);
+  const keyboardHeight = useKeyboardHeight(isVisible);
   return (
     <Modal
       isVisible={isVisible}
-      avoidKeyboard
       statusBarTranslucent
       animationIn="fadeIn"
       animationOut="fadeOut"
@@ -34,7 +35,7 @@ export function Dialog({ visible, title, message, onClose, children }: DialogPro
       backdropOpacity={1}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      style={styles.modal}
+      style={[styles.modal, { paddingBottom: keyboardHeight }]}
     >
       <View style={styles.dialog}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

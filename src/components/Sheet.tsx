@@ -15,6 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, durationsMs, radii, spacing } from '../theme';
 import { ListRow, type ListRowProps } from './ListRow';
 import { Text } from './Text';
+import { useKeyboardHeight } from './useKeyboardHeight';
 import { useModalVisibility } from './useModalVisibility';
 
 const HANDLE_HEIGHT = 25;
@@ -41,6 +42,7 @@ function OpenSheet({ onClose, title, footer, children }: Omit<SheetProps, 'visib
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
+  const keyboardHeight = useKeyboardHeight();
   const isMotionReduced = useReducedMotion();
   const sheetRef = useRef<ComponentRef<typeof RawBottomSheet>>(null);
   const pendingActionRef = useRef<() => void>(undefined);
@@ -49,7 +51,7 @@ function OpenSheet({ onClose, title, footer, children }: Omit<SheetProps, 'visib
   const bottomPadding = { paddingBottom: insets.bottom + spacing.lg };
   const height = Math.min(
     contentHeight + footerHeight + HANDLE_HEIGHT,
-    windowHeight * MAX_HEIGHT_RATIO
+    (windowHeight - keyboardHeight) * MAX_HEIGHT_RATIO
   );
 
   // The library animates to a fixed `height`, so `open` runs again once the content is measured.
@@ -83,9 +85,11 @@ function OpenSheet({ onClose, title, footer, children }: Omit<SheetProps, 'visib
         navigationBarTranslucent: true,
         onDismiss: awaitsDismissal ? handleClosed : undefined,
       }}
+      // The container's margin avoids the keyboard instead, on both platforms.
+      customAvoidingViewProps={{ behavior: undefined }}
       customStyles={{
         wrapper: styles.backdrop,
-        container: styles.sheet,
+        container: [styles.sheet, { marginBottom: keyboardHeight }],
         draggableIcon: styles.handle,
       }}
     >
