@@ -1,7 +1,14 @@
-import { getComposer, getVisibleText, openRoom } from './flows/chat';
+import { getComposer, getVisibleText, goBack, openRoom } from './flows/chat';
 import { answerDialog, createCrew, CREW_NAME } from './flows/messages';
 import { getInvite, openSetting, resetInvite, scanCode } from './flows/safety';
-import { fillCredentials, getHeading, newAccount, pressButton, signUp } from './flows/signUp';
+import {
+  fillCredentials,
+  getHeading,
+  getTextbox,
+  newAccount,
+  pressButton,
+  signUp,
+} from './flows/signUp';
 import {
   accounts,
   expect,
@@ -38,6 +45,29 @@ test('scanning a personal QR code adds the contact', async ({ api, openApp, t })
 
   await expect(getHeading(page, adminAccount.displayName)).toBeVisible();
   await expect(getVisibleText(page, t('contacts.profile.isContact'))).toBeVisible();
+});
+
+test('a new user without contacts creates a group that a worker joins by its QR code', async ({
+  openApp,
+  server,
+  t,
+}) => {
+  const groupName = 'Tower C night shift';
+  const [page, workerPage] = await Promise.all([openApp(), openApp({ account: workerAccount })]);
+  await signUp(page, t, server, newAccount);
+
+  await pressButton(page, t('chat.list.start'));
+  await pressButton(page, t('groups.newGroup'));
+  await getTextbox(page, t('groups.name.label')).fill(groupName);
+  await pressButton(page, t('groups.name.create'));
+  await pressButton(workerPage, t('chat.newChat'));
+  await pressButton(workerPage, t('invites.scanner.title'));
+  await workerPage.device.scanCode(await readQrCode(page));
+  await pressButton(workerPage, t('invites.join.submit'));
+
+  await expect(getHeading(workerPage, groupName)).toBeVisible();
+  await goBack(page, t);
+  await expect(getVisibleText(page, t('groups.memberCount', { count: 2 }))).toBeVisible();
 });
 
 test.describe('the invite screen', () => {

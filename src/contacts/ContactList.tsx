@@ -19,7 +19,7 @@ import { useContacts } from '../users/useContacts';
 import { useSortedProfiles } from './useSortedProfiles';
 
 interface ContactListProps {
-  /** Shown above the contacts while the search field is empty. */
+  /** Shown while the search field is empty. It replaces the actions of the empty state. */
   header?: ReactElement;
   /** Contacts to list after the others, such as those who cannot be selected. */
   trailingIds?: string[];
@@ -46,13 +46,16 @@ export function ContactList({ header, trailingIds = [], renderContact }: Contact
   if (!contacts) return <ListSkeleton avatarSize={PERSON_AVATAR_SIZE} />;
   if (contacts.length === 0) {
     return (
-      <EmptyState
-        icon={UsersRound}
-        title={t('contacts.emptyTitle')}
-        message={t('contacts.emptyMessage')}
-        action={addAction}
-        secondaryAction={scanAction}
-      />
+      <>
+        {header}
+        <EmptyState
+          icon={UsersRound}
+          title={t('contacts.emptyTitle')}
+          message={t('contacts.emptyMessage')}
+          action={header ? undefined : addAction}
+          secondaryAction={header ? undefined : scanAction}
+        />
+      </>
     );
   }
   return (

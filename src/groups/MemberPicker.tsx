@@ -23,6 +23,8 @@ interface MemberPickerProps {
   /** The group's present members, including the current user. */
   memberIds: string[];
   submitLabel: string;
+  /** Allows an empty selection, and labels the button while it is empty. */
+  skipLabel?: string;
   isSubmitting?: boolean;
   errorMessage?: string;
   onSubmit: (selectedIds: string[]) => void;
@@ -33,6 +35,7 @@ export function MemberPicker({
   title,
   memberIds,
   submitLabel,
+  skipLabel,
   isSubmitting,
   errorMessage,
   onSubmit,
@@ -43,6 +46,7 @@ export function MemberPicker({
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const capacity = LIMITS.groupMaxMembers - memberIds.length;
   const isFull = selectedIds.length >= capacity;
+  const isSkipping = selectedIds.length === 0 && skipLabel !== undefined;
 
   function toggleSelection(userId: string) {
     setSelectedIds(ids =>
@@ -87,8 +91,9 @@ export function MemberPicker({
         )}
         <FieldError message={errorMessage} />
         <Button
-          label={submitLabel}
-          disabled={selectedIds.length === 0}
+          variant={isSkipping ? 'secondary' : 'primary'}
+          label={isSkipping ? skipLabel : submitLabel}
+          disabled={selectedIds.length === 0 && !isSkipping}
           loading={isSubmitting}
           onPress={() => onSubmit(selectedIds)}
         />

@@ -4,6 +4,7 @@ import { Card } from '../components/Card';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { Section } from '../components/Section';
+import { Text } from '../components/Text';
 import { GroupNameForm } from '../groups/GroupNameForm';
 import type { RootScreenProps } from '../navigation/routes';
 import { useCreateRoom } from '../rooms/useRoomMutations';
@@ -17,6 +18,12 @@ export function NameGroupScreen({ navigation, route }: RootScreenProps<'NameGrou
   const currentUser = useCurrentUser();
   const createRoom = useCreateRoom();
   const { openRoom } = useRoomNavigation();
+  const hasOtherMembers = memberIds.length > 0;
+
+  function openGroup(roomId: string) {
+    openRoom(roomId);
+    if (!hasOtherMembers) navigation.navigate('GroupInvite', { roomId });
+  }
 
   return (
     <Screen>
@@ -24,7 +31,7 @@ export function NameGroupScreen({ navigation, route }: RootScreenProps<'NameGrou
       <GroupNameForm
         submitLabel={t('groups.name.create')}
         onSubmit={name => createRoom.mutateAsync({ type: 'group', name, memberIds })}
-        onSaved={room => openRoom(room.id)}
+        onSaved={room => openGroup(room.id)}
       >
         <Section title={t('groups.memberCount', { count: memberIds.length + 1 })}>
           <Card divided>
@@ -34,6 +41,7 @@ export function NameGroupScreen({ navigation, route }: RootScreenProps<'NameGrou
             ))}
           </Card>
         </Section>
+        {!hasOtherMembers && <Text color="textMuted">{t('groups.name.inviteHint')}</Text>}
       </GroupNameForm>
     </Screen>
   );

@@ -14,6 +14,7 @@ export function NewGroupScreen({ navigation }: RootScreenProps<'NewGroup'>) {
         title={t('groups.newGroup')}
         memberIds={[currentUser.id]}
         submitLabel={t('groups.picker.next')}
+        skipLabel={t('groups.picker.skip')}
         onSubmit={memberIds => navigation.navigate('NameGroup', { memberIds })}
       />
     </Screen>

@@ -31,6 +31,16 @@ test('the selection survives a search', async () => {
   expect(screen.getByText('2 selected · up to 199')).toBeVisible();
 });
 
+test('choosing members can be skipped in favour of the QR code', async () => {
+  await renderChatApp({ contacts });
+  await pressButton('New chat');
+  await pressButton('New group');
+
+  await pressButton('Invite by QR code instead');
+
+  expect(await screen.findByText(/QR code that your crew scans/)).toBeVisible();
+});
+
 test('a group needs a name', async () => {
   await renderChatApp();
   await openGroupNameForm();

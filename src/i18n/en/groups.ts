@@ -10,6 +10,7 @@ export const groups = {
     hint: 'For example, the site, floor or trade.',
     required: 'Enter a group name.',
     create: 'Create group',
+    inviteHint: 'Next you get a QR code that your crew scans to join.',
     rename: 'Rename group',
   },
   picker: {
@@ -18,6 +19,7 @@ export const groups = {
     alreadyMember: 'Already in the group',
     full: 'The group is full. It holds {{limit}} members.',
     next: 'Next',
+    skip: 'Invite by QR code instead',
     addMembers: 'Add members',
     add: 'Add to group',
   },

@@ -12,6 +12,7 @@ export const groups: Translation<typeof english> = {
     hint: 'เช่น ชื่อไซต์ ชั้น หรือประเภทงาน',
     required: 'กรุณากรอกชื่อกลุ่ม',
     create: 'สร้างกลุ่ม',
+    inviteHint: 'สร้างเสร็จแล้วจะได้คิวอาร์โค้ดให้ทีมงานสแกนเข้ากลุ่ม',
     rename: 'เปลี่ยนชื่อกลุ่ม',
   },
   picker: {
@@ -20,6 +21,7 @@ export const groups: Translation<typeof english> = {
     alreadyMember: 'อยู่ในกลุ่มแล้ว',
     full: 'กลุ่มเต็มแล้ว มีสมาชิกได้สูงสุด {{limit}} คน',
     next: 'ถัดไป',
+    skip: 'เชิญด้วยคิวอาร์โค้ดแทน',
     addMembers: 'เพิ่มสมาชิก',
     add: 'เพิ่มเข้ากลุ่ม',
   },
