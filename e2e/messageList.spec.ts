@@ -1,7 +1,14 @@
 import type { Page } from '@playwright/test';
 
 import type { Message } from '../src/api/types';
-import { getVisibleText, goBack, openRoom, scrollList, sendNumberedMessages } from './flows/chat';
+import {
+  getVisibleText,
+  goBack,
+  openRoom,
+  scrollList,
+  scrollUntilVisible,
+  sendNumberedMessages,
+} from './flows/chat';
 import {
   createGameRoom,
   inviter,
@@ -10,7 +17,8 @@ import {
   postInvitation,
   startGame,
 } from './flows/games';
-import { CREW_NAME } from './flows/messages';
+import { createCrew, CREW_NAME } from './flows/messages';
+import { pressButton } from './flows/signUp';
 import { expect, test } from './support';
 
 const HISTORY_LENGTH = 10_000;
@@ -102,4 +110,35 @@ test('a room at its end follows messages after a visit to another screen', async
   await room.players[1].sendMessage(room.roomId, 'Your move');
 
   await expect(getVisibleText(page, 'Your move')).toBeInViewport();
+});
+
+test('a room that is scrolled back keeps its position under another screen', async ({
+  openApp,
+  api,
+  t,
+}) => {
+  const { roomId, sessions } = await createCrew(api, inviter, opponent);
+  await sendNumberedMessages(sessions[0], roomId, 45);
+  const page = await openApp({ account: inviter });
+  await openRoom(page, CREW_NAME);
+  await expect(getVisibleText(page, 'Load 45')).toBeInViewport();
+  await scrollUntilVisible(page, -300, getVisibleText(page, 'Load 18'));
+
+  await pressButton(page, t('chat.room.info'));
+  await expect(getVisibleText(page, t('checklist.title'))).toBeVisible();
+  await goBack(page, t);
+
+  await expect(getVisibleText(page, 'Load 25')).toBeInViewport();
+});
+
+test('a room at its end stays there when its viewport shrinks', async ({ openApp, api }) => {
+  const { roomId, sessions } = await createCrew(api, inviter, opponent);
+  await sendNumberedMessages(sessions[0], roomId, 30);
+  const page = await openApp({ account: inviter });
+  await openRoom(page, CREW_NAME);
+  await expect(getVisibleText(page, 'Load 30')).toBeInViewport();
+
+  await page.setViewportSize({ width: 390, height: 480 });
+
+  await expect(getVisibleText(page, 'Load 30')).toBeInViewport();
 });

@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import type { LayoutChangeEvent, NativeScrollEvent } from 'react-native';
 
 import type { ListPosition } from './useListPosition';
+import { useScrollAnchor } from './useScrollAnchor';
 import { isScrolledToEnd } from './useScrollProgress';
 import type { Timeline } from './useTimeline';
 
@@ -10,7 +11,9 @@ import type { Timeline } from './useTimeline';
  * Keeps a list that is at its end there when rows are appended or its viewport shrinks. FlashList's
  * own autoscroll stops after one large step, such as a tall row or the keyboard.
  */
-export function useEndFollowing({ listRef }: ListPosition, { rows, hasNewer }: Timeline) {
+export function useEndFollowing(position: ListPosition, { rows, hasNewer }: Timeline) {
+  const { listRef } = position;
+  const { saveAnchor, restoreAnchor } = useScrollAnchor(position, rows);
   const isFocused = useIsFocused();
   const lastKey = rows[rows.length - 1]?.key;
   const previousLastKeyRef = useRef(lastKey);
@@ -27,9 +30,11 @@ export function useEndFollowing({ listRef }: ListPosition, { rows, hasNewer }: T
   }, [lastKey, listRef]);
 
   // A browser resets the offset of a list while another screen hides it.
+  const returnToAnchor = useEffectEvent(restoreAnchor);
   useEffect(() => {
-    if (stateRef.current === 'detached') return;
-    if (!isFocused) {
+    if (stateRef.current === 'detached') {
+      if (isFocused) returnToAnchor();
+    } else if (!isFocused) {
       stateRef.current = 'scrollingToEnd';
       previousOffsetRef.current = 0;
     } else if (stateRef.current === 'scrollingToEnd') {
@@ -54,6 +59,7 @@ export function useEndFollowing({ listRef }: ListPosition, { rows, hasNewer }: T
       stateRef.current = 'atEnd';
     } else if (isScrollingBack || stateRef.current !== 'scrollingToEnd') {
       stateRef.current = 'detached';
+      saveAnchor(event.contentOffset.y);
     }
   }
 
