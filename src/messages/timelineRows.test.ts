@@ -27,6 +27,15 @@ function listRowTypes(rows: ReturnType<typeof buildRows>) {
   return rows.map(row => (row.type === 'message' && !row.isFirstInGroup ? 'grouped' : row.type));
 }
 
+test('appending a message keeps the identity of the earlier rows', () => {
+  const timeline = { messages: [createMessage()], currentUserId: 'me' };
+  const [, row] = buildTimelineRows({ ...timeline, queuedMessages: [] });
+
+  const [, nextRow] = buildTimelineRows({ ...timeline, queuedMessages: [queuedMessage] });
+
+  expect(nextRow).toBe(row);
+});
+
 test('groups consecutive messages of one sender', () => {
   const rows = buildRows([{}, {}, { senderId: 'u3' }]);
   expect(listRowTypes(rows)).toEqual(['day', 'message', 'grouped', 'message']);

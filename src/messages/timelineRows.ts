@@ -1,3 +1,5 @@
+import { shallowEqual } from 'react-redux';
+
 import type { Message } from '../api/types';
 import { isSameDay } from '../i18n/dateFormats';
 import type { QueuedMessage } from '../outbox/entries';
@@ -117,6 +119,16 @@ function createMessageRow(
   };
 }
 
+const previousRows = new WeakMap<TimelineMessage, TimelineRow>();
+
+/** Returns the message's previous row if it equals `row`, since the list compares by identity. */
+function reuseRow(message: TimelineMessage, row: TimelineRow): TimelineRow {
+  const previousRow = previousRows.get(message);
+  if (previousRow && shallowEqual(previousRow, row)) return previousRow;
+  previousRows.set(message, row);
+  return row;
+}
+
 /** Returns the rows of a room, oldest first, with day and unread separators. */
 export function buildTimelineRows(timeline: Timeline): TimelineRow[] {
   const { messages, queuedMessages, currentUserId, hasOlder, unreadMarker } = timeline;
@@ -137,7 +149,7 @@ export function buildTimelineRows(timeline: Timeline): TimelineRow[] {
     if (unreadMarker && message === firstUnreadMessage) {
       rows.push({ type: 'unread', key: 'unread', unreadCount: unreadMarker.unreadCount });
     }
-    rows.push(createMessageRow(message, rows[rows.length - 1], currentUserId));
+    rows.push(reuseRow(message, createMessageRow(message, rows[rows.length - 1], currentUserId)));
   }
   return rows;
 }
