@@ -67,7 +67,7 @@ test('messages with long names and large text', async ({
   await postMention(peer, roomId, owner, 'example-bad.test/login');
   await postMessage(peer, roomId, { text: 'ห้ามเข้าโซน C', important: true });
   await expect(getVisibleText(page, 'ห้ามเข้าโซน C')).toBeVisible();
-  await captureLargeText(capture, page, 'room-important');
+  await captureLargeText(capture, page, 'room-link-warning');
 
   await openMessageActions(page, t, 'ห้ามเข้าโซน C');
   await captureLargeText(capture, page, 'messages-actions');
@@ -79,7 +79,7 @@ test('messages with long names and large text', async ({
 
   await postMessage(owner, roomId, { text: 'คลุมปูนด้วย', important: true });
   await expect(getProgressButton(page, t, 0, 1)).toBeVisible();
-  await captureLargeText(capture, page, 'room-own-important');
+  await captureLargeText(capture, page, 'room-important');
   await getProgressButton(page, t, 0, 1).click();
   await expect(page.getByRole('group').first()).toBeVisible();
   await captureLargeText(capture, page, 'messages-confirmations');

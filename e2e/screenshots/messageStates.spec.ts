@@ -70,7 +70,7 @@ test('the album list and the mention picker', async ({ api, server, openApp, cap
   await capture(page, 'features-save-to-album-error');
   await page.unroute('**/albums');
   await pressButton(page, t('common.retry'));
-  await expect(getVisibleText(page, t('albums.create'))).toBeVisible();
+  await expect(getVisibleText(page, t('albums.empty.title'))).toBeVisible();
   await capture(page, 'features-save-to-album-empty');
 });
 

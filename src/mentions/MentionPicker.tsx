@@ -1,3 +1,4 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
@@ -5,6 +6,7 @@ import { FlatList, View } from 'react-native';
 import { LIMITS } from '../api/limits';
 import type { Room } from '../api/types';
 import { Icon } from '../components/Icon';
+import { IconCircle } from '../components/IconCircle';
 import { ListRow } from '../components/ListRow';
 import { Skeleton } from '../components/Skeleton';
 import { getErrorMessage } from '../i18n/errors';
@@ -80,7 +82,12 @@ export function MentionPicker({ room, query, onSelect }: MentionPickerProps) {
     if (members) return null;
     if (error) {
       return (
-        <ListRow title={t('common.retry')} subtitle={getErrorMessage(error, t)} onPress={refetch} />
+        <ListRow
+          title={t('common.retry')}
+          subtitle={getErrorMessage(error, t)}
+          leading={<IconCircle icon={RotateCw} tone="danger" size={AVATAR_SIZE} />}
+          onPress={refetch}
+        />
       );
     }
     return (

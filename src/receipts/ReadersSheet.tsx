@@ -18,7 +18,9 @@ export function ReadersSheet({ message, onClose }: ReadersSheetProps) {
   const { t } = useTranslation();
   const query = useReaderIds(message);
   const readerIds = query.data;
-  const title = readerIds ? t('receipts.readers', { total: readerIds.length }) : t('receipts.read');
+  const title = readerIds?.length
+    ? t('receipts.readers', { total: readerIds.length })
+    : t('receipts.read');
   return (
     <Sheet visible title={title} onClose={onClose}>
       {!readerIds && <PersonListFallback query={query} />}
@@ -35,5 +37,5 @@ export function ReadersSheet({ message, onClose }: ReadersSheetProps) {
 }
 
 const styles = StyleSheet.create({
-  empty: { paddingHorizontal: spacing.lg },
+  empty: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
 });

@@ -6,8 +6,8 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
-import { FieldError } from '../../components/FieldError';
 import { ListSkeleton } from '../../components/ListSkeleton';
+import { Text } from '../../components/Text';
 import { VirtualList } from '../../components/VirtualList';
 import { getErrorMessage } from '../../i18n/errors';
 import type { useRoomMedia } from '../../rooms/useRoomMedia';
@@ -61,9 +61,11 @@ export function LibraryList<Item>({
           {isLoadingMore && (
             <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
           )}
-          {moreError && !isLoadingMore && (
+          {moreError && (
             <>
-              <FieldError message={getErrorMessage(moreError, t)} />
+              <Text role="alert" variant="secondary" color="danger" align="center">
+                {getErrorMessage(moreError, t)}
+              </Text>
               <Button variant="text" label={t('common.retry')} onPress={loadMore} />
             </>
           )}
@@ -75,5 +77,6 @@ export function LibraryList<Item>({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: LIBRARY_PADDING },
-  footer: { padding: spacing.lg },
+  // The minimum height reserves the spinner's space, so that it appears inside the viewport.
+  footer: { minHeight: 64, padding: spacing.lg },
 });
