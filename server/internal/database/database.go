@@ -27,7 +27,7 @@ const (
 	// database/sql serializes the use of each connection, so SQLite needs no mutex for it.
 	sharedOptions = "_stmt_cache_size=128&_mutex=no"
 	writerOptions = sharedOptions +
-		"&_journal_mode=WAL&_synchronous=FULL&_foreign_keys=on&_txlock=immediate&_secure_delete=on" +
+		"&_journal_mode=WAL&_synchronous=FULL&_foreign_keys=on&_secure_delete=on" +
 		// 16 MB holds the pages of a full batch.
 		"&_cache_size=-16384"
 	readerOptions = sharedOptions + "&mode=ro"
@@ -105,7 +105,7 @@ func (db *DB) Reader(ctx context.Context) *gorm.DB {
 // Read runs load on one consistent snapshot. load must query only through tx.
 func Read[T any](ctx context.Context, db *DB, load func(tx *gorm.DB) (T, error)) (T, error) {
 	var result T
-	err := db.Reader(ctx).Transaction(func(tx *gorm.DB) (err error) {
+	err := db.reader.runTransaction(ctx, "BEGIN", func(tx *gorm.DB) (err error) {
 		result, err = load(tx)
 		return err
 	})

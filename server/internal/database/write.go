@@ -80,7 +80,7 @@ func (db *DB) collectBatch(first *writeRequest) []*writeRequest {
 }
 
 func (db *DB) commitBatch(batch []*writeRequest) {
-	batchError := db.writer.orm.Transaction(func(transaction *gorm.DB) error {
+	batchError := db.writer.runTransaction(context.Background(), "BEGIN IMMEDIATE", func(transaction *gorm.DB) error {
 		for _, request := range batch {
 			if err := runInSavepoint(transaction, request); err != nil {
 				return err
