@@ -27,9 +27,11 @@ test('welcome and sign up', async ({ openApp, t, capture }) => {
   const page = await openApp();
   await waitForText(page, t('auth.welcome.tagline'));
   await captureBothSizes(capture, page, 'account-welcome');
+  await captureLargeText(capture, page, 'account-welcome');
 
   await pressButton(page, t('auth.createAccount'));
   await captureBothSizes(capture, page, 'account-sign-up');
+  await captureLargeText(capture, page, 'account-sign-up');
 
   await pressButton(page, t('auth.createAccount'));
   await waitForText(page, t('auth.emailRequired'));
@@ -62,6 +64,7 @@ test('email verification', async ({ openApp, server, t, capture }) => {
   await requestSmsCode(page, t, '091 234 5678');
   await waitForText(page, t('errors.codes.email_not_verified'));
   await captureBothSizes(capture, page, 'account-link-phone-unverified');
+  await captureLargeText(capture, page, 'account-link-phone-unverified');
 
   const { link } = await server.waitForMail(newAccount.email);
   const linkPage = await openMailLink(page, link);
@@ -105,6 +108,7 @@ test('phone and profile', async ({ openApp, server, t, capture }) => {
   const codeInput = getTextbox(page, t('auth.smsCode.label'));
   await codeInput.fill('482');
   await captureBothSizes(capture, page, 'account-sms-code');
+  await captureLargeText(capture, page, 'account-sms-code');
 
   await codeInput.fill(code === '482913' ? '482914' : '482913');
   await waitForText(page, t('errors.codes.sms_code_invalid'));

@@ -13,9 +13,9 @@ import {
 } from '../flows/calls';
 import { getVisibleText, goBack, openRoom, openTab } from '../flows/chat';
 import { blockUser } from '../flows/safety';
-import { newAccount, pressButton, signUp } from '../flows/signUp';
+import { getHeading, newAccount, pressButton, signUp } from '../flows/signUp';
 import { accounts, expect, getResponseData } from '../support';
-import { captureBothSizes } from '../support/screenshots';
+import { captureBothSizes, captureLargeText } from '../support/screenshots';
 
 function waitForStatus(page: Page, text: string) {
   return expect(getCallStatus(page)).toHaveText(text);
@@ -44,6 +44,7 @@ test('a direct call', async ({ direct: { caller }, callee, capture, t }) => {
 
   await pressButton(callee, t('calls.actions.minimize'));
   await captureBothSizes(capture, callee, 'call-bar');
+  await captureLargeText(capture, callee, 'call-bar');
   await goBack(callee, t);
   await openTab(callee, t('common.tabs.settings'));
   await capture(callee, 'call-status-picker');
@@ -101,6 +102,7 @@ test('calls that do not connect', async ({
   await pressButton(callee, t('calls.actions.call'));
   await waitForStatus(callee, t('calls.outcomes.microphone_denied.title'));
   await captureBothSizes(capture, callee, 'call-microphone-denied');
+  await captureLargeText(capture, callee, 'call-microphone-denied');
 
   await blockUser(calleeSession, callerSession);
   await pressButton(caller, t('calls.actions.callAgain'));
@@ -135,12 +137,24 @@ test('a group call', async ({ api, openApp, joinWithoutAudio, server, capture, t
   for (const member of members.slice(2)) await joinWithoutAudio(member, room.id);
   await expect(starter.getByRole('listitem')).toHaveCount(accounts.length);
   await captureBothSizes(capture, starter, 'call-group-eight');
+  await captureLargeText(capture, starter, 'call-group-eight');
   await pressButton(starter, t('safety.blockOrReport'));
   await capture(starter, 'call-group-safety');
 
   await pressButton(latecomer, t('calls.actions.join'));
   await waitForStatus(latecomer, t('calls.outcomes.call_full.title'));
   await capture(latecomer, 'call-full');
+});
+
+test('a caller with a long Thai name', async ({ direct, callee, capture, t }) => {
+  const displayName = 'ประสิทธิ์ชัย กิตติวัฒนโสภณ หัวหน้าช่าง';
+  await getResponseData(direct.callerSession.client.PATCH('/me', { body: { displayName } }));
+  await expect(getHeading(callee, displayName)).toBeVisible();
+  await pressButton(direct.caller, t('calls.actions.call'));
+  await waitForStatus(callee, t('calls.status.incoming'));
+  await captureLargeText(capture, callee, 'call-incoming');
+  await pressButton(callee, t('calls.actions.minimize'));
+  await captureLargeText(capture, callee, 'call-bar-incoming');
 });
 
 test('an ended group call', async ({ direct, capture, t }) => {

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../components/Text';
+import { useIsShortScreen } from '../components/useIsShortScreen';
 import { spacing } from '../theme';
 
 interface FormIntroProps {
@@ -9,9 +10,10 @@ interface FormIntroProps {
 }
 
 export function FormIntro({ title, message }: FormIntroProps) {
+  const isShortScreen = useIsShortScreen();
   return (
-    <View style={styles.intro}>
-      <Text role="heading" variant="title">
+    <View style={[styles.intro, !isShortScreen && styles.spaced]}>
+      <Text role="heading" variant={isShortScreen ? 'heading' : 'title'}>
         {title}
       </Text>
       {message ? <Text color="textMuted">{message}</Text> : null}
@@ -20,5 +22,6 @@ export function FormIntro({ title, message }: FormIntroProps) {
 }
 
 const styles = StyleSheet.create({
-  intro: { gap: spacing.xs, marginVertical: spacing.sm },
+  intro: { gap: spacing.xs },
+  spaced: { marginVertical: spacing.sm },
 });

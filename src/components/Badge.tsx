@@ -1,10 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { radii, spacing, useTheme } from '../theme';
+import { radii, spacing, typography, useTheme } from '../theme';
 import { Text } from './Text';
 import { toneColors, type Tone } from './tones';
 
 const MAX_DISPLAYED_COUNT = 99;
+const VERTICAL_PADDING = 2;
 const solidColors = { foreground: 'onAccent', background: 'accent' } as const;
 
 interface BadgeProps {
@@ -16,9 +17,18 @@ interface BadgeProps {
 export function Badge({ value, tone = 'solid' }: BadgeProps) {
   const { colors } = useTheme();
   const { foreground, background } = tone === 'solid' ? solidColors : toneColors[tone];
+  const { fontScale } = useWindowDimensions();
+  // A single digit stays in a circle when the text is scaled.
+  const minWidth = typography.caption.lineHeight * fontScale + 2 * VERTICAL_PADDING;
   const isCount = typeof value === 'number';
   return (
-    <View style={[styles.badge, !isCount && styles.label, { backgroundColor: colors[background] }]}>
+    <View
+      style={[
+        styles.badge,
+        !isCount && styles.label,
+        { minWidth, backgroundColor: colors[background] },
+      ]}
+    >
       <Text variant="caption" weight="semiBold" color={foreground} numberOfLines={1}>
         {isCount && value > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : value}
       </Text>
@@ -28,10 +38,9 @@ export function Badge({ value, tone = 'solid' }: BadgeProps) {
 
 const styles = StyleSheet.create({
   badge: {
-    minWidth: 22,
     alignItems: 'center',
     paddingHorizontal: 6,
-    paddingVertical: 2,
+    paddingVertical: VERTICAL_PADDING,
     borderRadius: radii.pill,
   },
   label: { paddingHorizontal: spacing.sm },

@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
   },
   title: { marginTop: spacing.lg },
-  message: { maxWidth: 300 },
+  message: { maxWidth: 268 },
   action: { width: '100%', maxWidth: 300, marginTop: spacing.lg },
   secondaryAction: { marginTop: spacing.xs },
 });

@@ -47,7 +47,7 @@ export function ScreenHeader({
           role="heading"
           variant={large ? 'title' : 'body'}
           weight={large ? 'bold' : 'semiBold'}
-          numberOfLines={1}
+          numberOfLines={subtitle || large ? 1 : 2}
         >
           {title}
         </Text>

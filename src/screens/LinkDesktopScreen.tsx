@@ -4,17 +4,20 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApproveDesktopLink, usePreviewDesktopLink } from '../account/useDevices';
+import { FormIntro } from '../auth/FormIntro';
 import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { FieldError } from '../components/FieldError';
 import { FormLayout } from '../components/FormLayout';
 import { IconCircle } from '../components/IconCircle';
+import { ListRow } from '../components/ListRow';
+import { Text } from '../components/Text';
 import { useToast } from '../components/Toast';
 import { getErrorMessage } from '../i18n/errors';
 import type { RootScreenProps } from '../navigation/routes';
 import { CodeResult, isInvalidCodeError } from '../scanner/CodeResult';
-import { IdentitySummary, SUMMARY_AVATAR_SIZE } from '../users/IdentitySummary';
+import { PERSON_AVATAR_SIZE } from '../users/PersonRow';
 
 export function LinkDesktopScreen({ navigation, route }: RootScreenProps<'LinkDesktop'>) {
   const { code } = route.params;
@@ -56,15 +59,17 @@ export function LinkDesktopScreen({ navigation, route }: RootScreenProps<'LinkDe
             </>
           }
         >
-          <Banner inset icon={ShieldAlert} message={t('devices.link.warning')} />
-          <Card>
-            <IdentitySummary
-              avatar={<IconCircle icon={Monitor} size={SUMMARY_AVATAR_SIZE} />}
-              name={t('devices.link.title')}
-              status={deviceName}
-              caption={t('devices.link.message')}
+          <FormIntro title={t('devices.link.title')} />
+          <Card divided>
+            <ListRow
+              title={deviceName}
+              leading={<IconCircle icon={Monitor} size={PERSON_AVATAR_SIZE} />}
             />
           </Card>
+          <Banner inset icon={ShieldAlert} message={t('devices.link.warning')} />
+          <Text variant="secondary" color="textMuted">
+            {t('devices.link.message')}
+          </Text>
         </FormLayout>
       )}
     </CodeResult>

@@ -50,7 +50,7 @@ export function ScannerScreen({ navigation, route }: RootScreenProps<'Scanner'>)
           </Text>
         )}
         {isForDesktop ? (
-          <Text selectable variant="lead" weight="semiBold" align="center">
+          <Text selectable weight="semiBold" align="center">
             {`${serverUrl}/app`}
           </Text>
         ) : (
