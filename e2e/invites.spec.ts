@@ -1,4 +1,4 @@
-import { getComposer, getVisibleText, goBack, openRoom } from './flows/chat';
+import { getComposer, getVisibleText, openRoom } from './flows/chat';
 import { answerDialog, createCrew, CREW_NAME } from './flows/messages';
 import { getInvite, openSetting, resetInvite, scanCode } from './flows/safety';
 import {
@@ -66,7 +66,6 @@ test('a new user without contacts creates a group that a worker joins by its QR 
   await pressButton(workerPage, t('invites.join.submit'));
 
   await expect(getHeading(workerPage, groupName)).toBeVisible();
-  await goBack(page, t);
   await expect(getVisibleText(page, t('groups.memberCount', { count: 2 }))).toBeVisible();
 });
 

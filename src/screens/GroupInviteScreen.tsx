@@ -19,7 +19,11 @@ export function GroupInviteScreen({ navigation, route }: RootScreenProps<'GroupI
   const name = room?.name ?? '';
   return (
     <Screen>
-      <ScreenHeader title={t('invites.group.title')} onBack={navigation.goBack} />
+      <ScreenHeader
+        title={t('invites.group.title')}
+        subtitle={room && t('groups.memberCount', { count: room.memberCount })}
+        onBack={navigation.goBack}
+      />
       <ConnectionBanners />
       <ShareCodeView
         kind="group"
