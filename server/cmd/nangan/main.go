@@ -112,6 +112,7 @@ func runServer(settings config.Config, logger *slog.Logger) (err error) {
 		}
 	}
 	configureGC()
+	go releaseMemoryWhenIdle(ctx)
 	listener, err := net.Listen("tcp", settings.Address)
 	if err != nil {
 		return fmt.Errorf("NANGAN_ADDRESS: %w", err)
