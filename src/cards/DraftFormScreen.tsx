@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash';
+import Eraser from 'lucide-react-native/icons/eraser';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,7 +14,7 @@ interface DraftFormScreenProps {
   title: string;
   roomId: string;
   submitLabel: string;
-  state: FormSubmit & { isAddingFiles: boolean; clearDraft: () => void };
+  state: FormSubmit & { isAddingFiles: boolean; hasContent: boolean; clearDraft: () => void };
   children: ReactNode;
 }
 
@@ -44,12 +44,9 @@ export function DraftFormScreen({
       roomId={roomId}
       title={title}
       actions={
-        <IconButton
-          icon={Trash}
-          color="textMuted"
-          label={t('cards.form.clear')}
-          onPress={confirmClearing}
-        />
+        state.hasContent && (
+          <IconButton icon={Eraser} label={t('cards.form.clear')} onPress={confirmClearing} />
+        )
       }
     >
       <FormLayout

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
+import { useForm, useWatch, type DefaultValues, type FieldValues } from 'react-hook-form';
 
 import { useCloseScreen } from '../components/useCloseScreen';
 import { useFormSubmit } from '../components/useFormSubmit';
@@ -54,6 +54,11 @@ export function useDraftForm<Values extends FieldValues>({
     } as DefaultValues<Values>,
   });
 
+  const hasValues = useWatch({
+    control: form.control,
+    compute: values => JSON.stringify(values) !== JSON.stringify(emptyValues),
+  });
+
   useEffect(
     () =>
       form.subscribe({
@@ -82,6 +87,11 @@ export function useDraftForm<Values extends FieldValues>({
   return {
     control: form.control,
     draftFiles,
-    state: { ...submission, isAddingFiles: draftFiles.isAdding, clearDraft },
+    state: {
+      ...submission,
+      isAddingFiles: draftFiles.isAdding,
+      hasContent: hasValues || draftFiles.files.length > 0,
+      clearDraft,
+    },
   };
 }

@@ -5,9 +5,9 @@ import { getCallPreview } from '../calls/callText';
 import { getGamePreviewText } from '../games/gameStatus';
 import { getAttachmentSummary } from '../media/attachmentSummary';
 import { getMentionLabel } from '../mentions/mentionLabel';
+import { splitText, type RangedText } from '../messages/textSegments';
 import { listAttachments, type TimelineMessage } from '../messages/timelineRows';
 import type { UserNames } from '../users/useUserNames';
-import { splitText, type RangedText } from '../messages/textSegments';
 
 /** More than fits on two lines, and little enough to lay out quickly. */
 const MAX_PREVIEW_LENGTH = 200;

@@ -25,7 +25,9 @@ export function GameErrorState({ error, onRetry }: GameErrorStateProps) {
       icon={Gamepad2}
       tone="neutral"
       title={t('games.unavailable')}
-      message={getErrorMessage(error, t)}
+      message={
+        error.code === 'message_unavailable' ? t('games.inviteDeleted') : getErrorMessage(error, t)
+      }
       action={{ label: t('games.actions.backToChat'), onPress: () => navigation.goBack() }}
     />
   );

@@ -37,12 +37,16 @@ export function HandoverStepEntry({ step, queuedStep }: HandoverStepEntryProps) 
   const { t } = useTranslation();
   const { currentUserId, getName } = useUserNames();
   const { type, userId, assigneeId = userId, at, receivedAt, note, photos } = step;
-  const assignee = assigneeId === currentUserId ? t('handovers.you') : getName(assigneeId);
+  const padName = (id: string) => t('chat.system.paddedNames', { names: getName(id) });
+  const title = t(`handovers.steps.${type}`, {
+    name: userId === currentUserId ? getName(userId) : padName(userId),
+    assignee: assigneeId === currentUserId ? t('handovers.you') : padName(assigneeId),
+  }).trim();
   const time = describeTapTime(at, receivedAt, t);
   return (
     <LogEntry
       {...(queuedStep ? { icon: Clock, color: 'warning' } : APPEARANCES[type])}
-      title={t(`handovers.steps.${type}`, { name: getName(userId), assignee })}
+      title={title}
       status={queuedStep ? `${t('cards.queued')} · ${formatTime(new Date(at))}` : time}
       note={note}
     >

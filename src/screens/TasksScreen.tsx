@@ -31,9 +31,15 @@ export function TasksScreen() {
     for_me: [...refusedEntries, ...(tasks ?? []).filter(task => task.group === 'for_me')],
     waiting: [...queuedCards, ...(tasks ?? []).filter(task => task.group === 'waiting')],
   };
+  // As in the tab's badge, a task whose last action is in the outbox is listed but not counted.
+  const counts: Record<Task['group'], number> = {
+    for_me: rowsByGroup.for_me.filter(row => 'kind' in row || !row.isQueued || row.needsAction)
+      .length,
+    waiting: rowsByGroup.waiting.length,
+  };
   const options = GROUPS.map(value => ({
     value,
-    title: [t(`tasks.groups.${value}`), rowsByGroup[value].length].filter(Boolean).join(' · '),
+    title: [t(`tasks.groups.${value}`), counts[value]].filter(Boolean).join(' · '),
   }));
 
   function renderContent() {

@@ -13,6 +13,7 @@ import { useErrorToast } from '../components/useErrorToast';
 import { formatDateTime } from '../i18n/dateFormats';
 import { useNativeModules } from '../native/NativeModulesContext';
 import { spacing } from '../theme';
+import { splitSummary } from './summaryLines';
 
 export function SummaryCard({ summary: { text, messageCount, createdAt } }: { summary: Summary }) {
   const { t } = useTranslation();
@@ -38,9 +39,20 @@ export function SummaryCard({ summary: { text, messageCount, createdAt } }: { su
         </View>
         <IconButton icon={Copy} color="accent" label={t('summary.copy')} onPress={copyText} />
       </View>
-      <Text selectable aria-live="polite">
-        {text}
-      </Text>
+      <View aria-live="polite" style={styles.lines}>
+        {splitSummary(text).map((line, index) => (
+          <View key={index} style={styles.line}>
+            {line.hasBullet && (
+              <Text aria-hidden weight="bold" color="accent">
+                •
+              </Text>
+            )}
+            <Text selectable style={styles.lineText}>
+              {line.text}
+            </Text>
+          </View>
+        ))}
+      </View>
       <Text variant="caption" color="textMuted">
         {t('summary.disclaimer')}
       </Text>
@@ -52,4 +64,7 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md, paddingTop: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginRight: -spacing.sm },
   titles: { flex: 1 },
+  lines: { gap: spacing.sm },
+  line: { flexDirection: 'row', gap: spacing.sm },
+  lineText: { flex: 1 },
 });

@@ -8,7 +8,7 @@ export const boards = {
     dots_and_boxes: 'Dots and boxes',
     mancala: 'Mancala',
     battleship: 'Battleship',
-    nine_mens_morris: "Nine men's morris",
+    nine_mens_morris: 'Nine men’s morris',
     chinese_chess: 'Chinese chess',
   },
   variants: { english: 'English checkers', thai: 'Thai checkers' },

@@ -69,6 +69,7 @@ export const games = {
   waitingHint: 'The game starts as soon as they accept.',
   blocked: 'You blocked {{name}}. Unblock them to keep playing.',
   unavailable: 'This game isn’t available',
+  inviteDeleted: 'Its invite was deleted from the chat.',
   resign: {
     action: 'Resign',
     title: 'Resign this game?',

@@ -17,7 +17,7 @@ export const handovers = {
     label: 'Due',
     none: 'No due time',
     value: '{{day}} {{time}}',
-    set: 'Set to {{time}}',
+    set: 'Set due: {{time}}',
     remove: 'Remove due time',
     past: 'That time has passed',
     day: 'Day',

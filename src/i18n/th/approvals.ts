@@ -27,7 +27,7 @@ export const approvals: Translation<typeof english> = {
   approvalTitle: 'อนุมัติคำขอนี้ไหม',
   decisionMessage: 'ชื่อของคุณและเวลาจะถูกบันทึกในคำขอ “{{subject}}” และแก้ไขภายหลังไม่ได้',
   rejection: {
-    title: 'ไม่อนุมัติคำขอนี้ใช่ไหม',
+    title: 'ยืนยันไม่อนุมัติคำขอนี้',
     comment: 'เหตุผล (ไม่บังคับ)',
   },
   withdrawal: {

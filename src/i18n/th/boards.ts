@@ -73,7 +73,7 @@ export const boards: Translation<typeof english> = {
   reserve: '{{side}}เหลือหมากให้วาง {{total}} ตัว',
   removeMan: 'เรียงสามแล้ว! เลือกกิน 1 ตัว',
   reasons: {
-    resignation: 'มีฝ่ายยอมแพ้',
+    resignation: 'จบเกมด้วยการยอมแพ้',
     line: 'เรียงครบแถว',
     board_full: 'กระดานเต็ม',
     score: 'ตัดสินด้วยคะแนน',

@@ -72,6 +72,7 @@ export const games: Translation<typeof english> = {
   waitingHint: 'เกมจะเริ่มทันทีที่อีกฝ่ายรับคำชวน',
   blocked: 'คุณบล็อก {{name}} อยู่ เลิกบล็อกก่อนจึงจะเล่นต่อได้',
   unavailable: 'เปิดเกมนี้ไม่ได้',
+  inviteDeleted: 'คำชวนของเกมนี้ถูกลบออกจากแชทแล้ว',
   resign: {
     action: 'ยอมแพ้',
     title: 'ยอมแพ้เกมนี้ไหม',

@@ -16,7 +16,7 @@ export const notes: Translation<typeof english> = {
   title: 'โน้ต',
   create: 'เขียนโน้ต',
   edit: 'แก้ไขโน้ต',
-  empty: { title: 'ยังไม่มีโน้ต', message: 'จดแผนงาน เบอร์ติดต่อ และกฎของไซต์ไว้ให้ทุกคนหาเจอ' },
+  empty: { title: 'ยังไม่มีโน้ต', message: 'จดแผนงาน เบอร์ติดต่อ และกฎหน้างานไว้ที่นี่' },
   form: { title: 'หัวข้อ', titleRequired: 'กรอกหัวข้อ', body: 'เนื้อหา' },
   delete: {
     action: 'ลบโน้ต',
