@@ -46,8 +46,8 @@ test('handover form', async ({ api, openApp, capture, t }) => {
   await capture(page, 'cards-handover-assignee');
   await page.getByRole('radio', { name: worker.displayName }).click();
   await getPicker(page, t('handovers.due.label')).click();
-  await page.getByRole('radio', { name: t('dates.tomorrow') }).click();
   await capture(page, 'cards-handover-due');
+  await page.getByRole('radio', { name: t('dates.tomorrow') }).click();
   await page.getByRole('button', { name: t('dates.tomorrow') }).click();
   await getTextbox(page, t('handovers.form.details')).fill(DETAILS);
   await page.device.pickFiles(await createPhotos(page, 4), () =>
@@ -144,6 +144,9 @@ test('tasks', async ({ api, openApp, capture, t }) => {
   await openTab(page, t('common.tabs.tasks'));
   await expect(getHeading(page, t('tasks.empty.for_me.title'))).toBeVisible();
   await capture(page, 'cards-tasks-empty');
+  await showWaitingTasks(page, t);
+  await capture(page, 'cards-tasks-waiting-empty');
+  await page.getByRole('radio', { name: t('tasks.groups.for_me') }).click();
 
   const job = await postHandover(sender, roomId, viewer, {
     dueAt: new Date(Date.now() - 2.5 * HOUR_MS).toISOString(),
@@ -228,7 +231,12 @@ test('records', async ({ api, openApp, capture, t }) => {
   await chooseOption(page, t('records.state'), t('cards.states.declined'));
   await capture(page, 'cards-records-no-match');
   await page.setAirplaneMode(true);
-  await pressButton(page, t('records.clearFilters'));
+  await chooseOption(page, t('records.type'), t('cards.types.handover'));
   await expect(getHeading(page, t('common.loadFailed'))).toBeVisible();
+  await capture(page, 'cards-records-error');
+  await goBack(page, t);
+  await page.getByRole('button', { name: t('records.title') }).click();
+  await expect(getListCard(page, THAI_TITLE)).toBeVisible();
+  await expect(getVisibleText(page, t('common.offline'))).toBeVisible();
   await capture(page, 'cards-records-offline');
 });
