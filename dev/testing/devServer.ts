@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { cp, mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -16,7 +16,9 @@ export async function startDevServer() {
   const binaryPath = join(directory, 'dev-server');
   await promisify(execFile)('go', ['-C', 'server', 'build', '-o', binaryPath, './dev']);
   const accounts = JSON.parse(await readFile('server/dev/accounts.json', 'utf8')) as Credentials[];
-  const serverProcess = new ServerProcess(binaryPath, ['-data-dir', join(directory, 'data')]);
+  const dataDirectory = join(directory, 'data');
+  const backupDirectory = join(directory, 'backup');
+  const serverProcess = new ServerProcess(binaryPath, ['-data-dir', dataDirectory]);
   await serverProcess.start();
   const serverUrl = serverProcess.url;
 
@@ -34,6 +36,20 @@ export async function startDevServer() {
     },
     async restart() {
       await serverProcess.kill();
+      await serverProcess.start();
+    },
+    /** Runs the production binary's `backup` command while the server is serving. */
+    async createBackup() {
+      await promisify(execFile)(
+        'go',
+        ['-C', 'server', 'run', './cmd/nangan', 'backup', backupDirectory],
+        { env: { ...process.env, NANGAN_DATA_DIRECTORY: dataDirectory } }
+      );
+    },
+    async restoreBackup() {
+      await serverProcess.kill();
+      await rm(dataDirectory, { recursive: true });
+      await cp(backupDirectory, dataDirectory, { recursive: true });
       await serverProcess.start();
     },
     async stop() {

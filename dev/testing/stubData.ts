@@ -124,9 +124,11 @@ export function createStubData(seed: StubSeed) {
       type: 'message:update' | 'message:delete' = 'message:update'
     ): RoomChange {
       const index = messages.findIndex(({ id }) => id === messageId);
+      const deletedAttachmentIds =
+        type === 'message:delete' ? messages[index]?.attachments?.map(({ id }) => id) : undefined;
       const message = createMessage({ ...messages[index], ...overrides });
       messages[index] = message;
-      return addRoomChange(roomId, { type, entityId: messageId, message });
+      return addRoomChange(roomId, { type, entityId: messageId, message, deletedAttachmentIds });
     },
 
     /** Replaces the user's view of a room. Without `room`, the user is no longer a member. */

@@ -75,7 +75,11 @@ export function createDefaultRoutes(data: StubData) {
       const { id, seq } = data.getRoom(params.roomId);
       return { runId: 'run-1', items: data.checklists[id] ?? [], seq, users };
     },
-    'GET /rooms': () => ({ rooms: [...data.rooms.values()], userSeq: data.userChanges.length }),
+    'GET /rooms': () => ({
+      rooms: [...data.rooms.values()],
+      userSeq: data.userChanges.length,
+      epoch: 'epoch-1',
+    }),
     'GET /rooms/{roomId}/changes': (request: StubRequest) => {
       const { id } = data.getRoom(request.params.roomId);
       return getChangePage(

@@ -1,4 +1,4 @@
-import type { Approval, ChecklistItem, Handover, Task } from '../../src/api/types';
+import type { Album, Approval, ChecklistItem, Handover, Note, Task } from '../../src/api/types';
 import { createMessagePreview } from '../../src/cache/messagePreview';
 import { createMessage } from './fixtures';
 
@@ -56,4 +56,14 @@ export function createTask(overrides: Partial<Task> = {}): Task {
 export function createChecklistItem(overrides: Partial<ChecklistItem> = {}): ChecklistItem {
   const { position = 1 } = overrides;
   return { id: `item-${position}`, text: `Item ${position}`, position, done: false, ...overrides };
+}
+
+export function createNote(overrides: Partial<Note> = {}): Note {
+  const fields = { id: 'n1', roomId: 'r1', authorId: 'me', version: 1, updatedAt: createdAt };
+  return { ...fields, title: 'Gate', body: 'North', ...overrides };
+}
+
+export function createAlbum(overrides: Partial<Album> = {}): Album {
+  const fields = { id: 'a1', roomId: 'r1', authorId: 'me', version: 1, updatedAt: createdAt };
+  return { ...fields, name: 'Rebar', photoCount: 0, ...overrides };
 }

@@ -2,9 +2,15 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import type { components } from '../../src/api/schema';
-import { getResponseData, type ApiSession, type DevServer, type TestFile } from '../support';
+import {
+  getResponseData,
+  type ApiSession,
+  type AppPage,
+  type DevServer,
+  type TestFile,
+} from '../support';
 import { uploadFile } from './media';
-import { pressButton } from './signUp';
+import { getTextbox, pressButton } from './signUp';
 
 type Note = components['schemas']['Note'];
 
@@ -69,6 +75,40 @@ export async function openNotes(page: Page, t: TFunction) {
 
 export function selectAlbums(page: Page, t: TFunction) {
   return page.getByRole('radio', { name: t('notes.library.sections.albums') }).click();
+}
+
+/** From an album, picks `files` and types `caption` for the first. */
+export async function pickAlbumPhotos(
+  page: AppPage,
+  t: TFunction,
+  files: TestFile[],
+  caption = ''
+) {
+  await pressButton(page, t('albums.photos.add'));
+  await page.device.pickFiles(files, () => pressButton(page, t('media.sources.chooseFromGallery')));
+  await getTextbox(page, t('albums.caption.numberedLabel', { position: 1 })).fill(caption);
+}
+
+export async function addAlbumPhotos(page: AppPage, t: TFunction, files: TestFile[], caption = '') {
+  await pickAlbumPhotos(page, t, files, caption);
+  await pressButton(page, t('albums.photos.submit'));
+}
+
+/** Goes from a room to the album `name`. */
+export async function openAlbum(page: Page, t: TFunction, name: string) {
+  await openNotes(page, t);
+  await selectAlbums(page, t);
+  await getEntry(page, name).click();
+}
+
+export function getUnsentPhotos(page: Page, t: TFunction) {
+  return page.getByRole('img', { name: t('albums.unsent.label') });
+}
+
+export function deleteAlbum(editor: ApiSession, albumId: string) {
+  return getResponseData(
+    editor.client.DELETE('/albums/{albumId}', { params: { path: { albumId } } })
+  );
 }
 
 /** Returns the list entry of a note or an album. */

@@ -587,8 +587,8 @@ paths:
       summary: Returns the bytes, with `ETag` and single-range `Range` support. They never change.
       description: |
         Needs a recent uploader or a member of a room that references the attachment; a profile
-        photo needs any session. Anyone else gets 404 `attachment_not_found`. Images are served
-        without location data, so their length and hash can differ from the upload's.
+        photo needs any session. Anyone else gets 404 `attachment_not_found`. Images and videos are
+        served without location data, so their length and hash can differ from the upload's.
       tags: [streaming]
       x-onboarding: true
       parameters:
@@ -2642,6 +2642,7 @@ components:
       properties:
         id: { type: string }
         authorId: { type: string }
+        clientRequestId: { $ref: '#/components/schemas/ClientRequestId' } # Of the request that added it.
         attachment: { $ref: '#/components/schemas/Attachment' }
         caption: { type: string }
         createdAt: { type: string, format: date-time }

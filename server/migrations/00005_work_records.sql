@@ -112,15 +112,16 @@ CREATE TABLE albums (
 CREATE INDEX albums_by_room ON albums (room_id, updated_at);
 
 CREATE TABLE album_photos (
-  id            TEXT PRIMARY KEY,
-  album_id      TEXT NOT NULL REFERENCES albums (id),
-  room_id       TEXT NOT NULL REFERENCES rooms (id),
-  author_id     TEXT NOT NULL REFERENCES users (id),
-  attachment_id TEXT NOT NULL,
-  created_at    INTEGER NOT NULL,
-  updated_at    INTEGER NOT NULL,
-  caption       TEXT NOT NULL,
-  search_text   TEXT NOT NULL
+  id                TEXT PRIMARY KEY,
+  album_id          TEXT NOT NULL REFERENCES albums (id),
+  room_id           TEXT NOT NULL REFERENCES rooms (id),
+  author_id         TEXT NOT NULL REFERENCES users (id),
+  client_request_id TEXT NOT NULL DEFAULT '',
+  attachment_id     TEXT NOT NULL,
+  created_at        INTEGER NOT NULL,
+  updated_at        INTEGER NOT NULL,
+  caption           TEXT NOT NULL,
+  search_text       TEXT NOT NULL
 ) STRICT;
 CREATE INDEX album_photos_by_album ON album_photos (album_id, id);
 CREATE INDEX album_photos_by_room ON album_photos (room_id, updated_at);

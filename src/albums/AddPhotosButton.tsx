@@ -10,14 +10,14 @@ import { Sheet } from '../components/Sheet';
 import { PhotoSourceActions } from '../media/PhotoSourceActions';
 import { useMediaPicker } from '../media/useMediaPicker';
 
-export function AddPhotosButton({ album: { id: albumId, roomId } }: { album: Album }) {
+export function AddPhotosButton({ album }: { album: Album }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { pickMedia, permissionDialog } = useMediaPicker({
     maxCount: LIMITS.attachmentMaxCount,
     allowsVideos: false,
-    onPicked: files => navigation.navigate('AddAlbumPhotos', { roomId, albumId, files }),
+    onPicked: files => navigation.navigate('AddAlbumPhotos', { album, files }),
   });
   return (
     <>

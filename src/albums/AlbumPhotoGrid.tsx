@@ -12,18 +12,22 @@ import { Sheet, SheetAction } from '../components/Sheet';
 import { Text } from '../components/Text';
 import { useConfirmDialog } from '../components/useConfirmDialog';
 import { MediaTile } from '../media/MediaTile';
+import type { QueuedAlbumPhoto } from '../outbox/entries';
 import { useEditPermission } from '../rooms/useEditPermission';
 import { sizes, spacing } from '../theme';
 import { useDeleteAlbumPhoto } from '../work/useAlbums';
+import { QueuedPhotoTile } from './QueuedPhotoTile';
 import { TileGrid } from './TileGrid';
 
 interface AlbumPhotoGridProps {
   album: Album;
   photos: AlbumPhoto[];
+  /** Shown before `photos`. */
+  queuedPhotos: QueuedAlbumPhoto[];
   onOpenPhoto: (photoId: string) => void;
 }
 
-export function AlbumPhotoGrid({ album, photos, onOpenPhoto }: AlbumPhotoGridProps) {
+export function AlbumPhotoGrid({ album, photos, queuedPhotos, onOpenPhoto }: AlbumPhotoGridProps) {
   const { roomId } = album;
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -42,7 +46,7 @@ export function AlbumPhotoGrid({ album, photos, onOpenPhoto }: AlbumPhotoGridPro
     });
   }
 
-  function renderTile(photo: AlbumPhoto, index: number, tileSize: number) {
+  function renderPhoto(photo: AlbumPhoto, index: number, tileSize: number) {
     return (
       <>
         <MediaTile
@@ -79,7 +83,16 @@ export function AlbumPhotoGrid({ album, photos, onOpenPhoto }: AlbumPhotoGridPro
 
   return (
     <>
-      <TileGrid items={photos} renderTile={renderTile} />
+      <TileGrid
+        items={[...queuedPhotos, ...photos]}
+        renderTile={(item, index, tileSize) =>
+          'kind' in item ? (
+            <QueuedPhotoTile entry={item} size={tileSize} />
+          ) : (
+            renderPhoto(item, index - queuedPhotos.length, tileSize)
+          )
+        }
+      />
       {selectedPhoto && (
         <Sheet visible title={selectedPhoto.caption} onClose={() => setSelectedPhoto(undefined)}>
           <SheetAction

@@ -7,6 +7,7 @@ import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { AttachmentThumbnail } from '../media/AttachmentThumbnail';
 import { createThemedStyles, opacities, radii, spacing } from '../theme';
+import { useQueuedPhotos } from '../work/useAlbums';
 
 interface AlbumTileProps {
   album: Album;
@@ -14,14 +15,21 @@ interface AlbumTileProps {
   onPress: () => void;
 }
 
-export function AlbumTile({ album: { name, photoCount, cover }, size, onPress }: AlbumTileProps) {
+export function AlbumTile({
+  album: { id, name, photoCount, cover },
+  size,
+  onPress,
+}: AlbumTileProps) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const countLabel = t('albums.photoCount', { count: photoCount });
+  const unsentCount = useQueuedPhotos(id).length;
+  const countLabel =
+    photoCount > 0 ? t('albums.photoCount', { count: photoCount }) : t('albums.photos.emptyTitle');
+  const unsentLabel = unsentCount > 0 && t('albums.unsent.count', { count: unsentCount });
   return (
     <Pressable
       role="button"
-      aria-label={`${name}, ${countLabel}`}
+      aria-label={[name, countLabel, unsentLabel].filter(Boolean).join(', ')}
       onPress={() => onPress()}
       style={({ pressed }) => pressed && styles.pressed}
     >
@@ -38,6 +46,11 @@ export function AlbumTile({ album: { name, photoCount, cover }, size, onPress }:
       <Text variant="secondary" color="textMuted">
         {countLabel}
       </Text>
+      {unsentLabel && (
+        <Text variant="secondary" weight="medium" color="warning">
+          {unsentLabel}
+        </Text>
+      )}
     </Pressable>
   );
 }

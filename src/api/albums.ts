@@ -5,7 +5,7 @@ export function createAlbumsApi({ http, send }: ApiClient) {
   return {
     list: (roomId: string) =>
       send(signal => http.GET('/rooms/{roomId}/albums', { params: { path: { roomId } }, signal })),
-    create: (roomId: string, body: Schemas['AlbumRequest']) =>
+    create: (roomId: string, body: Schemas['CreateAlbumRequest']) =>
       send(signal =>
         http.POST('/rooms/{roomId}/albums', { params: { path: { roomId } }, body, signal })
       ),

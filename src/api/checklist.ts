@@ -7,7 +7,7 @@ export function createChecklistApi({ http, send }: ApiClient) {
       send(signal =>
         http.GET('/rooms/{roomId}/checklist', { params: { path: { roomId } }, signal })
       ),
-    addItem: (roomId: string, body: Schemas['ChecklistItemRequest']) =>
+    addItem: (roomId: string, body: Schemas['AddChecklistItemRequest']) =>
       send(signal =>
         http.POST('/rooms/{roomId}/checklist/items', { params: { path: { roomId } }, body, signal })
       ),

@@ -10,12 +10,14 @@ import type { GameSession, Profile } from '../api/types';
 import type { Overview } from './overview';
 import { mergeProfiles, type ProfileDirectory } from './profiles';
 import type { CollectionName, RoomCollections } from './roomCollections';
+import type { DetailName, RoomDetails } from './roomDetails';
 
 export const queryKeys = {
   overview: ['overview'],
   profiles: ['profiles'],
   room: (roomId: string) => ['room', roomId],
   collection: (roomId: string, name: CollectionName) => ['room', roomId, name],
+  detail: (roomId: string, name: DetailName, id: string) => ['room', roomId, name, id],
   games: ['game'],
   game: (gameId: string) => ['game', gameId],
   /** The request that fills `dataKey` for the first time, or a value that follows no log. */
@@ -79,6 +81,10 @@ export function createCache(queryClient: QueryClient) {
     setValue(queryKeys.collection(roomId, name), value);
   }
 
+  function getDetail<Name extends DetailName>(roomId: string, name: Name, id: string) {
+    return queryClient.getQueryData<RoomDetails[Name]>(queryKeys.detail(roomId, name, id));
+  }
+
   function addProfiles(profiles: Profile[]) {
     setValue(queryKeys.profiles, mergeProfiles(getProfiles(), profiles));
   }
@@ -123,10 +129,22 @@ export function createCache(queryClient: QueryClient) {
         setCollection(roomId, name, update(value));
       }
     },
-    /** Removes the collection `name`, or without it every collection of the room. */
+    /** Removes the collection `name`, or without it every collection and detail of the room. */
     removeCollections(roomId: string, name?: CollectionName) {
       resetValues(name ? queryKeys.collection(roomId, name) : queryKeys.room(roomId));
     },
+
+    getDetail,
+    /** Ignores a value whose `version` is lower than the cached one's. */
+    setDetail<Name extends DetailName>(name: Name, value: RoomDetails[Name]) {
+      const { roomId, id, version } = value;
+      const cachedValue = getDetail(roomId, name, id);
+      if (version >= (cachedValue?.version ?? 0)) {
+        setValue(queryKeys.detail(roomId, name, id), replaceEqualDeep(cachedValue, value));
+      }
+    },
+    removeDetail: (roomId: string, name: DetailName, id: string) =>
+      resetValues(queryKeys.detail(roomId, name, id)),
 
     getGame,
     listGames,
@@ -171,6 +189,8 @@ export function createCache(queryClient: QueryClient) {
         }
       });
     },
+    /** Empties the cache under mounted screens, which then show their loading state. */
+    reset: () => resetValues([]),
     clear: () => queryClient.clear(),
   };
 }

@@ -13,12 +13,19 @@ export interface UserLists {
 export interface Overview extends Partial<UserLists> {
   /** Every change of the user's log up to this one has been applied. */
   seq: number;
+  /** The history of the server's logs to which every cached `seq` and `version` belongs. */
+  epoch: string;
   rooms: Record<string, Room>;
+  /** The user's own last messages that had a reader when the room list was fetched. */
+  readMessageIds?: string[];
   contactIds: string[];
 }
 
-export function createOverview({ contacts, userSeq }: Schemas['ContactList']): Overview {
-  return { seq: userSeq, rooms: {}, contactIds: contacts.map(contact => contact.id) };
+export function createOverview(
+  { contacts, userSeq }: Schemas['ContactList'],
+  epoch: string
+): Overview {
+  return { seq: userSeq, epoch, rooms: {}, contactIds: contacts.map(contact => contact.id) };
 }
 
 /** Profiles are kept in the directory, where they stay current. */
@@ -36,6 +43,7 @@ export function applyRoomList(overview: Overview, list: Schemas['RoomList']): Ov
     ...overview,
     seq: Math.min(overview.seq, list.userSeq),
     rooms: replaceEqualDeep(overview.rooms, rooms),
+    readMessageIds: list.readMessageIds,
   };
 }
 

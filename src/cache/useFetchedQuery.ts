@@ -61,11 +61,3 @@ export function useRefetchWhenOutdated(
     }
   }, [version, latestVersion, refetch]);
 }
-
-/** Returns the version that `list` has for `id`: 0 without a list, and Infinity once it is removed. */
-export function getListedVersion(
-  list: { id: string; version: number }[] | undefined,
-  id: string
-): number {
-  return list ? (list.find(entity => entity.id === id)?.version ?? Infinity) : 0;
-}

@@ -1,4 +1,4 @@
-import type { AlbumPhoto, Attachment, Note } from '../api/types';
+import type { Album, AlbumPhoto, Attachment, Note } from '../api/types';
 import type { PickedFile } from '../native/mediaPicker';
 import { AddAlbumPhotosScreen } from '../screens/AddAlbumPhotosScreen';
 import { AlbumNameScreen } from '../screens/AlbumNameScreen';
@@ -29,7 +29,7 @@ export type RoomToolRouteParams = {
   AlbumName: { roomId: string; album?: { id: string; name: string }; photos?: Attachment[] };
   /** `albumId` is the selected album. */
   SaveToAlbum: { roomId: string; photos: Attachment[]; albumId?: string };
-  AddAlbumPhotos: { roomId: string; albumId: string; files: PickedFile[] };
+  AddAlbumPhotos: { album: Album; files: PickedFile[] };
   PhotoCaption: { roomId: string; photo: AlbumPhoto };
   Summary: { roomId: string };
 };

@@ -84,6 +84,17 @@ export interface QueuedTick extends QueuedWork {
   removesPhoto?: boolean;
 }
 
+/** Its `id` is the request's `clientRequestId`. */
+export interface QueuedAlbumPhoto extends BaseEntry {
+  kind: 'albumPhoto';
+  roomId: string;
+  albumId: string;
+  /** Names the album after its deletion, which refuses the entry. */
+  albumName: string;
+  caption: string;
+  files: [StagedFile];
+}
+
 export interface QueuedConfirmation extends BaseEntry {
   kind: 'confirmation';
   roomId: string;
@@ -111,6 +122,7 @@ export type OutboxEntry =
   | QueuedEdit
   | QueuedHandoverStep
   | QueuedTick
+  | QueuedAlbumPhoto
   | QueuedConfirmation
   | QueuedReadMarker
   | QueuedLanguage;

@@ -10,7 +10,7 @@ import type {
   QueuedReadMarker,
 } from './entries';
 import type { SendContext } from './sendContext';
-import { sendHandoverStep, sendTick } from './sendWorkEntry';
+import { sendAlbumPhoto, sendHandoverStep, sendTick } from './sendWorkEntry';
 
 function postMessage(api: Api, entry: QueuedMessage, attachments: AttachmentFields) {
   const { id: clientMessageId, roomId, handover, approval } = entry;
@@ -122,6 +122,8 @@ export async function sendEntry(entry: OutboxEntry, context: SendContext): Promi
       return sendHandoverStep(entry, context);
     case 'tick':
       return sendTick(entry, context);
+    case 'albumPhoto':
+      return sendAlbumPhoto(entry, context);
     case 'confirmation':
       return sendConfirmation(entry, context);
     case 'readMarker':

@@ -1,6 +1,6 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 
-import type { QueuedHandoverStep, QueuedTick } from './entries';
+import type { QueuedAlbumPhoto, QueuedHandoverStep, QueuedTick } from './entries';
 import type { SendContext } from './sendContext';
 
 export async function sendHandoverStep(
@@ -38,5 +38,19 @@ export async function sendTick(
     ?.items.find(({ id }) => id === itemId);
   if (cachedItem && replaceEqualDeep(cachedItem, item) !== cachedItem) {
     await sync.getRoomSync(roomId).pull();
+  }
+}
+
+export async function sendAlbumPhoto(
+  { id: clientRequestId, roomId, albumId, caption, files }: QueuedAlbumPhoto,
+  { api, cache, sync, uploader, signal }: SendContext
+) {
+  await uploader.sendWithFiles(files, signal, ({ attachmentIds = [] }) => {
+    const photos = attachmentIds.map(attachmentId => ({ attachmentId, caption }));
+    return api.albums.addPhotos(albumId, { clientRequestId, photos });
+  });
+  const cachedPhotos = cache.getDetail(roomId, 'album', albumId)?.photos;
+  if (!cachedPhotos?.some(photo => photo.clientRequestId === clientRequestId)) {
+    await sync.fetchDetail(roomId, 'album', albumId);
   }
 }

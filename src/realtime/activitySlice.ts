@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { ReadMarker } from '../api/types';
-import { accountDataCleared } from '../state/sessionSlice';
+import { accountDataCleared, epochChanged } from '../state/sessionSlice';
 
 /** What the other members are doing, by room id. It is in no change log, and is not stored. */
 interface ActivityState {
@@ -44,7 +44,10 @@ export const activitySlice = createSlice({
       typingUserIds[roomId] = typingUserIds[roomId]?.filter(id => id !== userId) ?? [];
     },
   },
-  extraReducers: builder => builder.addCase(accountDataCleared, () => initialState),
+  extraReducers: builder =>
+    builder
+      .addCase(accountDataCleared, () => initialState)
+      .addCase(epochChanged, () => initialState),
 });
 
 export const { readMarkersFetched, readMarkersMoved, typingStarted, typingEnded } =

@@ -19,8 +19,8 @@ export interface RoomSyncOptions {
   cache: Cache;
   userId: string;
   roomId: string;
-  /** Called for each message that is deleted for everyone, with its cached copy. */
-  onMessageDeleted(messageId: string, message: Message | undefined): void;
+  /** Called for each message that is deleted for everyone, with the attachments that it had. */
+  onMessageDeleted(messageId: string, attachmentIds: string[]): void;
   onError(error: unknown): void;
 }
 
@@ -56,12 +56,6 @@ export function createRoomSync(options: RoomSyncOptions) {
     );
   }
 
-  function findMessage(messageId: string) {
-    return MESSAGE_LIST_NAMES.flatMap(
-      name => cache.getCollection(roomId, name)?.messages ?? []
-    ).find(({ id }) => id === messageId);
-  }
-
   /** Searches and records are not updated from the log, and can hold a removed message's text. */
   function discardFetchedCopies() {
     cache.invalidateLoads(loadKeys.messageSearch);
@@ -69,11 +63,21 @@ export function createRoomSync(options: RoomSyncOptions) {
   }
 
   function reportDeletions(changes: RoomChange[]) {
-    for (const { type, entityId } of changes) {
+    for (const { type, entityId, deletedAttachmentIds = [] } of changes) {
       if (type === 'message:delete' && !deletedMessageIds.has(entityId)) {
         deletedMessageIds.add(entityId);
-        onMessageDeleted(entityId, findMessage(entityId));
+        onMessageDeleted(entityId, deletedAttachmentIds);
         discardFetchedCopies();
+      }
+    }
+  }
+
+  function removeDeletedDetails(changes: RoomChange[]) {
+    for (const { type, entityId, note, album } of changes) {
+      if (type === 'note:update' && !note) {
+        cache.removeDetail(roomId, 'note', entityId);
+      } else if (type === 'album:update' && !album) {
+        cache.removeDetail(roomId, 'album', entityId);
       }
     }
   }
@@ -91,6 +95,7 @@ export function createRoomSync(options: RoomSyncOptions) {
       return;
     }
     reportDeletions(changes);
+    removeDeletedDetails(changes);
     const previousJoinTime = getOwnJoinTime();
     cache.addProfiles(changes.flatMap(change => change.users));
     const updatedRoom = advanceSnapshot(room, changes, (current, change) =>

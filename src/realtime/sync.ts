@@ -1,10 +1,11 @@
 import type { Api } from '../api/api';
 import { getBackoffDelayMs } from '../api/backoff';
-import { ApiError, createRoomNotFoundError } from '../api/errors';
-import type { Room, RoomChange, User, UserChange } from '../api/types';
+import { ApiError, createRoomNotFoundError, isTransientError } from '../api/errors';
+import type { Note, Room, RoomChange, User, UserChange } from '../api/types';
 import { loadKeys, type Cache } from '../cache/cache';
 import { setRoom, type UserLists } from '../cache/overview';
 import type { CollectionName } from '../cache/roomCollections';
+import { DETAIL_FETCHERS, type DetailName } from '../cache/roomDetails';
 import { createPrefetcher } from './prefetcher';
 import { createRoomSync, type RoomSync, type RoomSyncOptions } from './roomSync';
 import { createUserSync } from './userSync';
@@ -17,6 +18,7 @@ interface SyncOptions {
   cache: Cache;
   userId: string;
   onAccount(user: User): void;
+  onEpochChanged(): void;
   onMessageDeleted: RoomSyncOptions['onMessageDeleted'];
   onRoomRemoved(roomId: string): void;
   /** Called when a resync has replaced the room list. */
@@ -33,6 +35,7 @@ export function createSync(options: SyncOptions) {
     api,
     cache,
     onAccount,
+    onEpochChanged: options.onEpochChanged,
     onRoomsChange: reconcileRooms,
     onMessageHidden: (roomId, messageId) => getRoomSync(roomId).hideMessage(messageId),
     onError: scheduleRetry,
@@ -132,6 +135,26 @@ export function createSync(options: SyncOptions) {
         throw createRoomNotFoundError(roomId);
       }
     },
+
+    /** Fetches a note or an album. A refusal, as after its deletion, removes the cached one. */
+    async fetchDetail<Name extends DetailName>(roomId: string, name: Name, id: string) {
+      await loadOverview();
+      try {
+        const { value, users } = await DETAIL_FETCHERS[name](api, id);
+        if (!cache.getRoom(roomId)) {
+          throw createRoomNotFoundError(roomId);
+        }
+        cache.addProfiles(users);
+        cache.setDetail(name, value);
+      } catch (error) {
+        if (!isTransientError(error)) {
+          cache.removeDetail(roomId, name, id);
+        }
+        throw error;
+      }
+    },
+
+    receiveSavedNote: (note: Note) => cache.setDetail('note', note),
 
     /** Fetches a game, which the user's log keeps current from then on. */
     async fetchGame(gameId: string) {

@@ -1,4 +1,5 @@
 import type { Api } from '../api/api';
+import { ApiError } from '../api/errors';
 import type { User, UserChange } from '../api/types';
 import type { Cache } from '../cache/cache';
 import { advanceSnapshot, takeContiguous } from '../cache/changes';
@@ -13,12 +14,15 @@ interface UserSyncOptions {
   /** Called when rooms may have been added, replaced or removed. */
   onRoomsChange(): void;
   onMessageHidden(roomId: string, messageId: string): void;
+  /** Called in place of applying a room list whose epoch is not the cached one. */
+  onEpochChanged(): void;
   onError(error: unknown): void;
 }
 
 /** Keeps the overview, the profiles, the games and the account level with the user's log. */
 export function createUserSync(options: UserSyncOptions) {
-  const { api, cache, onAccount, onRoomsChange, onMessageHidden, onError } = options;
+  const { api, cache, onAccount, onRoomsChange, onMessageHidden, onEpochChanged, onError } =
+    options;
   const follower = createLogFollower<UserChange>({
     getCursors() {
       const overview = cache.getOverview();
@@ -65,7 +69,14 @@ export function createUserSync(options: UserSyncOptions) {
       api.rooms.list(),
       cache.getOverview() ? undefined : api.contacts.list(),
     ]);
-    const overview = contactList ? createOverview(contactList) : cache.getOverview();
+    const overview = contactList
+      ? createOverview(contactList, roomList.epoch)
+      : cache.getOverview();
+    if (overview && overview.epoch !== roomList.epoch) {
+      onEpochChanged();
+      const message = `the server's epoch changed from ${overview.epoch} to ${roomList.epoch}`;
+      throw new ApiError({ code: 'network_unavailable', message });
+    }
     if (overview) {
       cache.addProfiles([
         ...roomList.rooms.flatMap(room => room.users),

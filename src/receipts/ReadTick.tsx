@@ -4,15 +4,12 @@ import { View } from 'react-native';
 
 import type { Message } from '../api/types';
 import { Icon } from '../components/Icon';
-import { useKnownReadCount } from '../rooms/useReadReceipts';
+import { useIsLastMessageRead } from '../rooms/useReadReceipts';
 
-/**
- * The chat list's mark on a message that is known to be read. It fetches no markers, which would
- * cost one request for each row after every reconnect.
- */
+/** The chat list's mark on the user's last message, once another member has read it. */
 export function ReadTick({ message }: { message: Message }) {
   const { t } = useTranslation();
-  if (useKnownReadCount(message) === 0) return null;
+  if (!useIsLastMessageRead(message)) return null;
   return (
     <View role="img" aria-label={t('receipts.read')}>
       <Icon icon={CheckCheck} color="accent" size={18} />

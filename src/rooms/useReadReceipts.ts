@@ -4,7 +4,7 @@ import { shallowEqual } from 'react-redux';
 import type { ApiError } from '../api/errors';
 import type { Message } from '../api/types';
 import { loadKeys, queryKeys } from '../cache/cache';
-import type { CachedQuery } from '../cache/useCachedQuery';
+import { useOverview, type CachedQuery } from '../cache/useCachedQuery';
 import { useQueryState } from '../cache/useFetchedQuery';
 import { readMarkersFetched } from '../realtime/activitySlice';
 import type { RootState } from '../services/store';
@@ -40,8 +40,16 @@ function useReadMarkerLoad(roomId: string, notifyOnChangeProps?: []) {
 }
 
 /** Counts the readers of `message` among the markers already received, without a request. */
-export function useKnownReadCount(message: Message): number {
+function useKnownReadCount(message: Message): number {
   return useAppSelector(state => selectReaderIds(state, message).length);
+}
+
+/** Reports whether a room's last message has a reader, by the room list or a later event. */
+export function useIsLastMessageRead(message: Message): boolean {
+  const { data: wasRead } = useOverview(({ readMessageIds = [] }) =>
+    readMessageIds.includes(message.id)
+  );
+  return useKnownReadCount(message) > 0 || Boolean(wasRead);
 }
 
 /** Returns how many members have read `message`. Only a change of that number causes a render. */

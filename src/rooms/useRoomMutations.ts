@@ -1,23 +1,26 @@
 import type { Api } from '../api/api';
 import type { Role, Room, Schemas } from '../api/types';
 import type { PickedFile } from '../native/mediaPicker';
+import { useIdempotentMutation } from '../state/useIdempotentMutation';
 import { useEngineMutation, useWriteMutation, type Mutation } from '../state/useMutations';
 import { useCurrentUser } from '../state/useSession';
 
 /** Runs a request that makes the user a member of a room, which can then be opened at once. */
 export function useRoomEntryMutation<Input>(
-  request: (api: Api, input: Input) => Promise<Room>
+  request: (api: Api, input: Input, clientRequestId: string) => Promise<Room>
 ): Mutation<Input, Room> {
-  return useEngineMutation(async ({ api, sync }, input) => {
+  return useIdempotentMutation(async ({ api, sync }, input, clientRequestId) => {
     await sync.loadOverview();
-    const room = await request(api, input);
+    const room = await request(api, input, clientRequestId);
     sync.addRoom(room);
     return room;
   });
 }
 
 export function useCreateRoom(): Mutation<Schemas['CreateRoomRequest'], Room> {
-  return useRoomEntryMutation((api, body) => api.rooms.create(body));
+  return useRoomEntryMutation((api, body, clientRequestId) =>
+    api.rooms.create({ ...body, clientRequestId })
+  );
 }
 
 export function useRenameRoom(roomId: string): Mutation<string, void> {

@@ -23,19 +23,19 @@ import { useAddAlbumPhotos } from '../work/useAlbums';
 const THUMBNAIL_SIZE = 80;
 
 export function AddAlbumPhotosScreen({ route }: RootScreenProps<'AddAlbumPhotos'>) {
-  const { roomId, albumId, files } = route.params;
+  const { album, files } = route.params;
   const { t } = useTranslation();
   const { isExiting, exitScreen } = useGuardedExit();
-  const addPhotos = useAddAlbumPhotos(roomId);
+  const addPhotos = useAddAlbumPhotos(album);
   const form = useForm({ defaultValues: { drafts: files.map(file => ({ file, caption: '' })) } });
   const { fields, remove } = useFieldArray({ control: form.control, name: 'drafts' });
   const { submit, isSubmitting, formError } = useFormSubmit(form, async ({ drafts }) => {
-    await addPhotos.mutateAsync({ albumId, photos: drafts });
+    await addPhotos.mutateAsync(drafts);
     exitScreen();
   });
 
   return (
-    <RoomToolFrame roomId={roomId} title={t('albums.photos.add')}>
+    <RoomToolFrame roomId={album.roomId} title={t('albums.photos.add')}>
       <FormLayout
         footer={
           <>
@@ -44,9 +44,14 @@ export function AddAlbumPhotosScreen({ route }: RootScreenProps<'AddAlbumPhotos'
           </>
         }
       >
-        <Text variant="secondary" color="textMuted">
-          {t('albums.caption.hint')}
-        </Text>
+        <View>
+          <Text variant="lead" weight="semiBold">
+            {album.name}
+          </Text>
+          <Text variant="secondary" color="textMuted">
+            {t('albums.caption.hint')}
+          </Text>
+        </View>
         {fields.map(({ id, file }, index) => (
           <View key={id} style={styles.row}>
             <AttachmentThumbnail attachment={file} size={THUMBNAIL_SIZE} />
@@ -56,6 +61,7 @@ export function AddAlbumPhotosScreen({ route }: RootScreenProps<'AddAlbumPhotos'
                 name={`drafts.${index}.caption`}
                 rules={createTextRules({ limit: LIMITS.captionMaxLength }, t)}
                 label={t('albums.caption.numberedLabel', { position: index + 1 })}
+                placeholder={t('albums.caption.placeholder')}
                 readOnly={isSubmitting}
               />
             </View>

@@ -1,12 +1,15 @@
 import ImageIcon from 'lucide-react-native/icons/image';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AddPhotosButton } from '../albums/AddPhotosButton';
 import { AlbumMenu } from '../albums/AlbumMenu';
 import { AlbumPhotoGrid } from '../albums/AlbumPhotoGrid';
+import { Banner } from '../components/Banner';
 import { EmptyState } from '../components/EmptyState';
 import { useStableCallback } from '../components/useStableCallback';
+import { getErrorMessage } from '../i18n/errors';
 import { useMediaViewer } from '../media/useMediaViewer';
 import type { RootScreenProps } from '../navigation/routes';
 import { ContentFallback } from '../rooms/ContentFallback';
@@ -20,7 +23,10 @@ export function AlbumScreen({ navigation, route }: RootScreenProps<'Album'>) {
   const query = useAlbum(roomId, albumId);
   const canEdit = useEditPermission(roomId);
   const openViewer = useMediaViewer();
-  const { album, photos = [] } = query.data ?? {};
+  const { album } = query;
+  // Newest first, so that an unsent photo is in view and keeps its position once it is added.
+  const photos = [...(query.data?.photos ?? [])].reverse();
+  const queuedPhotos = [...query.queuedPhotos].reverse();
   const hasInitialPhoto = photos.some(photo => photo.id === initialPhotoId);
 
   const openPhoto = useStableCallback((photoId: string) =>
@@ -37,28 +43,47 @@ export function AlbumScreen({ navigation, route }: RootScreenProps<'Album'>) {
     openPhoto(initialPhotoId);
   }, [initialPhotoId, hasInitialPhoto, navigation, openPhoto]);
 
+  function renderContent() {
+    if (album && photos.length + queuedPhotos.length > 0) {
+      return (
+        <>
+          {query.error && (
+            <Banner
+              icon={ImageOff}
+              tone="neutral"
+              message={t('albums.unsent.othersUnavailable', {
+                reason: getErrorMessage(query.error, t),
+              })}
+            />
+          )}
+          <AlbumPhotoGrid
+            album={album}
+            photos={photos}
+            queuedPhotos={queuedPhotos}
+            onOpenPhoto={openPhoto}
+          />
+        </>
+      );
+    }
+    if (!query.data) return <ContentFallback query={query} />;
+    return (
+      <EmptyState
+        icon={ImageIcon}
+        title={t('albums.photos.emptyTitle')}
+        message={t('albums.photos.emptyMessage')}
+      />
+    );
+  }
+
   return (
     <RoomToolFrame
       roomId={roomId}
       title={album?.name ?? t('albums.title')}
+      describeUnsent={count => t('albums.unsent.offline', { count })}
       actions={album && canEdit(album.authorId) && <AlbumMenu album={album} />}
     >
-      {album ? (
-        <>
-          {photos.length === 0 ? (
-            <EmptyState
-              icon={ImageIcon}
-              title={t('albums.photos.emptyTitle')}
-              message={t('albums.photos.emptyMessage')}
-            />
-          ) : (
-            <AlbumPhotoGrid album={album} photos={photos} onOpenPhoto={openPhoto} />
-          )}
-          <AddPhotosButton album={album} />
-        </>
-      ) : (
-        <ContentFallback query={query} />
-      )}
+      {renderContent()}
+      {album && <AddPhotosButton album={album} />}
     </RoomToolFrame>
   );
 }

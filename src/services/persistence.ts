@@ -102,7 +102,7 @@ export function createPersistence(storage: KeyValueStorage, store: AppStore, cac
   });
   const storedCache = defineValue({
     key: 'cache',
-    formatVersion: 2,
+    formatVersion: 3,
     writeDelayMs: 1000,
     getValue: () => exportCache(cache),
     restoreValue: value => importCache(cache, value),

@@ -1,7 +1,8 @@
 import { createApi } from '../api/api';
-import type { Message, User } from '../api/types';
+import type { User } from '../api/types';
 import type { Cache } from '../cache/cache';
 import { createCallEngine } from '../calls/callEngine';
+import { startDraftCleanup } from '../cards/draftCleanup';
 import { startOutboxWorker } from '../outbox/outboxWorker';
 import { sendEntry } from '../outbox/sendEntry';
 import type { Notifier } from '../push/notifier';
@@ -32,6 +33,8 @@ interface EngineSession {
   token: string;
   user: User;
   onUnauthorized(): void;
+  /** Called when the server was restored from a backup. The cache is then invalid. */
+  onEpochChanged(): void;
 }
 
 export type Engine = ReturnType<typeof createEngine>;
@@ -39,7 +42,7 @@ export type Engine = ReturnType<typeof createEngine>;
 /** Wires together what lives as long as one session: API, socket, sync, transfers and outbox. */
 export function createEngine(
   dependencies: EngineDependencies,
-  { token, user, onUnauthorized }: EngineSession
+  { token, user, onUnauthorized, onEpochChanged }: EngineSession
 ) {
   const { nativeModules, serverUrl, fetch, createSocket, store, cache, persistence, notifier } =
     dependencies;
@@ -49,6 +52,7 @@ export function createEngine(
     cache,
     userId: user.id,
     onAccount: applyAccount,
+    onEpochChanged,
     onMessageDeleted: removeDeletedContent,
     onRoomRemoved: roomId => void notifier.withdrawMatching(target => target.roomId === roomId),
     onResynced: () =>
@@ -57,6 +61,7 @@ export function createEngine(
   const transfers = startTransfers(dependencies, api, token);
   const shareReceiver = startShareReceiver(nativeModules.shareIntake, store, transfers);
   const stopShareContextPublisher = startShareContextPublisher(dependencies);
+  const stopDraftCleanup = startDraftCleanup(store, nativeModules.files);
   const registerPushToken = createTokenRegistration(api, nativeModules.notifications);
   const outboxWorker = startOutboxWorker({
     store,
@@ -102,13 +107,9 @@ export function createEngine(
   }
 
   /** Removes a deleted message from what this device holds outside the cache. */
-  function removeDeletedContent(messageId: string, message: Message | undefined) {
+  function removeDeletedContent(messageId: string, attachmentIds: string[]) {
     store.dispatch(quotedMessageDeleted(messageId));
     void notifier.withdrawMatching(target => target.messageId === messageId);
-    const stepPhotos = message?.handover?.steps.flatMap(step => step.photos ?? []) ?? [];
-    const attachmentIds = [...(message?.attachments ?? []), ...stepPhotos].flatMap(
-      ({ id, posterId }) => (posterId ? [id, posterId] : [id])
-    );
     for (const id of attachmentIds) {
       transfers.mediaCache
         .removeAttachment(id)
@@ -164,6 +165,7 @@ export function createEngine(
       outboxWorker.stop();
       shareReceiver.stop();
       stopShareContextPublisher();
+      stopDraftCleanup();
       transfers.stop();
       sync.stop();
       activity.stop();

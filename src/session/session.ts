@@ -6,6 +6,7 @@ import { storageAccessed } from '../state/deviceSlice';
 import { preferencesChanged } from '../state/preferencesSlice';
 import {
   accountDataCleared,
+  epochChanged,
   ownerSet,
   sessionRevoked,
   sessionStarted,
@@ -34,7 +35,12 @@ export function createSession(dependencies: EngineDependencies) {
   }
 
   function startEngine(token: string, user: User) {
-    const engine = createEngine(dependencies, { token, user, onUnauthorized: handleRevocation });
+    const engine = createEngine(dependencies, {
+      token,
+      user,
+      onUnauthorized: handleRevocation,
+      onEpochChanged: () => restartWithEmptyCache(token),
+    });
     current = { token, engine };
     store.dispatch(sessionStarted(user));
     engine.reconnect();
@@ -43,6 +49,17 @@ export function createSession(dependencies: EngineDependencies) {
   function stopEngine() {
     current?.engine.stop();
     current = undefined;
+  }
+
+  /** A new engine has none of the old one's retained changes or pending responses. */
+  function restartWithEmptyCache(token: string) {
+    stopEngine();
+    store.dispatch(epochChanged());
+    cache.reset();
+    const { user } = store.getState().session;
+    if (user) {
+      startEngine(token, user);
+    }
   }
 
   async function clearAccountData() {

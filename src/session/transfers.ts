@@ -4,9 +4,11 @@ import type { PickedFile } from '../native/mediaPicker';
 import type { MessageOptions, OutboxEntry } from '../outbox/entries';
 import { entryQueued, queueMessage } from '../outbox/outboxSlice';
 import { createMediaCache } from '../transfers/mediaCache';
+import type { StagedFile } from '../transfers/stagedFile';
 import { startStagingArea } from '../transfers/stagingArea';
 import { createTransferClient } from '../transfers/transferClient';
 import { createUploader } from '../transfers/uploader';
+import type { WorkEntry } from '../work/workEntries';
 import type { EngineDependencies } from './engine';
 
 export interface FileMessage extends MessageOptions {
@@ -26,18 +28,6 @@ export function startTransfers(dependencies: EngineDependencies, api: Api, token
   const stagingArea = startStagingArea(nativeModules.files, store);
   const uploader = createUploader({ api, client, mediaCache, store });
 
-  /** Uploads `files` now, and calls `send` with their attachment ids. */
-  function uploadAndSend<Result>(
-    files: PickedFile[],
-    send: (attachmentIds: string[]) => Promise<Result>
-  ) {
-    return stagingArea.withStagedFiles(files, stagedFiles =>
-      uploader.sendWithFiles(stagedFiles, undefined, ({ attachmentIds = [] }) =>
-        send(attachmentIds)
-      )
-    );
-  }
-
   return {
     mediaCache,
     stagingArea,
@@ -55,19 +45,32 @@ export function startTransfers(dependencies: EngineDependencies, api: Api, token
       }),
 
     /** Queues `entry` with staged copies of `files`, and resolves once it is stored. */
-    queueEntry: (entry: OutboxEntry, files: PickedFile[] = []) =>
+    queueEntry: (entry: WorkEntry, files: PickedFile[] = []) =>
       stagingArea.withStagedFiles(files, async stagedFiles => {
         store.dispatch(entryQueued(files.length > 0 ? { ...entry, files: stagedFiles } : entry));
         await persistence.flushOutbox();
       }),
 
-    uploadAndSend,
+    /** Stages all of `files`, then queues the entry that `createEntry` returns for each. */
+    queueEntryPerFile: (
+      files: PickedFile[],
+      createEntry: (file: StagedFile, index: number) => OutboxEntry
+    ) =>
+      stagingArea.withStagedFiles(files, async stagedFiles => {
+        stagedFiles.forEach((file, index) => store.dispatch(entryQueued(createEntry(file, index))));
+        await persistence.flushOutbox();
+      }),
 
     /** Uploads `photo` now, and calls `send` with its attachment id, or with '' for null. */
     sendWithPhoto: <Result>(
       photo: PickedFile | null,
       send: (attachmentId: string) => Promise<Result>
-    ) => uploadAndSend(photo ? [photo] : [], ([attachmentId = '']) => send(attachmentId)),
+    ) =>
+      stagingArea.withStagedFiles(photo ? [photo] : [], stagedFiles =>
+        uploader.sendWithFiles(stagedFiles, undefined, ({ attachmentIds }) =>
+          send(attachmentIds?.[0] ?? '')
+        )
+      ),
 
     stop() {
       stagingArea.stop();

@@ -31,6 +31,12 @@ export const sessionSlice = createSlice({
         state.user = user;
       }
     },
+    /** Every slice that holds a `seq` or a `version` of the server resets it on this action. */
+    epochChanged(state) {
+      if (state.user) {
+        state.user.version = 0;
+      }
+    },
     sessionRevoked(state) {
       state.wasRevoked = true;
     },
@@ -39,8 +45,14 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { ownerSet, sessionStarted, userReceived, sessionRevoked, accountDataCleared } =
-  sessionSlice.actions;
+export const {
+  ownerSet,
+  sessionStarted,
+  userReceived,
+  epochChanged,
+  sessionRevoked,
+  accountDataCleared,
+} = sessionSlice.actions;
 
 export function selectSessionStatus({ session }: { session: SessionState }): SessionStatus {
   if (!session.isActive || !session.user) {

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { UnreadMarker } from '../messages/timelineRows';
+import { epochChanged } from '../state/sessionSlice';
 
 const initialState: Partial<Record<string, UnreadMarker>> = {};
 
@@ -13,6 +14,7 @@ export const unreadMarkersSlice = createSlice({
       state[payload.roomId] = payload.marker;
     },
   },
+  extraReducers: builder => builder.addCase(epochChanged, () => initialState),
 });
 
 export const { roomOpened } = unreadMarkersSlice.actions;

@@ -4,11 +4,12 @@ import { RefusalNotice } from '../chat/RefusalNotice';
 import { HandoverFacts } from '../handovers/HandoverFacts';
 import { useCurrentUser } from '../state/useSession';
 import type { TaskEntry } from '../work/useRefusedEntries';
+import { RefusedPhotoCard } from './RefusedPhotoCard';
 import { RefusedTextCard } from './RefusedTextCard';
 import { TaskFrame } from './TaskFrame';
 
 interface OutboxCardProps {
-  /** An unsent handover or approval request, or a refused step, tick or text. */
+  /** An unsent handover or approval request, or a refused step, tick, album photo or text. */
   entry: TaskEntry;
 }
 
@@ -20,6 +21,9 @@ export function OutboxCard({ entry }: OutboxCardProps) {
     badge: <UnsentBadge isRefused={Boolean(errorCode)} />,
   };
 
+  if (entry.kind === 'albumPhoto') {
+    return <RefusedPhotoCard entry={entry} />;
+  }
   if (entry.kind === 'edit' || (entry.kind === 'message' && !entry.handover && !entry.approval)) {
     return <RefusedTextCard entry={entry} />;
   }

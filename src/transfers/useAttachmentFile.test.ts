@@ -102,3 +102,20 @@ test('the photo of a message deleted for everyone leaves the disk', async () => 
 
   expect(await nativeModules.files.list('cache')).toEqual([]);
 });
+
+test('the photo of a deleted message that no list holds leaves the disk', async () => {
+  const { services, backend, nativeModules } = await startTestApp({ rooms: [createRoom()] });
+  await services.session.getEngine().transfers.mediaCache.loadFile(SOURCE, () => true);
+  await advanceTime();
+
+  backend.emit(
+    backend.data.addRoomChange('r1', {
+      type: 'message:delete',
+      entityId: 'old-message',
+      deletedAttachmentIds: [SOURCE.id],
+    })
+  );
+  await advanceTime();
+
+  expect(await nativeModules.files.list('cache')).toEqual([]);
+});

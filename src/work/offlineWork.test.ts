@@ -3,12 +3,12 @@ import { createMember, createMessage, createProfile, createRoom } from '../../de
 import { startTestApp } from '../../dev/testing/startTestApp';
 import { createChecklistItem, createTask } from '../../dev/testing/workFixtures';
 import type { PickedFile } from '../native/mediaPicker';
-import type { OutboxEntry } from '../outbox/entries';
 import {
   createApprovalEntry,
   createHandoverEntry,
   createStepEntry,
   createTickEntry,
+  type WorkEntry,
 } from './workEntries';
 
 const TICK_ROUTE = 'PUT /checklist-items/{itemId}/tick';
@@ -35,7 +35,7 @@ async function startOfflineApp() {
   return {
     app,
     photo,
-    queueEntry: (entry: OutboxEntry, files?: PickedFile[]) =>
+    queueEntry: (entry: WorkEntry, files?: PickedFile[]) =>
       app.services.session.getEngine().transfers.queueEntry(entry, files),
     async restartOnline() {
       await app.restart();

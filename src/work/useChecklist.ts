@@ -8,6 +8,7 @@ import type { PickedFile } from '../native/mediaPicker';
 import type { QueuedTick } from '../outbox/entries';
 import { useAppSelector } from '../state/hooks';
 import { useServices } from '../state/ServicesContext';
+import { useIdempotentMutation } from '../state/useIdempotentMutation';
 import { useEngineMutation, useWriteMutation, type Mutation } from '../state/useMutations';
 import { useCurrentUser } from '../state/useSession';
 import { applyMove, applyTick, type ChecklistRow, type ItemMove } from './checklist';
@@ -81,7 +82,10 @@ export function useTickItem(roomId: string): Mutation<TickInput, void> {
 }
 
 export function useAddChecklistItem(roomId: string): Mutation<string, void> {
-  return useWriteMutation((api, text) => api.checklist.addItem(roomId, { text }), roomId);
+  return useIdempotentMutation(async ({ api, sync }, text, clientRequestId) => {
+    await api.checklist.addItem(roomId, { clientRequestId, text });
+    await sync.pullAfterWrite(roomId);
+  });
 }
 
 export function useEditChecklistItem(

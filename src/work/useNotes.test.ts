@@ -52,6 +52,19 @@ test("an open note follows someone else's save", async () => {
   expect(result.current.data?.body).toBe('South');
 });
 
+test('an outdated note stays readable, and is fetched again after a reconnect', async () => {
+  const { backend, result, emitChange, setOnline } = await renderNote();
+  backend.setRoute(NOTE_ROUTE, () => Promise.reject(createApiError('network_unavailable')));
+  await emitChange(newerNote);
+  expect(result.current).toMatchObject({ data: { body: 'North' }, error: null });
+  backend.setRoute(NOTE_ROUTE, () => newerNote);
+
+  await setOnline(true);
+  await flushUpdates();
+
+  expect(result.current.data?.body).toBe('South');
+});
+
 test('an open note reports its deletion', async () => {
   const { backend, result, emitChange } = await renderNote();
   backend.setRoute(NOTE_ROUTE, () => Promise.reject(createApiError('note_not_found')));

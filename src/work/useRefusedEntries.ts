@@ -4,6 +4,7 @@ import type { Overview } from '../cache/overview';
 import { useOverview } from '../cache/useCachedQuery';
 import type {
   OutboxEntry,
+  QueuedAlbumPhoto,
   QueuedEdit,
   QueuedHandoverStep,
   QueuedMessage,
@@ -11,7 +12,8 @@ import type {
 } from '../outbox/entries';
 import { useAppSelector } from '../state/hooks';
 
-export type TaskEntry = QueuedMessage | QueuedEdit | QueuedHandoverStep | QueuedTick;
+export type TaskEntry =
+  QueuedMessage | QueuedEdit | QueuedHandoverStep | QueuedTick | QueuedAlbumPhoto;
 
 /** Joins the IDs, so that a change within a room does not render the caller again. */
 function selectJoinedRoomIds({ rooms }: Overview): string {
@@ -26,10 +28,10 @@ function isListedInTasks(entry: OutboxEntry, roomIds: string[] | undefined): ent
   if (entry.kind === 'message' || entry.kind === 'edit') {
     return roomIds !== undefined && !roomIds.includes(entry.roomId);
   }
-  return entry.kind === 'handoverStep' || entry.kind === 'tick';
+  return entry.kind === 'handoverStep' || entry.kind === 'tick' || entry.kind === 'albumPhoto';
 }
 
-/** Returns the refused cards, steps and ticks, and the refused texts of rooms that the user left. */
+/** Returns the refused cards, steps, ticks and album photos, and the texts of rooms that the user left. */
 export function useRefusedEntries(): TaskEntry[] {
   const roomIds = useOverview(selectJoinedRoomIds).data?.split(',');
   return useAppSelector(

@@ -1,10 +1,17 @@
 import { v4 as createUuid } from 'uuid';
 
-import type { Approval, Handover } from '../api/types';
-import type { QueuedHandoverStep, QueuedMessage, QueuedTick } from '../outbox/entries';
+import type { Album, Approval, Handover } from '../api/types';
+import type {
+  QueuedAlbumPhoto,
+  QueuedHandoverStep,
+  QueuedMessage,
+  QueuedTick,
+} from '../outbox/entries';
+import type { StagedFile } from '../transfers/stagedFile';
 
 type GeneratedField = 'kind' | 'id' | 'tappedAt' | 'files' | 'errorCode';
 
+export type WorkEntry = QueuedMessage | QueuedHandoverStep | QueuedTick;
 export type HandoverFields = Pick<Handover, 'title' | 'details' | 'assigneeId' | 'dueAt'>;
 export type ApprovalFields = Pick<Approval, 'subject' | 'description' | 'approverIds'>;
 export type StepFields = Omit<QueuedHandoverStep, GeneratedField>;
@@ -48,4 +55,20 @@ export function createStepEntry(fields: StepFields): QueuedHandoverStep {
 
 export function createTickEntry(fields: Omit<QueuedTick, GeneratedField>): QueuedTick {
   return { ...fields, kind: 'tick', id: createUuid(), tappedAt: new Date().toISOString() };
+}
+
+export function createAlbumPhotoEntry(
+  { id: albumId, roomId, name: albumName }: Album,
+  file: StagedFile,
+  caption: string
+): QueuedAlbumPhoto {
+  return {
+    kind: 'albumPhoto',
+    id: createUuid(),
+    roomId,
+    albumId,
+    albumName,
+    caption,
+    files: [file],
+  };
 }

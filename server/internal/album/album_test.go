@@ -25,6 +25,16 @@ func TestAddingAPhotoAgainKeepsOne(t *testing.T) {
 	require.Equal(t, imageID, listed.Cover.ID)
 }
 
+func TestAPhotoCarriesTheIDOfItsRequest(t *testing.T) {
+	crew := apptest.StartCrew(t)
+	albumPath := "/albums/" + crew.Lek.CreateAlbum(crew.RoomID, "Rebar")
+	request := api.AddAlbumPhotosRequest{ClientRequestID: "request-1", Photos: []api.NewAlbumPhoto{{AttachmentID: crew.Lek.UploadImage(1)}}}
+
+	crew.Lek.Request(http.MethodPost, albumPath+"/photos", request).RequireOK()
+
+	require.Equal(t, "request-1", apptest.Fetch[api.AlbumDetail](crew.Lek, albumPath).Photos[0].ClientRequestID)
+}
+
 func TestAnotherMemberCannotChangeAnAlbumOrItsPhotos(t *testing.T) {
 	crew := apptest.StartCrew(t)
 	albumID := crew.Lek.CreateAlbum(crew.RoomID, "Rebar")

@@ -53,11 +53,12 @@ func LoadPhotos(tx *gorm.DB, albumID string) ([]api.AlbumPhoto, error) {
 	photos := make([]api.AlbumPhoto, len(rows))
 	for index, row := range rows {
 		photos[index] = api.AlbumPhoto{
-			ID:         row.ID,
-			AuthorID:   row.AuthorID,
-			Attachment: *attachments[row.ID],
-			Caption:    textinput.TrimOptional(row.Caption),
-			CreatedAt:  row.CreatedAt.Time(),
+			ID:              row.ID,
+			AuthorID:        row.AuthorID,
+			ClientRequestID: row.ClientRequestID,
+			Attachment:      *attachments[row.ID],
+			Caption:         textinput.TrimOptional(row.Caption),
+			CreatedAt:       row.CreatedAt.Time(),
 		}
 	}
 	return photos, nil

@@ -28,7 +28,7 @@ func (service *Service) AddPhotos(ctx context.Context, callerID, albumID string,
 			return err
 		}
 		addition := model.ClientRequest{UserID: callerID, ClientRequestID: request.ClientRequestID, EntityID: albumID}
-		_, err = idempotency.ApplyOnce(tx, addition, func() error { return insertPhotos(tx, row, callerID, request.Photos, service.clock.Now()) })
+		_, err = idempotency.ApplyOnce(tx, addition, func() error { return insertPhotos(tx, row, callerID, request, service.clock.Now()) })
 		return err
 	})
 }
@@ -72,37 +72,39 @@ func (service *Service) writePhoto(
 	})
 }
 
-func insertPhotos(tx *database.Tx, row model.Album, authorID string, photos []api.NewAlbumPhoto, now time.Time) error {
+func insertPhotos(tx *database.Tx, row model.Album, authorID string, request api.AddAlbumPhotosRequest, now time.Time) error {
 	var attachmentIDs []string
 	if err := tx.Model(&model.AlbumPhoto{}).Where("album_id = ?", row.ID).Pluck("attachment_id", &attachmentIDs).Error; err != nil {
 		return err
 	}
-	for _, photo := range photos {
-		if slices.Contains(attachmentIDs, photo.AttachmentID) {
+	for _, added := range request.Photos {
+		if slices.Contains(attachmentIDs, added.AttachmentID) {
 			continue
 		}
 		if len(attachmentIDs) >= maxPhotoCount {
 			return apperror.New(apperror.Conflict, api.ErrorCodeAlbumFull, "an album holds at most %d photos", maxPhotoCount)
 		}
-		if err := insertPhoto(tx, row, authorID, photo, now); err != nil {
+		photo := model.AlbumPhoto{
+			ID:              model.NewID(),
+			AlbumID:         row.ID,
+			RoomID:          row.RoomID,
+			AuthorID:        authorID,
+			ClientRequestID: request.ClientRequestID,
+			AttachmentID:    added.AttachmentID,
+			CreatedAt:       model.NewTimestamp(now),
+		}
+		applyCaption(&photo, added.Caption, now)
+		if err := insertPhoto(tx, photo, now); err != nil {
 			return err
 		}
-		attachmentIDs = append(attachmentIDs, photo.AttachmentID)
+		attachmentIDs = append(attachmentIDs, added.AttachmentID)
 	}
 	return saveAlbum(tx, &row, now)
 }
 
-func insertPhoto(tx *database.Tx, row model.Album, authorID string, request api.NewAlbumPhoto, now time.Time) error {
-	photo := model.AlbumPhoto{
-		ID:           model.NewID(),
-		AlbumID:      row.ID,
-		RoomID:       row.RoomID,
-		AuthorID:     authorID,
-		AttachmentID: request.AttachmentID,
-		CreatedAt:    model.NewTimestamp(now),
-	}
-	applyCaption(&photo, request.Caption, now)
-	if err := attachment.AddImages(tx, attachment.Owner{ID: photo.ID, RoomID: &row.RoomID}, authorID, []string{photo.AttachmentID}, now); err != nil {
+func insertPhoto(tx *database.Tx, photo model.AlbumPhoto, now time.Time) error {
+	owner := attachment.Owner{ID: photo.ID, RoomID: &photo.RoomID}
+	if err := attachment.AddImages(tx, owner, photo.AuthorID, []string{photo.AttachmentID}, now); err != nil {
 		return err
 	}
 	return tx.Create(&photo).Error

@@ -27,13 +27,14 @@ type Album struct {
 
 // AlbumPhoto is one photo of an album. It owns the reference of its attachment.
 type AlbumPhoto struct {
-	ID           string
-	AlbumID      string
-	RoomID       string
-	AuthorID     string
-	AttachmentID string
-	CreatedAt    Timestamp
-	UpdatedAt    Timestamp `gorm:"autoUpdateTime:false"`
-	Caption      string
-	SearchText   string
+	ID              string
+	AlbumID         string
+	RoomID          string
+	AuthorID        string
+	ClientRequestID string
+	AttachmentID    string
+	CreatedAt       Timestamp
+	UpdatedAt       Timestamp `gorm:"autoUpdateTime:false"`
+	Caption         string
+	SearchText      string
 }

@@ -28,6 +28,15 @@ export const albums: Translation<typeof english> = {
     removeTitle: 'ลบรูปนี้ไหม',
     removeMessage: 'รูปจะถูกลบออกจากอัลบั้มสำหรับทุกคน',
   },
+  unsent: {
+    label: 'รูปที่ยังไม่ได้ส่ง',
+    title: 'รูปของคุณสำหรับ “{{name}}”',
+    count_other: 'ยังไม่ได้ส่ง {{count}} รูป',
+    offline_other: 'ออฟไลน์ จะส่ง {{count}} รายการเมื่อมีสัญญาณ',
+    othersUnavailable: 'โหลดรูปอื่นในอัลบั้มไม่สำเร็จ {{reason}}',
+    deleteTitle: 'ลบรูปนี้ไหม',
+    deleteMessage: 'รูปนี้ยังไม่ได้เพิ่มลงอัลบั้ม จึงยังไม่มีใครเห็น',
+  },
   saving: {
     title: 'เก็บลงอัลบั้ม',
     photo: 'รูปที่ {{position}}',
@@ -39,6 +48,7 @@ export const albums: Translation<typeof english> = {
     label: 'คำบรรยาย',
     numberedLabel: 'คำบรรยายรูปที่ {{position}}',
     hint: 'ไม่ใส่ก็ได้ แต่คำบรรยายช่วยให้ค้นหารูปเจอ',
+    placeholder: 'งานอะไร ตรงไหน',
     edit: 'แก้ไขคำบรรยาย',
     none: 'ไม่มีคำบรรยาย',
   },
