@@ -59,6 +59,20 @@ test('a reassignment joins the history of a declined handover', async ({ api, op
     .toBe(sessions[2].user.id);
 });
 
+test('a cleared form is empty and has nothing more to clear', async ({ api, openApp, t }) => {
+  await createCrew(api, supervisor, worker);
+  const page = await openApp({ account: supervisor });
+  await openRoom(page, CREW_NAME);
+  await openCardForm(page, t, 'handover');
+  await getTextbox(page, t('handovers.form.title')).fill(JOB_TITLE);
+
+  await pressButton(page, t('cards.form.clear'));
+  await confirmDialog(page, t('cards.form.clear'));
+
+  await expect(getTextbox(page, t('handovers.form.title'))).toBeEmpty();
+  await expect(page.getByRole('button', { name: t('cards.form.clear') })).toBeHidden();
+});
+
 test('the sender cancels a handover', async ({ api, openApp, t }) => {
   const { roomId, sessions } = await createCrew(api, supervisor, worker);
   await postHandover(sessions[0], roomId, sessions[1]);

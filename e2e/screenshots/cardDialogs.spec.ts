@@ -80,8 +80,7 @@ test('form of a large group', async ({ api, openApp, server, capture, t }) => {
   await getTextbox(page, t('handovers.form.title')).fill(JOB_TITLE);
   await pressButton(page, t('cards.form.clear'));
   await capture(page, 'cards-form-clear');
-  await confirmDialog(page, t('common.discard'));
-  await expect(page.getByRole('button', { name: t('cards.form.clear') })).toBeHidden();
+  await confirmDialog(page, t('cards.form.clear'));
   await pressButton(page, t('media.sources.camera'));
   await expect(getHeading(page, t('media.permission.camera.title'))).toBeVisible();
   await capture(page, 'cards-form-camera-denied');

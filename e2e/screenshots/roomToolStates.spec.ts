@@ -40,6 +40,15 @@ test('checklist of a member', async ({ room: { owner, roomId }, server, openApp,
   await capture(page, 'checklist-camera-denied');
 });
 
+test('checklist item that was added', async ({ room: { page }, capture, t }) => {
+  await openChecklist(page, t);
+  await pressButton(page, t('checklist.item.add'));
+  await getTextbox(page, t('checklist.item.label')).fill(ITEMS[1]);
+  await pressButton(page, t('checklist.item.addAnother'));
+  await expect(getVisibleText(page, t('checklist.item.added', { text: ITEMS[1] }))).toBeVisible();
+  await capture(page, 'checklist-item-added');
+});
+
 test('checklist that is not loaded', async ({ room: { owner, peer }, openApp, capture, t }) => {
   const page = await openApp({ account: accounts[1] });
   const { handleRoute, resume } = createSuspension();

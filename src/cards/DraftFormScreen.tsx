@@ -33,7 +33,7 @@ export function DraftFormScreen({
     requestConfirmation({
       title: t('cards.form.clearTitle'),
       message: t('cards.form.clearMessage'),
-      confirmLabel: t('common.discard'),
+      confirmLabel: t('cards.form.clear'),
       destructive: true,
       onConfirm: state.clearDraft,
     });

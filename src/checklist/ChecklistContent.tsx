@@ -100,6 +100,7 @@ export function ChecklistContent({
         itemId={selectedItem?.id}
         canEdit={canEdit}
         onMove={moveToIndex}
+        onOpenPhoto={openPhoto}
         onClose={() => setSelectedItem(undefined)}
       />
       {confirmationDialog}

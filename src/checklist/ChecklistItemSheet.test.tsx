@@ -31,3 +31,11 @@ test('the photo of an item that another member ticked cannot be changed', async 
   expect(await screen.findByText(/^Only the person who ticked/)).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Remove photo' })).toBeNull();
 });
+
+test('the photo of an item that another member ticked opens from its options', async () => {
+  await openItemSheet('u2');
+
+  await pressButton('View photo');
+
+  expect(await screen.findByRole('heading', { name: 'Photo' })).toBeVisible();
+});

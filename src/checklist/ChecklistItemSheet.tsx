@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Expand from 'lucide-react-native/icons/expand';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -24,6 +25,7 @@ interface ChecklistItemSheetProps {
   itemId: string | undefined;
   canEdit: boolean;
   onMove: (itemId: string, toIndex: number) => void;
+  onOpenPhoto: (item: ChecklistRow) => void;
   onClose: () => void;
 }
 
@@ -35,6 +37,7 @@ export function ChecklistItemSheet({
   itemId,
   canEdit,
   onMove,
+  onOpenPhoto,
   onClose,
 }: ChecklistItemSheetProps) {
   const { t } = useTranslation();
@@ -77,13 +80,19 @@ export function ChecklistItemSheet({
               {t('checklist.item.photoTicks')}
             </Text>
           )}
-          {canChangePhoto ? (
-            <PhotoSourceActions onPick={pickMedia} />
-          ) : (
+          {!canChangePhoto && (
             <Text variant="secondary" color="textMuted" style={styles.hint}>
               {t('checklist.item.photoLocked')}
             </Text>
           )}
+          {item.photo && (
+            <SheetAction
+              icon={Expand}
+              title={t('checklist.item.viewPhoto')}
+              onPress={() => onOpenPhoto(item)}
+            />
+          )}
+          {canChangePhoto && <PhotoSourceActions onPick={pickMedia} />}
           {canChangePhoto && (item.photo ?? item.queuedPhoto) && (
             <SheetAction
               icon={ImageOff}

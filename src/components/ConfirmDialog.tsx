@@ -9,6 +9,8 @@ interface ConfirmDialogProps {
   title: string;
   message?: string;
   confirmLabel: string;
+  /** Replaces "Cancel", which is ambiguous when the action is a cancellation. */
+  cancelLabel?: string;
   destructive?: boolean;
   loading?: boolean;
   /** Why the last confirmation failed. */
@@ -19,6 +21,7 @@ interface ConfirmDialogProps {
 
 export function ConfirmDialog({
   confirmLabel,
+  cancelLabel,
   destructive = false,
   loading,
   error,
@@ -36,7 +39,7 @@ export function ConfirmDialog({
         loading={loading}
         onPress={onConfirm}
       />
-      <Button label={t('common.cancel')} variant="secondary" onPress={onCancel} />
+      <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={onCancel} />
     </Dialog>
   );
 }

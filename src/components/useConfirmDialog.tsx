@@ -8,6 +8,7 @@ interface ConfirmationRequest {
   title: string;
   message: string;
   confirmLabel: string;
+  cancelLabel?: string;
   destructive?: boolean;
   onConfirm: () => Promise<unknown> | void;
 }

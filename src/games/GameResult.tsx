@@ -35,7 +35,7 @@ export function GameResult({ game, outcome, onOpenGame }: GameResultProps) {
           size={sizes.touchTarget}
         />
         <View aria-live="polite" style={styles.texts}>
-          <Text role="heading" variant="heading" color={color} numberOfLines={2}>
+          <Text role="heading" variant="lead" weight="bold" color={color}>
             {text}
           </Text>
           <Text variant="secondary" color="textMuted">

@@ -55,6 +55,7 @@ export function HandoverActions({
         title: t('handovers.cancellation.title'),
         message: t('handovers.cancellation.message', { title: handover.title }),
         confirmLabel: t('handovers.cancellation.confirm'),
+        cancelLabel: t('handovers.cancellation.keep'),
         destructive: true,
         onConfirm: () => addition.mutateAsync({ ...step, action: 'cancel' }),
       }),

@@ -21,7 +21,9 @@ export function HandoverFacts({ handover: { assigneeId, dueAt } }: { handover: H
   function renderFact(icon: LucideIcon, label: string, value: string) {
     return (
       <View accessible aria-label={`${label}, ${value}`} style={styles.fact}>
-        <Icon icon={icon} color="textMuted" size={sizes.smallIcon} />
+        <View>
+          <Icon icon={icon} color="textMuted" size={sizes.smallIcon} />
+        </View>
         <Text variant="secondary" color="textMuted" style={styles.value}>
           {value}
         </Text>

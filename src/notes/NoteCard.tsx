@@ -38,7 +38,7 @@ export function NoteCard({
             {excerpt}
           </Text>
         ) : null}
-        <Text variant="caption" color="textMuted" numberOfLines={1}>
+        <Text variant="caption" color="textMuted">
           {origin}
         </Text>
       </Card>

@@ -1,8 +1,10 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LIMITS } from '../api/limits';
+import { Banner } from '../components/Banner';
 import { SingleFieldForm } from '../components/SingleFieldForm';
-import { useToast } from '../components/Toast';
 import type { RootScreenProps } from '../navigation/routes';
 import { RoomToolFrame } from '../rooms/RoomToolFrame';
 import { useAddChecklistItem, useEditChecklistItem } from '../work/useChecklist';
@@ -10,7 +12,7 @@ import { useAddChecklistItem, useEditChecklistItem } from '../work/useChecklist'
 export function ChecklistItemScreen({ route }: RootScreenProps<'ChecklistItem'>) {
   const { roomId, item } = route.params;
   const { t } = useTranslation();
-  const showToast = useToast();
+  const [addedText, setAddedText] = useState<string>();
   const addItem = useAddChecklistItem(roomId);
   const editItem = useEditChecklistItem(roomId);
 
@@ -20,7 +22,7 @@ export function ChecklistItemScreen({ route }: RootScreenProps<'ChecklistItem'>)
 
   async function addAndContinue(text: string) {
     await addItem.mutateAsync(text);
-    showToast(t('checklist.item.added'));
+    setAddedText(text);
   }
 
   return (
@@ -37,7 +39,16 @@ export function ChecklistItemScreen({ route }: RootScreenProps<'ChecklistItem'>)
         repeatAction={
           item ? undefined : { label: t('checklist.item.addAnother'), onSubmit: addAndContinue }
         }
-      />
+      >
+        {addedText && (
+          <Banner
+            inset
+            tone="success"
+            icon={CircleCheck}
+            message={t('checklist.item.added', { text: addedText })}
+          />
+        )}
+      </SingleFieldForm>
     </RoomToolFrame>
   );
 }

@@ -72,6 +72,7 @@ export const handovers = {
     title: 'Cancel this job?',
     message: '“{{title}}” will be closed. It stays in Records.',
     confirm: 'Yes, cancel the job',
+    keep: 'Keep the job',
   },
   reassignment: {
     title: 'Hand it to {{name}}?',

@@ -75,10 +75,11 @@ export const handovers: Translation<typeof english> = {
     title: 'ยกเลิกงานนี้ไหม',
     message: 'งาน “{{title}}” จะถูกปิด และยังดูย้อนหลังได้ในบันทึกงาน',
     confirm: 'ยืนยันยกเลิกงาน',
+    keep: 'ไม่ยกเลิก',
   },
   reassignment: {
-    title: 'ส่งงานให้ {{name}} ไหม',
+    title: 'ส่งมอบงานให้ {{name}} ไหม',
     message: 'ผู้รับคนใหม่จะได้รับแจ้งให้กดรับงาน “{{title}}”',
-    confirm: 'ส่งงาน',
+    confirm: 'เปลี่ยนผู้รับงาน',
   },
 };
