@@ -1,15 +1,9 @@
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Camera, type CameraRef } from 'react-native-vision-camera';
-import {
-  useBarcodeScannerOutput,
-  type TargetBarcodeFormat,
-} from 'react-native-vision-camera-barcode-scanner';
 
 import type { QrScannerProps } from '../qrScanner';
-
-/** A new array on each render would reconfigure the camera session. */
-const BARCODE_FORMATS: TargetBarcodeFormat[] = ['qr-code'];
+import { useQrOutput } from './useQrOutput';
 
 export function QrScanner({ isActive, isTorchOn, onScan, onReady, onError }: QrScannerProps) {
   const cameraRef = useRef<CameraRef>(null);
@@ -17,15 +11,10 @@ export function QrScanner({ isActive, isTorchOn, onScan, onReady, onError }: QrS
   const [isTorchAvailable, setIsTorchAvailable] = useState(false);
   const torchMode = isTorchOn ? 'on' : 'off';
 
-  const scannerOutput = useBarcodeScannerOutput({
-    barcodeFormats: BARCODE_FORMATS,
-    onBarcodeScanned(barcodes) {
-      const text = barcodes[0]?.rawValue;
-      if (isActive && text) {
-        onScan(text);
-      }
-    },
-    onError: error => console.warn('a camera frame was not scanned', error),
+  const scannerOutput = useQrOutput(text => {
+    if (isActive && text) {
+      onScan(text);
+    }
   });
 
   function handleStarted() {
