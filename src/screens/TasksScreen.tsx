@@ -21,6 +21,8 @@ import { useTasks, type TaskItem } from '../work/useTasks';
 type Row = TaskItem | ComponentProps<typeof OutboxCard>['entry'];
 
 const GROUPS: Task['group'][] = ['for_me', 'waiting'];
+/** No-break spaces keep the count with the last word of a title that wraps. */
+const COUNT_SEPARATOR = '\u00A0·\u00A0';
 
 export function TasksScreen() {
   const { t } = useTranslation();
@@ -39,7 +41,7 @@ export function TasksScreen() {
   };
   const options = GROUPS.map(value => ({
     value,
-    title: [t(`tasks.groups.${value}`), counts[value]].filter(Boolean).join(' · '),
+    title: [t(`tasks.groups.${value}`), counts[value]].filter(Boolean).join(COUNT_SEPARATOR),
   }));
 
   function renderContent() {
