@@ -46,14 +46,18 @@ function getPerson(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true });
 }
 
-test('contacts and blocked users that fail to load', async ({ openApp, captureFailure, t }) => {
+test('contacts that fail to load', async ({ openApp, captureFailure, t }) => {
   const page = await openApp({ account: lek, ...SERVER_ERROR });
   const failContacts = await holdRequests(page, '**/contacts');
-  const failBlocks = await holdRequests(page, '**/blocks');
   await restartWithoutCache(page);
-
   await openTab(page, t('common.tabs.contacts'));
   await captureFailure(page, 'contacts', failContacts);
+});
+
+test('blocked users that fail to load', async ({ openApp, captureFailure, t }) => {
+  const page = await openApp({ account: lek, ...SERVER_ERROR });
+  const failBlocks = await holdRequests(page, '**/blocks');
+  await restartWithoutCache(page);
   await openSetting(page, t, t('safety.blockedUsers.title'));
   await captureFailure(page, 'safety-blocked-users', failBlocks);
 });

@@ -108,6 +108,7 @@ test('devices', async ({ api, openApp, server, t, capture, captureState }) => {
   await pressButton(page, t('devices.link.confirm'));
   await expect(getVisibleText(page, t('devices.others'))).toBeVisible();
   await getResponseData(api.client.POST('/desktop-links/session', { body: { token, secret } }));
+  await expect(page.getByRole('status')).toBeHidden();
   await captureState(page, 'devices', t('devices.hint'));
 
   await page.setAirplaneMode(true);

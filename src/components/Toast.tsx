@@ -59,9 +59,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,
+    alignItems: 'center',
     pointerEvents: 'none',
   },
   toast: {
+    maxWidth: '100%',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.control,

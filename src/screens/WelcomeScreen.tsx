@@ -82,7 +82,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.accent,
   },
   shortLogo: { padding: spacing.sm, borderRadius: radii.card },
-  tagline: { marginBottom: spacing.lg },
+  tagline: { marginBottom: spacing.xl },
   actions: {
     gap: spacing.md,
     paddingHorizontal: spacing.xl,

@@ -2,14 +2,14 @@
   font-family: Anuphan;
   font-weight: 400;
   font-display: swap;
-  src: url('fonts/Anuphan-Regular.ttf');
+  src: url('/fonts/Anuphan-Regular.ttf');
 }
 
 @font-face {
   font-family: Anuphan;
   font-weight: 600;
   font-display: swap;
-  src: url('fonts/Anuphan-SemiBold.ttf');
+  src: url('/fonts/Anuphan-SemiBold.ttf');
 }
 
 /* The colours are the app's design tokens, from src/theme/colors.ts. */

@@ -131,11 +131,12 @@ func TestADatabaseFailureShowsTheErrorPage(t *testing.T) {
 func TestTheFontsThatAPageNamesAreServed(t *testing.T) {
 	server := startWithResetLink(t, api.LanguageTh)
 
-	paths := regexp.MustCompile(`fonts/[\w-]+\.ttf`).FindAllString(string(openLastLink(server).Body), -1)
+	// The paths are absolute, because the pages are at different depths.
+	paths := regexp.MustCompile(`/fonts/[\w-]+\.ttf`).FindAllString(string(openLastLink(server).Body), -1)
 
 	require.NotEmpty(t, paths)
 	for _, path := range paths {
-		server.NewClient("").Request(http.MethodGet, "/"+path, nil).RequireOK()
+		server.NewClient("").Request(http.MethodGet, path, nil).RequireOK()
 	}
 }
 

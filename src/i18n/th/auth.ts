@@ -22,7 +22,7 @@ export const auth: Translation<typeof english> = {
     recordsDetail: 'รู้ว่าใครตกลง และเมื่อไร',
     offlineTitle: 'ไม่มีเน็ตก็ใช้ได้',
     offlineDetail: 'ส่งให้เองเมื่อสัญญาณกลับมา',
-    sessionRevoked: 'เครื่องนี้ออกจากระบบแล้ว กรุณาเข้าสู่ระบบอีกครั้ง',
+    sessionRevoked: 'เครื่องนี้ออกจากระบบแล้ว\nกรุณาเข้าสู่ระบบอีกครั้ง',
   },
   signUp: {
     title: 'เริ่มจากอีเมลของคุณ',
