@@ -158,7 +158,7 @@ test('long Thai names of people', async ({ openApp, api, capture, t }) => {
   await captureLargeText(capture, page, 'safety-unblock-dialog');
 });
 
-test('an invite with a long Thai name', async ({ openApp, api, capture, t }) => {
+test('an invite with a long Thai name', async ({ openApp, api, capture }) => {
   const admin = await signInAs(api, mali, LONG_NAME);
   const room = await admin.createGroup(LONG_GROUP_NAME, [await api.signIn(somchai)]);
   const { url, webUrl } = await getInvite(admin, room.id);
