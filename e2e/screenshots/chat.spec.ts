@@ -1,4 +1,3 @@
-import { STORAGE_KEY_PREFIX } from '../../dev/preview/storageKeys';
 import {
   getChatRow,
   getComposer,
@@ -15,6 +14,7 @@ import {
 import { closeSheet } from '../flows/messages';
 import { holdRequests } from '../flows/requests';
 import { getHeading, getTextbox, newAccount, pressButton, signUp } from '../flows/signUp';
+import { restartWithoutCache } from '../flows/storage';
 import { accounts, expect, getResponseData, test } from '../support';
 
 const [lek, somchai, pim, niran, mali] = accounts;
@@ -92,12 +92,7 @@ test('loading and errors', async ({ openApp, capture, t }) => {
   await expect(getChatRow(page, TOWER_GROUP)).toBeVisible();
   const failMessages = await holdRequests(page, '**/messages*');
   const failRooms = await holdRequests(page, '**/rooms');
-  // Without its stored copy, the app has nothing to show until the server answers.
-  await page.addInitScript(cacheKey => {
-    const keys = Object.keys(sessionStorage).filter(key => key.startsWith(cacheKey));
-    keys.forEach(key => sessionStorage.removeItem(key));
-  }, `${STORAGE_KEY_PREFIX}cache`);
-  await page.reload();
+  await restartWithoutCache(page);
   await capture(page, 'chat-list-loading');
   failRooms();
   await expect(getHeading(page, t('common.loadFailed'))).toBeVisible();
