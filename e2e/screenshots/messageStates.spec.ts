@@ -10,6 +10,7 @@ import { putReadMarker } from '../flows/messageFeatures';
 import { createCrew, CREW_NAME, runMessageAction } from '../flows/messages';
 import { holdRequests } from '../flows/requests';
 import { getHeading, newAccount, pressButton, signUp } from '../flows/signUp';
+import { restartWithoutCache } from '../flows/storage';
 import { accounts, expect, getResponseData, test } from '../support';
 
 const [lek, somchai] = accounts;
@@ -51,6 +52,7 @@ test('the album list and the mention picker', async ({ api, server, openApp, cap
   const page = await openApp(DEVICE);
   const failAlbums = await holdRequests(page, '**/albums');
   const failMembers = await holdRequests(page, '**/members');
+  await restartWithoutCache(page);
   const files = await createPhotos(page, 2);
   await postFiles(server, sessions[1], { roomId, files, text: CAPTION });
   await openRoom(page, CREW_NAME);

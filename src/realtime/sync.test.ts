@@ -147,6 +147,7 @@ test('an event that the room list already reflects is not counted again', async 
 
 test('a member list that predates a change receives it', async () => {
   const { backend, cache, sync } = await startApp({ members: { r1: [createMember()] } });
+  cache.removeCollections('r1', 'members');
   const deliver = delayResponse(backend, 'GET /rooms/{roomId}/members');
   const loaded = sync.loadCollection('r1', 'members');
   await advanceTime();
