@@ -22,7 +22,7 @@ const doNothing = async () => undefined;
 const absentModules = {
   haptics: { trigger: doNothing },
   foregroundService: { start: doNothing, stop: doNothing },
-  shareIntake: {
+  shareTarget: {
     getPendingShares: async () => [],
     subscribe: () => doNothing,
     acknowledgeShare: doNothing,

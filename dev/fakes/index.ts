@@ -12,7 +12,7 @@ import { createFakeNetworkMonitor, type FakeNetworkMonitor } from './network';
 import { createFakeNotifications, type FakeNotifications } from './notifications';
 import { createFakePermissions, type FakePermissions } from './permissions';
 import { createFakeQrScanner, type FakeCamera } from './qrScanner';
-import { createFakeShareIntake, type FakeShareIntake } from './shareIntake';
+import { createFakeShareTarget, type FakeShareTarget } from './shareTarget';
 import { createFakeStorage } from './storage';
 import { createFakeTokenStore } from './tokenStore';
 import { FakeVideoPlayer } from './VideoPlayer';
@@ -30,7 +30,7 @@ export interface FakeNativeModules extends NativeModules {
   foregroundService: FakeForegroundService;
   mediaPicker: FakeMediaPicker;
   files: FakeFiles;
-  shareIntake: FakeShareIntake;
+  shareTarget: FakeShareTarget;
   incomingLinks: LinkQueue;
   webRtc: FakeWebRtc;
   callAudio: FakeCallAudio;
@@ -58,7 +58,7 @@ export function createFakeNativeModules(): FakeNativeModules {
     foregroundService: createFakeForegroundService(),
     mediaPicker: createFakeMediaPicker(),
     files,
-    shareIntake: createFakeShareIntake(),
+    shareTarget: createFakeShareTarget(),
     incomingLinks: createLinkQueue(),
     shortcuts: touchShortcuts,
     webRtc: createFakeWebRtc(),

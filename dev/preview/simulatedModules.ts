@@ -7,7 +7,7 @@ import { createFakeForegroundService } from '../fakes/foregroundService';
 import { createFakeHaptics } from '../fakes/haptics';
 import { createFakeNotifications } from '../fakes/notifications';
 import { createFakePermissions } from '../fakes/permissions';
-import { createFakeShareIntake } from '../fakes/shareIntake';
+import { createFakeShareTarget } from '../fakes/shareTarget';
 import { createBannerRenderer } from './notificationBanner';
 import type { DeviceSettings, LaunchIntent } from './previewDevice';
 import { injectShare, listenForDrops } from './shareInjection';
@@ -37,7 +37,7 @@ export async function createSimulatedModules() {
   const renderBanner = settings.hidesBanners ? undefined : createBannerRenderer();
   const permissions = createFakePermissions();
   const callAudio = addTones(createFakeCallAudio());
-  const shareIntake = createFakeShareIntake();
+  const shareTarget = createFakeShareTarget();
   const incomingLinks = createLinkQueue();
   const { camera, QrScanner } = createSimulatedCamera(!settings.hidesBanners);
   const notifications = createFakeNotifications(permissions, () => {
@@ -62,12 +62,12 @@ export async function createSimulatedModules() {
     void notifications.respond(launchIntent.response.action, launchIntent.response.target);
   }
   if (launchIntent?.share) {
-    await injectShare(shareIntake, launchIntent.share);
+    await injectShare(shareTarget, launchIntent.share);
   }
   if (launchIntent?.url) {
     incomingLinks.receive(launchIntent.url);
   }
-  listenForDrops(shareIntake);
+  listenForDrops(shareTarget);
 
   window.previewDevice = {
     permissions,
@@ -76,13 +76,13 @@ export async function createSimulatedModules() {
     camera,
     incomingLinks,
     updateSettings,
-    injectShare: share => injectShare(shareIntake, share),
+    injectShare: share => injectShare(shareTarget, share),
   };
   return {
     permissions,
     notifications,
     callAudio,
-    shareIntake,
+    shareTarget,
     incomingLinks,
     QrScanner,
     shortcuts: touchShortcuts,

@@ -11,7 +11,7 @@ import type { NetworkMonitor } from './network';
 import type { Notifications } from './notifications';
 import type { Permissions } from './permissions';
 import type { QrScanner } from './qrScanner';
-import type { ShareIntake } from './shareIntake';
+import type { ShareTarget } from './shareTarget';
 import type { Shortcuts } from './shortcuts';
 import type { KeyValueStorage } from './storage';
 import type { TokenStore } from './tokenStore';
@@ -36,7 +36,7 @@ export interface NativeModules {
   foregroundService: ForegroundService;
   mediaPicker: MediaPicker;
   files: Files;
-  shareIntake: ShareIntake;
+  shareTarget: ShareTarget;
   incomingLinks: IncomingLinks;
   shortcuts: Shortcuts;
   webRtc: WebRtc;

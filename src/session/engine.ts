@@ -59,7 +59,7 @@ export function createEngine(
       void notifier.withdrawMatching(target => isObsolete(target, cache.getOverview())),
   });
   const transfers = startTransfers(dependencies, api, token);
-  const shareReceiver = startShareReceiver(nativeModules.shareIntake, store, transfers);
+  const shareReceiver = startShareReceiver(nativeModules.shareTarget, store, transfers);
   const stopShareContextPublisher = startShareContextPublisher(dependencies);
   const stopDraftCleanup = startDraftCleanup(store, nativeModules.files);
   const registerPushToken = createTokenRegistration(api, nativeModules.notifications);

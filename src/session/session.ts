@@ -22,7 +22,7 @@ export interface Credentials {
 /** Starts and ends sessions, and holds the current one's engine. */
 export function createSession(dependencies: EngineDependencies) {
   const { nativeModules, serverUrl, fetch, store, cache, persistence, notifier } = dependencies;
-  const { tokenStore, signedOutTokenStore, device, files, shareIntake } = nativeModules;
+  const { tokenStore, signedOutTokenStore, device, files, shareTarget } = nativeModules;
   const publicApi = createApi({ serverUrl, fetch });
   const deviceFields = { deviceName: device.name, platform: device.platform };
   const tokenRevoker = createTokenRevoker(signedOutTokenStore, token =>
@@ -70,7 +70,7 @@ export function createSession(dependencies: EngineDependencies) {
       persistence.rewriteAccountData(),
       tokenStore.clearToken().catch(() => reportTokenAccess(true)),
       notifier.withdrawMatching(() => true),
-      Promise.all([files.wipe(), shareIntake.clearContext()]).catch((error: unknown) =>
+      Promise.all([files.wipe(), shareTarget.clearContext()]).catch((error: unknown) =>
         console.warn('account files were not removed', error)
       ),
     ]);

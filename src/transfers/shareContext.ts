@@ -1,6 +1,6 @@
 import type { Cache } from '../cache/cache';
 import { sortRooms } from '../cache/overview';
-import type { ShareChat } from '../native/shareIntake';
+import type { ShareChat } from '../native/shareTarget';
 import type { EngineDependencies } from '../session/engine';
 import { watchState } from '../state/watchState';
 
@@ -24,7 +24,7 @@ export function startShareContextPublisher({
   cache,
   store,
 }: EngineDependencies) {
-  const { shareIntake } = nativeModules;
+  const { shareTarget } = nativeModules;
   let publishedJson: string | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -35,8 +35,8 @@ export function startShareContextPublisher({
     const json = JSON.stringify({ chats, language });
     if (json !== publishedJson) {
       await Promise.all([
-        shareIntake.publishContext({ serverUrl, chats }),
-        shareIntake.publishLanguage(language),
+        shareTarget.publishContext({ serverUrl, chats }),
+        shareTarget.publishLanguage(language),
       ]);
       publishedJson = json;
     }

@@ -1,5 +1,5 @@
 import type { PickedFile } from '../native/mediaPicker';
-import type { PendingShare, SharedFile, ShareIntake } from '../native/shareIntake';
+import type { PendingShare, SharedFile, ShareTarget } from '../native/shareTarget';
 import type { AppStore } from '../services/store';
 import type { Transfers } from '../session/transfers';
 import { coalesceRuns } from '../state/coalesce';
@@ -16,7 +16,7 @@ function reportFailure(error: unknown) {
 
 /** Queues the shares that have destinations, and offers the oldest other one to the share screen. */
 export function startShareReceiver(
-  shareIntake: ShareIntake,
+  shareTarget: ShareTarget,
   store: AppStore,
   transfers: Transfers
 ) {
@@ -27,12 +27,12 @@ export function startShareReceiver(
     await transfers.queueFiles({ destinations, text, files: files.map(convertSharedFile) });
     // Until the outbox is on disk, the share is the only lasting copy.
     if (!store.getState().device.failedStorageKeys.includes('outbox')) {
-      await shareIntake.acknowledgeShare(id);
+      await shareTarget.acknowledgeShare(id);
     }
   }
 
   const readShares = coalesceRuns(async () => {
-    const shares = await shareIntake.getPendingShares();
+    const shares = await shareTarget.getPendingShares();
     if (isStopped) {
       return;
     }
@@ -51,7 +51,7 @@ export function startShareReceiver(
     readShares().catch(reportFailure);
   }
 
-  const unsubscribe = shareIntake.subscribe(refreshShares);
+  const unsubscribe = shareTarget.subscribe(refreshShares);
   refreshShares();
 
   return {
@@ -60,7 +60,7 @@ export function startShareReceiver(
       if (store.getState().transfers.incomingShare?.id === shareId) {
         store.dispatch(incomingShareChanged(undefined));
       }
-      shareIntake.acknowledgeShare(shareId).catch(reportFailure);
+      shareTarget.acknowledgeShare(shareId).catch(reportFailure);
       refreshShares();
     },
     stop() {

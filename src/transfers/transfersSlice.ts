@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { PickedFile } from '../native/mediaPicker';
-import type { RejectedFile } from '../native/shareIntake';
+import type { RejectedFile } from '../native/shareTarget';
 import { accountDataCleared } from '../state/sessionSlice';
 
 /** What another app shared, while the user has yet to choose its rooms. */

@@ -202,9 +202,9 @@ test('signing out removes staged and cached files', async () => {
 
 test('a share with destinations is sent under its own message id and acknowledged', async () => {
   const { app, photo } = await startApp();
-  const { shareIntake } = app.nativeModules;
+  const { shareTarget } = app.nativeModules;
 
-  shareIntake.receive({
+  shareTarget.receive({
     files: [
       {
         uri: photo.uri,
@@ -221,13 +221,13 @@ test('a share with destinations is sent under its own message id and acknowledge
   expect(app.backend.data.getMessages('r2')).toMatchObject([
     { clientMessageId: 'from-extension', kind: 'media' },
   ]);
-  expect(await shareIntake.getPendingShares()).toEqual([]);
+  expect(await shareTarget.getPendingShares()).toEqual([]);
 });
 
 test('dismissing a share offers the next one', async () => {
   const { app } = await startApp();
-  const { id } = app.nativeModules.shareIntake.receive({ text: 'first' });
-  app.nativeModules.shareIntake.receive({ text: 'second' });
+  const { id } = app.nativeModules.shareTarget.receive({ text: 'first' });
+  app.nativeModules.shareTarget.receive({ text: 'second' });
   await advanceTime();
 
   app.services.session.getEngine().shareReceiver.dismissShare(id);
@@ -241,7 +241,7 @@ test('the chat list is published for the share extension', async () => {
 
   await advanceTime(PUBLISH_DELAY_MS);
 
-  expect(app.nativeModules.shareIntake.context?.chats.map(({ title }) => title)).toEqual([
+  expect(app.nativeModules.shareTarget.context?.chats.map(({ title }) => title)).toEqual([
     'Tower B',
     'Yard',
   ]);

@@ -1,6 +1,6 @@
 import { LIMITS } from '../../api/limits';
 import type { PickedFile } from '../../native/mediaPicker';
-import type { RejectedFile } from '../../native/shareIntake';
+import type { RejectedFile } from '../../native/shareTarget';
 import { getFileErrorCode } from '../../transfers/fileLimits';
 
 export interface Refusal {

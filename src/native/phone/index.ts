@@ -15,7 +15,7 @@ import { createNetworkMonitor } from './network';
 import { createNotifications } from './notifications';
 import { permissions } from './permissions';
 import { QrScanner } from './QrScanner';
-import { shareIntake } from './shareIntake';
+import { shareTarget } from './shareTarget';
 import { appStorage, installationStorage } from './storage';
 import { createKeychainTokenStore } from './tokenStore';
 import { createVideoPlayer } from './VideoPlayer';
@@ -47,7 +47,7 @@ export function createPhoneModules() {
     foregroundService,
     mediaPicker,
     files,
-    shareIntake,
+    shareTarget,
     incomingLinks: createIncomingLinks(),
     shortcuts: touchShortcuts,
     webRtc,

@@ -56,7 +56,7 @@ export interface ShareContext {
 }
 
 /** Receives the items that other apps share with this one. */
-export interface ShareIntake {
+export interface ShareTarget {
   /** Returns the shares that are not acknowledged, oldest first. They survive a restart. */
   getPendingShares(): Promise<PendingShare[]>;
   /**

@@ -1,9 +1,9 @@
 import { AppState } from 'react-native';
 
-import { shareIntake } from './shareIntake';
-import NativeShareIntake from './specs/NativeShareIntake';
+import { shareTarget } from './shareTarget';
+import NativeShareTarget from './specs/NativeShareTarget';
 
-jest.mock('./specs/NativeShareIntake', () => ({
+jest.mock('./specs/NativeShareTarget', () => ({
   getStoredShares: jest.fn(),
   deleteShare: jest.fn(),
   setExtensionFile: jest.fn(),
@@ -13,7 +13,7 @@ jest.mock('./specs/NativeShareIntake', () => ({
 /** Makes the native module return one share for each entry of `manifestsById`. */
 function storeShares(manifestsById: Record<string, object>) {
   const defaults = { receivedAt: 0, text: '', files: [], rejectedFiles: [], destinations: [] };
-  jest.mocked(NativeShareIntake.getStoredShares).mockResolvedValue(
+  jest.mocked(NativeShareTarget.getStoredShares).mockResolvedValue(
     Object.entries(manifestsById).map(([id, manifest]) => ({
       id,
       directoryUri: `file:///shares/${id}/`,
@@ -27,7 +27,7 @@ beforeEach(() => jest.clearAllMocks());
 test('resolves the stored names of a video and its poster to URIs', async () => {
   storeShares({ a: { files: [{ storedName: '1.mp4', posterStoredName: '2.jpg' }] } });
 
-  const [share] = await shareIntake.getPendingShares();
+  const [share] = await shareTarget.getPendingShares();
 
   expect(share?.files).toEqual([
     { uri: 'file:///shares/a/1.mp4', posterUri: 'file:///shares/a/2.jpg' },
@@ -37,14 +37,14 @@ test('resolves the stored names of a video and its poster to URIs', async () => 
 test('returns the oldest share first', async () => {
   storeShares({ newer: { receivedAt: 2 }, older: { receivedAt: 1 } });
 
-  const shares = await shareIntake.getPendingShares();
+  const shares = await shareTarget.getPendingShares();
 
   expect(shares.map(share => share.id)).toEqual(['older', 'newer']);
 });
 
 test('notifies a subscriber when the app returns to the foreground', () => {
   const listener = jest.fn();
-  shareIntake.subscribe(listener);
+  shareTarget.subscribe(listener);
   const [, appStateListener] = jest.mocked(AppState.addEventListener).mock.lastCall!;
 
   appStateListener('background');
@@ -56,9 +56,9 @@ test('notifies a subscriber when the app returns to the foreground', () => {
 test('clearing the context deletes the published chat list', async () => {
   storeShares({});
 
-  await shareIntake.clearContext();
+  await shareTarget.clearContext();
 
-  expect(NativeShareIntake.setExtensionFile).toHaveBeenCalledWith('context.json', null);
+  expect(NativeShareTarget.setExtensionFile).toHaveBeenCalledWith('context.json', null);
 });
 
 test('clearing the context deletes only the shares that have destinations', async () => {
@@ -67,7 +67,7 @@ test('clearing the context deletes only the shares that have destinations', asyn
     unaddressed: {},
   });
 
-  await shareIntake.clearContext();
+  await shareTarget.clearContext();
 
-  expect(jest.mocked(NativeShareIntake.deleteShare).mock.calls).toEqual([['addressed']]);
+  expect(jest.mocked(NativeShareTarget.deleteShare).mock.calls).toEqual([['addressed']]);
 });

@@ -17,4 +17,4 @@ export interface Spec extends TurboModule {
   readonly onShareStored: CodegenTypes.EventEmitter<void>;
 }
 
-export default TurboModuleRegistry.getEnforcing<Spec>('NativeShareIntake');
+export default TurboModuleRegistry.getEnforcing<Spec>('NativeShareTarget');

@@ -1,18 +1,18 @@
-import type { PendingShare, ShareContext, ShareIntake } from '../../src/native/shareIntake';
+import type { PendingShare, ShareContext, ShareTarget } from '../../src/native/shareTarget';
 
-export interface FakeShareIntake extends ShareIntake {
+export interface FakeShareTarget extends ShareTarget {
   context: ShareContext | null;
   language?: 'th' | 'en';
   /** Adds a pending share, as another app does. Omitted fields are empty. */
   receive(content: Partial<PendingShare>): PendingShare;
 }
 
-export function createFakeShareIntake(): FakeShareIntake {
+export function createFakeShareTarget(): FakeShareTarget {
   const listeners = new Set<() => void>();
   let pendingShares: PendingShare[] = [];
   let shareCount = 0;
 
-  const shareIntake: FakeShareIntake = {
+  const shareTarget: FakeShareTarget = {
     context: null,
     receive(content) {
       const receivedAt = Date.now();
@@ -40,15 +40,15 @@ export function createFakeShareIntake(): FakeShareIntake {
       pendingShares = pendingShares.filter(share => share.id !== shareId);
     },
     async publishContext(context) {
-      shareIntake.context = context;
+      shareTarget.context = context;
     },
     async publishLanguage(language) {
-      shareIntake.language = language;
+      shareTarget.language = language;
     },
     async clearContext() {
-      shareIntake.context = null;
+      shareTarget.context = null;
       pendingShares = pendingShares.filter(share => share.destinations.length === 0);
     },
   };
-  return shareIntake;
+  return shareTarget;
 }

@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 
-import type { PendingShare, SharedFile, ShareIntake } from '../shareIntake';
-import NativeShareIntake, { type StoredShare } from './specs/NativeShareIntake';
+import type { PendingShare, SharedFile, ShareTarget } from '../shareTarget';
+import NativeShareTarget, { type StoredShare } from './specs/NativeShareTarget';
 
 // SharedContainer.swift reads these files.
 const CONTEXT_FILE_NAME = 'context.json';
@@ -29,15 +29,15 @@ function parseShare({ id, directoryUri, manifestJson }: StoredShare): PendingSha
 }
 
 async function getPendingShares(): Promise<PendingShare[]> {
-  const storedShares = await NativeShareIntake.getStoredShares();
+  const storedShares = await NativeShareTarget.getStoredShares();
   return storedShares.map(parseShare).sort((first, second) => first.receivedAt - second.receivedAt);
 }
 
-export const shareIntake: ShareIntake = {
+export const shareTarget: ShareTarget = {
   getPendingShares,
 
   subscribe(listener) {
-    const shareSubscription = NativeShareIntake.onShareStored(() => listener());
+    const shareSubscription = NativeShareTarget.onShareStored(() => listener());
     // The iOS extension is a separate process, which runs while the app is not active.
     const appStateSubscription = AppState.addEventListener('change', state => {
       if (state === 'active') listener();
@@ -48,17 +48,17 @@ export const shareIntake: ShareIntake = {
     };
   },
 
-  acknowledgeShare: shareId => NativeShareIntake.deleteShare(shareId),
+  acknowledgeShare: shareId => NativeShareTarget.deleteShare(shareId),
 
   publishContext: context =>
-    NativeShareIntake.setExtensionFile(CONTEXT_FILE_NAME, JSON.stringify(context)),
+    NativeShareTarget.setExtensionFile(CONTEXT_FILE_NAME, JSON.stringify(context)),
 
-  publishLanguage: language => NativeShareIntake.setExtensionFile(LANGUAGE_FILE_NAME, language),
+  publishLanguage: language => NativeShareTarget.setExtensionFile(LANGUAGE_FILE_NAME, language),
 
   async clearContext() {
-    await NativeShareIntake.setExtensionFile(CONTEXT_FILE_NAME, null);
+    await NativeShareTarget.setExtensionFile(CONTEXT_FILE_NAME, null);
     const shares = await getPendingShares();
     const addressedShares = shares.filter(share => share.destinations.length > 0);
-    await Promise.all(addressedShares.map(share => NativeShareIntake.deleteShare(share.id)));
+    await Promise.all(addressedShares.map(share => NativeShareTarget.deleteShare(share.id)));
   },
 };
