@@ -118,7 +118,7 @@ test.describe('search', () => {
       roomId,
       name: 'งานคอนกรีตเสา',
       files: await createPhotos(page, 2),
-      captions: ['เหล็กเสริม', 'ผิวคอนกรีตหลังถอดแบบ'],
+      captions: ['ผิวคอนกรีตหลังถอดแบบ', 'เหล็กเสริม'],
     });
     await openNotes(page, t);
   });

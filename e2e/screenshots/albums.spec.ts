@@ -136,7 +136,7 @@ test('unsent photos', async ({ room: { page, peer, roomId }, server, capture, t 
   await page.unroute('**/albums/*/photos');
   await page.setAirplaneMode(false);
   await restartOnceStored(page, 'album_not_found');
-  await openTab(page, t('tasks.tabLabel', { taskCount: 2 }));
+  await openTab(page, t('common.tabs.tasks'));
   await expect(page.getByText(t('albums.unsent.title', { name: NAME }))).toHaveCount(2);
   await captureBothSizes(capture, page, 'albums-refused-in-tasks');
 });
