@@ -47,6 +47,11 @@ const importRestrictions = {
     allowTypeImports: true,
     message: 'Import each icon from lucide-react-native/icons/<name>; the index adds 1.9 MB.',
   },
+  flashList: {
+    regex: '^@shopify/flash-list$',
+    allowTypeImports: true,
+    message: 'Render VirtualList from src/components instead.',
+  },
   nativeLibraries: {
     group: [
       '@dr.pogodin/react-native-fs',
@@ -97,8 +102,9 @@ function getLayerRestrictions(directory, depth) {
   ];
 }
 
-const { devCode, testCode, iconBarrel, nativeLibraries, phoneModules } = importRestrictions;
-const appRestrictions = [devCode, iconBarrel, nativeLibraries, phoneModules];
+const { devCode, testCode, iconBarrel, flashList, nativeLibraries, phoneModules } =
+  importRestrictions;
+const appRestrictions = [devCode, iconBarrel, flashList, nativeLibraries, phoneModules];
 
 const layerConfigs = layers
   .flat()
@@ -165,6 +171,10 @@ export default defineConfig(
   // For each file, the last matching entry applies.
   restrictImports(['src/**'], appRestrictions),
   layerConfigs,
+  restrictImports(
+    ['src/components/VirtualList.tsx'],
+    [devCode, ...getLayerRestrictions('components', 1)]
+  ),
   restrictImports(['src/native/phone/**'], [devCode, ...getLayerRestrictions('native', 2)]),
   restrictImports(['desktop/**'], [testCode, iconBarrel, nativeLibraries, phoneModules]),
   restrictImports(['index.js'], [devCode])

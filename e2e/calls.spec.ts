@@ -100,7 +100,7 @@ test.describe('a direct call', () => {
 
     await expect(getCallStatus(caller)).toHaveText(t('calls.outcomes.declined.title'));
     await expect(getVisibleText(callee, t('calls.lines.declined'))).toBeVisible();
-    expect(await callee.device.getCallAudio()).toMatchObject({ isRingtonePlaying: false });
+    await expect.poll(callee.device.getCallAudio).toMatchObject({ isRingtonePlaying: false });
   });
 
   test('is missed after the ring timeout', async ({ direct: { caller }, callee, server, t }) => {
@@ -118,7 +118,7 @@ test.describe('a direct call', () => {
     await pressButton(direct.caller, t('calls.actions.call'));
 
     await expect(getCallStatus(direct.caller)).toHaveText(t('calls.outcomes.busy.title'));
-    expect(await isMicrophoneLive(direct.caller)).toBe(false);
+    await expect.poll(() => isMicrophoneLive(direct.caller)).toBe(false);
   });
 
   test('is answered from its notification', async ({ direct: { caller }, callee, t }) => {
@@ -142,7 +142,7 @@ test.describe('a direct call', () => {
 
     await pressButton(callee, t('calls.actions.endCall'));
     await expect(getVisibleText(callee, t('status.options.busy'))).toBeVisible();
-    expect(await getUserStatus(callerSession)).toBe('busy');
+    await expect.poll(() => getUserStatus(callerSession)).toBe('busy');
   });
 
   test('restarts ICE after a loss of network', async ({ direct: { caller }, callee, t }) => {
@@ -158,7 +158,7 @@ test.describe('a direct call', () => {
     await caller.setAirplaneMode(false);
 
     await waitForDuration(caller);
-    expect(await getIceUsername()).not.toBe(initialUsername);
+    await expect.poll(getIceUsername).not.toBe(initialUsername);
     await Promise.all([caller, callee].map(page => waitForAudio(page, 1)));
   });
 
@@ -186,7 +186,7 @@ test.describe('a direct call', () => {
     await caller.device.setPermission('microphone', 'blocked');
     await pressButton(caller, t('calls.actions.call'));
     await pressButton(caller, t('calls.actions.openSettings'));
-    expect(await caller.device.getOpenedSettings()).toEqual(['microphone']);
+    await expect.poll(caller.device.getOpenedSettings).toEqual(['microphone']);
   });
 
   test('starts from a profile sheet', async ({ direct: { caller }, openApp, t }) => {

@@ -188,6 +188,6 @@ for (const permission of ['camera', 'photos'] as const) {
 
     await expect(getHeading(page, t(`media.permission.${permission}.title`))).toBeVisible();
     await pressButton(page, t('media.permission.openSettings'));
-    expect(await page.device.getOpenedSettings()).toEqual([permission]);
+    await expect.poll(page.device.getOpenedSettings).toEqual([permission]);
   });
 }

@@ -26,6 +26,7 @@ function getPhoto(page: Page, position: number) {
 test.describe('with two photos open', () => {
   test.beforeEach(async ({ room: { page, peer, roomId }, server, t }) => {
     await postFiles(server, peer, { roomId, files: await createPhotos(page, 2), text: 'Rebar' });
+    await waitForImage(getTile(page, t, { total: 2 }));
     await getTile(page, t, { total: 2 }).click();
     await waitForImage(getPhoto(page, 1), PHOTO_WIDTH);
   });

@@ -41,9 +41,9 @@ test('a recording reaches the other user, who seeks and speeds it up', async ({
   await pressButton(peerPage, t('voice.speed', { speed: 1 }));
   await pressButton(peerPage, t('voice.speed', { speed: 1.5 }));
 
+  await expect.poll(() => getPlaybacks(peerPage)).toMatchObject([{ speed: 2, isPaused: true }]);
   const [voice] = await listVoices(peer, roomId);
   const [playback] = await getPlaybacks(peerPage);
-  expect(playback).toMatchObject({ speed: 2, isPaused: true });
   expect(playback!.positionMs / voice!.durationMs).toBeCloseTo(0.75, 1);
 });
 
@@ -51,7 +51,7 @@ test('releasing the held button sends', async ({ room: { page, peer, roomId }, t
   await holdRecordButton(page, t);
   await page.mouse.up();
   await expect.poll(() => listVoices(peer, roomId)).toHaveLength(1);
-  expect(await isMicrophoneLive(page)).toBe(false);
+  await expect.poll(() => isMicrophoneLive(page)).toBe(false);
 });
 
 test('sliding the held button left cancels', async ({ room: { page, peer, roomId }, t }) => {
@@ -59,7 +59,7 @@ test('sliding the held button left cancels', async ({ room: { page, peer, roomId
   await slideToCancel(page, t);
   await page.mouse.up();
   await expect(page.getByRole('button', { name: t('voice.recorder.start') })).toBeVisible();
-  expect(await isMicrophoneLive(page)).toBe(false);
+  await expect.poll(() => isMicrophoneLive(page)).toBe(false);
   expect(await listVoices(peer, roomId)).toEqual([]);
 });
 

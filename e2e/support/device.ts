@@ -34,6 +34,8 @@ export async function createDeviceDriver(page: Page) {
   }
 
   async function relaunch(intent: LaunchIntent) {
+    // A page that is still starting would consume the intent before the reload.
+    await getDevice();
     const entry = [LAUNCH_INTENT_KEY, JSON.stringify(intent)] as const;
     await page.evaluate(([key, value]) => sessionStorage.setItem(key, value), entry);
     await page.reload();

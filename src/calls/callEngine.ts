@@ -27,8 +27,6 @@ const RECOVERABLE_OUTCOMES: CallOutcome[] = [
   'network_unavailable',
 ];
 
-export type CallEngine = ReturnType<typeof createCallEngine>;
-
 /** The state machine of this device's one call. It publishes its state in `callSlice`. */
 export function createCallEngine({ channel, store, cache, nativeModules }: CallEngineOptions) {
   const { network } = nativeModules;

@@ -11,8 +11,6 @@ interface MeshOptions {
   onStatusChange(linkStatuses: Record<string, LinkStatus>): void;
 }
 
-export type Mesh = ReturnType<typeof createMesh>;
-
 /** Keeps one link to each other participant of a call. */
 export function createMesh({ microphone, sendSignal, onStatusChange }: MeshOptions) {
   const links = new Map<string, PeerLink>();

@@ -23,7 +23,6 @@ export type Move = Schemas['GameMove'];
 
 export const ACTION_CODES = { pass: -1, shuffle: -2, ready: -3 } as const;
 
-export type Capture = Schemas['GameCapture'];
 export type MoveRecord = Schemas['GameMoveRecord'];
 export type Outcome = Schemas['GameOutcome'];
 export type GameView = Schemas['GameView'];

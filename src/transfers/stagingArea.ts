@@ -18,8 +18,6 @@ function selectQueuedPaths({ outbox }: RootState): FilePath[] {
     .flatMap(({ path, poster }) => (poster ? [path, poster.path] : [path]));
 }
 
-export type StagingArea = ReturnType<typeof startStagingArea>;
-
 /** Keeps each file to upload on disk for as long as an outbox entry or a running call needs it. */
 export function startStagingArea(files: Files, store: AppStore) {
   const heldPaths = new Set<FilePath>();

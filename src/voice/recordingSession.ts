@@ -24,8 +24,6 @@ export type RecordingState =
   | CaptureState
   | ({ phase: 'stopped'; reason: StopReason } & UnsentRecording);
 
-export type RecordingSession = ReturnType<typeof createRecordingSession>;
-
 /** Drives one recording at a time. A stopped recording is kept until `reset`. */
 export function createRecordingSession(recorder: VoiceRecorder, onEmptyRecording: () => void) {
   const listeners = new Set<() => void>();
