@@ -19,7 +19,7 @@ import {
 } from './flows/games';
 import { createCrew, CREW_NAME } from './flows/messages';
 import { pressButton } from './flows/signUp';
-import { expect, test } from './support';
+import { expect, getResponseData, test } from './support';
 
 const HISTORY_LENGTH = 10_000;
 /** Larger than the server's page size, so that few requests load the whole history. */
@@ -141,4 +141,22 @@ test('a room at its end stays there when its viewport shrinks', async ({ openApp
   await page.setViewportSize({ width: 390, height: 480 });
 
   await expect(getVisibleText(page, 'Load 30')).toBeInViewport();
+});
+
+test('a room at its end stays there when its last row grows', async ({ openApp, api, t }) => {
+  const { roomId, sessions } = await createCrew(api, inviter, opponent);
+  await sendNumberedMessages(sessions[0], roomId, 30);
+  const { id: messageId } = await sessions[0].sendMessage(roomId, 'Pour plan');
+  const page = await openApp({ account: inviter });
+  await openRoom(page, CREW_NAME);
+  await expect(getVisibleText(page, 'Pour plan')).toBeInViewport();
+
+  await getResponseData(
+    sessions[0].client.PATCH('/messages/{messageId}', {
+      params: { path: { messageId } },
+      body: { text: `${'Step\n'.repeat(15)}Done` },
+    })
+  );
+
+  await expect(getVisibleText(page, t('editing.label'))).toBeInViewport();
 });

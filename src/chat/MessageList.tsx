@@ -101,6 +101,7 @@ export function MessageList({
         onStartReachedThreshold={1}
         onEndReached={hasNewer ? loadNewer : undefined}
         onScroll={handleScroll}
+        onContentSizeChange={following.trackLastRow}
         onViewableItemsChanged={onViewableItemsChanged}
         onScrollBeginDrag={keepPosition}
         ListHeaderComponent={

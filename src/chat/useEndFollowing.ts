@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import type { LayoutChangeEvent, NativeScrollEvent } from 'react-native';
 
 import type { ListPosition } from './useListPosition';
@@ -8,8 +8,8 @@ import { isScrolledToEnd } from './useScrollProgress';
 import type { Timeline } from './useTimeline';
 
 /**
- * Keeps a list that is at its end there when rows are appended or its viewport shrinks. FlashList's
- * own autoscroll stops after one large step, such as a tall row or the keyboard.
+ * Keeps a list that is at its end there when a row is appended, its last row grows or its viewport
+ * shrinks. FlashList's own autoscroll stops after one large step, such as a card or the keyboard.
  */
 export function useEndFollowing(position: ListPosition, { rows, hasNewer }: Timeline) {
   const { listRef } = position;
@@ -19,15 +19,19 @@ export function useEndFollowing(position: ListPosition, { rows, hasNewer }: Time
   const previousLastKeyRef = useRef(lastKey);
   const previousOffsetRef = useRef(0);
   const previousHeightRef = useRef(0);
+  const lastRowRef = useRef<{ key?: string; height: number }>(undefined);
   const stateRef = useRef<'atEnd' | 'scrollingToEnd' | 'detached'>(hasNewer ? 'detached' : 'atEnd');
 
+  const followEnd = useCallback(() => {
+    if (stateRef.current === 'detached') return;
+    stateRef.current = 'scrollingToEnd';
+    listRef.current?.scrollToEnd({ animated: false });
+  }, [listRef]);
+
   useEffect(() => {
-    if (lastKey !== previousLastKeyRef.current && stateRef.current !== 'detached') {
-      stateRef.current = 'scrollingToEnd';
-      listRef.current?.scrollToEnd({ animated: false });
-    }
+    if (lastKey !== previousLastKeyRef.current) followEnd();
     previousLastKeyRef.current = lastKey;
-  }, [lastKey, listRef]);
+  }, [lastKey, followEnd]);
 
   // A browser resets the offset of a list while another screen hides it.
   const returnToAnchor = useEffectEvent(restoreAnchor);
@@ -45,10 +49,16 @@ export function useEndFollowing(position: ListPosition, { rows, hasNewer }: Time
   function trackLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     const hasShrunk = layout.height < previousHeightRef.current;
     previousHeightRef.current = layout.height;
-    if (isFocused && hasShrunk && stateRef.current !== 'detached') {
-      stateRef.current = 'scrollingToEnd';
-      listRef.current?.scrollToEnd({ animated: false });
-    }
+    if (isFocused && hasShrunk) followEnd();
+  }
+
+  /** Other changes of the content size, such as older rows being measured, must not scroll. */
+  function trackLastRow() {
+    const layout = listRef.current?.getLayout(rows.length - 1);
+    if (!isFocused || !layout?.isHeightMeasured) return;
+    const previous = lastRowRef.current;
+    lastRowRef.current = { key: lastKey, height: layout.height };
+    if (previous && previous.key === lastKey && layout.height > previous.height) followEnd();
   }
 
   function trackScroll(event: NativeScrollEvent) {
@@ -63,5 +73,5 @@ export function useEndFollowing(position: ListPosition, { rows, hasNewer }: Time
     }
   }
 
-  return { trackLayout, trackScroll };
+  return { trackLayout, trackLastRow, trackScroll };
 }
