@@ -19,6 +19,7 @@ CREATE TABLE hidden_messages (
   is_withheld INTEGER NOT NULL,
   PRIMARY KEY (message_id, user_id)
 ) STRICT, WITHOUT ROWID;
+CREATE INDEX hidden_messages_by_user ON hidden_messages (user_id);
 
 CREATE TABLE important_acks (
   message_id     TEXT NOT NULL REFERENCES messages (id),

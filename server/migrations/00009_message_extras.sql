@@ -2,8 +2,8 @@
 ALTER TABLE messages ADD COLUMN voice TEXT;
 ALTER TABLE messages ADD COLUMN reactions TEXT;
 ALTER TABLE messages ADD COLUMN edited_at INTEGER;
--- The messages that the purge of another user may have to rewrite.
-CREATE INDEX messages_naming_users ON messages (room_id) WHERE mentions IS NOT NULL OR reactions IS NOT NULL;
+-- The messages that the purge of another user may have to rewrite, and that can be an unread mention.
+CREATE INDEX messages_naming_users ON messages (room_id, seq) WHERE mentions IS NOT NULL OR reactions IS NOT NULL;
 
 -- The normalized text and file names of each message, one to a line, clustered by room.
 CREATE TABLE message_texts (
@@ -24,3 +24,4 @@ CREATE TABLE message_segments (
   bits      BLOB NOT NULL,
   PRIMARY KEY (room_id, last_seq)
 ) STRICT;
+CREATE INDEX message_segments_by_time ON message_segments (room_id, newest_at, oldest_at);

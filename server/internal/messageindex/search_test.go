@@ -31,6 +31,18 @@ func findIDs(client *apptest.Client, text string) []string {
 	return listIDs(searchMessages(client, url.Values{"query": {text}}))
 }
 
+// findIDsByPage follows nextCursor to the last page.
+func findIDsByPage(client *apptest.Client, text, limit string) (messageIDs []string) {
+	for query := (url.Values{"query": {text}, "limit": {limit}}); ; {
+		page := searchMessages(client, query)
+		messageIDs = append(messageIDs, listIDs(page)...)
+		if page.NextCursor == nil {
+			return messageIDs
+		}
+		query.Set("cursor", *page.NextCursor)
+	}
+}
+
 func listIDs(page api.MessageSearchPage) (messageIDs []string) {
 	for _, found := range page.Messages {
 		messageIDs = append(messageIDs, found.ID)
@@ -118,7 +130,7 @@ func TestOutsiderCannotSearchARoom(t *testing.T) {
 func TestPagesListEachMatchOnceNewestFirst(t *testing.T) {
 	crew := apptest.StartCrew(t)
 	roomIDs := []string{crew.RoomID, crew.Pim.CreateDirectRoom(crew.Lek)}
-	var expectedIDs, foundIDs []string
+	var expectedIDs []string
 	for index := range 9 {
 		expectedIDs = slices.Insert(expectedIDs, 0, crew.Pim.SendText(roomIDs[index%2], "gate").ID)
 		crew.Clock.Advance(time.Second)
@@ -127,16 +139,40 @@ func TestPagesListEachMatchOnceNewestFirst(t *testing.T) {
 		}
 	}
 
-	for query := (url.Values{"query": {"gate"}, "limit": {"2"}}); ; {
-		page := searchMessages(crew.Lek, query)
-		foundIDs = append(foundIDs, listIDs(page)...)
-		if page.NextCursor == nil {
-			break
-		}
-		query.Set("cursor", *page.NextCursor)
+	require.Equal(t, expectedIDs, findIDsByPage(crew.Lek, "gate", "2"))
+}
+
+func TestASegmentsMatchPrecedesOlderUnsegmentedMatches(t *testing.T) {
+	crew := apptest.StartCrew(t)
+	directRoomID := crew.Pim.CreateDirectRoom(crew.Lek)
+	crew.Pim.SendText(directRoomID, "gate 1")
+	crew.Pim.SendText(directRoomID, "gate 2")
+	crew.Clock.Advance(time.Second)
+	expected := crew.Pim.SendText(crew.RoomID, "gate 3")
+	fillSegment(t, crew)
+
+	page := searchMessages(crew.Lek, url.Values{"query": {"gate"}, "limit": {"1"}})
+
+	require.Equal(t, []string{expected.ID}, listIDs(page))
+}
+
+func TestPagesOverSeveralSegmentsListEachMatchOnce(t *testing.T) {
+	crew := apptest.StartCrew(t)
+	var expectedIDs []string
+	for range 4 {
+		expectedIDs = slices.Insert(expectedIDs, 0, crew.Pim.SendText(crew.RoomID, "gate").ID)
+		fillSegment(t, crew)
 	}
 
-	require.Equal(t, expectedIDs, foundIDs)
+	require.Equal(t, expectedIDs, findIDsByPage(crew.Lek, "gate", "1"))
+}
+
+func TestAMessageThatAnotherMemberHidIsFound(t *testing.T) {
+	crew := apptest.StartCrew(t)
+	sent := crew.Pim.SendText(crew.RoomID, "gate")
+	crew.Mali.Request(http.MethodPut, "/messages/"+sent.ID+"/hidden", nil).RequireOK()
+
+	require.Equal(t, []string{sent.ID}, findIDs(crew.Lek, "gate"))
 }
 
 func TestMalformedCursorIsRefused(t *testing.T) {
