@@ -1,5 +1,4 @@
 /** @jest-environment node */
-import { setTimeout as delay } from 'node:timers/promises';
 import fc from 'fast-check';
 
 import { startDevServer, type DevServer } from '../../dev/testing/devServer';
@@ -16,6 +15,8 @@ const TEST_TIMEOUT_MS = 60_000 + KILL_COUNT * 10_000;
 /** The seeded account of each device. The first user has two devices. */
 const ACCOUNT_INDEXES = [0, 0, 1, 2];
 const ROOM_COUNT = 2;
+/** The number of messages that each device keeps queued for each room. */
+const BACKLOG_SIZE = 3;
 
 interface Client {
   device: SimulatedDevice;
@@ -26,20 +27,13 @@ interface Client {
 
 const stepArbitrary = fc.record({
   clientIndex: fc.nat(ACCOUNT_INDEXES.length - 1),
-  roomIndex: fc.nat(ROOM_COUNT - 1),
-  action: fc.oneof(
-    { weight: 12, arbitrary: fc.constant('send') },
-    { weight: 1, arbitrary: fc.constant('cut') },
-    { weight: 1, arbitrary: fc.constant('reconnect') }
-  ),
-  pauseMs: fc.nat(8),
+  action: fc.constantFrom('cut', 'cutAndReconnect', 'reconnect'),
+  /** How many more messages the server acknowledges before the next step or the kill. */
+  messageCount: fc.integer({ min: 1, max: 15 }),
 });
 
-/** One life of the server process. */
-const roundArbitrary = fc.record({
-  steps: fc.array(stepArbitrary, { minLength: 25, maxLength: 35 }),
-  killDelayMs: fc.nat(12),
-});
+/** The steps during one life of the server process. */
+const roundArbitrary = fc.array(stepArbitrary, { minLength: 1, maxLength: 4 });
 
 type Round = typeof roundArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
@@ -71,37 +65,54 @@ afterAll(async () => {
   await server.stop();
 });
 
-function sendMessage({ device, sentMessages }: Client, roomId: string) {
-  const { payload } = device.services.store.dispatch(
-    queueMessage(roomId, `${sentMessages.length}`)
-  );
-  sentMessages.push({ roomId, id: payload.id });
+function listQueuedMessages({ device }: Client) {
+  return device.services.store.getState().outbox.filter(entry => entry.kind === 'message');
 }
 
-function listQueuedEntries() {
-  return clients.flatMap(({ device }) => device.services.store.getState().outbox);
-}
+/** Replaces each acknowledged message at once, so no queue is ever empty. Returns a stop function. */
+function startLoad(client: Client) {
+  const { store } = client.device.services;
 
-async function runRound({ steps, killDelayMs }: Round) {
-  // Backoffs would leave the new process idle, so the devices reconnect as on a foreground.
-  clients.forEach(({ device }) => device.services.handleForeground());
-  await waitUntil(() => expect(listQueuedEntries()).toEqual([]));
-
-  for (const { clientIndex, roomIndex, action, pauseMs } of steps) {
-    const client = clients[clientIndex] as Client;
-    if (action === 'send') {
-      sendMessage(client, roomIds[roomIndex] as string);
-    } else if (action === 'cut') {
-      client.proxy.cutConnections();
-    } else {
-      client.device.services.handleForeground();
+  function fillQueues() {
+    for (const roomId of roomIds) {
+      while (
+        listQueuedMessages(client).filter(entry => entry.roomId === roomId).length < BACKLOG_SIZE
+      ) {
+        const action = queueMessage(roomId, `${client.sentMessages.length}`);
+        client.sentMessages.push({ roomId, id: action.payload.id });
+        store.dispatch(action);
+      }
     }
-    await delay(pauseMs);
   }
 
-  // Each queue has a request in flight, or about to be, when the process dies.
-  clients.forEach(client => roomIds.forEach(roomId => sendMessage(client, roomId)));
-  await delay(killDelayMs);
+  fillQueues();
+  return store.subscribe(fillQueues);
+}
+
+/** Waits until the server has acknowledged `messageCount` more messages from `senders`. */
+function waitForAcknowledgements(senders: Client[], messageCount: number) {
+  const countSentMessages = () =>
+    senders.reduce((sum, { sentMessages }) => sum + sentMessages.length, 0);
+  const expectedCount = countSentMessages() + messageCount;
+  return waitUntil(() => expect(countSentMessages()).toBeGreaterThanOrEqual(expectedCount));
+}
+
+async function runRound(steps: Round) {
+  // Backoffs would leave the new process idle, so the devices reconnect as on a foreground.
+  clients.forEach(({ device }) => device.services.handleForeground());
+  await Promise.all(clients.map(client => waitForAcknowledgements([client], 1)));
+
+  for (const { clientIndex, action, messageCount } of steps) {
+    const { device, proxy } = clients[clientIndex] as Client;
+    if (action !== 'reconnect') {
+      proxy.cutConnections();
+    }
+    if (action !== 'cut') {
+      device.services.handleForeground();
+    }
+    await waitForAcknowledgements(clients, messageCount);
+  }
+
   await server.restart();
 }
 
@@ -115,18 +126,17 @@ async function expectStoredOnceInOrder({ device, sentMessages }: Client, roomId:
 }
 
 test(
-  `no message is lost, duplicated or reordered by ${KILL_COUNT} SIGKILLs, and every device converges`,
+  `no message is lost, duplicated or reordered by ${KILL_COUNT} SIGKILLs under load, and every device converges`,
   async () => {
-    for (const round of fc.sample(roundArbitrary, {
-      seed: SEED,
-      numRuns: KILL_COUNT,
-      unbiased: true,
-    })) {
+    const rounds = fc.sample(roundArbitrary, { seed: SEED, numRuns: KILL_COUNT, unbiased: true });
+    const stopFunctions = clients.map(startLoad);
+    for (const round of rounds) {
       await runRound(round);
     }
+    stopFunctions.forEach(stopLoad => stopLoad());
 
     // After the last kill, the devices recover through their own backoffs.
-    await waitUntil(() => expect(listQueuedEntries()).toEqual([]));
+    await waitUntil(() => expect(clients.flatMap(listQueuedMessages)).toEqual([]));
     for (const client of clients) {
       await Promise.all(roomIds.map(roomId => expectStoredOnceInOrder(client, roomId)));
       await waitUntil(() => expectCacheToMatchServer(client.device));
