@@ -23,9 +23,9 @@ const maxPeakRSSKiB = 160 << 10
 
 // startCappedProcess returns a server and a member of roomID. requireHealthy checks that the server
 // still accepts a message, and that its peak RSS is under maxPeakRSSKiB.
-func startCappedProcess(t *testing.T) (process *serverProcess, member *apptest.Client, roomID string, requireHealthy func()) {
+func startCappedProcess(t *testing.T, variables ...string) (process *serverProcess, member *apptest.Client, roomID string, requireHealthy func()) {
 	dataDirectory, token, roomID := prepareData(t)
-	process = startProcess(t, dataDirectory)
+	process = startProcess(t, dataDirectory, variables...)
 	member = apptest.NewRemoteClient(t, process.url, token)
 	return process, member, roomID, func() {
 		member.SendText(roomID, "still serving")
@@ -70,6 +70,24 @@ func TestMalformedSocketPacketsAreRefusedUnderTheMemoryCap(t *testing.T) {
 		socket.WaitForClose()
 	}
 
+	requireHealthy()
+}
+
+func TestAClientThatStopsReadingIsDroppedUnderTheMemoryCap(t *testing.T) {
+	// These are 48 MB, far more than the kernel's buffers and the server's backlog hold.
+	const maxMessageCount = 4000
+	text := strings.Repeat("ก", 4000)
+	// Nothing reads the log, so a debug line for each request would fill its pipe.
+	process, member, roomID, requireHealthy := startCappedProcess(t, metricsVariable,
+		"NANGAN_LOG_LEVEL=info", "NANGAN_LIMIT_MESSAGES=1000000/1m", "NANGAN_LIMIT_WRITES=1000000/1m")
+	stalled := sockettest.Dial(t, process.url, member.Token)
+
+	for messageCount := 0; strings.Contains(process.scrapeMetrics(t), "nangan_connected_devices 1\n"); messageCount++ {
+		require.Less(t, messageCount, maxMessageCount, "the stalled client is still connected")
+		member.SendText(roomID, text)
+	}
+
+	stalled.WaitForClose()
 	requireHealthy()
 }
 

@@ -3,6 +3,7 @@ package media
 import (
 	"bufio"
 	"io"
+	"mime"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -41,5 +42,29 @@ func FuzzInspectContainer(f *testing.F) {
 				require.Positive(t, info.Width*info.Height)
 			}
 		}
+	})
+}
+
+func FuzzMaskVideoMetadata(f *testing.F) {
+	f.Add(append(buildMP4(f, "isom", "vide", 10, portraitMatrix), buildRawBox("meta", []byte("+13.7563+100.5018/"))...))
+	f.Fuzz(func(t *testing.T, data []byte) {
+		if masked, err := MaskVideoMetadata(newReader(data)); err == nil {
+			content, err := io.ReadAll(masked)
+			require.NoError(t, err)
+			require.Len(t, content, len(data))
+		}
+	})
+}
+
+func FuzzFormatContentDisposition(f *testing.F) {
+	for _, fileName := range []string{"แบบ ชั้น 12.pdf", "a\"; filename=\"b\r\nSet-Cookie: c", `..\..`, "\xff"} {
+		f.Add(fileName)
+	}
+	f.Fuzz(func(t *testing.T, fileName string) {
+		header := FormatContentDisposition(KindFile, fileName)
+		require.Regexp(t, `^[ -~]+$`, header)
+		_, parameters, err := mime.ParseMediaType(header)
+		require.NoError(t, err)
+		require.Len(t, parameters, 1)
 	})
 }
