@@ -1735,7 +1735,7 @@ components:
         muted: { type: boolean }
         seq: { $ref: '#/components/schemas/RoomSeq' }
         lastReadSeq: { type: integer, format: int64 }
-        unreadCount: { type: integer }
+        unreadCount: { type: integer, description: 'It stops at 1000, which means that many or more.' }
         hasUnreadMention: { type: boolean }
         pinnedMessage: { $ref: '#/components/schemas/MessagePreview' }
         unconfirmedCount: { type: integer, description: The length of `unconfirmedMessageIds`. }

@@ -19,6 +19,7 @@ CREATE TABLE uploads (
   expires_at    INTEGER NOT NULL,
   PRIMARY KEY (attachment_id, user_id)
 ) STRICT, WITHOUT ROWID;
+CREATE INDEX uploads_by_user ON uploads (user_id);
 
 CREATE TABLE attachment_references (
   owner_id      TEXT NOT NULL,

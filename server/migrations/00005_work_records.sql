@@ -23,6 +23,7 @@ CREATE TABLE handover_steps (
   received_at    INTEGER NOT NULL,
   UNIQUE (message_id, user_id, client_step_id)
 ) STRICT;
+CREATE INDEX handover_steps_by_user ON handover_steps (user_id);
 
 CREATE TABLE approvals (
   message_id        TEXT PRIMARY KEY REFERENCES messages (id),
@@ -77,6 +78,7 @@ CREATE TABLE checklist_items (
   photo_by     TEXT REFERENCES users (id)
 ) STRICT;
 CREATE INDEX checklist_items_by_run ON checklist_items (ended_run_id, room_id, position);
+CREATE INDEX checklist_items_by_photo_author ON checklist_items (photo_by) WHERE photo_by IS NOT NULL;
 
 -- The applied requests that carried a client's ID, with the entity that each created or changed.
 CREATE TABLE client_requests (
@@ -99,6 +101,7 @@ CREATE TABLE notes (
   body        TEXT NOT NULL
 ) STRICT;
 CREATE INDEX notes_by_room ON notes (room_id, updated_at);
+CREATE INDEX notes_by_author ON notes (author_id);
 
 CREATE TABLE albums (
   id          TEXT PRIMARY KEY,
@@ -110,6 +113,7 @@ CREATE TABLE albums (
   search_text TEXT NOT NULL
 ) STRICT;
 CREATE INDEX albums_by_room ON albums (room_id, updated_at);
+CREATE INDEX albums_by_author ON albums (author_id);
 
 CREATE TABLE album_photos (
   id                TEXT PRIMARY KEY,
@@ -125,6 +129,7 @@ CREATE TABLE album_photos (
 ) STRICT;
 CREATE INDEX album_photos_by_album ON album_photos (album_id, id);
 CREATE INDEX album_photos_by_room ON album_photos (room_id, updated_at);
+CREATE INDEX album_photos_by_author ON album_photos (author_id);
 
 CREATE TABLE summaries (
   id              TEXT PRIMARY KEY,
@@ -182,17 +187,20 @@ WHERE EXISTS (SELECT 1 FROM memberships WHERE room_id = task.room_id AND user_id
     AND (is_withheld OR task.task_group = 'waiting'));
 
 -- A card that is also important gives two records, so sort_key has two values for each seq.
+-- Ordered by seq, the branches are merged from their indexes. That needs each column to have the
+-- same affinity in all branches, which the CAST provides. Without INDEXED BY, the planner would
+-- read all of the room's messages through their unique index.
 CREATE VIEW work_records AS
-SELECT room_id, 2 * seq AS sort_key, id AS entity_id, 'handover' AS type, state, sender_id AS author_id, created_at
-FROM messages JOIN handovers ON id = message_id WHERE is_card
+SELECT room_id, seq, 2 * seq AS sort_key, id AS entity_id, 'handover' AS type, state, sender_id AS author_id, created_at
+FROM messages INDEXED BY card_messages_by_room JOIN handovers ON id = message_id WHERE is_card
 UNION ALL
-SELECT room_id, 2 * seq, id, 'approval', state, sender_id, created_at
-FROM messages JOIN approvals ON id = message_id WHERE is_card
+SELECT room_id, seq, 2 * seq, id, 'approval', state, sender_id, created_at
+FROM messages INDEXED BY card_messages_by_room JOIN approvals ON id = message_id WHERE is_card
 UNION ALL
-SELECT room_id, 2 * seq + 1, id, 'important',
-  CASE WHEN (SELECT COUNT(*) > 0 AND COUNT(received_at) = COUNT(*) FROM important_acks WHERE message_id = messages.id)
-    THEN 'confirmed' ELSE 'unconfirmed' END,
+SELECT room_id, seq, 2 * seq + 1, id, 'important',
+  CAST(CASE WHEN (SELECT COUNT(*) > 0 AND COUNT(received_at) = COUNT(*) FROM important_acks WHERE message_id = messages.id)
+    THEN 'confirmed' ELSE 'unconfirmed' END AS TEXT),
   sender_id, created_at
-FROM messages WHERE marked_by IS NOT NULL
+FROM messages INDEXED BY important_messages_by_room WHERE marked_by IS NOT NULL
 UNION ALL
-SELECT room_id, 2 * seq, id, 'checklist', state, reset_by, created_at FROM checklist_runs;
+SELECT room_id, seq, 2 * seq, id, 'checklist', state, reset_by, created_at FROM checklist_runs;

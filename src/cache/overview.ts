@@ -1,6 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 
 import type { Message, Room, RoomChange, Schemas, Task, UserChange } from '../api/types';
+import { MAX_UNREAD_COUNT } from '../api/unreadCount';
 import { applyMessageUpdate } from './messageUpdates';
 
 /** The lists that load after the room list, so that they do not delay it. */
@@ -98,7 +99,7 @@ function addMessage(room: Room, message: Message, viewerId: string): Room {
     ...room,
     lastMessage: message,
     lastActivityAt: message.createdAt,
-    unreadCount: room.unreadCount + (isUnread ? 1 : 0),
+    unreadCount: Math.min(room.unreadCount + (isUnread ? 1 : 0), MAX_UNREAD_COUNT),
     hasUnreadMention: room.hasUnreadMention || (isUnread && mentionsViewer),
   };
 }

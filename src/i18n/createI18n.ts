@@ -2,6 +2,7 @@ import 'intl-pluralrules';
 
 import { createInstance, type i18n } from 'i18next';
 
+import { formatUnreadCount } from '../api/unreadCount';
 import { en } from './en';
 import type { Language } from './language';
 import { th } from './th';
@@ -23,5 +24,6 @@ export function createI18n(language: Language): i18n {
     // React Native renders strings as text, so HTML escaping would corrupt names such as "M&E".
     interpolation: { escapeValue: false },
   });
+  instance.services.formatter?.add('unreadCount', formatUnreadCount);
   return instance;
 }

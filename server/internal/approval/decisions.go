@@ -60,9 +60,10 @@ func (service *Service) Withdraw(ctx context.Context, callerID, messageID string
 // ReleaseApprover cancels the pending requests that a user who is leaving the room has not decided.
 func ReleaseApprover(tx *database.Tx, roomID, userID string, now time.Time) error {
 	var rows []model.Message
-	err := tx.Find(&rows, `room_id = ? AND id IN (
-		SELECT message_id FROM approvers JOIN approvals USING (message_id) WHERE user_id = ? AND decision IS NULL AND state = ?)`,
-		roomID, userID, api.ApprovalStatePending).Error
+	err := tx.Raw(`
+		SELECT messages.* FROM approvers CROSS JOIN approvals USING (message_id) CROSS JOIN messages ON id = message_id
+		WHERE room_id = ? AND user_id = ? AND decision IS NULL AND state = ? ORDER BY seq`,
+		roomID, userID, api.ApprovalStatePending).Scan(&rows).Error
 	if err != nil {
 		return err
 	}

@@ -95,8 +95,10 @@ func storeHandover(tx *database.Tx, sender model.Membership, request api.CreateH
 // ReleaseAssignee declines the unfinished handovers of a user who is leaving the room.
 func ReleaseAssignee(tx *database.Tx, roomID, userID string, now time.Time) error {
 	var rows []model.Message
-	err := tx.Find(&rows, "room_id = ? AND id IN (SELECT message_id FROM handovers WHERE assignee_id = ? AND state IN ?)",
-		roomID, userID, transitions[api.HandoverActionDecline].fromStates).Error
+	err := tx.Raw(`
+		SELECT messages.* FROM handovers CROSS JOIN messages ON id = message_id
+		WHERE room_id = ? AND assignee_id = ? AND state IN ? ORDER BY seq`,
+		roomID, userID, transitions[api.HandoverActionDecline].fromStates).Scan(&rows).Error
 	if err != nil {
 		return err
 	}

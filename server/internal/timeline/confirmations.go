@@ -73,14 +73,18 @@ type viewerConfirmations struct {
 
 func loadViewerConfirmations(tx *gorm.DB, viewerID string, roomIDs []string) (map[string]viewerConfirmations, error) {
 	var acks []model.ImportantAck
+	isVisible := model.BuildVisibilityCondition("ack.message_id", "ack.user_id")
 	err := tx.Raw(`
-		SELECT room_id, message_id, received_at FROM (
-			SELECT room_id, message_id, received_at, ROW_NUMBER() OVER (
-				PARTITION BY room_id ORDER BY received_at DESC NULLS LAST, message_id DESC) AS recency
-			FROM important_acks AS ack WHERE user_id = ? AND room_id IN ?
-			AND `+model.BuildVisibilityCondition("ack.message_id", "ack.user_id")+`
-		) WHERE received_at IS NULL OR recency <= ? ORDER BY recency`,
-		viewerID, roomIDs, recentConfirmationCount).Scan(&acks).Error
+		SELECT room_id, message_id, received_at FROM important_acks AS ack
+		WHERE user_id = @user AND room_id IN @rooms AND received_at IS NULL AND `+isVisible+`
+		UNION ALL
+		SELECT room_id, message_id, received_at FROM rooms CROSS JOIN important_acks
+		WHERE rooms.id IN @rooms AND user_id = @user AND message_id IN (
+			SELECT message_id FROM important_acks AS ack
+			WHERE user_id = @user AND room_id = rooms.id AND received_at IS NOT NULL AND `+isVisible+`
+			ORDER BY received_at DESC, message_id DESC LIMIT @count)
+		ORDER BY received_at DESC, message_id DESC`,
+		map[string]any{"user": viewerID, "rooms": roomIDs, "count": recentConfirmationCount}).Scan(&acks).Error
 	confirmationsByRoom := map[string]viewerConfirmations{}
 	for _, ack := range acks {
 		confirmations := confirmationsByRoom[ack.RoomID]

@@ -77,9 +77,9 @@ func loadRecordPage(tx *gorm.DB, viewerID, roomID string, params api.ListRecords
 		query = query.Where("state = ?", *params.State)
 	}
 	if params.Cursor != nil {
-		query = query.Where("sort_key < ?", *params.Cursor)
+		query = query.Where("seq <= ? / 2 AND sort_key < ?", *params.Cursor, *params.Cursor)
 	}
-	rows, hasMore, err := findPage[model.WorkRecord](query.Order("sort_key DESC"), *cmp.Or(params.Limit, new(defaultRecordPageSize)))
+	rows, hasMore, err := findPage[model.WorkRecord](query.Order("seq DESC, sort_key DESC"), *cmp.Or(params.Limit, new(defaultRecordPageSize)))
 	if err != nil {
 		return page, err
 	}

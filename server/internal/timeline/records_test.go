@@ -37,6 +37,18 @@ func TestRecordsAreFilteredAndPaged(t *testing.T) {
 	require.Nil(t, lastPage.NextCursor)
 }
 
+func TestAnImportantCardsTwoRecordsCanBeOnSeparatePages(t *testing.T) {
+	crew := apptest.StartCrew(t)
+	cardID := crew.Pim.HandOver(crew.RoomID, "Strip formwork", crew.Lek)
+	crew.Pim.Request(http.MethodPut, "/messages/"+cardID+"/important", nil).RequireOK()
+	path := "/rooms/" + crew.RoomID + "/records?limit=1"
+
+	firstPage := apptest.Fetch[api.RecordPage](crew.Mali, path)
+	lastPage := apptest.Fetch[api.RecordPage](crew.Mali, fmt.Sprintf("%s&cursor=%d", path, *firstPage.NextCursor))
+
+	require.Equal(t, []string{"important:" + cardID, "handover:" + cardID}, []string{firstPage.Records[0].ID, lastPage.Records[0].ID})
+}
+
 func TestTheExportUsesTheGivenLanguageAndTimeZone(t *testing.T) {
 	crew := apptest.StartCrew(t)
 	crew.Lek.PostDecision(crew.Pim.RequestApproval(crew.RoomID, `เทปูน, "ชั้น 3"`, crew.Lek), api.DecisionApproved).RequireOK()

@@ -3,6 +3,7 @@ package timeline
 import (
 	"maps"
 	"slices"
+	"strconv"
 
 	"gorm.io/gorm"
 
@@ -26,13 +27,17 @@ type roomRow struct {
 	LastActivityAt   model.Timestamp
 }
 
+// maxUnreadCount bounds the rows that a room's unread count reads. The contract states the same value.
+const maxUnreadCount = 1000
+
 var roomRowColumns = `
 	rooms.id, rooms.type, viewer.role, viewer.muted, viewer.last_read_seq,
 	CASE WHEN rooms.type = 'direct' THEN
 		(SELECT user_id FROM memberships WHERE room_id = rooms.id AND user_id <> viewer.user_id)
 	END AS peer_id,
 	(SELECT COALESCE(MAX(seq), 0) FROM room_changes WHERE room_id = rooms.id) AS seq,
-	(SELECT COUNT(*) FROM unread_messages WHERE room_id = rooms.id AND user_id = viewer.user_id) AS unread_count,
+	(SELECT COUNT(*) FROM (SELECT 1 FROM unread_messages
+		WHERE room_id = rooms.id AND user_id = viewer.user_id LIMIT ` + strconv.Itoa(maxUnreadCount) + `)) AS unread_count,
 	EXISTS (SELECT 1 FROM unread_messages
 		WHERE room_id = rooms.id AND user_id = viewer.user_id AND is_mention) AS has_unread_mention,
 	(SELECT id FROM messages WHERE id = rooms.pinned_message_id AND ` + isVisibleToViewer + `) AS pinned_message_id,

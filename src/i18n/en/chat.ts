@@ -14,7 +14,7 @@ export const chat = {
     refusedPrefix: 'Not sent:',
   },
   newChat: 'New chat',
-  unreadCount: '{{count}} unread',
+  unreadCount: '{{count, unreadCount}} unread',
   room: {
     title: 'Chat',
     info: 'Chat info',

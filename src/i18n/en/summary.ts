@@ -8,7 +8,7 @@ export const summary = {
     last_500: 'Last 500',
   },
   messages: 'messages',
-  unreadCount: '{{count}} unread',
+  unreadCount: '{{count, unreadCount}} unread',
   nothingUnread: 'Nothing unread',
   messageCount_one: '{{count}} message',
   messageCount_other: '{{count}} messages',

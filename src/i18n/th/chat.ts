@@ -17,7 +17,7 @@ export const chat: Translation<typeof english> = {
     refusedPrefix: 'ส่งไม่สำเร็จ:',
   },
   newChat: 'แชทใหม่',
-  unreadCount: 'ยังไม่อ่าน {{count}} ข้อความ',
+  unreadCount: 'ยังไม่อ่าน {{count, unreadCount}} ข้อความ',
   room: {
     title: 'แชท',
     info: 'ข้อมูลแชท',

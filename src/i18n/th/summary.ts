@@ -11,7 +11,7 @@ export const summary: Translation<typeof english> = {
     last_500: '500 ข้อความ',
   },
   messages: 'ล่าสุด',
-  unreadCount: '{{count}} ข้อความ',
+  unreadCount: '{{count, unreadCount}} ข้อความ',
   nothingUnread: 'อ่านครบแล้ว',
   messageCount_other: '{{count}} ข้อความ',
   intro: { title: 'ตามเรื่องทันในนาทีเดียว', message: 'ดูประเด็นสำคัญของแชทนี้ สรุปนี้เห็นเฉพาะคุณ' },
