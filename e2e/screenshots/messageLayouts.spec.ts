@@ -11,6 +11,7 @@ import {
 import { putReaction, putReadMarker } from '../flows/messageFeatures';
 import { getMatches, searchAllRooms } from '../flows/messageSearch';
 import {
+  closeSheet,
   getProgressButton,
   openMessageActions,
   pinMessage,
@@ -117,6 +118,9 @@ test('media with long names and large text', async ({
   await postFiles(server, peer, { roomId, files: [drawing] });
   await expect(page.getByRole('button', { name: drawing.name })).toBeVisible();
   await captureLargeText(capture, page, 'media-room');
+  await openMessageActions(page, t, TEXT);
+  await captureLargeText(capture, page, 'features-photo-actions');
+  await closeSheet(page);
   await getTile(page, t, { total: 2 }).click();
   await captureLargeText(capture, page, 'media-viewer');
   await goBack(page, t);

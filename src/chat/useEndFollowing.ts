@@ -9,7 +9,7 @@ import type { Timeline } from './useTimeline';
 
 /**
  * Keeps a list that is at its end there when a row is appended, its last row grows or its viewport
- * shrinks. FlashList's own autoscroll stops after one large step, such as a card or the keyboard.
+ * is resized. FlashList's own autoscroll stops after one large step, such as a card or the keyboard.
  */
 export function useEndFollowing(position: ListPosition, { rows, hasNewer }: Timeline) {
   const { listRef } = position;
@@ -47,9 +47,9 @@ export function useEndFollowing(position: ListPosition, { rows, hasNewer }: Time
   }, [isFocused, listRef]);
 
   function trackLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    const hasShrunk = layout.height < previousHeightRef.current;
+    const isResized = previousHeightRef.current > 0 && layout.height !== previousHeightRef.current;
     previousHeightRef.current = layout.height;
-    if (isFocused && hasShrunk) followEnd();
+    if (isFocused && isResized) followEnd();
   }
 
   /** Other changes of the content size, such as older rows being measured, must not scroll. */

@@ -1,9 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { createThemedStyles, opacities, radii, spacing, type ColorName } from '../theme';
+
+/** Four labels fit side by side from this window width, at a font scale of 1. */
+const FOUR_COLUMN_MIN_WIDTH = 340;
 
 export interface AttachTileProps {
   icon: LucideIcon;
@@ -14,12 +17,14 @@ export interface AttachTileProps {
 
 export function AttachTile({ icon, label, color = 'accent', onPress }: AttachTileProps) {
   const styles = useStyles();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const width = windowWidth / fontScale < FOUR_COLUMN_MIN_WIDTH ? '33.3%' : '25%';
   return (
     <Pressable
       role="button"
       aria-label={label}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.tile, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.tile, { width }, pressed && styles.pressed]}
     >
       <View style={styles.iconFrame}>
         <Icon icon={icon} color={color} size={26} />
@@ -32,7 +37,7 @@ export function AttachTile({ icon, label, color = 'accent', onPress }: AttachTil
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  tile: { width: '25%', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
+  tile: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
   iconFrame: {
     width: 60,
     height: 60,

@@ -49,7 +49,7 @@ test('search keeps only the rooms whose name matches', async () => {
   await renderChatApp({ rooms: [createRoom(), createRoom({ id: 'r2', name: 'Safety team' })] });
   await screen.findByText('Tower B');
 
-  fireEvent.changeText(screen.getByLabelText('Search chats and messages'), 'SAFE');
+  fireEvent.changeText(screen.getByLabelText('Search all chats'), 'SAFE');
 
   expect(screen.getByText('Safety team')).toBeVisible();
   expect(screen.queryByText('Tower B')).toBeNull();

@@ -61,7 +61,7 @@ export function PlaybackControls({
       {startedPlayback ? (
         <SpeedButton speed={startedPlayback.speed} onPress={store.cycleSpeed} />
       ) : (
-        <Text variant="secondary" color="textMuted" align="center" style={styles.duration}>
+        <Text variant="secondary" color="textMuted" align="right" style={styles.duration}>
           {duration}
         </Text>
       )}
@@ -71,5 +71,5 @@ export function PlaybackControls({
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  duration: { minWidth: sizes.touchTarget },
+  duration: { minWidth: sizes.touchTarget, paddingRight: spacing.sm },
 });

@@ -1,5 +1,5 @@
 export const messageSearch = {
-  label: 'Search chats and messages',
+  label: 'Search all chats',
   roomLabel: 'Search this chat',
   chats: 'Chats',
   messages: 'Messages',
