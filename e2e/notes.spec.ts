@@ -1,4 +1,4 @@
-import { getVisibleText, goBack, openRoom } from './flows/chat';
+import { getVisibleText, goBack, openRoom, restartOnceStored } from './flows/chat';
 import { createPhotos } from './flows/media';
 import { ROOM_NAME, test } from './flows/mediaRoom';
 import {
@@ -27,6 +27,26 @@ test('a new note is listed and can be read', async ({ room: { page }, t }) => {
   await getEntry(page, TITLE).click();
   await expect(getHeading(page, TITLE)).toBeVisible();
   await expect(getVisibleText(page, TYPED_BODY)).toBeVisible();
+});
+
+test('an opened note can be read after a restart without signal', async ({
+  room: { page, peer, roomId },
+  t,
+}) => {
+  // The list's excerpt is the start of the body, so only the stored note holds its end.
+  const body = `${'Check the formwork. '.repeat(12)}${OTHER_BODY}`;
+  await postNote(peer, roomId, TITLE, body);
+  await openNotes(page, t);
+  await getEntry(page, TITLE).click();
+  await expect(getVisibleText(page, body)).toBeVisible();
+  await page.setAirplaneMode(true);
+
+  await restartOnceStored(page, body);
+  await openRoom(page, ROOM_NAME);
+  await openNotes(page, t);
+  await getEntry(page, TITLE).click();
+
+  await expect(getVisibleText(page, body)).toBeVisible();
 });
 
 test('a member cannot edit or delete another author’s note', async ({

@@ -5,16 +5,16 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../components/EmptyState';
 import { FooterButton } from '../components/FooterButton';
-import { ContentFallback } from '../rooms/ContentFallback';
 import { useAlbums } from '../work/useAlbums';
 import { AlbumTile } from './AlbumTile';
 import { TileGrid } from './TileGrid';
+import { TileGridFallback } from './TileGridFallback';
 
 export function AlbumList({ roomId }: { roomId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useAlbums(roomId);
-  if (!query.data) return <ContentFallback query={query} />;
+  if (!query.data) return <TileGridFallback query={query} />;
   return (
     <>
       {query.data.length === 0 ? (

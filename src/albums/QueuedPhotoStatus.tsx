@@ -16,7 +16,7 @@ import { spacing } from '../theme';
 export function QueuedPhotoStatus({ entry: { id, errorCode } }: { entry: QueuedAlbumPhoto }) {
   const { t } = useTranslation();
   const { retryEntry } = useOutbox();
-  const { confirmDiscard, confirmationDialog } = useDiscardConfirmation(id, 'albums.unsent');
+  const { confirmDiscard, confirmationDialog } = useDiscardConfirmation(id);
   return (
     <>
       {errorCode ? (

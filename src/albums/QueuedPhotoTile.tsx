@@ -18,8 +18,12 @@ export function QueuedPhotoTile({ entry, size }: { entry: QueuedAlbumPhoto; size
       <View accessible role="img" aria-label={t('albums.unsent.label')} style={styles.photo}>
         <AttachmentThumbnail attachment={entry.files[0]} size={size} />
         <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-          <View style={styles.badge}>
-            <Icon icon={entry.errorCode ? CircleAlert : Clock} color="onScrim" />
+          <View style={[styles.badge, entry.errorCode && styles.refusedBadge]}>
+            {entry.errorCode ? (
+              <Icon icon={CircleAlert} color="onAccent" />
+            ) : (
+              <Icon icon={Clock} color="onScrim" />
+            )}
           </View>
         </View>
       </View>
@@ -37,4 +41,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   photo: { overflow: 'hidden', marginBottom: spacing.xs, borderRadius: radii.photo },
   overlay: { alignItems: 'center', justifyContent: 'center' },
   badge: { padding: spacing.md, borderRadius: radii.pill, backgroundColor: colors.scrim },
+  refusedBadge: { backgroundColor: colors.danger },
 }));

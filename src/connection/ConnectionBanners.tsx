@@ -3,7 +3,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../components/Banner';
-import { useUnsentCount } from '../outbox/useOutbox';
+import { useWaitingCount } from '../outbox/useOutbox';
 import { useIsOffline } from '../realtime/useIsOffline';
 import { useHasStorageFailure } from '../state/useStorageFailure';
 
@@ -17,7 +17,7 @@ export function ConnectionBanners({ describeUnsent }: ConnectionBannersProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const hasStorageFailure = useHasStorageFailure();
-  const unsentCount = useUnsentCount();
+  const unsentCount = useWaitingCount();
   const unsentMessage =
     describeUnsent?.(unsentCount) ?? t('common.offlineWithUnsent', { count: unsentCount });
   const offlineMessage = unsentCount > 0 ? unsentMessage : t('common.offline');

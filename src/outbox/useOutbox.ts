@@ -62,3 +62,10 @@ export function useQueuedEdit(messageId: string): QueuedEdit | undefined {
 export function useUnsentCount(): number {
   return useAppSelector(state => state.outbox.filter(entry => !isBackgroundEntry(entry)).length);
 }
+
+/** Counts what will be sent without a further action, which leaves out refused entries. */
+export function useWaitingCount(): number {
+  return useAppSelector(
+    state => state.outbox.filter(entry => !isBackgroundEntry(entry) && !entry.errorCode).length
+  );
+}

@@ -6,13 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { AddPhotosButton } from '../albums/AddPhotosButton';
 import { AlbumMenu } from '../albums/AlbumMenu';
 import { AlbumPhotoGrid } from '../albums/AlbumPhotoGrid';
+import { TileGridFallback } from '../albums/TileGridFallback';
 import { Banner } from '../components/Banner';
 import { EmptyState } from '../components/EmptyState';
 import { useStableCallback } from '../components/useStableCallback';
-import { getErrorMessage } from '../i18n/errors';
 import { useMediaViewer } from '../media/useMediaViewer';
 import type { RootScreenProps } from '../navigation/routes';
-import { ContentFallback } from '../rooms/ContentFallback';
 import { RoomToolFrame } from '../rooms/RoomToolFrame';
 import { useEditPermission } from '../rooms/useEditPermission';
 import { useAlbum } from '../work/useAlbums';
@@ -48,13 +47,7 @@ export function AlbumScreen({ navigation, route }: RootScreenProps<'Album'>) {
       return (
         <>
           {query.error && (
-            <Banner
-              icon={ImageOff}
-              tone="neutral"
-              message={t('albums.unsent.othersUnavailable', {
-                reason: getErrorMessage(query.error, t),
-              })}
-            />
+            <Banner icon={ImageOff} tone="neutral" message={t('albums.unsent.othersUnavailable')} />
           )}
           <AlbumPhotoGrid
             album={album}
@@ -65,7 +58,7 @@ export function AlbumScreen({ navigation, route }: RootScreenProps<'Album'>) {
         </>
       );
     }
-    if (!query.data) return <ContentFallback query={query} />;
+    if (!query.data) return <TileGridFallback query={query} />;
     return (
       <EmptyState
         icon={ImageIcon}
@@ -79,7 +72,7 @@ export function AlbumScreen({ navigation, route }: RootScreenProps<'Album'>) {
     <RoomToolFrame
       roomId={roomId}
       title={album?.name ?? t('albums.title')}
-      describeUnsent={count => t('albums.unsent.offline', { count })}
+      describeUnsent={count => t('checklist.offlineWithUnsent', { count })}
       actions={album && canEdit(album.authorId) && <AlbumMenu album={album} />}
     >
       {renderContent()}

@@ -26,7 +26,11 @@ export function NotesAndAlbumsScreen({ route }: RootScreenProps<'NotesAndAlbums'
   const isTooLong = queryLength > limit;
 
   return (
-    <RoomToolFrame roomId={roomId} title={t('notes.library.title')}>
+    <RoomToolFrame
+      describeUnsent={count => t('checklist.offlineWithUnsent', { count })}
+      roomId={roomId}
+      title={t('notes.library.title')}
+    >
       <View style={styles.controls}>
         <SearchField label={t('notes.search.label')} value={query} onChangeText={setQuery} />
         {isTooLong && <FieldError message={t('errors.maxLength', { limit })} />}

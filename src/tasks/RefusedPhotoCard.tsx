@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { QueuedPhotoStatus } from '../albums/QueuedPhotoStatus';
 import { CardText } from '../cards/CardText';
 import { ListCard } from '../cards/ListCard';
+import { RefusalNotice } from '../chat/RefusalNotice';
 import { Text } from '../components/Text';
 import { AttachmentThumbnail } from '../media/AttachmentThumbnail';
 import type { QueuedAlbumPhoto } from '../outbox/entries';
@@ -14,7 +14,7 @@ const THUMBNAIL_SIZE = 64;
 /** A refused album photo, whose album or room may be gone. */
 export function RefusedPhotoCard({ entry }: { entry: QueuedAlbumPhoto }) {
   const { t } = useTranslation();
-  const title = t('albums.unsent.title', { name: entry.albumName });
+  const title = t('albums.unsent.title');
   return (
     <ListCard label={title}>
       <View style={styles.row}>
@@ -23,10 +23,13 @@ export function RefusedPhotoCard({ entry }: { entry: QueuedAlbumPhoto }) {
           <Text variant="lead" weight="semiBold">
             {title}
           </Text>
+          <Text variant="secondary" color="textMuted" numberOfLines={2}>
+            {entry.albumName}
+          </Text>
           <CardText text={entry.caption} />
         </View>
       </View>
-      <QueuedPhotoStatus entry={entry} />
+      {entry.errorCode && <RefusalNotice entryId={entry.id} errorCode={entry.errorCode} />}
     </ListCard>
   );
 }

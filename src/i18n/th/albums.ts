@@ -30,10 +30,9 @@ export const albums: Translation<typeof english> = {
   },
   unsent: {
     label: 'รูปที่ยังไม่ได้ส่ง',
-    title: 'รูปของคุณสำหรับ “{{name}}”',
+    title: 'รูปที่คุณเพิ่มลงอัลบั้ม',
     count_other: 'ยังไม่ได้ส่ง {{count}} รูป',
-    offline_other: 'ออฟไลน์ จะส่ง {{count}} รายการเมื่อมีสัญญาณ',
-    othersUnavailable: 'โหลดรูปอื่นในอัลบั้มไม่สำเร็จ {{reason}}',
+    othersUnavailable: 'ยังโหลดรูปอื่นในอัลบั้มไม่ได้',
     deleteTitle: 'ลบรูปนี้ไหม',
     deleteMessage: 'รูปนี้ยังไม่ได้เพิ่มลงอัลบั้ม จึงยังไม่มีใครเห็น',
   },
