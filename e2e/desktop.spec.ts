@@ -45,7 +45,7 @@ test('a phone links a computer, which sends a message and a photo, and signs it 
   await openTab(phone, t('common.tabs.settings'));
   await pressButton(phone, t('devices.link.action'));
   await phone.device.scanCode(await readQrCode(computer));
-  await expect(getHeading(phone, COMPUTER_NAME)).toBeVisible();
+  await expect(getVisibleText(phone, COMPUTER_NAME)).toBeVisible();
   await pressButton(phone, t('devices.link.confirm'));
 
   await openRoom(computer, ROOM_NAME);
