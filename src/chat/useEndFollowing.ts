@@ -12,7 +12,8 @@ import type { Timeline } from './useTimeline';
  * is resized. FlashList's own autoscroll stops after one large step, such as a card or the keyboard.
  */
 export function useEndFollowing(position: ListPosition, { rows, hasNewer }: Timeline) {
-  const { listRef } = position;
+  const { listRef, hasJumped, initialIndex } = position;
+  const startsAtEnd = !hasNewer && !(hasJumped && initialIndex !== undefined);
   const { saveAnchor, restoreAnchor } = useScrollAnchor(position, rows);
   const isFocused = useIsFocused();
   const lastKey = rows[rows.length - 1]?.key;
@@ -20,7 +21,9 @@ export function useEndFollowing(position: ListPosition, { rows, hasNewer }: Time
   const previousOffsetRef = useRef(0);
   const previousHeightRef = useRef(0);
   const lastRowRef = useRef<{ key?: string; height: number }>(undefined);
-  const stateRef = useRef<'atEnd' | 'scrollingToEnd' | 'detached'>(hasNewer ? 'detached' : 'atEnd');
+  const stateRef = useRef<'atEnd' | 'scrollingToEnd' | 'detached'>(
+    startsAtEnd ? 'atEnd' : 'detached'
+  );
 
   const followEnd = useCallback(() => {
     if (stateRef.current === 'detached') return;
