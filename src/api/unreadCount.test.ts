@@ -7,6 +7,7 @@ test('a new message does not raise the unread count past the limit of the contra
   const room = createRoom({ unreadCount: MAX_UNREAD_COUNT });
   const message = createMessage({ roomId: room.id, seq: room.seq + 1 });
   const change = {
+    log: 'room' as const,
     type: 'message:new' as const,
     roomId: room.id,
     seq: message.seq,
