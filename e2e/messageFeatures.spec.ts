@@ -64,6 +64,20 @@ test('a direct message shows Read in the room and a tick in the chat list', asyn
   await expect(getChatRow(page, peer.displayName).getByLabel(t('receipts.read'))).toBeVisible();
 });
 
+test('the chat list shows the tick of a message that was read while the app was closed', async ({
+  api,
+  openApp,
+  t,
+}) => {
+  const [sender, reader] = await Promise.all([api.signIn(owner), api.signIn(peer)]);
+  const message = await sender.sendMessage((await sender.createDirectRoom(reader)).id, TEXT);
+  await putReadMarker(reader, message);
+
+  const page = await openApp({ account: owner });
+
+  await expect(getChatRow(page, peer.displayName).getByLabel(t('receipts.read'))).toBeVisible();
+});
+
 test('typing shows in the other member’s header until the message arrives', async ({
   room: { page },
   openApp,

@@ -9,7 +9,7 @@ import {
 } from './roomCollections';
 import type { DetailName, RoomDetails } from './roomDetails';
 
-/** The JSON length of all stored notes and albums. It fits the largest note or album. */
+/** The JSON length of all stored notes and albums. */
 export const MAX_DETAILS_LENGTH = 600_000;
 
 interface StoredDetail {
