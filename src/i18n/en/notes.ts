@@ -21,7 +21,7 @@ export const notes = {
   delete: {
     action: 'Delete note',
     title: 'Delete this note?',
-    message: '“{{title}}” is deleted for everyone.',
+    message: '“{{title}}” will be deleted for everyone.',
   },
   conflict: {
     title: 'Someone changed this note',
