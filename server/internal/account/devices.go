@@ -42,12 +42,14 @@ func (service *Service) RevokeDevice(ctx context.Context, userID, deviceID strin
 	if err != nil {
 		return err
 	}
-	service.disconnectDevice(deviceID)
+	service.DisconnectDevices([]string{deviceID})
 	return nil
 }
 
-// DisconnectDevices closes the sockets of devices whose sessions a committed write has revoked.
+// DisconnectDevices must follow each committed write that revokes sessions. It forgets their cached
+// callers and closes their sockets.
 func (service *Service) DisconnectDevices(deviceIDs []string) {
+	service.callerCache.clear()
 	for _, deviceID := range deviceIDs {
 		service.disconnectDevice(deviceID)
 	}

@@ -44,6 +44,7 @@ type Service struct {
 	disconnectDevice func(deviceID string)
 	// dummyPasswordHash is compared for an unknown email, so that it takes as long as a known one.
 	dummyPasswordHash string
+	callerCache       callerCache
 	recoveryMails     sync.WaitGroup
 }
 

@@ -25,6 +25,19 @@ type Caller struct {
 
 // Authenticate resolves a session token, or returns an unauthorized error.
 func (service *Service) Authenticate(ctx context.Context, token string) (Caller, error) {
+	tokenHash, callers := HashToken(token), service.callerCache.getCallers(service.clock.Now())
+	if caller, isCached := callers.Load(tokenHash); isCached {
+		return caller.(Caller), nil
+	}
+	caller, err := service.loadCaller(ctx, tokenHash)
+	// Only a revocation changes an onboarded caller.
+	if err == nil && caller.IsOnboarded {
+		callers.Store(tokenHash, caller)
+	}
+	return caller, err
+}
+
+func (service *Service) loadCaller(ctx context.Context, tokenHash string) (Caller, error) {
 	var session struct {
 		model.User
 		DeviceID     string
@@ -33,7 +46,7 @@ func (service *Service) Authenticate(ctx context.Context, token string) (Caller,
 	err := service.db.Reader(ctx).Raw(`
 		SELECT users.id, users.phone, users.display_name, devices.id, devices.last_active_at
 		FROM devices JOIN users ON users.id = devices.user_id
-		WHERE devices.token_hash = ?`, HashToken(token)).
+		WHERE devices.token_hash = ?`, tokenHash).
 		Row().Scan(&session.ID, &session.Phone, &session.DisplayName, &session.DeviceID, &session.LastActiveAt)
 	if errors.Is(err, sql.ErrNoRows) {
 		return Caller{}, newUnauthorizedError()

@@ -3,9 +3,14 @@ package realtime
 import (
 	"encoding/json"
 	"fmt"
+	"maps"
 	"slices"
 	"strconv"
+	"sync"
 )
+
+// connectionsPerSender spreads the system calls of a large batch over the cores.
+const connectionsPerSender = 64
 
 // EmitToUsers sends event to every connected device of userIDs, which must be distinct. It encodes
 // payload once and never waits for a client. Successive calls arrive in the order they were made.
@@ -39,9 +44,15 @@ func (h *Hub) EmitBatch(emissions []Emission) {
 			packetsByConnection[connection] = append(packetsByConnection[connection], packet)
 		}
 	}
-	for connection, packets := range packetsByConnection {
-		connection.send(packets...)
+	var senders sync.WaitGroup
+	for connections := range slices.Chunk(slices.Collect(maps.Keys(packetsByConnection)), connectionsPerSender) {
+		senders.Go(func() {
+			for _, connection := range connections {
+				connection.send(packetsByConnection[connection]...)
+			}
+		})
 	}
+	senders.Wait()
 }
 
 func (h *Hub) emit(connections []*connection, event string, payload any) {
