@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { LIMITS } from '../../src/api/limits';
+import type { Schemas } from '../../src/api/types';
 import { getVisibleText, goBack, openRoom, openTab, selectMembers } from '../flows/chat';
 import { closeSheet } from '../flows/messages';
 import { holdRequests } from '../flows/requests';
@@ -85,6 +87,39 @@ test('devices, codes and members that fail to load', async ({ openApp, captureFa
   await goBack(page, t);
   await pressButton(page, t('groups.picker.addMembers'));
   await captureFailure(page, 'add-members', failMembers);
+});
+
+test('the member list of Room Info that fails to load', async ({ openApp, capture, t }) => {
+  const page = await openApp({ account: lek, ...SERVER_ERROR });
+  const failMembers = await holdRequests(page, '**/members');
+  await restartWithoutCache(page);
+  await openRoom(page, TOWER_GROUP);
+  await pressButton(page, t('chat.room.info'));
+  await page.mouse.wheel(0, 2000);
+  await capture(page, 'room-info-members-loading');
+  failMembers();
+  await page.getByRole('button', { name: t('common.retry') }).scrollIntoViewIfNeeded();
+  await capture(page, 'room-info-members-error');
+});
+
+test('a full group', async ({ openApp, capture, t }) => {
+  const page = await openApp({ account: lek });
+  await page.route('**/members', async route => {
+    const response = await route.fetch();
+    const list = (await response.json()) as Schemas['MemberList'];
+    const members = Array.from(
+      { length: LIMITS.groupMaxMembers },
+      (_, index) => list.members[index] ?? { ...list.members.at(-1)!, userId: `user-${index}` }
+    );
+    await route.fulfill({ response, json: { ...list, members } });
+  });
+  await restartWithoutCache(page);
+  await openRoom(page, TOWER_GROUP);
+  await pressButton(page, t('chat.room.info'));
+  await pressButton(page, t('groups.picker.addMembers'));
+  const message = t('groups.picker.full', { limit: LIMITS.groupMaxMembers });
+  await expect(getVisibleText(page, message)).toBeVisible();
+  await capture(page, 'add-members-full');
 });
 
 test('search and offline', async ({ openApp, capture, t }) => {

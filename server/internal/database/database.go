@@ -138,8 +138,7 @@ func openPool(path, options string, connectionCount int) (pool, error) {
 }
 
 func applyMigrations(ctx context.Context, connections *sql.DB) error {
-	provider, err := goose.NewProvider(goose.DialectSQLite3, connections, migrations.Files,
-		goose.WithGoMigrations(migrations.ListGoMigrations()...))
+	provider, err := goose.NewProvider(goose.DialectSQLite3, connections, migrations.Files)
 	if err != nil {
 		return fmt.Errorf("load migrations: %w", err)
 	}
