@@ -13,15 +13,17 @@ import (
 
 // These limits bound the parser's time and memory, whatever the file declares.
 const (
-	maxBoxCount       = 200_000
-	maxBoxBytes       = 1 << 20
-	maxTrackCount     = 64
-	maxRunSampleCount = 100_000
-	maxSampleCount    = 1_000_000
+	maxBoxCount         = 200_000
+	maxBoxBytes         = 1 << 20
+	maxMetadataBoxCount = 256
+	maxTrackCount       = 64
+	maxRunSampleCount   = 100_000
+	maxSampleCount      = 1_000_000
 )
 
 var (
 	mp4FirstBoxes  = []string{"ftyp", "moov", "mdat", "wide", "free"}
+	mp4MovieBoxes  = []string{"moov", "moof", "mdat"}
 	mp4ParentPaths = []string{"/moov", "/moov/trak", "/moov/trak/mdia", "/moov/mvex", "/moof", "/moof/traf"}
 	mp4LeafPaths   = []string{
 		"/moov/mvhd", "/moov/trak/tkhd", "/moov/trak/mdia/mdhd", "/moov/trak/mdia/hdlr", "/moov/mvex/trex",
@@ -77,6 +79,10 @@ func (p *mp4Parser) readBoxes(parentPath string, offset, endOffset uint64) error
 			return err
 		}
 		if info.Size < info.HeaderSize || info.Size > endOffset-offset {
+			if parentPath == "" && len(p.tracks) > 0 && !slices.Contains(mp4MovieBoxes, string(info.Type[:])) {
+				// Some phones append their own data, which players ignore.
+				return p.addMetadataBox(&mp4.BoxInfo{Offset: offset, Size: endOffset - offset})
+			}
 			return fmt.Errorf("%w: MP4 box size %d at offset %d", errMalformed, info.Size, offset)
 		}
 		if path := parentPath + "/" + string(info.Type[:]); slices.Contains(mp4ParentPaths, path) {
@@ -84,13 +90,21 @@ func (p *mp4Parser) readBoxes(parentPath string, offset, endOffset uint64) error
 		} else if slices.Contains(mp4LeafPaths, path) {
 			err = p.readLeafBox(info)
 		} else if slices.Contains(mp4MetadataPaths, path) {
-			p.result.metadataBoxes = append(p.result.metadataBoxes, info)
+			err = p.addMetadataBox(info)
 		}
 		if err != nil {
 			return err
 		}
 		offset += info.Size
 	}
+	return nil
+}
+
+func (p *mp4Parser) addMetadataBox(info *mp4.BoxInfo) error {
+	if len(p.result.metadataBoxes) == maxMetadataBoxCount {
+		return fmt.Errorf("%w: more than %d metadata boxes", errMalformed, maxMetadataBoxCount)
+	}
+	p.result.metadataBoxes = append(p.result.metadataBoxes, info)
 	return nil
 }
 

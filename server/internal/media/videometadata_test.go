@@ -49,6 +49,22 @@ func TestMaskVideoMetadataRemovesXMP(t *testing.T) {
 	require.NotContains(t, string(masked), gpsText)
 }
 
+func TestMaskVideoMetadataRemovesATrailerThatIsNoBox(t *testing.T) {
+	video := slices.Concat(buildMP4WithBox(t, buildRawBox("udta", []byte(gpsText))), []byte("vendor trailer "+gpsText))
+	require.Equal(t, KindVideo, inspectBytes(t, video).Kind)
+
+	masked, err := io.ReadAll(maskBytes(t, video))
+
+	require.NoError(t, err)
+	require.NotContains(t, string(masked), gpsText)
+}
+
+func TestMP4WithTooManyMetadataBoxesIsAFile(t *testing.T) {
+	video := buildMP4WithBox(t, slices.Repeat(buildRawBox("udta", nil), maxMetadataBoxCount))
+
+	require.Equal(t, KindFile, inspectBytes(t, video).Kind)
+}
+
 func TestMaskVideoMetadataKeepsWebM(t *testing.T) {
 	video := buildWebM(t, trackTypeVideo, 3, 0)
 
