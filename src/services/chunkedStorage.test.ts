@@ -34,6 +34,15 @@ test('an interrupted write leaves the previous text', async () => {
   expect(await readChunked(storage, 'key')).toBe('previous');
 });
 
+test('a write replaces a value whose manifest is corrupt', async () => {
+  const storage = createFakeStorage();
+  await storage.setItem('key', '{"generation"');
+
+  await writeChunked(storage, 'key', 'next');
+
+  expect(await readChunked(storage, 'key')).toBe('next');
+});
+
 test('removal leaves no chunk of any write', async () => {
   const storage = createFakeStorage();
   await writeChunked(storage, 'key', LARGE_TEXT);

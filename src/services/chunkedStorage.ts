@@ -57,8 +57,12 @@ export async function readChunked(
  */
 export async function writeChunked(storage: KeyValueStorage, key: string, text: string) {
   const chunks = splitIntoChunks(text);
-  const previousGeneration = (await readManifest(storage, key))?.generation ?? 0;
-  const manifest = { generation: previousGeneration + 1, chunkCount: chunks.length };
+  // An unreadable manifest must not prevent the write that replaces it, such as a sign-out's wipe.
+  const previousManifest = await readManifest(storage, key).catch(() => undefined);
+  const manifest = {
+    generation: (previousManifest?.generation ?? 0) + 1,
+    chunkCount: chunks.length,
+  };
   const chunkKeys = getChunkKeys(key, manifest);
   for (const [index, chunkKey] of chunkKeys.entries()) {
     await storage.setItem(chunkKey, chunks[index] ?? '');
