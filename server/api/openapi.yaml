@@ -1813,6 +1813,10 @@ components:
       type: object
       required: [seq]
       properties:
+        epoch:
+          type: string
+          maxLength: 64
+          description: The room list's `epoch` when `seq` was read. A marker of another is ignored.
         seq: { type: integer, format: int64, minimum: 0 }
     Member:
       type: object

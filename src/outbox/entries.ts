@@ -107,6 +107,8 @@ export interface QueuedReadMarker extends BaseEntry {
   kind: 'readMarker';
   roomId: string;
   seq: number;
+  /** The server's epoch, outside which `seq` means another message. */
+  epoch?: string;
   /** The server's unread count for the room when the user read it. */
   readCount: number;
 }

@@ -109,7 +109,7 @@ export function queueConfirmation(roomId: string, messageId: string) {
   return entryQueued({ kind: 'confirmation', id: createUuid(), roomId, messageId, confirmedAt });
 }
 
-export function queueReadMarker(marker: Pick<QueuedReadMarker, 'roomId' | 'seq' | 'readCount'>) {
+export function queueReadMarker(marker: Omit<QueuedReadMarker, 'kind' | 'id'>) {
   return entryQueued({ kind: 'readMarker', id: createUuid(), ...marker });
 }
 

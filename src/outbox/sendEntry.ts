@@ -98,10 +98,10 @@ async function sendConfirmation(
 }
 
 async function sendReadMarker(
-  { roomId, seq }: QueuedReadMarker,
+  { roomId, seq, epoch }: QueuedReadMarker,
   { api, cache, sync }: SendContext
 ) {
-  await api.rooms.setReadMarker(roomId, { seq });
+  await api.rooms.setReadMarker(roomId, { seq, epoch });
   if ((cache.getRoom(roomId)?.lastReadSeq ?? seq) < seq) {
     await sync.pullUserChanges();
   }

@@ -28,8 +28,9 @@ export function markRoomRead(store: AppStore, cache: Cache, roomId: string) {
   const room = cache.getRoom(roomId);
   const marker = selectReadMarker(store.getState(), roomId);
   if (room?.lastMessage && room.unreadCount > 0 && room.lastMessage.seq > (marker?.seq ?? 0)) {
+    const epoch = cache.getOverview()?.epoch;
     store.dispatch(
-      queueReadMarker({ roomId, seq: room.lastMessage.seq, readCount: room.unreadCount })
+      queueReadMarker({ roomId, seq: room.lastMessage.seq, epoch, readCount: room.unreadCount })
     );
   }
 }

@@ -39,6 +39,10 @@ func (handlers *handlers) SetRoomMuted(ctx context.Context, request SetRoomMuted
 }
 
 func (handlers *handlers) SetReadMarker(ctx context.Context, request SetReadMarkerRequestObject) (SetReadMarkerResponseObject, error) {
+	if epoch := request.Body.Epoch; epoch != nil && *epoch != handlers.Epoch {
+		_, err := handlers.Timeline.GetRoom(ctx, getCaller(ctx).UserID, request.RoomID)
+		return SetReadMarker204Response{}, err
+	}
 	err := handlers.Rooms.SetReadMarker(ctx, getCaller(ctx).UserID, request.RoomID, request.Body.Seq)
 	if err == nil {
 		handlers.Activity.AddReader(request.RoomID, getCaller(ctx).UserID)

@@ -163,6 +163,15 @@ func TestReadMarkerNeverMovesBack(t *testing.T) {
 	require.Equal(t, 1, group.member.GetRoom(group.id).UnreadCount)
 }
 
+func TestReadMarkerOfAnotherEpochIsIgnored(t *testing.T) {
+	group := createGroup(t)
+	unseen := group.admin.SendText(group.id, "Sent after the restore")
+
+	group.member.Request(http.MethodPut, group.path+"/read-marker", api.ReadMarkerRequest{Seq: unseen.Seq, Epoch: new("earlier")}).RequireOK()
+
+	require.Equal(t, 1, group.member.GetRoom(group.id).UnreadCount)
+}
+
 func TestReadMarkerCannotCoverFutureMessages(t *testing.T) {
 	group := createGroup(t)
 	group.member.Request(http.MethodPut, group.path+"/read-marker", api.ReadMarkerRequest{Seq: 1000}).RequireOK()
