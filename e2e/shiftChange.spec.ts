@@ -49,7 +49,7 @@ test('a shift change goes from a handover with photos to the exported record', a
     await page.getByRole('radio', { name: t('dates.tomorrow') }).click();
     await page.getByRole('radio', { name: '08:00' }).click();
     await pressButton(page, t('handovers.due.minute.later'));
-    await pressButton(page, 'Set to Tomorrow 08:15');
+    await pressButton(page, t('handovers.due.set', { time: 'Tomorrow 08:15' }));
     await page.device.pickFiles(photos.slice(0, 2), () =>
       pressButton(page, t('media.sources.gallery'))
     );
