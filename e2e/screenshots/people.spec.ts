@@ -95,6 +95,7 @@ test('the member list of Room Info that fails to load', async ({ openApp, captur
   await restartWithoutCache(page);
   await openRoom(page, TOWER_GROUP);
   await pressButton(page, t('chat.room.info'));
+  await page.mouse.move(195, 500);
   await page.mouse.wheel(0, 2000);
   await capture(page, 'room-info-members-loading');
   failMembers();
