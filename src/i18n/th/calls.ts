@@ -68,7 +68,7 @@ export const calls: Translation<typeof english> = {
       message: 'การโทรต้องใช้อินเทอร์เน็ต พิมพ์ข้อความไว้ก่อนได้ แอปจะส่งให้เมื่อมีสัญญาณ',
     },
     microphone_denied: {
-      title: 'ยังไม่ได้อนุญาตให้ใช้ไมค์',
+      title: 'คุณยังไม่ได้อนุญาตให้ใช้ไมค์',
       message: 'อนุญาตให้ Nangan ใช้ไมโครโฟน เพื่อให้อีกฝ่ายได้ยินเสียงคุณ',
     },
     microphone_unavailable: {
