@@ -47,7 +47,6 @@ export function MessageBody(props: MessageBodyProps) {
 
 /** A text and the attachments above it. */
 function TextBody({ message, status, onLongPress }: MessageBodyProps) {
-  const { t } = useTranslation();
   const sentMessage = isQueued(message) ? undefined : message;
   const followsBlock =
     hasAttachments(message) || message.replyTo !== undefined || isForwarded(message);
@@ -65,12 +64,7 @@ function TextBody({ message, status, onLongPress }: MessageBodyProps) {
       )}
       <View style={[styles.caption, followsBlock && styles.captionAfterBlock]}>
         <View style={styles.line}>
-          {sentMessage?.deletedForAll && (
-            <View style={styles.deleted}>
-              <Icon icon={Ban} color="textMuted" size={sizes.smallIcon} />
-              <Text color="textMuted">{t('chat.message.deleted')}</Text>
-            </View>
-          )}
+          {sentMessage?.deletedForAll && <DeletedLabel />}
           {message.text ? <MessageText content={message} onLongPress={onLongPress} /> : null}
           {noticeLinks.length === 0 && status}
         </View>
@@ -80,6 +74,16 @@ function TextBody({ message, status, onLongPress }: MessageBodyProps) {
         {noticeLinks.length > 0 && status}
       </View>
     </>
+  );
+}
+
+function DeletedLabel() {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.deleted}>
+      <Icon icon={Ban} color="textMuted" size={sizes.smallIcon} />
+      <Text color="textMuted">{t('chat.message.deleted')}</Text>
+    </View>
   );
 }
 

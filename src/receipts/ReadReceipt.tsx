@@ -10,12 +10,15 @@ import { opacities, sizes, typography } from '../theme';
 
 const HIT_SLOP = (sizes.touchTarget - typography.caption.lineHeight) / 2;
 
-/** "Read" in a direct room. In a group, the count, which opens the readers' names. */
 export function ReadReceipt({ message }: { message: Message }) {
+  const total = useReadCount(message);
+  return total > 0 && <ReadLabel messageId={message.id} total={total} />;
+}
+
+/** "Read" in a direct room. In a group, the count, which opens the readers' names. */
+function ReadLabel({ messageId, total }: { messageId: string; total: number }) {
   const { t } = useTranslation();
   const openReaders = useMessageHandlers()?.openReaders;
-  const total = useReadCount(message);
-  if (total === 0) return null;
   return (
     <>
       {openReaders ? (
@@ -23,7 +26,7 @@ export function ReadReceipt({ message }: { message: Message }) {
           role="button"
           aria-label={t('receipts.readers', { total })}
           hitSlop={HIT_SLOP}
-          onPress={() => openReaders(message.id)}
+          onPress={() => openReaders(messageId)}
           style={({ pressed }) => pressed && styles.pressed}
         >
           <Text variant="caption" color="textMuted">

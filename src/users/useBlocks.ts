@@ -1,5 +1,9 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+
 import type { Profile, Schemas } from '../api/types';
-import { useOverview, useUserList, type CachedQuery } from '../cache/useCachedQuery';
+import { queryKeys } from '../cache/cache';
+import type { Overview } from '../cache/overview';
+import { useUserList, type CachedQuery } from '../cache/useCachedQuery';
 import { useEngineMutation, useWriteMutation, type Mutation } from '../state/useMutations';
 import { useProfileList } from './useProfiles';
 
@@ -10,7 +14,12 @@ export function useBlockedUsers(): CachedQuery<Profile[]> {
 }
 
 export function useIsBlocked(userId: string | undefined): boolean {
-  const { data } = useOverview(({ blockedIds = [] }) => blockedIds.some(id => id === userId));
+  // Every message row calls this, so it leaves out the loading query of `useOverview`.
+  const { data } = useQuery({
+    queryKey: queryKeys.overview,
+    queryFn: skipToken,
+    select: ({ blockedIds = [] }: Overview) => blockedIds.some(id => id === userId),
+  });
   return data ?? false;
 }
 
