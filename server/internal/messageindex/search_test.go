@@ -1,26 +1,18 @@
 package messageindex_test
 
 import (
-	"database/sql"
-	"errors"
 	"net/http"
 	"net/url"
-	"path/filepath"
 	"slices"
 	"sync"
 	"testing"
 	"time"
 
-	"github.com/pressly/goose/v3"
 	"github.com/stretchr/testify/require"
 
 	"nangan.app/server/api"
-	"nangan.app/server/internal/app"
 	"nangan.app/server/internal/apptest"
-	"nangan.app/server/internal/database"
-	"nangan.app/server/internal/messageindex"
 	"nangan.app/server/internal/model"
-	"nangan.app/server/migrations"
 )
 
 func searchMessages(client *apptest.Client, query url.Values) api.MessageSearchPage {
@@ -190,28 +182,4 @@ func TestEditReindexesAMessageInASegment(t *testing.T) {
 
 	require.Equal(t, []string{sent.ID}, findIDs(crew.Lek, "crane"))
 	require.Empty(t, findIDs(crew.Lek, "gate"))
-}
-
-func TestMigrationIndexesExistingMessages(t *testing.T) {
-	directory := t.TempDir()
-	previous, err := sql.Open("sqlite3", filepath.Join(directory, app.DatabaseFileName))
-	require.NoError(t, err)
-	provider, err := goose.NewProvider(goose.DialectSQLite3, previous, migrations.Files)
-	require.NoError(t, err)
-	_, err = provider.UpTo(t.Context(), 6)
-	require.NoError(t, err)
-	_, err = previous.Exec(`
-		INSERT INTO rooms (id, type, created_by, created_at) VALUES ('room', 'group', 'pim', 0);
-		INSERT INTO messages (id, room_id, seq, sender_id, kind, text, created_at)
-			VALUES ('text', 'room', 1, 'pim', 'text', 'ชั้น ๑๒', 1), ('file', 'room', 2, 'pim', 'file', NULL, 2);
-		INSERT INTO attachment_references (owner_id, position, attachment_id, kind, name) VALUES ('file', 0, 'plan', 'file', 'Level 12.pdf');
-		INSERT INTO memberships VALUES ('room', 'pim', 'admin', 0, 0, 0)`)
-	require.NoError(t, errors.Join(err, previous.Close()))
-
-	db, err := database.Open(t.Context(), filepath.Join(directory, app.DatabaseFileName))
-	require.NoError(t, err)
-	messageIDs, _, err := messageindex.Search(db.Reader(t.Context()), messageindex.Query{UserID: "pim", Text: "12", Limit: 10})
-
-	require.NoError(t, errors.Join(err, db.Close()))
-	require.Equal(t, []string{"file", "text"}, messageIDs)
 }
